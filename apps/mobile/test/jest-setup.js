@@ -1,0 +1,4 @@
+require('react-native-reanimated').setUpTests();
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('burnt', () => ({ toast: jest.fn() }));
