@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import manifest from '../../../package.json' with { type: 'json' };
+
+// Node runs this module either as source, or inside one of the chunks that the build puts side by side in dist/server.
+const isSource = import.meta.url.endsWith('.ts');
+
+export const workerUrl: URL = new URL(isSource ? './worker.ts' : './worker.js', import.meta.url);
+
+export const webRoot: string = fileURLToPath(new URL(isSource ? '../../../dist/web' : '../web', import.meta.url));
+
+export const version: string = manifest.version;
