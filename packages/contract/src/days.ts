@@ -1,0 +1,77 @@
+import {
+  FINDING_FLAGS,
+  type FindingKind,
+  FLAGS,
+  GEOFENCE_RESULTS,
+  PAY_RULES,
+  type PayRule,
+  PUNCH_SOURCES,
+  PUNCH_STATES,
+} from '@timekeeping/rules';
+import * as v from 'valibot';
+import { InstantOut, PunchType } from './values.ts';
+
+export const Stint = v.object({
+  inId: v.string(),
+  start: InstantOut,
+  end: v.nullable(InstantOut),
+  deadline: InstantOut,
+  breaks: v.array(v.object({ start: InstantOut, end: v.nullable(InstantOut), paid: v.boolean() })),
+});
+
+export const ShiftSpan = v.object({ id: v.string(), start: InstantOut, end: InstantOut, breakMin: v.number() });
+
+export const Minutes = v.object({
+  workedMin: v.number(),
+  breakMin: v.number(),
+  regularMin: v.number(),
+  overtimeMin: v.number(),
+  doubleTimeMin: v.number(),
+});
+
+export const DayFigures = v.object({
+  date: v.string(),
+  firstIn: v.nullable(InstantOut),
+  lastOut: v.nullable(InstantOut),
+  ...Minutes.entries,
+  flags: v.array(v.picklist(FLAGS)),
+});
+
+export const DaySummary = v.object({ ...DayFigures.entries, stints: v.array(Stint), shifts: v.array(ShiftSpan) });
+
+export const PayPiece = v.object({
+  start: InstantOut,
+  end: InstantOut,
+  minutes: v.number(),
+  workday: v.string(),
+  rule: v.picklist(Object.keys(PAY_RULES) as PayRule[]),
+  afterMin: v.nullable(v.number()),
+});
+
+export const FindingKindName = v.picklist(Object.keys(FINDING_FLAGS) as FindingKind[]);
+
+export const StoredPunch = v.object({
+  id: v.string(),
+  type: PunchType,
+  deviceTime: InstantOut,
+  serverTime: InstantOut,
+  clockOffsetMs: v.nullable(v.number()),
+  source: v.picklist(PUNCH_SOURCES),
+  /** The name of whoever made it, where that was not the member. */
+  madeBy: v.nullable(v.string()),
+  state: v.picklist(PUNCH_STATES),
+  voided: v.boolean(),
+  restart: v.boolean(),
+  lat: v.nullable(v.number()),
+  lng: v.nullable(v.number()),
+  accuracyM: v.nullable(v.number()),
+  mocked: v.boolean(),
+  geofenceResult: v.picklist(GEOFENCE_RESULTS),
+  note: v.nullable(v.string()),
+  /** The correction that added it. */
+  correctionId: v.nullable(v.string()),
+  /** The correction that voided it. */
+  voidedBy: v.nullable(v.string()),
+});
+
+export const Fence = v.object({ name: v.string(), lat: v.number(), lng: v.number(), radiusM: v.number() });

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { Correction } from './corrections.ts';
+import { DaySummary, Fence, FindingKindName, Minutes, PayPiece, StoredPunch } from './days.ts';
+import { Member } from './members.ts';
+import { route } from './route.ts';
+import { InstantOut, LocalDate, OfMembership } from './values.ts';
+
+export const MAX_HISTORY_DAYS = 1100;
+
+const DayDetail = v.object({
+  ...DaySummary.entries,
+  member: Member,
+  timeZone: v.string(),
+  fences: v.array(Fence),
+  pay: v.array(PayPiece),
+  punches: v.array(StoredPunch),
+  corrections: v.array(Correction),
+  findings: v.array(
+    v.object({
+      kind: FindingKindName,
+      punchId: v.string(),
+      accepted: v.nullable(v.object({ by: v.string(), at: InstantOut })),
+    }),
+  ),
+  /** What the caller may do: `request` for their own day, `correct` and `review` for someone else's. */
+  can: v.object({ request: v.boolean(), correct: v.boolean(), review: v.boolean() }),
+});
+
+export const history = {
+  days: route('GET', '/memberships/{membershipId}/days', 'A member’s days at one branch; the last 30 by default')
+    .input(v.object({ ...OfMembership, from: v.optional(LocalDate), to: v.optional(LocalDate) }))
+    .output(v.object({ timeZone: v.string(), days: v.array(DaySummary), totals: Minutes })),
+  day: route('GET', '/memberships/{membershipId}/days/{date}', 'One day with every stored punch and correction')
+    .input(v.object({ ...OfMembership, date: LocalDate }))
+    .output(DayDetail),
+};

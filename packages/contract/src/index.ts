@@ -1,0 +1,51 @@
+import type { ContractRouterClient, InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
+import { accounts } from './accounts.ts';
+import { alerts } from './alerts.ts';
+import { branches, companies, departments, sites, teams } from './companies.ts';
+import { corrections } from './corrections.ts';
+import { exportFiles } from './exports.ts';
+import { history } from './history.ts';
+import { invites, members } from './members.ts';
+import { policies } from './policies.ts';
+import { punches } from './punches.ts';
+import { shifts } from './shifts.ts';
+import { status } from './status.ts';
+
+export * from './accounts.ts';
+export * from './alerts.ts';
+export * from './companies.ts';
+export * from './corrections.ts';
+export * from './days.ts';
+export * from './exports.ts';
+export * from './history.ts';
+export * from './members.ts';
+export * from './policies.ts';
+export * from './problem.ts';
+export * from './punches.ts';
+export * from './route.ts';
+export * from './shifts.ts';
+export * from './status.ts';
+export * from './values.ts';
+
+export const contract = {
+  accounts,
+  companies,
+  branches,
+  sites,
+  departments,
+  teams,
+  policies,
+  invites,
+  members,
+  punches,
+  history,
+  corrections,
+  shifts,
+  status,
+  alerts,
+  exports: exportFiles,
+};
+
+export type Api = ContractRouterClient<typeof contract>;
+export type Inputs = InferContractRouterInputs<typeof contract>;
+export type Outputs = InferContractRouterOutputs<typeof contract>;

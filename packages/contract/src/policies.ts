@@ -1,0 +1,54 @@
+import { PRESET_NAMES, ROUNDING_STEPS, WEEKDAYS } from '@timekeeping/rules';
+import * as v from 'valibot';
+import { route } from './route.ts';
+import { Done, Id, InCompany, LocalDate, LocalTime, wholeNumber } from './values.ts';
+
+export const Preset = v.picklist(PRESET_NAMES, `Use one of ${PRESET_NAMES.join(', ')}`);
+
+export const Policy = v.object({
+  graceMin: wholeNumber(0, 60),
+  missingPunchHour: wholeNumber(0, 23),
+  dailyOvertimeAfterMin: v.nullable(wholeNumber(0, 1440)),
+  weeklyOvertimeAfterMin: v.nullable(wholeNumber(0, 10_080)),
+  doubleTimeAfterMin: v.nullable(wholeNumber(0, 1440)),
+  seventhDay: v.boolean(),
+  weekStart: v.picklist(WEEKDAYS, 'Use a weekday in lower case'),
+  workdayStart: v.nullable(LocalTime),
+  paidBreakUpToMin: wholeNumber(0, 240),
+  roundToMin: v.picklist(ROUNDING_STEPS, `Use one of ${ROUNDING_STEPS.join(', ')}`),
+  longStintMin: wholeNumber(60, 2880),
+});
+
+export const PolicyFields = v.partial(Policy);
+
+/** Strict, because a misspelt field would otherwise leave wages under the old rule without a word. */
+export const PolicyChange = v.strictObject(
+  {
+    ...InCompany,
+    ...PolicyFields.entries,
+    effectiveFrom: v.optional(LocalDate),
+    branchId: v.nullish(Id),
+  },
+  'Not a policy field',
+);
+
+export const policies = {
+  change: route('PUT', '/companies/{companyId}/policy', 'Change the named policy fields from a date on')
+    .input(PolicyChange)
+    .output(Done),
+  get: route('GET', '/companies/{companyId}/policy', 'The policy in force today, and every dated change')
+    .input(v.object({ ...InCompany, branchId: v.optional(Id) }))
+    .output(
+      v.object({
+        policy: Policy,
+        changes: v.array(
+          v.object({
+            branchId: v.nullable(v.string()),
+            /** Null for the policy that the company or branch was created with. */
+            effectiveFrom: v.nullable(v.string()),
+            fields: PolicyFields,
+          }),
+        ),
+      }),
+    ),
+};

@@ -1,0 +1,74 @@
+import { isLocalDate, isTimeZone, PUNCH_TYPES, ROLES } from '@timekeeping/rules';
+import * as v from 'valibot';
+
+// PostgreSQL cannot store NUL, and UTF-8 cannot store half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+export const text = (maxLength: number) =>
+  v.pipe(
+    v.string('Enter some text'),
+    v.maxLength(maxLength, `Use at most ${maxLength} characters`),
+    v.check((value) => !UNSTORABLE.test(value), 'Remove the unreadable characters'),
+    v.trim(),
+  );
+
+export const wholeNumber = (min: number, max: number) => {
+  const message = `Enter a whole number from ${min} to ${max}`;
+  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+};
+
+export const Id = v.pipe(text(64), v.nonEmpty('Choose one'));
+/** An id that the client makes, so that sending it again changes nothing. */
+export const ClientId = v.pipe(v.string('Use a UUID'), v.uuid('Use a UUID'), v.toLowerCase());
+export const Secret = v.pipe(text(200), v.nonEmpty('The link is incomplete'));
+
+export const Name = v.pipe(text(120), v.nonEmpty('Enter a name'));
+export const Email = v.pipe(text(254), v.toLowerCase(), v.rfcEmail('Enter an e-mail address, like ana@example.com'));
+export const NOTE_MAX_LENGTH = 500;
+export const Note = text(NOTE_MAX_LENGTH);
+export const Reason = v.pipe(text(500), v.minLength(5, 'Give a reason of at least 5 characters'));
+
+export const Role = v.picklist(ROLES, `Use one of ${ROLES.join(', ')}`);
+export const PunchType = v.picklist(PUNCH_TYPES, `Use one of ${PUNCH_TYPES.join(', ')}`);
+
+// From 1970, since that is what a phone says when its clock has been reset.
+const isUsableDate = (date: string) => isLocalDate(date) && date >= '1970' && date < '3000';
+
+export const LocalDate = v.pipe(
+  v.string('Choose a date'),
+  v.isoDate('Use a date like 2026-03-02'),
+  v.check(isUsableDate, 'That date does not exist'),
+);
+export const LocalTime = v.pipe(v.string('Choose a time'), v.isoTime('Use a time like 09:30'));
+export const TimeZone = v.pipe(text(64), v.check(isTimeZone, 'Use a time zone like Europe/Madrid'));
+
+const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, like 2026-03-02T08:58:11Z';
+/** ISO 8601 on the wire, milliseconds in the service. */
+export const InstantIn = v.pipe(
+  v.string(INSTANT_MESSAGE),
+  v.isoTimestamp(INSTANT_MESSAGE),
+  v.check((time) => isUsableDate(time.slice(0, 10)) && !Number.isNaN(Date.parse(time)), 'That time does not exist'),
+  v.transform(Date.parse),
+);
+/** Milliseconds in the service, ISO 8601 on the wire. */
+export const InstantOut = v.pipe(
+  v.number(),
+  v.transform((instant) => new Date(instant).toISOString()),
+  v.string(),
+  v.metadata({ format: 'date-time' }),
+);
+
+const between = (min: number, max: number) => {
+  const message = `Enter a number from ${min} to ${max}`;
+  return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
+};
+export const Latitude = between(-90, 90);
+export const Longitude = between(-180, 180);
+export const AccuracyM = between(0, 40_000_000);
+export const RadiusM = wholeNumber(50, 2000);
+
+export const Done = v.object({ ok: v.literal(true) });
+export const Created = v.object({ id: v.string() });
+
+export const InCompany = { companyId: Id };
+export const OfMembership = { membershipId: Id };
