@@ -1,0 +1,54 @@
+import type { EpochDay } from './dates.ts';
+import type { Instant, PayPiece } from './model.ts';
+import type { PlannedShift } from './schedule.ts';
+import { compareText } from './sorted.ts';
+import type { JudgedPunch, Place, PlacedStint } from './stint-day.ts';
+
+/** One date at one branch while it is being worked out. Each rule fills in its part. */
+export interface DaySheet extends Place {
+  stints: PlacedStint[];
+  /** Stints at other branches that were worked for one of this day's shifts. */
+  guests: PlacedStint[];
+  shifts: PlannedShift[];
+  punches: JudgedPunch[];
+  paidMs: number;
+  pay: PayPiece[];
+  late: boolean;
+  /** From when the person is absent, unless a stint turns up. */
+  absentAt: Instant | null;
+  /** The latest day whose figures or flags can depend on this day's punches, weekly rules aside. */
+  reach: EpochDay;
+  resumeAt: Instant | null;
+}
+
+export class DaySheets {
+  private readonly byDay = new Map<EpochDay, DaySheet[]>();
+  private readonly sheets: DaySheet[] = [];
+
+  at({ branchId, day }: Place): DaySheet {
+    const sameDay = this.byDay.get(day) ?? [];
+    for (const sheet of sameDay) if (sheet.branchId === branchId) return sheet;
+    const sheet: DaySheet = {
+      branchId,
+      day,
+      stints: [],
+      guests: [],
+      shifts: [],
+      punches: [],
+      paidMs: 0,
+      pay: [],
+      late: false,
+      absentAt: null,
+      reach: day,
+      resumeAt: null,
+    };
+    this.byDay.set(day, [...sameDay, sheet]);
+    this.sheets.push(sheet);
+    return sheet;
+  }
+
+  /** By date and then branch. */
+  all(): readonly DaySheet[] {
+    return this.sheets.sort((a, b) => a.day - b.day || compareText(a.branchId, b.branchId));
+  }
+}
