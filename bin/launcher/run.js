@@ -19,8 +19,19 @@ export function run(program, args, options) {
   return new Promise((resolve, reject) => {
     /** @param {string} reason */
     const fail = (reason) => reject(new SetupError(`"${[program, ...args].join(' ')}" failed (${reason}).`));
-    spawn(program, args, { stdio: ['ignore', 2, 2], ...options })
-      .on('error', (error) => fail(error.message))
-      .on('exit', (code, signal) => (code === 0 ? resolve() : fail(signal || `exit code ${code}`)));
+    const child = spawn(program, args, { stdio: ['ignore', 2, 2], ...options });
+    // An install or a build that outlived this process would go on writing after its lock is free.
+    /** @param {NodeJS.Signals} signal */
+    const stopBoth = (signal) => {
+      child.kill(signal);
+      process.kill(process.pid, signal);
+    };
+    process.once('SIGTERM', stopBoth);
+    child.on('error', (error) => fail(error.message));
+    child.on('close', (code, signal) => {
+      process.off('SIGTERM', stopBoth);
+      if (code === 0) resolve();
+      else fail(signal || `exit code ${code}`);
+    });
   });
 }

@@ -1,0 +1,24 @@
+// Usage: node scripts/build/server.js OUTPUT_FOLDER
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { root } from '../checkout/project.js';
+
+await build({
+  absWorkingDir: root,
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts'],
+  outdir: process.argv[2],
+  bundle: true,
+  splitting: true,
+  // apps/server/src/paths.ts relies on every chunk lying beside the entry points.
+  chunkNames: '[name]-[hash]',
+  format: 'esm',
+  platform: 'node',
+  target: 'node22.13',
+  external: Object.keys(manifest.dependencies),
+  // Bundled CommonJS libraries still `require` Node's own modules.
+  banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
+  logLevel: 'warning',
+}).catch(() => {
+  // esbuild has printed what is wrong.
+  process.exitCode = 1;
+});
