@@ -92,7 +92,7 @@ function idOfNobody(kind) {
   return Number(execFileSync('id', [kind, 'nobody'], { encoding: 'utf8' }));
 }
 
-async function freePort() {
+export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = /** @type {import('node:net').AddressInfo} */ (server.address());
