@@ -32,7 +32,7 @@ const SETTINGS = [
 ];
 
 /** The folder of PostgreSQL's server programs: Debian's (which are not on PATH), those on PATH, or conda-forge's. */
-export async function findPostgres() {
+async function findPostgres() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
   const debian = versions.sort((a, b) => Number(b) - Number(a)).map((version) => join(DEBIAN_VERSIONS, version, 'bin'));
   const initdb =

@@ -7,14 +7,18 @@ import { withScratchFolder } from '../checkout/scratch.js';
 import { startPostgres } from './postgres.js';
 import { addUp, countsOf } from './totals.js';
 
+// Both runners leave one core idle by default, which is half of a small machine.
+const ALL_CORES = '--maxWorkers=100%';
+
 /** Each runs its tests and writes a JSON report. @type {Record<string, (report: string) => Promise<void>>} */
 const RUNNERS = {
   async vitest(report) {
     const projects = (await canRunPostgres()) ? [] : ['--project=!postgres'];
     const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`];
-    await runTool('vitest', ['run', ...projects, ...reporters], { stdio: 'inherit' });
+    await runTool('vitest', ['run', ALL_CORES, ...projects, ...reporters], { stdio: 'inherit' });
   },
-  jest: (report) => runTool('jest', ['--ci', '--json', `--outputFile=${report}`], { cwd: mobile, stdio: 'inherit' }),
+  jest: (report) =>
+    runTool('jest', ['--ci', ALL_CORES, '--json', `--outputFile=${report}`], { cwd: mobile, stdio: 'inherit' }),
   playwright: (report) =>
     runTool('playwright', ['test', '--reporter=list,json'], {
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
