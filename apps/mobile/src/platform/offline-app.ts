@@ -1,0 +1,4 @@
+/** An installed app opens offline and keeps its files by itself. */
+export function installOfflineApp(): void {}
+
+export function keepStorage(): void {}

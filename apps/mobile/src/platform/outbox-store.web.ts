@@ -1,0 +1,39 @@
+import { type IDBPDatabase, openDB } from 'idb';
+import type { OutboxStore, Row } from './ports';
+import { rowChanges } from './row-changes';
+
+const STORE = 'outbox';
+
+function upgrade(db: IDBPDatabase, oldVersion: number): void {
+  if (oldVersion < 1) db.createObjectStore(STORE, { keyPath: ['owner', 'item.id'] }).createIndex('owner', 'owner');
+}
+
+export function openOutboxStore<Item extends Row>(name: string): OutboxStore<Item> {
+  const inOrder = (rows: { item: Item }[]) => rows.map(({ item }) => item).sort((a, b) => a.seq - b.seq);
+
+  // Safari drops the connections of a tab in the background, and an open one would block a newer tab's upgrade.
+  async function connected<Result>(task: (db: IDBPDatabase) => Promise<Result>): Promise<Result> {
+    const db = await openDB(name, 1, { upgrade });
+    return task(db).finally(() => db.close());
+  }
+
+  return {
+    read: (owner) => connected(async (db) => inOrder(await db.getAllFromIndex(STORE, 'owner', owner))),
+    update: (owner, revise) =>
+      connected(async (db) => {
+        const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+        const write = async () => {
+          const before = inOrder(await store.index('owner').getAll(owner));
+          const after = revise(before);
+          const { written, removed } = rowChanges(before, after);
+          await Promise.all([
+            ...removed.map(({ id }) => store.delete([owner, id])),
+            ...written.map((item) => store.put({ owner, item })),
+          ]);
+          return after;
+        };
+        const [after] = await Promise.all([write(), done]);
+        return after;
+      }),
+  };
+}

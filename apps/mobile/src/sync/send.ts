@@ -1,0 +1,48 @@
+import type { Api } from '@timekeeping/contract';
+import type { Instant } from '@timekeeping/rules';
+import { isRefusal, unreachable } from '@/data/errors';
+import type { CorrectionItem, NoteItem, PunchItem } from './items';
+import type { Verdict } from './ledger';
+
+// An item counts as delivered only on an answer that names it: a Wi-Fi sign-in page answers 200 to anything.
+
+const iso = (instant: Instant) => new Date(instant).toISOString();
+
+/** The server judges each punch alone, so an error of the whole call says nothing of any, and they all stay queued. */
+export async function sendPunches(api: Api, batch: readonly PunchItem[], now: Instant) {
+  const answer = await api.punches.upload({
+    sentAt: iso(now),
+    punches: batch.map(({ id, membershipId, type, at, note, restart, fix }) => ({
+      id,
+      membershipId,
+      type,
+      deviceTime: iso(at),
+      note,
+      restart,
+      ...fix,
+    })),
+  });
+  const results = new Map(answer?.results?.map((result) => [result.id, result]));
+  const verdicts = batch.map(({ id }): Verdict => {
+    const result = results.get(id);
+    if (!result) throw unreachable();
+    const { state, code = 'NOT_PERMITTED', message = '' } = result;
+    return state === 'refused' ? { id, code, message } : { id, held: state === 'held' };
+  });
+  return { verdicts, dataEpoch: answer.dataEpoch };
+}
+
+export async function sendOne(api: Api, item: NoteItem | CorrectionItem): Promise<Verdict> {
+  const { id } = item;
+  try {
+    const confirmed =
+      item.kind === 'note'
+        ? (await api.punches.setNote({ id: item.punchId, note: item.note, editedAt: iso(item.at) }))?.ok === true
+        : (await api.corrections.create({ ...item.request, id }))?.id === id;
+    if (!confirmed) throw unreachable();
+    return { id, held: false };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return { id, code: error.code, message: error.message };
+  }
+}
