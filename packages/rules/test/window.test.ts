@@ -1,0 +1,99 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { addDays, DAY, derive, HOUR, instantOf, PRESETS, shiftSpan, windowFor } from '../src/index.ts';
+import { anyPunch, anyTimesheet, branchId, policy, runs, shiftAt, upTo, utcDate } from './arbitraries.ts';
+import { at, branch, derived, everyDay } from './timesheet.ts';
+
+/** What a store of days does after a change: it loads no more than the window asks for. */
+function refresh(stored, sheet, touchedAt: number) {
+  const changedAt = Math.min(touchedAt, sheet.now, stored.nextChangeAt ?? sheet.now);
+  const { fromDate, resumeBy } = windowFor(changedAt, sheet.rulebook);
+  const resume = stored.days.findLast(({ date, resumeAt }) => date <= resumeBy && resumeAt !== null);
+  const horizon = addDays(utcDate(sheet.now), 2);
+  const dates = sheet.shifts.map(({ date }) => date).sort();
+  const lastDate = dates.find((date) => date > horizon) ?? horizon;
+  const fresh = derive({
+    ...sheet,
+    punches: sheet.punches.filter(({ deviceTime }) => !resume || deviceTime >= resume.resumeAt),
+    shifts: sheet.shifts.filter(({ date }) => date <= lastDate && (!resume || date >= addDays(resume.date, -1))),
+  });
+  const kept = stored.days.filter(({ date }) => date < fromDate);
+  return { resumed: !!resume, ...fresh, days: [...kept, ...fresh.days.filter(({ date }) => date >= fromDate)] };
+}
+
+const startOf = (shift, { rulebook }) => shiftSpan(shift, rulebook.get(shift.branchId).timeZone).start;
+const nth = (items, index: number) => items[index % items.length];
+
+// Each makes its change to the sheet and returns the earliest instant that it touched.
+function addPunch(sheet, id, make, deviceTime) {
+  const made = make(id, deviceTime);
+  sheet.punches.push({ ...made, serverTime: Math.min(made.serverTime, sheet.now) });
+  return deviceTime;
+}
+const anyChange = fc.oneof(
+  fc.tuple(anyPunch, upTo(24 * 24)).map(([make, hours]) => (sheet, id) => {
+    return addPunch(sheet, id, make, sheet.now + 10 * DAY - hours * HOUR);
+  }),
+  fc.tuple(anyPunch, upTo(999), fc.constantFrom(0, 30_000, 48 * HOUR)).map(([make, index, after]) => (sheet, id) => {
+    return addPunch(sheet, id, make, (nth(sheet.punches, index)?.deviceTime ?? sheet.now) + after);
+  }),
+  upTo(999).map((index) => (sheet) => {
+    const target = nth(sheet.punches, index);
+    if (target) target.voided = true;
+    return target?.deviceTime ?? sheet.now;
+  }),
+  fc.tuple(branchId, upTo(24), upTo(23), upTo(23)).map(([where, days, hour, hours]) => (sheet, id) => {
+    sheet.shifts.push(shiftAt(id, where, addDays(utcDate(sheet.now), 10 - days), hour, hours));
+    return startOf(sheet.shifts.at(-1), sheet);
+  }),
+  upTo(999).map((index) => (sheet) => {
+    const [removed] = sheet.shifts.splice(index % sheet.shifts.length, 1);
+    return removed ? startOf(removed, sheet) : sheet.now;
+  }),
+  upTo(5 * 24).map((hours) => (sheet) => {
+    sheet.now += hours * HOUR;
+    return sheet.now;
+  }),
+  fc.tuple(branchId, policy, upTo(14)).map(([where, policy, days]) => (sheet) => {
+    const { timeZone, policies } = sheet.rulebook.get(where);
+    const effectiveFrom = addDays(utcDate(sheet.now), 3 - days);
+    const earlier = policies.filter((dated) => dated.effectiveFrom < effectiveFrom);
+    sheet.rulebook.set(where, { timeZone, policies: [...earlier, { effectiveFrom, policy }] });
+    return instantOf(effectiveFrom, '00:00', timeZone);
+  }),
+);
+
+test('deriving only the window after each change equals deriving everything', () => {
+  const tally = { changes: 0, resumed: 0 };
+  const changes = fc.array(anyChange, { minLength: 15, maxLength: 15 });
+  const property = fc.property(anyTimesheet, changes, (original, steps) => {
+    const sheet = structuredClone(original);
+    let stored = derive(sheet);
+    for (const [step, change] of steps.entries()) {
+      const { resumed, ...refreshed } = refresh(stored, sheet, change(sheet, `new${step}`));
+      const full = derive(sheet);
+      if (JSON.stringify(refreshed) !== JSON.stringify(full)) expect(refreshed).toStrictEqual(full);
+      stored = refreshed;
+      tally.changes++;
+      if (resumed) tally.resumed++;
+    }
+  });
+  fc.assert(property, runs(250));
+  // A window that always fell back to everything would pass the property and prove nothing.
+  expect(tally.resumed / tally.changes).toBeGreaterThan(0.5);
+});
+
+test.each([
+  ['standard', '2026-03-09'],
+  ['ca-ontario', '2026-03-08'],
+  ['us-california', '2026-03-07'],
+])('under %s a Saturday punch goes back no further than its rules need', (preset, resumeBy) => {
+  const rulebook = new Map([['a', branch('UTC', PRESETS[preset])]]);
+  expect(windowFor(at('03-14 09:00Z'), rulebook)).toEqual({ fromDate: '2026-03-10', resumeBy });
+});
+
+test('every ordinary day and night can be resumed from', () => {
+  const punches = `${everyDay('03-02 03-03', '09:00', '17:00')}, 03-04 22:00 in, 03-05 06:00 out, 22:00 in`;
+  const { days } = derived({ punches, policy: PRESETS['us-california'] });
+  expect(days.map(({ resumeAt }) => resumeAt)).toEqual(days.map(({ firstIn }) => firstIn));
+});
