@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { fromConda } from './programs.js';
 import { progress, SetupError } from './run.js';
 
-const MINIMUM = { major: 22, minor: 13 };
+// Node 22.14 and 23.6 brought it. Without it, better-sqlite3 crashes the process with no message.
+const MINIMUM_NODE_API = 10;
 /** @type {NodeJS.Signals[]} */
 const FORWARDED_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const PARENT_CHECK_MS = 100;
@@ -13,8 +14,7 @@ const PARENT_CHECK_MS = 100;
  */
 export function launch(main) {
   stopWithParent();
-  const [major = 0, minor = 0] = process.versions.node.split('.').map(Number);
-  const isNewEnough = major > MINIMUM.major || (major === MINIMUM.major && minor >= MINIMUM.minor);
+  const isNewEnough = Number(process.versions.napi) >= MINIMUM_NODE_API;
   (isNewEnough ? main(process.argv.slice(2)) : runAgainUnderNewerNode()).catch((error) => {
     if (!(error instanceof SetupError)) throw error;
     progress(error.message);
@@ -26,7 +26,7 @@ async function runAgainUnderNewerNode() {
   const node = await fromConda('node', {
     spec: 'nodejs=24',
     folder: 'node24',
-    advice: `Timekeeping needs Node ${MINIMUM.major}.${MINIMUM.minor} or newer, and this is ${process.version}. Install Node 24 (https://nodejs.org).`,
+    advice: `Timekeeping needs Node 22.14 or newer, and this is ${process.version}. Install Node 24 (https://nodejs.org).`,
   });
   const child = spawn(node, process.argv.slice(1), {
     stdio: 'inherit',

@@ -13,7 +13,7 @@ await build({
   chunkNames: '[name]-[hash]',
   format: 'esm',
   platform: 'node',
-  target: 'node22.13',
+  target: 'node22.14',
   external: Object.keys(manifest.dependencies),
   // Bundled CommonJS libraries still `require` Node's own modules.
   banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
