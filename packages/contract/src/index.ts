@@ -13,6 +13,7 @@ import { status } from './status.ts';
 
 export * from './accounts.ts';
 export * from './alerts.ts';
+export * from './calculate.ts';
 export * from './companies.ts';
 export * from './corrections.ts';
 export * from './days.ts';
