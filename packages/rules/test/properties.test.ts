@@ -8,26 +8,26 @@ import { branch, punch } from './timesheet.ts';
 const holds = (check, times = 200) => fc.assert(fc.property(anyTimesheet, check), runs(times));
 const shuffled = (items) => fc.shuffledSubarray(items, { minLength: items.length });
 
-test('the order of arrival never matters', () => {
+test('the order of arrival never matters', async () => {
   const reordered = anyTimesheet.chain((sheet) =>
     fc.tuple(fc.constant(sheet), shuffled(sheet.punches), shuffled(sheet.shifts)),
   );
   const property = fc.property(reordered, ([sheet, punches, shifts]) => {
     expect(JSON.stringify(derive({ ...sheet, punches, shifts }))).toBe(JSON.stringify(derive(sheet)));
   });
-  fc.assert(property, runs(200));
+  await fc.assert(property, runs(200));
 });
 
-test('deriving twice changes nothing, in the result or in what it was given', () => {
-  holds((sheet) => {
+test('deriving twice changes nothing, in the result or in what it was given', async () => {
+  await holds((sheet) => {
     const before = JSON.stringify([sheet, ...sheet.rulebook]);
     expect(JSON.stringify(derive(sheet))).toBe(JSON.stringify(derive(sheet)));
     expect(JSON.stringify([sheet, ...sheet.rulebook])).toBe(before);
   });
 });
 
-test('the buckets add up, and the pieces explain them', () => {
-  holds((sheet) => {
+test('the buckets add up, and the pieces explain them', async () => {
+  await holds((sheet) => {
     for (const { workedMin, regularMin, overtimeMin, doubleTimeMin, pay } of derive(sheet).days) {
       expect(regularMin + overtimeMin + doubleTimeMin).toBe(workedMin);
       expect(pay.reduce((sum, { minutes }) => sum + minutes, 0)).toBe(workedMin);
@@ -36,8 +36,8 @@ test('the buckets add up, and the pieces explain them', () => {
   });
 });
 
-test('every punch is shown under exactly one day, and every day has a stint or a flag', () => {
-  holds((sheet) => {
+test('every punch is shown under exactly one day, and every day has a stint or a flag', async () => {
+  await holds((sheet) => {
     const { days } = derive(sheet);
     const shown = days.flatMap(({ punches }) => punches.map(({ id }) => id));
     expect(shown.sort()).toEqual(sheet.punches.map(({ id }) => id).sort());
@@ -45,8 +45,8 @@ test('every punch is shown under exactly one day, and every day has a stint or a
   });
 });
 
-test('the status follows the last counted punch', () => {
-  holds((sheet) => {
+test('the status follows the last counted punch', async () => {
+  await holds((sheet) => {
     const { days, status } = derive(sheet);
     const counted = days.flatMap(({ punches }) => punches.filter(({ state }) => state === 'counted'));
     const lastAt = Math.max(...counted.map(({ at }) => at));
@@ -55,8 +55,8 @@ test('the status follows the last counted punch', () => {
   });
 });
 
-test('time alone changes nothing before nextChangeAt', () => {
-  holds((sheet) => {
+test('time alone changes nothing before nextChangeAt', async () => {
+  await holds((sheet) => {
     const { days, nextChangeAt } = derive(sheet);
     expect(nextChangeAt ?? Number.POSITIVE_INFINITY).toBeGreaterThan(sheet.now);
     const later = derive({ ...sheet, now: (nextChangeAt ?? sheet.now + 400 * DAY) - 1 });
@@ -64,7 +64,7 @@ test('time alone changes nothing before nextChangeAt', () => {
   });
 });
 
-test('the minutes agree with a count made a minute at a time', () => {
+test('the minutes agree with a count made a minute at a time', async () => {
   const property = fc.property(anyTimesheet, upTo(1), (sheet, pick) => {
     // The oracle reads the clock face, so it gets one week start and a boundary that no clock change skips or repeats.
     const { weekStart } = sheet.rulebook.get(pick ? 'a' : 'b').policies[0].policy;
@@ -79,7 +79,7 @@ test('the minutes agree with a count made a minute at a time', () => {
     const { days } = derive({ ...sheet, punches, rulebook });
     expect(days).toMatchObject(minuteByMinute(days, rulebook));
   });
-  fc.assert(property, runs(100));
+  await fc.assert(property, runs(100));
 });
 
 // Anything quadratic would run into the test's time limit.

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, DAY, derive, HOUR, instantOf, PRESETS, shiftSpan, windowFor } from '../src/index.ts';
 import { anyPunch, anyTimesheet, branchId, policy, runs, shiftAt, upTo, utcDate } from './arbitraries.ts';
-import { at, branch, derived, everyDay } from './timesheet.ts';
+import { at, branch, derived, everyDay, timesheet } from './timesheet.ts';
 
 /** What a store of days does after a change: it loads no more than the window asks for. */
 function refresh(stored, sheet, touchedAt: number) {
@@ -63,7 +63,7 @@ const anyChange = fc.oneof(
   }),
 );
 
-test('deriving only the window after each change equals deriving everything', () => {
+test('deriving only the window after each change equals deriving everything', async () => {
   const tally = { changes: 0, resumed: 0 };
   const changes = fc.array(anyChange, { minLength: 15, maxLength: 15 });
   const property = fc.property(anyTimesheet, changes, (original, steps) => {
@@ -78,9 +78,64 @@ test('deriving only the window after each change equals deriving everything', ()
       if (resumed) tally.resumed++;
     }
   });
-  fc.assert(property, runs(250));
+  await fc.assert(property, runs(250));
   // A window that always fell back to everything would pass the property and prove nothing.
   expect(tally.resumed / tally.changes).toBeGreaterThan(0.5);
+});
+
+test('deriving from any resumeAt gives the later days as before', async () => {
+  const property = fc.property(anyTimesheet, (sheet) => {
+    // Counting on from earlier workdays and weeks is the window's part, so overtime is left out here.
+    const after = (date, { days }) =>
+      JSON.stringify(days.filter((day) => day.date > date).map((day) => [day.punches, day.stints, day.flags]));
+    const full = derive(sheet);
+    for (const { date, resumeAt } of full.days.filter((day) => day.resumeAt !== null)) {
+      const punches = sheet.punches.filter(({ deviceTime }) => deviceTime >= resumeAt);
+      const shifts = sheet.shifts.filter((shift) => shift.date >= addDays(date, -1));
+      expect(after(date, derive({ ...sheet, punches, shifts }))).toBe(after(date, full));
+    }
+  });
+  await fc.assert(property, runs(150));
+});
+
+const weekly = (weekStart) => ({ weekStart, weeklyOvertimeAfterMin: 300, seventhDay: true });
+const farApart = new Map(Object.entries({ a: branch('Pacific/Pago_Pago'), b: branch('Pacific/Kiritimati') }));
+
+// Too rare for the random histories to meet on every run.
+test.each([
+  {
+    name: 'a day that begins in the workday of two days before',
+    policy: { workdayStart: '23:30' },
+    shifts: '03-04 01:00-09:00',
+    punches: '03-02 23:40 in, 03-03 07:40 out, 14:00 in, 15:00 out, 22:30 in, 03-04 09:00 out',
+  },
+  {
+    name: 'a week that holds the seventh day of another branch’s week',
+    rulebook: new Map(Object.entries({ a: branch('UTC', weekly('monday')), b: branch('UTC', weekly('sunday')) })),
+    punches: `${everyDay('03-02 03-03 03-04 03-05 03-06 03-07 03-08', '09:00', '14:00')}, 03-13 09:00 in @b, 12:00 out`,
+  },
+  {
+    name: 'an in at the instant of an out',
+    punches: '03-02 07:00 in, 03-03 09:00 out, 09:00 in, 03-04 09:00 out, 10:00 in, 17:00 out',
+  },
+  {
+    name: 'a shift that is still running two dates later in another zone',
+    rulebook: farApart,
+    shifts: '03-02 20:00-19:00, 03-04 04:00-05:00 @b',
+    punches: '03-04 04:00 in @b, 04:30 out @b, 19:30 in @b, 23:30 out @b, 03-05 00:30 in @b, 01:00 out @b',
+  },
+  {
+    name: 'a later date that starts sooner in another zone',
+    rulebook: farApart,
+    shifts: '03-20 22:00-23:00, 03-21 06:00-07:00 @b',
+    now: '03-02 12:00',
+  },
+])('every window equals the whole with $name', (story) => {
+  const sheet = timesheet(story);
+  const full = derive(sheet);
+  for (let touchedAt = at('03-02 00:00'); touchedAt < at('03-22 00:00'); touchedAt += DAY) {
+    expect(refresh(full, sheet, touchedAt)).toMatchObject(full);
+  }
 });
 
 test.each([

@@ -48,14 +48,14 @@ function agreesWithTemporal(instant: number, zone: string, wallShiftMin: number)
   expect(instantsOf(date, time, zone)).toEqual([...new Set(real.map((zoned) => zoned.epochMilliseconds))]);
 }
 
-test('every zone agrees with Temporal around its changes of the clocks', () => {
+test('every zone agrees with Temporal around its changes of the clocks', async () => {
   const zone = fc.noBias(fc.constantFrom(...Intl.supportedValuesOf('timeZone')));
   const property = fc.property(zone, upTo(40), upTo(16), upTo(16), (name, years, quarters, wallQuarters) => {
     const from = Temporal.PlainDate.from(`${1995 + years}-06-01`).toZonedDateTime(name);
     const change = (from.getTimeZoneTransition('next') ?? from).epochMilliseconds;
     agreesWithTemporal(change + (quarters - 8) * 15 * MINUTE - (years % 2), name, (wallQuarters - 8) * 15);
   });
-  fc.assert(property, runs(600));
+  await fc.assert(property, runs(600));
 });
 
 test('the day that Samoa skipped agrees with Temporal', () => {
