@@ -24,6 +24,7 @@ export * from './policies.ts';
 export * from './problem.ts';
 export * from './punches.ts';
 export * from './route.ts';
+export * from './search.ts';
 export * from './shifts.ts';
 export * from './status.ts';
 export * from './values.ts';

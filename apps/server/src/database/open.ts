@@ -1,0 +1,45 @@
+import { join } from 'node:path';
+import { createPostgresStore, createSqliteStore, type Db, migrate, type Store } from '@timekeeping/service';
+import { connectSqlite } from './sqlite.ts';
+
+/** Where an installation keeps its data. With `databaseUrl`, the folder has only its key and files. */
+export interface DataLocation {
+  dataDir: string;
+  databaseUrl: string | undefined;
+}
+
+export const sqliteFileIn = (dataDir: string) => join(dataDir, 'timekeeping.db');
+
+async function connect({ dataDir, databaseUrl }: DataLocation, readonly: boolean): Promise<Db> {
+  if (!databaseUrl) return connectSqlite(sqliteFileIn(dataDir), { readonly });
+  return (await import('./postgres.ts')).connectPostgres(databaseUrl);
+}
+
+/** Opens the database and brings its schema up to date. */
+export async function openStore(location: DataLocation): Promise<Store & { close(): Promise<void> }> {
+  const writer = await connect(location, false);
+  try {
+    await migrate(writer);
+  } catch (error) {
+    await writer.destroy();
+    throw error;
+  }
+  if (location.databaseUrl) return { ...createPostgresStore(writer), close: () => writer.destroy() };
+
+  const reader = await connect(location, true);
+  return {
+    ...createSqliteStore(writer, reader, setImmediate),
+    async close() {
+      await reader.destroy();
+      // Last, so that it can fold the write-ahead log into the database file.
+      await writer.destroy();
+    },
+  };
+}
+
+/** Runs a long read on a connection of its own, which sees one moment of the data throughout. */
+export async function readSnapshot<Result>(location: DataLocation, read: (db: Db) => Promise<Result>) {
+  const db = await connect(location, true);
+  const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  return snapshot.execute(read).finally(() => db.destroy());
+}

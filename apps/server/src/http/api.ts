@@ -1,0 +1,74 @@
+import cookie from '@fastify/cookie';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import { ORPCError, onError } from '@orpc/server';
+import { API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contract';
+import { type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Installation } from '../installation.ts';
+import { version } from '../paths.ts';
+import { SERVER_FAULT, sendProblem } from './errors.ts';
+
+const COOKIE = 'timekeeping_session';
+
+/** No other site can make a browser send the header, so it also keeps them from using the cookie. */
+function sessionCookie(request: FastifyRequest, reply: FastifyReply, publicUrl: string): RequestContext['cookie'] {
+  if (!(COOKIE_SESSION_HEADER in request.headers)) return undefined;
+  const secure = publicUrl.startsWith('https:') || request.protocol === 'https';
+  const options = { path: `${API_PREFIX}/auth`, httpOnly: true, sameSite: 'strict', secure } as const;
+  return {
+    read: () => request.server.parseCookie(request.headers.cookie ?? '')[COOKIE],
+    write(token) {
+      const maxAge = token ? SESSION_IDLE_LIFETIME / 1000 : 0;
+      reply.header('set-cookie', request.server.serializeCookie(COOKIE, token ?? '', { ...options, maxAge }));
+    },
+  };
+}
+
+export async function apiRoutes(app: FastifyInstance, { service }: { service: Installation }) {
+  await app.register(cookie, { hook: false });
+
+  // Many clients name JSON as the type of a request that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, {}),
+  );
+
+  const handler = new OpenAPIHandler(router, {
+    customErrorResponseBodyEncoder: ({ status, code, message, data }) =>
+      status === 500 ? { ...SERVER_FAULT, status, defined: false } : { code, message, data, status, defined: false },
+    clientInterceptors: [
+      onError((err, { path }) => {
+        if (err instanceof ORPCError && err.status < 500) return;
+        // An output's validation error carries the output, which may be personal.
+        const { name, message, stack } = err as Error;
+        app.log.error({ err: { name, message, stack }, operation: path.join('.') }, 'An operation failed');
+      }),
+    ],
+    rootInterceptors: [
+      async ({ next }) => {
+        const result = await next();
+        const wait =
+          result.response?.status === 429 && (result.response.body as ORPCError<string, { retryAfterSec?: number }>);
+        if (wait && result.response) result.response.headers['retry-after'] = String(wait.data?.retryAfterSec ?? 60);
+        return result;
+      },
+    ],
+  });
+
+  app.get('/health', async () => ({ status: 'ok', version }));
+  app.get('/openapi.json', async () => (await import('./openapi.ts')).openApiDocument);
+
+  app.all('/*', async (request, reply) => {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const context: RequestContext = {
+      service,
+      sessionId: token ? service.credentials.sessionIdOf(token) : null,
+      address: request.ip,
+      cookie: sessionCookie(request, reply, service.settings.publicUrl),
+    };
+    reply.header('cache-control', 'no-store');
+    const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
+    return matched ? reply : sendProblem(reply, problem('NOT_FOUND', { message: 'There is no such route.' }));
+  });
+}

@@ -1,0 +1,42 @@
+import helmet from '@fastify/helmet';
+import { API_PREFIX } from '@timekeeping/contract';
+import { TILE_ORIGINS } from '@timekeeping/service';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import type { Installation } from '../installation.ts';
+import type { Settings } from '../settings.ts';
+import { apiRoutes } from './api.ts';
+import { sendError } from './errors.ts';
+import { webApp } from './web.ts';
+
+/** Room for a full upload of punches, each with the longest note. */
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+export async function createHttpApp(service: Installation, settings: Settings, log: FastifyBaseLogger) {
+  const app = Fastify({
+    // Quiet below warnings: a line for each request would cost more than the request.
+    loggerInstance: log.child({}, { level: settings.logLevel === 'info' ? 'warn' : settings.logLevel }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:', 'blob:', ...Object.values(TILE_ORIGINS)],
+        frameAncestors: ["'none'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    // OpenStreetMap serves tiles only to pages that name their origin.
+    referrerPolicy: { policy: 'strict-origin' },
+    strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+  });
+  await app.register(apiRoutes, { prefix: API_PREFIX, service });
+  await app.register(webApp);
+  return app;
+}

@@ -1,0 +1,51 @@
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
+import type { Instant } from '@timekeeping/rules';
+import { createEventBus, loadDataEpoch, type Service } from '@timekeeping/service';
+import { v7 as uuid } from 'uuid';
+import { openStore } from './database/open.ts';
+import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
+import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
+import { filesIn } from './platform/files.ts';
+import { loadSecretKey } from './platform/secret-key.ts';
+import { taskRunnerFor } from './platform/task-runner.ts';
+import type { Settings } from './settings.ts';
+
+export interface InstallationOptions {
+  dataDir: string;
+  settings: Settings;
+  now?: () => Instant;
+}
+
+export interface Installation extends Service {
+  credentials: ServerCredentials;
+  close(): Promise<void>;
+}
+
+/** The service on this machine's data, with no HTTP and no jobs. */
+export async function openInstallation({
+  settings,
+  now = Date.now,
+  ...options
+}: InstallationOptions): Promise<Installation> {
+  const dataDir = resolve(options.dataDir);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const credentials = createCredentials(settings.secretKey ?? loadSecretKey(dataDir));
+  const location = { dataDir, databaseUrl: settings.databaseUrl };
+  const store = await openStore(location);
+  return {
+    store,
+    credentials,
+    events: createEventBus(),
+    files: filesIn(dataDir),
+    runTask: taskRunnerFor(location),
+    now,
+    newId: () => uuid(),
+    dataEpoch: await loadDataEpoch(store, uuid()),
+    settings: {
+      publicUrl: settings.publicUrl ?? `http://${DEFAULT_HOST}:${DEFAULT_PORT}`,
+      signUpOpen: settings.signUpOpen,
+    },
+    close: store.close,
+  };
+}

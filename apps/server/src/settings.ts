@@ -1,0 +1,37 @@
+import { describeIssue } from '@timekeeping/contract';
+import * as v from 'valibot';
+
+const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
+
+const Environment = v.object({
+  DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address'))),
+  TIMEKEEPING_PUBLIC_URL: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(isOrigin, 'Use an address with no path, like https://time.example.com'),
+      v.transform((url) => new URL(url).origin),
+    ),
+  ),
+  TIMEKEEPING_SIGN_UP: v.optional(v.picklist(['open', 'invite'], 'Use open or invite'), 'invite'),
+  TIMEKEEPING_SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'Use at least 32 random characters'))),
+  TIMEKEEPING_TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
+  TIMEKEEPING_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
+});
+
+export type Settings = ReturnType<typeof readSettings>;
+
+/** An empty setting is an unset one. A wrong one stops the start, and is named. */
+export function readSettings(environment: Record<string, string | undefined>) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = v.safeParse(Environment, given);
+  if (!parsed.success) throw new Error(parsed.issues.map(describeIssue).join('\n'));
+  const env = parsed.output;
+  return {
+    databaseUrl: env.DATABASE_URL,
+    publicUrl: env.TIMEKEEPING_PUBLIC_URL,
+    signUpOpen: env.TIMEKEEPING_SIGN_UP === 'open',
+    secretKey: env.TIMEKEEPING_SECRET_KEY,
+    trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
+    logLevel: env.TIMEKEEPING_LOG_LEVEL,
+  };
+}

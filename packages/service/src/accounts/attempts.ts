@@ -1,0 +1,51 @@
+import { problem } from '@timekeeping/contract';
+import { MINUTE } from '@timekeeping/rules';
+import type { RequestContext, Service } from '../ports.ts';
+import { write } from '../write.ts';
+
+const WINDOW = 15 * MINUTE;
+
+/** How many failures each key may have in one window. */
+export type Limits = Record<string, number>;
+
+/** A whole workplace shares one address, so its limit is high, and one stranger cannot use up an account's. */
+export const passwordLimits = ({ address }: RequestContext, email: string): Limits => ({
+  [`account ${email} from ${address}`]: 10,
+  [`account ${email}`]: 100,
+  [`from ${address}`]: 1000,
+});
+
+async function refuseIfSpent(service: Service, limits: Limits) {
+  const failures = await service.store.db
+    .selectFrom('failed_attempts')
+    .selectAll()
+    .where('key', 'in', Object.keys(limits))
+    .where('expiresAt', '>', service.now())
+    .execute();
+  const spent = failures.find(({ key, count }) => count >= (limits[key] ?? 0));
+  if (!spent) return;
+  throw problem('TOO_MANY_ATTEMPTS', { data: { retryAfterSec: Math.ceil((spent.expiresAt - service.now()) / 1000) } });
+}
+
+const recordFailure = (service: Service, limits: Limits) =>
+  write(service, async ({ db, now }) => {
+    const keys = Object.keys(limits);
+    await db.deleteFrom('failed_attempts').where('key', 'in', keys).where('expiresAt', '<=', now).execute();
+    await db
+      .insertInto('failed_attempts')
+      .values(keys.map((key) => ({ key, count: 1, expiresAt: now + WINDOW })))
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet((eb) => ({ count: eb('failed_attempts.count', '+', 1) })),
+      )
+      .execute();
+  });
+
+/** Runs a check of a guessable secret. Only failures count against the limits. */
+export async function limitedAttempt(service: Service, limits: Limits, check: () => Promise<boolean>) {
+  await refuseIfSpent(service, limits);
+  const passed = await check();
+  // Again, since guesses sent all at once pass the first look together.
+  await refuseIfSpent(service, limits);
+  if (!passed) await recordFailure(service, limits);
+  return passed;
+}

@@ -1,0 +1,30 @@
+import { standingIn } from '../access/standing.ts';
+import { mayCreateCompany } from '../companies/create.ts';
+import { mapTilesOf } from '../companies/map-tiles.ts';
+import { signedIn } from '../procedure.ts';
+import { userOf } from './sessions.ts';
+
+export const me = signedIn.accounts.me.handler(async ({ context: { service, db, viewer } }) => {
+  const active = viewer.memberships.filter((membership) => membership.active).map(({ membershipId }) => membershipId);
+  const rows = await db
+    .selectFrom('memberships as m')
+    .innerJoin('companies', 'companies.id', 'm.companyId')
+    .innerJoin('branches', 'branches.id', 'm.branchId')
+    .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId', 'm.role'])
+    .select(['companies.name as companyName', 'companies.mapProvider', 'companies.mapboxToken'])
+    .select(['branches.name as branchName', 'branches.timeZone'])
+    .where('m.id', 'in', ['', ...active])
+    .orderBy('companies.name')
+    .orderBy('branches.name')
+    .execute();
+  return {
+    user: await userOf(db, viewer.userId),
+    canCreateCompany: mayCreateCompany(service, viewer),
+    workspaces: rows.map((row) => ({
+      ...row,
+      companyRole: standingIn(viewer, row.companyId).role,
+      tiles: mapTilesOf(row),
+    })),
+    dataEpoch: service.dataEpoch,
+  };
+});

@@ -1,0 +1,81 @@
+import { problem } from '@timekeeping/contract';
+import { DAY } from '@timekeeping/rules';
+import type { Db } from '../db/database.ts';
+import type { RequestContext } from '../ports.ts';
+import { DONE, open } from '../procedure.ts';
+import { type Tx, write } from '../write.ts';
+
+/** Long enough for a season's absence not to sign a worker out. */
+export const SESSION_IDLE_LIFETIME = 90 * DAY;
+
+interface Session {
+  sessionId: string;
+  userId: string;
+  refreshToken: string;
+}
+
+export async function userOf(db: Db, id: string) {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName', 'isOperator'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...user, isOperator: user.isOperator === 1 };
+}
+
+export async function startSession({ service }: RequestContext, tx: Tx, userId: string): Promise<Session> {
+  const refreshToken = service.credentials.newSecret();
+  const id = tx.newId();
+  await tx.db
+    .insertInto('sessions')
+    .values({ id, userId, tokenHash: service.credentials.digest(refreshToken), createdAt: tx.now, refreshedAt: tx.now })
+    .execute();
+  return { sessionId: id, userId, refreshToken };
+}
+
+/** The answer to a sign-in, once its session is committed. */
+export async function handOver({ service, cookie }: RequestContext, { refreshToken, ...claims }: Session) {
+  cookie?.write(refreshToken);
+  return {
+    ...service.credentials.signAccessToken(claims),
+    refreshToken: cookie ? undefined : refreshToken,
+    user: await userOf(service.store.db, claims.userId),
+  };
+}
+
+export const refresh = open.accounts.refresh.handler(async ({ input, context }) => {
+  const { credentials } = context.service;
+  const presented = input.refreshToken ?? context.cookie?.read();
+  if (!presented) throw problem('NOT_SIGNED_IN');
+  const refreshToken = credentials.nextSecret(presented);
+  const presentedHash = credentials.digest(presented);
+
+  // Replies get lost, so the old token works, and gives the same new one, until the new one has been used.
+  const session = await write(context.service, (tx) =>
+    tx.db
+      .updateTable('sessions')
+      .set({ previousTokenHash: presentedHash, tokenHash: credentials.digest(refreshToken), refreshedAt: tx.now })
+      .where((eb) => eb('tokenHash', '=', presentedHash).or('previousTokenHash', '=', presentedHash))
+      .where('refreshedAt', '>', tx.now - SESSION_IDLE_LIFETIME)
+      .returning(['id as sessionId', 'userId'])
+      .executeTakeFirst(),
+  );
+  if (!session) throw problem('NOT_SIGNED_IN');
+  return handOver(context, { ...session, refreshToken });
+});
+
+export const signOut = open.accounts.signOut.handler(async ({ input, context: { service, cookie, sessionId } }) => {
+  const hash = service.credentials.digest(input.refreshToken ?? cookie?.read() ?? '');
+  await write(service, (tx) =>
+    tx.db
+      .deleteFrom('sessions')
+      .where((eb) =>
+        eb('tokenHash', '=', hash)
+          .or('previousTokenHash', '=', hash)
+          .or('id', '=', sessionId ?? ''),
+      )
+      .execute(),
+  );
+  cookie?.write(null);
+  return DONE;
+});

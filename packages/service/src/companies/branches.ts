@@ -1,0 +1,66 @@
+import { type BranchFields, companyProblem } from '@timekeeping/contract';
+import { PRESETS } from '@timekeeping/rules';
+import type * as v from 'valibot';
+import { audit } from '../audit/audit.ts';
+import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
+import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
+import { DONE, signedIn } from '../procedure.ts';
+import { partOfCompany, refuseIfAny, writeAsAdmin } from './parts.ts';
+import { rulesChanged } from './rules.ts';
+
+function branchColumns(input: v.InferOutput<typeof BranchFields>) {
+  const { name, timeZone, geofenceLat = null, geofenceLng = null, geofenceRadiusM = null } = input;
+  const given = [geofenceLat, geofenceLng, geofenceRadiusM].filter((value) => value !== null).length;
+  if (given !== 0 && given !== 3) throw companyProblem('INCOMPLETE_FENCE');
+  return { name, timeZone, geofenceLat, geofenceLng, geofenceRadiusM };
+}
+
+export const branches = {
+  create: signedIn.branches.create.handler(({ input, context }) =>
+    writeAsAdmin(context, input.companyId, async (tx, by) => {
+      const id = tx.newId();
+      const columns = branchColumns(input);
+      await tx.db
+        .insertInto('branches')
+        .values({ id, companyId: by.companyId, ...columns })
+        .execute();
+      await audit(tx, { by, action: 'branch.created', subjectId: id, data: columns });
+      if (input.preset)
+        await addPolicyChange(tx, by, { branchId: id, effectiveFrom: ALWAYS, fields: PRESETS[input.preset] });
+      await rulesChanged(tx, by.companyId);
+      return { id };
+    }),
+  ),
+
+  update: signedIn.branches.update.handler(async ({ input, context }) => {
+    const { companyId, id } = input;
+    await writeAsAdmin(context, companyId, async (tx, by) => {
+      const before = await partOfCompany(tx.db, 'branches', input);
+      const columns = branchColumns(input);
+      await tx.db.updateTable('branches').set(columns).where('id', '=', id).execute();
+      await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns });
+      await rulesChanged(tx, companyId);
+      if (before.timeZone !== input.timeZone) await markDaysOutdated(tx, { companyId, branchId: id }, 0);
+    });
+    await catchUpDays(context.service, companyId);
+    return DONE;
+  }),
+
+  remove: signedIn.branches.remove.handler(({ input, context }) =>
+    writeAsAdmin(context, input.companyId, async (tx, by) => {
+      const { id } = await partOfCompany(tx.db, 'branches', input);
+      for (const table of ['teams', 'memberships'] as const) {
+        await refuseIfAny(
+          tx.db.selectFrom(table).select('id').where('companyId', '=', by.companyId).where('branchId', '=', id),
+        );
+      }
+      for (const table of ['sites', 'policy_changes'] as const) {
+        await tx.db.deleteFrom(table).where('branchId', '=', id).execute();
+      }
+      await tx.db.deleteFrom('branches').where('id', '=', id).execute();
+      await audit(tx, { by, action: 'branch.deleted', subjectId: id });
+      await rulesChanged(tx, by.companyId);
+      return DONE;
+    }),
+  ),
+};

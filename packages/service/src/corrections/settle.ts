@@ -1,0 +1,51 @@
+import { correctionProblem } from '@timekeeping/contract';
+import type { Reach } from '../access/reach.ts';
+import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
+import { audit } from '../audit/audit.ts';
+import { rederive } from '../days/rederive.ts';
+import { fromJson } from '../db/columns.ts';
+import { storePunch } from '../punches/store.ts';
+import type { Tx } from '../write.ts';
+import { earliestOf } from './change.ts';
+import type { Change } from './tables.ts';
+import { tryChange } from './trial.ts';
+
+async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
+  const { obstacle } = await tryChange(tx.db, member, change, tx.now);
+  if (obstacle) throw correctionProblem(obstacle);
+  const { companyId, personId } = member;
+  for (const { id: punchId } of change.voids) {
+    await tx.db.insertInto('punch_voids').values({ punchId, companyId, correctionId }).execute();
+    await audit(tx, { by, action: 'punch.voided', subjectId: punchId, personId, data: { correctionId } });
+  }
+  for (const { type, time, restart } of change.adds) {
+    const origin = { source: 'correction', madeBy: by.personId, correctionId } as const;
+    await storePunch(tx, member, { id: tx.newId(), type, deviceTime: time, restart, ...origin });
+  }
+  await rederive(tx, member, earliestOf(change));
+}
+
+/** Decides a pending correction, and applies it if approved. The caller has locked the person. */
+export async function settle(
+  tx: Tx,
+  reach: Reach,
+  { id, status, comment }: { id: string; status: 'approved' | 'rejected'; comment?: string | null },
+) {
+  const { member, standing: by, own } = reach;
+  const correction = await tx.db
+    .updateTable('corrections')
+    .set({ status, comment: comment || null, decidedBy: by.personId, decidedAt: tx.now })
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .returning(['date', 'change'])
+    .executeTakeFirst();
+  if (!correction) throw correctionProblem('ALREADY_DECIDED');
+
+  await audit(tx, { by, action: `correction.${status}`, subjectId: id, personId: member.personId });
+  if (status === 'approved') await applyChange(tx, reach, id, fromJson(correction.change));
+
+  const about = { date: correction.date, subjectId: id };
+  await resolveAlert(tx, member, { kind: 'correction_requested', ...about });
+  if (!own) await raiseAlert(tx, member, { kind: 'correction_decided', ...about }, [member.personId]);
+  return { id, status };
+}

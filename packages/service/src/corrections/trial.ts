@@ -1,0 +1,64 @@
+import { problem } from '@timekeeping/contract';
+import { type Day, derive, type Instant, localDate, type Punch } from '@timekeeping/rules';
+import { loadTimesheet } from '../days/timesheet.ts';
+import type { Db } from '../db/database.ts';
+import type { Member } from '../members/member.ts';
+import { earliestOf } from './change.ts';
+import type { Change } from './tables.ts';
+
+const NO_EVIDENCE = {
+  clockOffsetMs: null,
+  hasFix: false,
+  mocked: false,
+  geofenceResult: 'none',
+  afterRemoval: false,
+} as const;
+
+const placesOf = (days: Day[]) =>
+  new Map(days.flatMap((day) => day.punches.map(({ id, state }) => [id, { state, day }] as const)));
+
+/** Works out what a change would do to a member's days, and changes nothing. */
+export async function tryChange(db: Db, member: Member, change: Change, now: Instant) {
+  const { branchId } = member;
+  const timesheet = await loadTimesheet(db, member, earliestOf(change), now);
+  const voidedIds = new Set(change.voids.map(({ id }) => id));
+  const added = change.adds.map(
+    ({ type, time, restart }, index): Punch => ({
+      ...NO_EVIDENCE,
+      // Sorts after any stored id, so that a proposed twin of a stored punch is the one that is ignored.
+      id: `proposed-${index}`,
+      branchId,
+      type,
+      deviceTime: time,
+      serverTime: now,
+      source: 'correction',
+      restart,
+      voided: false,
+    }),
+  );
+  const kept = timesheet.punches.map((punch) => (voidedIds.has(punch.id) ? { ...punch, voided: true } : punch));
+  const daysOf = (punches: readonly Punch[]) =>
+    derive({ ...timesheet, punches }).days.filter(({ date }) => date >= timesheet.fromDate);
+  const [before, after] = [daysOf(timesheet.punches), daysOf([...kept, ...added])];
+  const [was, is] = [placesOf(before), placesOf(after)];
+
+  const voidedPlaces = change.voids.map(({ id }) => was.get(id));
+  const addedPlaces = added.map(({ id }) => is.get(id));
+  if (voidedPlaces.some((place) => place?.day.branchId !== branchId)) throw problem('NOT_FOUND');
+  const newlyHeld = [...is].some(([id, { state }]) => state === 'held' && was.get(id)?.state !== 'held');
+
+  const obstacle = () => {
+    if (voidedPlaces.some((place) => place?.state === 'voided')) return 'ALREADY_VOIDED' as const;
+    if (addedPlaces.some((place) => place?.day.branchId !== branchId)) return 'OTHER_BRANCH' as const;
+    if (newlyHeld || addedPlaces.some((place) => place?.state !== 'counted')) return 'IMPOSSIBLE_SEQUENCE' as const;
+    return null;
+  };
+  const here = (days: Day[]) => days.filter((day) => day.branchId === branchId);
+  const shownUnder = (voidedPlaces[0] ?? addedPlaces[0])?.day.date;
+  return {
+    before: here(before),
+    after: here(after),
+    obstacle: obstacle(),
+    date: shownUnder ?? localDate(earliestOf(change), timesheet.rulebook.get(branchId).timeZone),
+  };
+}

@@ -1,0 +1,42 @@
+import { type Day, derive, type Instant } from '@timekeeping/rules';
+import { alertOnFlags } from '../alerts/flags.ts';
+import { columnsOf, prepared } from '../db/prepared.ts';
+import type { Tx } from '../write.ts';
+import { storeDays } from './store-days.ts';
+import { storeFindings } from './store-findings.ts';
+import { storeStatuses } from './store-statuses.ts';
+import type { DayTables } from './tables.ts';
+import { loadTimesheet, type PersonKey } from './timesheet.ts';
+
+const upsertCheck = prepared((db, row: DayTables['day_checks']) =>
+  db
+    .insertInto('day_checks')
+    .values(columnsOf(row, 'personId', 'companyId', 'dueAt'))
+    .onConflict((conflict) => conflict.column('personId').doUpdateSet({ dueAt: row.dueAt })),
+);
+
+const deleteCheck = prepared((db, { personId }: PersonKey) =>
+  db.deleteFrom('day_checks').where('personId', '=', personId),
+);
+
+/**
+ * Rebuilds all that follows from a person's punches, shifts and policy after a change at `changedAt`, and returns the
+ * days that it looked at. The caller has locked the person.
+ */
+export async function rederive(tx: Tx, { companyId, personId }: PersonKey, changedAt: Instant): Promise<Day[]> {
+  const person = { companyId, personId };
+  const timesheet = await loadTimesheet(tx.db, person, changedAt, tx.now);
+  const { days: derived, status, nextChangeAt } = derive(timesheet);
+  const days = derived.filter(({ date }) => date >= timesheet.fromDate);
+
+  for (const change of await storeDays(tx, person, timesheet, days)) {
+    await storeFindings(tx, change);
+    await alertOnFlags(tx, change);
+  }
+  await storeStatuses(tx, person, timesheet, days, status);
+
+  if (nextChangeAt !== (timesheet.seats[0]?.dueAt ?? null)) {
+    await (nextChangeAt === null ? deleteCheck(tx.db, person) : upsertCheck(tx.db, { ...person, dueAt: nextChangeAt }));
+  }
+  return days;
+}

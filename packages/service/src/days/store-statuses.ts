@@ -1,0 +1,64 @@
+import { addDays, type Day, instantOf, type Status } from '@timekeeping/rules';
+import { fromJson } from '../db/columns.ts';
+import { columnsOf, prepared } from '../db/prepared.ts';
+import type { Tx } from '../write.ts';
+import type { DayTables } from './tables.ts';
+import type { LoadedTimesheet, PersonKey, Seat } from './timesheet.ts';
+
+const FIELDS = ['state', 'lastPunchAt', 'lastPunchDate', 'deadline', 'absentUntil'] as const;
+
+const upsertStatus = prepared((db, row: DayTables['statuses']) =>
+  db
+    .insertInto('statuses')
+    .values(columnsOf(row, 'membershipId', 'companyId', ...FIELDS))
+    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(columnsOf(row, ...FIELDS))),
+);
+
+function lastPunchIn(days: Day[]) {
+  let last = null;
+  for (const { punches, date } of days) {
+    const at = punches.findLast(({ state }) => state === 'counted')?.at;
+    if (at !== undefined && (!last || at >= last.lastPunchAt)) last = { lastPunchAt: at, lastPunchDate: date };
+  }
+  return last;
+}
+
+/** For a member with no counted punch in the days just derived. */
+async function earlierLastPunch(tx: Tx, personId: string, seat: Seat, fromDate: string) {
+  const { lastPunchAt, lastPunchDate } = seat;
+  if (lastPunchDate === null || lastPunchDate < fromDate) return { lastPunchAt, lastPunchDate };
+  const rows = await tx.db
+    .selectFrom('days')
+    .select('record')
+    .where('personId', '=', personId)
+    .where('membershipId', '=', seat.membershipId)
+    .where('firstIn', 'is not', null)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .execute();
+  return lastPunchIn(rows.map(({ record }) => fromJson(record))) ?? { lastPunchAt: null, lastPunchDate: null };
+}
+
+/** Someone is absent for the rest of the day, and through the end of a night shift. */
+function absentUntil(days: Day[], timeZone: string) {
+  const day = days.findLast(({ flags }) => flags.includes('absent'));
+  return day ? Math.max(instantOf(addDays(day.date, 1), '00:00', timeZone), ...day.shifts.map(({ end }) => end)) : null;
+}
+
+/** One status for each membership, so that a branch's managers see nothing of the person's other branches. */
+export async function storeStatuses(tx: Tx, person: PersonKey, timesheet: LoadedTimesheet, days: Day[], now: Status) {
+  for (const seat of timesheet.seats) {
+    const { membershipId, branchId } = seat;
+    const here = days.filter((day) => day.branchId === branchId);
+    const open = now.open?.branchId === branchId ? now.open : null;
+    const status = {
+      state: open ? now.state : ('off' as const),
+      ...(lastPunchIn(here) ?? (await earlierLastPunch(tx, person.personId, seat, timesheet.fromDate))),
+      deadline: open?.stint.deadline ?? null,
+      absentUntil: absentUntil(here, timesheet.rulebook.get(branchId).timeZone),
+    };
+    if (FIELDS.every((field) => status[field] === seat[field])) continue;
+    await upsertStatus(tx.db, { membershipId, companyId: person.companyId, ...status });
+    tx.emit({ type: 'status', companyId: person.companyId, membershipId });
+  }
+}

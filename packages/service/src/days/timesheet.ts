@@ -1,0 +1,126 @@
+import {
+  addDays,
+  type Instant,
+  type LocalDate,
+  localDate,
+  type Punch,
+  type Timesheet,
+  windowFor,
+} from '@timekeeping/rules';
+import type { InferResult } from 'kysely';
+import { type CompanyRules, companyRules } from '../companies/rules.ts';
+import type { Db } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
+
+export interface PersonKey {
+  companyId: string;
+  personId: string;
+}
+
+const seatsQuery = (db: Db, { personId }: PersonKey) =>
+  db
+    .selectFrom('memberships as m')
+    .leftJoin('statuses as s', 's.membershipId', 'm.id')
+    .leftJoin('day_checks', 'day_checks.personId', 'm.personId')
+    .select(['m.id as membershipId', 'm.branchId', 'day_checks.dueAt'])
+    .select(['s.state', 's.lastPunchAt', 's.lastPunchDate', 's.deadline', 's.absentUntil'])
+    .where('m.personId', '=', personId);
+const selectSeats = prepared(seatsQuery);
+
+/** One of the person's memberships, with its cached status. */
+export type Seat = InferResult<ReturnType<typeof seatsQuery>>[number];
+
+const selectResumePoint = prepared((db, p: { personId: string; resumeBy: LocalDate }) =>
+  db
+    .selectFrom('days')
+    .select(['date', 'resumeAt'])
+    .where('personId', '=', p.personId)
+    .where('date', '<=', p.resumeBy)
+    .where('resumeAt', 'is not', null)
+    .orderBy('date', 'desc')
+    .limit(1),
+);
+
+const selectPunches = prepared((db, p: { personId: string; since: Instant }) =>
+  db
+    .selectFrom('punches')
+    .leftJoin('punch_voids', 'punch_voids.punchId', 'punches.id')
+    .select(['id', 'membershipId', 'type', 'deviceTime', 'serverTime', 'clockOffsetMs', 'source', 'restart'])
+    .select(['hasFix', 'mocked', 'geofenceResult', 'afterRemoval', 'punch_voids.correctionId as voidedBy'])
+    .where('personId', '=', p.personId)
+    .where('deviceTime', '>=', p.since),
+);
+
+// The first date past the horizon comes too, so that the derivation knows when to look again.
+const selectShifts = prepared((db, p: { personId: string; from: LocalDate; horizon: LocalDate }) =>
+  db
+    .selectFrom('shifts')
+    .select(['id', 'membershipId', 'date', 'startLocal', 'endLocal', 'breakMin'])
+    .where('personId', '=', p.personId)
+    .where('date', '>=', p.from)
+    .where('date', '<=', (eb) => {
+      const later = eb.selectFrom('shifts').where('personId', '=', p.personId).where('date', '>', p.horizon);
+      return eb.fn.coalesce(
+        later.select((next) => next.fn.min('date').as('date')),
+        eb.val(p.horizon),
+      );
+    }),
+);
+
+export interface LoadedTimesheet extends Timesheet {
+  rulebook: CompanyRules;
+  /** Derived days are right from this date on; the earlier ones only set the scene. */
+  fromDate: LocalDate;
+  seats: Seat[];
+  membershipAt(branchId: string): string;
+}
+
+/** The records that decide a person's days from around `changedAt` on. Their number does not grow with history. */
+export async function loadTimesheet(
+  db: Db,
+  person: PersonKey,
+  changedAt: Instant,
+  now: Instant,
+): Promise<LoadedTimesheet> {
+  const { personId } = person;
+  const rulebook = await companyRules(db, person.companyId);
+  const seats = await selectSeats(db, person);
+  const branchOf = new Map(seats.map((seat) => [seat.membershipId, seat.branchId]));
+  const membershipAt = new Map(seats.map((seat) => [seat.branchId, seat.membershipId]));
+
+  const ownRules = new Map(seats.map(({ branchId }) => [branchId, rulebook.get(branchId)]));
+  const { fromDate, resumeBy } = windowFor(Math.min(changedAt, now, seats[0]?.dueAt ?? now), ownRules);
+  const [resume] = await selectResumePoint(db, { personId, resumeBy });
+  const punches = await selectPunches(db, { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER });
+  const shifts = await selectShifts(db, {
+    personId,
+    from: resume ? addDays(resume.date, -1) : '',
+    horizon: addDays(localDate(now, 'UTC'), 2),
+  });
+
+  return {
+    punches: punches.map(
+      (row): Punch => ({
+        id: row.id,
+        branchId: branchOf.get(row.membershipId) as string,
+        type: row.type,
+        deviceTime: row.deviceTime,
+        serverTime: row.serverTime,
+        clockOffsetMs: row.clockOffsetMs,
+        source: row.source,
+        restart: row.restart === 1,
+        voided: row.voidedBy !== null,
+        hasFix: row.hasFix === 1,
+        mocked: row.mocked === 1,
+        geofenceResult: row.geofenceResult,
+        afterRemoval: row.afterRemoval === 1,
+      }),
+    ),
+    shifts: shifts.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
+    rulebook,
+    now,
+    fromDate,
+    seats,
+    membershipAt: (branchId) => membershipAt.get(branchId) as string,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables.ts';
+import type { AlertTables } from '../alerts/tables.ts';
+import type { AuditTables } from '../audit/tables.ts';
+import type { CompanyTables } from '../companies/tables.ts';
+import type { CorrectionTables } from '../corrections/tables.ts';
+import type { DayTables } from '../days/tables.ts';
+import type { ExportTables } from '../exports/tables.ts';
+import type { MemberTables } from '../members/tables.ts';
+import type { PunchTables } from '../punches/tables.ts';
+import type { ShiftTables } from '../shifts/tables.ts';
+
+export interface Database
+  extends AccountTables,
+    AlertTables,
+    AuditTables,
+    CompanyTables,
+    CorrectionTables,
+    DayTables,
+    ExportTables,
+    MemberTables,
+    PunchTables,
+    ShiftTables {}
+
+export type Db = Kysely<Database>;

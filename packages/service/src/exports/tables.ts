@@ -1,0 +1,27 @@
+import type { EXPORT_FORMATS, EXPORT_STATUSES } from '@timekeeping/contract';
+import type { Instant, LocalDate } from '@timekeeping/rules';
+import type { Json } from '../db/columns.ts';
+
+export interface ExportRow {
+  id: string;
+  companyId: string;
+  requestedBy: string;
+  format: (typeof EXPORT_FORMATS)[number];
+  from: LocalDate;
+  to: LocalDate;
+  branchId: string | null;
+  teamId: string | null;
+  /** Whom the file covers, and so whom a reader must still reach. Null for an admin's, which only admins read. */
+  membershipIds: Json<string[]> | null;
+  status: (typeof EXPORT_STATUSES)[number];
+  tries: number;
+  /** While queued: when a server may next take it up. */
+  dueAt: Instant | null;
+  dayCount: number | null;
+  unresolvedDayCount: number | null;
+  createdAt: Instant;
+}
+
+export interface ExportTables {
+  exports: ExportRow;
+}

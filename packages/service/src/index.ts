@@ -1,0 +1,16 @@
+export { loadDataEpoch } from './accounts/data-epoch.ts';
+export { firstRunLink } from './accounts/links.ts';
+export { recoveryLink } from './accounts/passwords.ts';
+export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
+export { TILE_ORIGINS } from './companies/map-tiles.ts';
+export type { Database, Db } from './db/database.ts';
+export { createPostgresStore } from './db/postgres-store.ts';
+export { type SqliteConnection, sqliteDialect } from './db/sqlite-dialect.ts';
+export { createSqliteStore } from './db/sqlite-store.ts';
+export type { Store } from './db/store.ts';
+export { createEventBus } from './events.ts';
+export { JOBS, type Job } from './jobs.ts';
+export { migrate } from './migrations/migrate.ts';
+export type { Credentials, Files, RequestContext, Service } from './ports.ts';
+export { router } from './router.ts';
+export { TASKS, type TaskName, type TaskRunner } from './tasks.ts';

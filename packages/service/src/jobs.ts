@@ -1,0 +1,18 @@
+import { MINUTE } from '@timekeeping/rules';
+import { forgetExpiredCredentials } from './accounts/housekeeping.ts';
+import { catchUpDays } from './days/catch-up.ts';
+import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
+import type { Service } from './ports.ts';
+
+export interface Job {
+  everyMs: number;
+  /** Does what is due. What is due is rows, so a run is safe after a restart and on several servers at once. */
+  run(service: Service): Promise<void>;
+}
+
+export const JOBS = {
+  days: { everyMs: 1000, run: catchUpDays },
+  exports: { everyMs: 5000, run: runQueuedExports },
+  oldExports: { everyMs: 10 * MINUTE, run: forgetOldExports },
+  expiredCredentials: { everyMs: 10 * MINUTE, run: forgetExpiredCredentials },
+} satisfies Record<string, Job>;

@@ -1,0 +1,92 @@
+import { accountProblem, memberProblem } from '@timekeeping/contract';
+import { DAY, type Instant } from '@timekeeping/rules';
+import { standingIn } from '../access/standing.ts';
+import { linkTo } from '../accounts/links.ts';
+import type { Db } from '../db/database.ts';
+import { open, signedIn } from '../procedure.ts';
+import { type Tx, write } from '../write.ts';
+import { selectMembers } from './member.ts';
+import { addPerson, setIdentity } from './people.ts';
+import { refuseIfSeated, seatPerson } from './seats.ts';
+
+const INVITE_LIFETIME = 14 * DAY;
+
+export async function invitedMember(db: Db, tokenHash: string, now: Instant) {
+  const member = await selectMembers(db)
+    .innerJoin('invites', 'invites.membershipId', 'memberships.id')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .innerJoin('branches', 'branches.id', 'memberships.branchId')
+    .select(['companies.name as companyName', 'branches.name as branchName'])
+    .where('invites.tokenHash', '=', tokenHash)
+    .where('invites.expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!member) throw accountProblem('LINK_EXPIRED');
+  return member;
+}
+
+/** The link is the proof, whatever address the account has. It never hands over a person who has another account. */
+export async function acceptInvite(tx: Tx, tokenHash: string, userId: string): Promise<string> {
+  await tx.lock('company', (await invitedMember(tx.db, tokenHash, tx.now)).companyId);
+  const member = await invitedMember(tx.db, tokenHash, tx.now);
+  const { companyId, personId } = member;
+
+  if (member.userId === null) {
+    const user = await tx.db
+      .selectFrom('users')
+      .leftJoin('people', (join) => join.onRef('people.userId', '=', 'users.id').on('people.companyId', '=', companyId))
+      .select(['users.displayName', 'people.id as personId'])
+      .where('users.id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (user.personId) throw memberProblem('ALREADY_IN_COMPANY');
+    await tx.db.updateTable('people').set({ userId }).where('id', '=', personId).execute();
+    if (member.name === member.email) await setIdentity(tx, personId, { name: user.displayName, email: member.email });
+  } else if (member.userId !== userId) {
+    throw memberProblem('INVITE_FOR_SOMEONE_ELSE');
+  }
+
+  await tx.db.deleteFrom('invites').where('tokenHash', '=', tokenHash).execute();
+  return seatPerson(tx, member, { ...member, status: 'active' });
+}
+
+export const invites = {
+  create: signedIn.invites.create.handler(({ input, context: { service, viewer } }) => {
+    const { companyId, email, branchId, role, teamId = null } = input;
+    const standing = standingIn(viewer, companyId, 'admin');
+    const inviteToken = service.credentials.newSecret();
+    const tokenHash = service.credentials.digest(inviteToken);
+
+    return write(service, async (tx) => {
+      await tx.lock('company', companyId);
+      const known = await tx.db
+        .selectFrom('people')
+        .select(['id', 'userId'])
+        .where('companyId', '=', companyId)
+        .where('email', '=', email)
+        .executeTakeFirst();
+      // The address stands in for the name until the account that accepts gives one.
+      const identity = { name: input.name ?? email, email };
+      const personId = known?.id ?? (await addPerson(tx, companyId, { ...identity, userId: null }));
+      if (known && !known.userId && input.name) await setIdentity(tx, personId, identity);
+      await refuseIfSeated(tx, personId, branchId);
+
+      const membershipId = await seatPerson(tx, standing, { personId, branchId, teamId, role, status: 'invited' });
+      const link = { tokenHash, expiresAt: tx.now + INVITE_LIFETIME };
+      await tx.db
+        .insertInto('invites')
+        .values({ membershipId, companyId, ...link })
+        .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(link))
+        .execute();
+      return { membershipId, inviteToken, url: linkTo(service, 'invite', inviteToken), expiresAt: link.expiresAt };
+    });
+  }),
+
+  preview: open.invites.preview.handler(async ({ input, context: { service } }) => {
+    const member = await invitedMember(service.store.db, service.credentials.digest(input.inviteToken), service.now());
+    return { ...member, hasAccount: member.userId !== null };
+  }),
+
+  accept: signedIn.invites.accept.handler(async ({ input, context: { service, viewer } }) => {
+    const tokenHash = service.credentials.digest(input.inviteToken);
+    return { membershipId: await write(service, (tx) => acceptInvite(tx, tokenHash, viewer.userId)) };
+  }),
+};

@@ -1,0 +1,44 @@
+import { companyTable, index, refersTo, required, type Schema } from '../builders.ts';
+
+export async function createDayTables(schema: Schema) {
+  await companyTable(schema, 'days')
+    .addColumn('personId', 'text', refersTo('people'))
+    .addColumn('date', 'text', required)
+    .addColumn('membershipId', 'text', refersTo('memberships'))
+    .addColumn('firstIn', 'bigint')
+    .addColumn('lastOut', 'bigint')
+    .addColumn('workedMin', 'integer', required)
+    .addColumn('breakMin', 'integer', required)
+    .addColumn('regularMin', 'integer', required)
+    .addColumn('overtimeMin', 'integer', required)
+    .addColumn('doubleTimeMin', 'integer', required)
+    .addColumn('flags', 'text', required)
+    .addColumn('resumeAt', 'bigint')
+    .addColumn('record', 'text', required)
+    .addPrimaryKeyConstraint('days_key', ['personId', 'date', 'membershipId'])
+    .execute();
+
+  await companyTable(schema, 'open_findings')
+    .addColumn('membershipId', 'text', refersTo('memberships'))
+    .addColumn('date', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('punchId', 'text', refersTo('punches'))
+    .addPrimaryKeyConstraint('open_findings_key', ['membershipId', 'date', 'kind', 'punchId'])
+    .execute();
+  await index(schema, 'open_findings', 'companyId', 'date').execute();
+
+  await companyTable(schema, 'statuses')
+    .addColumn('membershipId', 'text', (column) => refersTo('memberships')(column).primaryKey())
+    .addColumn('state', 'text', required)
+    .addColumn('lastPunchAt', 'bigint')
+    .addColumn('lastPunchDate', 'text')
+    .addColumn('deadline', 'bigint')
+    .addColumn('absentUntil', 'bigint')
+    .execute();
+
+  await companyTable(schema, 'day_checks')
+    .addColumn('personId', 'text', (column) => refersTo('people')(column).primaryKey())
+    .addColumn('dueAt', 'bigint', required)
+    .execute();
+  await index(schema, 'day_checks', 'dueAt').execute();
+}

@@ -1,0 +1,22 @@
+import type { Migration } from 'kysely/migration';
+import { createAccountTables } from './accounts.ts';
+import { createCompanyTables } from './companies.ts';
+import { createDayTables } from './days.ts';
+import { createMemberTables } from './members.ts';
+import { createOutputTables } from './outputs.ts';
+import { createRecordTables } from './records.ts';
+
+const STEPS = [
+  createAccountTables,
+  createCompanyTables,
+  createMemberTables,
+  createRecordTables,
+  createDayTables,
+  createOutputTables,
+];
+
+export const initial: Migration = {
+  async up({ schema }) {
+    for (const step of STEPS) await step(schema);
+  },
+};

@@ -1,0 +1,16 @@
+import { type Migration, Migrator } from 'kysely/migration';
+import type { Db } from '../db/database.ts';
+import { initial } from './0001-initial/index.ts';
+
+/** A released migration never changes: add the next one. */
+const MIGRATIONS: Record<string, Migration> = { '0001-initial': initial };
+
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new Error('This data was written by a newer version of Timekeeping. Upgrade to open it.', { cause: error });
+  }
+  throw error;
+}

@@ -1,0 +1,44 @@
+import { instantOf, localDate, policyOn } from '@timekeeping/rules';
+import { standingIn } from '../access/standing.ts';
+import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
+import { rulesChanged } from '../companies/rules.ts';
+import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
+import type { Db } from '../db/database.ts';
+import { DONE, signedIn } from '../procedure.ts';
+import { ALWAYS, addPolicyChange, layerPolicies, policyChangesOf } from './layers.ts';
+
+async function timeZoneOf(db: Db, companyId: string, branchId: string | null) {
+  const owner = branchId
+    ? partOfCompany(db, 'branches', { companyId, id: branchId })
+    : db.selectFrom('companies').select('timeZone').where('id', '=', companyId).executeTakeFirstOrThrow();
+  return (await owner).timeZone;
+}
+
+export const policies = {
+  change: signedIn.policies.change.handler(async ({ input, context }) => {
+    const { companyId, branchId = null, effectiveFrom: chosenDate, ...fields } = input;
+    await writeAsAdmin(context, companyId, async (tx, by) => {
+      const timeZone = await timeZoneOf(tx.db, companyId, branchId);
+      const effectiveFrom = chosenDate ?? localDate(tx.now, timeZone);
+      await addPolicyChange(tx, by, { branchId, effectiveFrom, fields });
+      await rulesChanged(tx, companyId);
+      await markDaysOutdated(tx, { companyId, branchId }, instantOf(effectiveFrom, '00:00', timeZone));
+    });
+    await catchUpDays(context.service, companyId);
+    return DONE;
+  }),
+
+  get: signedIn.policies.get.handler(async ({ input, context: { service, db, viewer } }) => {
+    const { companyId, branchId = null } = input;
+    standingIn(viewer, companyId, 'admin');
+    const timeZone = await timeZoneOf(db, companyId, branchId);
+    const changes = await policyChangesOf(db, companyId);
+    return {
+      policy: policyOn({ timeZone, policies: layerPolicies(changes, branchId) }, localDate(service.now(), timeZone)),
+      changes: changes.map((change) => ({
+        ...change,
+        effectiveFrom: change.effectiveFrom === ALWAYS ? null : change.effectiveFrom,
+      })),
+    };
+  }),
+};

@@ -1,0 +1,47 @@
+import type { Instant } from '@timekeeping/rules';
+import type { Store } from './db/store.ts';
+import type { EventBus } from './events.ts';
+import type { TaskRunner } from './tasks.ts';
+
+export interface Credentials {
+  hashPassword(password: string): Promise<string>;
+  /** Takes as long for a null hash as for a real one, so that timing does not tell which addresses have accounts. */
+  verifyPassword(hash: string | null, password: string): Promise<boolean>;
+  newSecret(): string;
+  /** The refresh token that follows this one. Always the same, so a repeated refresh is harmless. */
+  nextSecret(secret: string): string;
+  /** What is stored in place of a secret. */
+  digest(secret: string): string;
+  signAccessToken(claims: { userId: string; sessionId: string }): { token: string; expiresInSec: number };
+}
+
+export interface Files {
+  /** The file appears whole or not at all. */
+  write(id: string, chunks: AsyncIterable<string | Uint8Array>): Promise<void>;
+  open(id: string, as: { name: string; type: string }): Promise<File | null>;
+  remove(id: string): Promise<void>;
+}
+
+/** All that the operations need from the platform that runs them. */
+export interface Service {
+  store: Store;
+  events: EventBus;
+  credentials: Credentials;
+  files: Files;
+  runTask: TaskRunner;
+  now(): Instant;
+  /** Unique, and increasing with time. */
+  newId(): string;
+  dataEpoch: string;
+  settings: { publicUrl: string; signUpOpen: boolean };
+}
+
+export interface RequestContext {
+  service: Service;
+  /** From a verified access token. */
+  sessionId: string | null;
+  /** The caller's network address, for limiting failed attempts. */
+  address: string;
+  /** Present where a browser keeps its refresh token in a cookie. */
+  cookie?: { read(): string | undefined; write(refreshToken: string | null): void };
+}

@@ -1,0 +1,28 @@
+import { implement, ORPCError, ValidationError } from '@orpc/server';
+import { contract, describeIssue, problem } from '@timekeeping/contract';
+import type * as v from 'valibot';
+import { loadViewer } from './access/viewer.ts';
+import type { RequestContext } from './ports.ts';
+
+const MAX_ISSUES_TOLD = 5;
+
+function explainBadInput(error: unknown): never {
+  if (error instanceof ORPCError && error.code === 'BAD_REQUEST' && error.cause instanceof ValidationError) {
+    const issues = error.cause.issues.slice(0, MAX_ISSUES_TOLD) as v.BaseIssue<unknown>[];
+    throw problem('BAD_INPUT', { message: issues.map(describeIssue).join('; ') });
+  }
+  throw error;
+}
+
+/** Starts an operation that anyone may call. */
+export const open = implement(contract)
+  .$context<RequestContext>()
+  .use(({ next }) => Promise.resolve(next()).catch(explainBadInput));
+
+/** Starts an operation for a signed-in caller, whose memberships are read afresh for each request. */
+export const signedIn = open.use(async ({ context: { service, sessionId }, next }) => {
+  const { db } = service.store;
+  return next({ context: { db, viewer: await loadViewer(db, sessionId) } });
+});
+
+export const DONE = { ok: true } as const;

@@ -1,0 +1,75 @@
+import { judgeGeofence } from '@timekeeping/rules';
+import { audit } from '../audit/audit.ts';
+import { branchRulesOf } from '../companies/rules.ts';
+import { bit } from '../db/columns.ts';
+import { columnsOf, prepared } from '../db/prepared.ts';
+import type { MemberKeys } from '../members/tables.ts';
+import type { Tx } from '../write.ts';
+import type { PunchTables } from './tables.ts';
+
+type Row = PunchTables['punches'];
+type Details = PunchTables['punch_details'];
+
+export interface NewPunch extends Pick<Row, 'id' | 'type' | 'deviceTime' | 'source' | 'madeBy'> {
+  serverTime?: number;
+  clockOffsetMs?: number | null;
+  correctionId?: string;
+  restart?: boolean | null;
+  afterRemoval?: boolean;
+  lat?: number | null;
+  lng?: number | null;
+  accuracyM?: number | null;
+  mocked?: boolean | null;
+  note?: string | null;
+}
+
+const insertPunch = prepared((db, row: Row) =>
+  db
+    .insertInto('punches')
+    .values({
+      ...columnsOf(row, 'id', 'companyId', 'personId', 'membershipId', 'type', 'deviceTime', 'serverTime'),
+      ...columnsOf(row, 'clockOffsetMs', 'source', 'madeBy', 'correctionId', 'restart', 'afterRemoval'),
+      ...columnsOf(row, 'hasFix', 'mocked', 'geofenceResult'),
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
+const insertDetails = prepared((db, row: Omit<Details, 'noteEditedAt'>) =>
+  db.insertInto('punch_details').values(columnsOf(row, 'punchId', 'companyId', 'lat', 'lng', 'accuracyM', 'note')),
+);
+
+/**
+ * Adds every punch, whatever its source, and is false where the id is already taken. The caller has locked the person
+ * and calls `rederive` afterwards.
+ */
+export async function storePunch(tx: Tx, member: MemberKeys & { branchId: string }, punch: NewPunch): Promise<boolean> {
+  const { companyId, personId, membershipId } = member;
+  const { id, type, deviceTime, source, madeBy, lat = null, lng = null, accuracyM = null } = punch;
+  const fix = lat === null || lng === null ? null : { lat, lng };
+  const inserted = await insertPunch(tx.db, {
+    id,
+    companyId,
+    personId,
+    membershipId,
+    type,
+    deviceTime,
+    serverTime: punch.serverTime ?? tx.now,
+    clockOffsetMs: punch.clockOffsetMs ?? null,
+    source,
+    madeBy,
+    correctionId: punch.correctionId ?? null,
+    restart: bit(punch.restart),
+    afterRemoval: bit(punch.afterRemoval),
+    hasFix: bit(fix !== null),
+    mocked: bit(punch.mocked),
+    geofenceResult: fix ? judgeGeofence(fix, (await branchRulesOf(tx.db, member)).fences) : 'none',
+  });
+  if (inserted.length === 0) return false;
+
+  const note = punch.note || null;
+  if (fix || note) await insertDetails(tx.db, { punchId: id, companyId, lat, lng, accuracyM, note });
+  const by = { companyId, personId: madeBy };
+  await audit(tx, { by, action: 'punch.recorded', subjectId: id, personId, data: { type, deviceTime, source } });
+  return true;
+}

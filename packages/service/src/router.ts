@@ -1,0 +1,38 @@
+import { implement } from '@orpc/server';
+import { contract } from '@timekeeping/contract';
+import { accounts } from './accounts/operations.ts';
+import { alerts } from './alerts/operations.ts';
+import { branches } from './companies/branches.ts';
+import { departments } from './companies/departments.ts';
+import { companies } from './companies/operations.ts';
+import { sites } from './companies/sites.ts';
+import { teams } from './companies/teams.ts';
+import { corrections } from './corrections/operations.ts';
+import { exportFiles } from './exports/operations.ts';
+import { history } from './history/operations.ts';
+import { invites } from './members/invites.ts';
+import { members } from './members/operations.ts';
+import { policies } from './policies/operations.ts';
+import type { RequestContext } from './ports.ts';
+import { punches } from './punches/operations.ts';
+import { shifts } from './shifts/operations.ts';
+import { status } from './status/operations.ts';
+
+export const router = implement(contract).$context<RequestContext>().router({
+  accounts,
+  companies,
+  branches,
+  sites,
+  departments,
+  teams,
+  policies,
+  invites,
+  members,
+  punches,
+  history,
+  corrections,
+  shifts,
+  status,
+  alerts,
+  exports: exportFiles,
+});

@@ -1,0 +1,21 @@
+import { shiftSpan } from '@timekeeping/rules';
+import { branchRulesOf } from '../companies/rules.ts';
+import type { DateRange } from '../days/range.ts';
+import type { Db } from '../db/database.ts';
+import type { MemberKeys } from '../members/tables.ts';
+
+/** A member's shifts with their instants, earliest first. */
+export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }, { from, to }: DateRange) {
+  const { timeZone } = await branchRulesOf(db, member);
+  const rows = await db
+    .selectFrom('shifts')
+    .selectAll()
+    .where('personId', '=', member.personId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where('membershipId', '=', member.membershipId)
+    .orderBy('date')
+    .orderBy('startLocal')
+    .execute();
+  return rows.map((row) => ({ ...row, ...shiftSpan({ ...row, branchId: member.branchId }, timeZone) }));
+}

@@ -1,0 +1,18 @@
+import type { Db } from './db/database.ts';
+import { writeExportFile } from './exports/write-file.ts';
+import type { Files } from './ports.ts';
+
+export interface TaskContext {
+  /** Read-only, and one snapshot from start to end. */
+  db: Db;
+  files: Files;
+}
+
+/** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
+export const TASKS = { writeExportFile };
+
+export type TaskName = keyof typeof TASKS;
+export type TaskRunner = <Name extends TaskName>(
+  name: Name,
+  input: Parameters<(typeof TASKS)[Name]>[1],
+) => ReturnType<(typeof TASKS)[Name]>;

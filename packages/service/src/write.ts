@@ -1,0 +1,36 @@
+import type { Instant } from '@timekeeping/rules';
+import type { Db } from './db/database.ts';
+import type { Lockable } from './db/store.ts';
+import type { ServiceEvent } from './events.ts';
+import type { Service } from './ports.ts';
+
+export interface Tx {
+  db: Db;
+  now: Instant;
+  newId(): string;
+  /** Published once the transaction is on disk, and never if it fails. */
+  emit(event: ServiceEvent): void;
+  /** Makes other writers of this row wait for the commit. Take a company before its people. */
+  lock(what: Lockable, id: string): Promise<void>;
+}
+
+/**
+ * Makes every change. The body must await nothing but `tx`: on SQLite it holds up all other writers, and on
+ * PostgreSQL it may run again after a deadlock. Hash and fetch before it.
+ */
+export async function write<Result>(service: Service, body: (tx: Tx) => Promise<Result>): Promise<Result> {
+  const { store } = service;
+  let events: ServiceEvent[] = [];
+  const result = await store.transact((db) => {
+    events = [];
+    return body({
+      db,
+      now: service.now(),
+      newId: service.newId,
+      emit: (event) => events.push(event),
+      lock: (what, id) => store.lock(db, what, id),
+    });
+  });
+  for (const event of events) service.events.publish(event);
+  return result;
+}
