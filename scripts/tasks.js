@@ -26,7 +26,7 @@ export const tasks = {
 
   async lint() {
     await install();
-    await runTool('biome', ['ci', '--error-on-warnings']);
+    await runTool('biome', ['check', '--error-on-warnings']);
     for (const project of TYPESCRIPT_PROJECTS) await runTool('tsc', ['-p', project]);
     await runTool('depcruise', ['--config', 'scripts/checks/imports.js', 'apps', 'packages', 'bin']);
   },
