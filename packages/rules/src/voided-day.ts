@@ -33,7 +33,7 @@ export function placeVoided(
   function placeOf(punch: Punch): Place {
     if (isDatedAhead(punch)) return ownPlace(punch, rulebook);
     const at = punch.deviceTime;
-    const begun = countWhile(stints, ({ stint }) => (punch.type === 'out' ? stint.start < at : stint.start <= at));
+    const begun = countWhile(stints, ({ stint }) => stint.start <= at);
     const previous = stints[begun - 1];
     const next = stints[begun];
     if (previous?.out && at < previous.out.deviceTime) return previous.terms;

@@ -34,6 +34,11 @@ test.each([
   ['an in moved past midnight', '23:50 in voided, 03-03 00:10 in correction', { '03-03': 'p0 p1' }],
   ['an in moved before midnight', '23:50 in correction, 03-03 00:10 in voided', { '03-02': 'p0 p1' }],
   ['a whole night', '22:00 in voided, 03-03 06:00 out voided', { '03-02': 'p0 p1' }],
+  [
+    'an out that was meant as an in',
+    '09:00 in, 03-03 09:00 out voided, 09:00 in correction',
+    { '03-02': 'p0', '03-03': 'p2 p1' },
+  ],
   ['a stray out', '09:00 in, 17:00 out, 03-03 17:00 out voided', { '03-02': 'p0 p1', '03-03': 'p2' }],
   ['a day after an open one', '09:00 in, 03-03 09:00 in voided, 17:00 out voided', { '03-02': 'p0', '03-03': 'p1 p2' }],
 ])('a voided punch goes with what it was made for: %s', (_, punches, expected) => {
