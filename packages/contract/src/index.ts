@@ -8,6 +8,8 @@ import { history } from './history.ts';
 import { invites, members } from './members.ts';
 import { policies } from './policies.ts';
 import { punches } from './punches.ts';
+import { review } from './review.ts';
+import { schedules } from './schedules.ts';
 import { shifts } from './shifts.ts';
 import { status } from './status.ts';
 
@@ -23,7 +25,9 @@ export * from './members.ts';
 export * from './policies.ts';
 export * from './problem.ts';
 export * from './punches.ts';
+export * from './review.ts';
 export * from './route.ts';
+export * from './schedules.ts';
 export * from './search.ts';
 export * from './shifts.ts';
 export * from './status.ts';
@@ -42,7 +46,9 @@ export const contract = {
   punches,
   history,
   corrections,
+  review,
   shifts,
+  schedules,
   status,
   alerts,
   exports: exportFiles,

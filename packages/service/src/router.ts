@@ -15,6 +15,8 @@ import { members } from './members/operations.ts';
 import { policies } from './policies/operations.ts';
 import type { RequestContext } from './ports.ts';
 import { punches } from './punches/operations.ts';
+import { review } from './review/operations.ts';
+import { schedules } from './schedules/operations.ts';
 import { shifts } from './shifts/operations.ts';
 import { status } from './status/operations.ts';
 
@@ -31,7 +33,9 @@ export const router = implement(contract).$context<RequestContext>().router({
   punches,
   history,
   corrections,
+  review,
   shifts,
+  schedules,
   status,
   alerts,
   exports: exportFiles,

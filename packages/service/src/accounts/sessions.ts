@@ -64,16 +64,12 @@ export const refresh = open.accounts.refresh.handler(async ({ input, context }) 
   return handOver(context, { ...session, refreshToken });
 });
 
-export const signOut = open.accounts.signOut.handler(async ({ input, context: { service, cookie, sessionId } }) => {
+export const signOut = open.accounts.signOut.handler(async ({ input, context: { service, cookie } }) => {
   const hash = service.credentials.digest(input.refreshToken ?? cookie?.read() ?? '');
   await write(service, (tx) =>
     tx.db
       .deleteFrom('sessions')
-      .where((eb) =>
-        eb('tokenHash', '=', hash)
-          .or('previousTokenHash', '=', hash)
-          .or('id', '=', sessionId ?? ''),
-      )
+      .where((eb) => eb('tokenHash', '=', hash).or('previousTokenHash', '=', hash))
       .execute(),
   );
   cookie?.write(null);
