@@ -1,0 +1,109 @@
+import { formatMinutes, type Instant, type LocalDate, type LocalTime, localDate, localTime } from '@timekeeping/rules';
+import { getCalendars, getLocales } from 'expo-localization';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { i18n } from './i18n';
+
+const DATE_STYLES = {
+  /** Jan 6 */
+  short: { day: 'numeric', month: 'short' },
+  /** Wed, Jan 6 */
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Wednesday, January 6, 2027 */
+  long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Jan 6, 2027 */
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Wed */
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** A date's noon on the device's own clock, which formats and picks as that date with no zone arithmetic. */
+export const noonOf = (date: LocalDate): Date => new Date(`${date}T12:00:00`);
+
+export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+export function createFormat(t: TFunction, locale: string, uses24Hours: boolean) {
+  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const range = (from: string, to: string) => t('format.range', { from, to });
+
+  function date(day: LocalDate, style: DateStyle = 'medium'): string {
+    dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
+    return dateFormats[style].format(noonOf(day));
+  }
+
+  /** `HH:mm` as the device shows times. */
+  function clock(time: LocalTime): string {
+    if (uses24Hours) return time;
+    const hour = Number(time.slice(0, 2));
+    return t(hour < 12 ? 'format.am' : 'format.pm', { time: `${hour % 12 || 12}${time.slice(2)}` });
+  }
+
+  const time = (at: Instant, timeZone: string) => clock(localTime(at, timeZone));
+
+  return {
+    uses24Hours,
+    date,
+    clock,
+    time,
+    weekday: (day: LocalDate) => date(day, 'weekday'),
+    dateTime: (at: Instant, timeZone: string) => `${date(localDate(at, timeZone), 'short')}, ${time(at, timeZone)}`,
+    dateRange: (from: LocalDate, to: LocalDate) => range(date(from, 'short'), date(to, 'withYear')),
+    clockRange: (from: LocalTime, to: LocalTime) => range(clock(from), clock(to)),
+    timeRange: (from: Instant, to: Instant, timeZone: string) => range(time(from, timeZone), time(to, timeZone)),
+    /** Minutes as H:MM. */
+    duration: formatMinutes,
+    number: (value: number) => numbers.format(value),
+
+    /** An hour of the day, short enough for a scale. */
+    hour(hour: number): string {
+      if (uses24Hours) return twoDigits(hour);
+      return t(hour < 12 ? 'format.hourAm' : 'format.hourPm', { hour: hour % 12 || 12 });
+    },
+
+    /** Milliseconds as hh:mm:ss. */
+    timer(ms: number): string {
+      const seconds = Math.max(0, Math.floor(ms / 1000));
+      return [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60].map(twoDigits).join(':');
+    },
+
+    ago(at: Instant, now: Instant): string {
+      const minutes = Math.floor((now - at) / 60_000);
+      const hours = Math.floor(minutes / 60);
+      if (minutes < 1) return t('format.justNow');
+      if (hours < 1) return t('format.minutesAgo', { count: minutes });
+      if (hours < 24) return t('format.hoursAgo', { hours, minutes: minutes % 60 });
+      return t('format.daysAgo', { count: Math.floor(hours / 24) });
+    },
+
+    distance(metres: number): string {
+      if (metres < 1000) return t('format.metres', { value: Math.round(metres) });
+      return t('format.kilometres', { value: numbers.format(metres / 1000) });
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+function deviceFormat(language: string): Format {
+  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  // Browsers do not tell the system's clock setting, so there the locale's habit decides.
+  const uses24Hours =
+    getCalendars()[0].uses24hourClock ?? !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+  return createFormat(i18n.getFixedT(language), locale, uses24Hours);
+}
+
+// Intl formatters are slow to make, and every row of a table asks for them.
+const formats = new Map<string, Format>();
+
+export function useFormat(): Format {
+  const { language } = useTranslation().i18n;
+  const format = formats.get(language) ?? deviceFormat(language);
+  formats.set(language, format);
+  return format;
+}

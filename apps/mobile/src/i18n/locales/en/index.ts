@@ -1,0 +1,39 @@
+import alerts from './alerts.json';
+import auth from './auth.json';
+import common from './common.json';
+import corrections from './corrections.json';
+import errors from './errors.json';
+import payrollExport from './export.json';
+import history from './history.json';
+import inbox from './inbox.json';
+import local from './local.json';
+import nav from './nav.json';
+import punch from './punch.json';
+import record from './record.json';
+import schedule from './schedule.json';
+import settings from './settings.json';
+import setup from './setup.json';
+import sync from './sync.json';
+import team from './team.json';
+import workspaces from './workspaces.json';
+
+export const en = {
+  common,
+  errors,
+  auth,
+  workspaces,
+  nav,
+  punch,
+  history,
+  record,
+  settings,
+  export: payrollExport,
+  team,
+  alerts,
+  schedule,
+  corrections,
+  inbox,
+  setup,
+  local,
+  sync,
+};
