@@ -14,7 +14,7 @@ const PUBLISHED_AS_MODULES = [
 ];
 
 function project(platform) {
-  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins: _plugins, passWithNoTests: _pass, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],

@@ -1,5 +1,10 @@
 import { Slot } from 'expo-router';
+import { UiProvider } from '@/ui';
 
 export default function RootLayout() {
-  return <Slot />;
+  return (
+    <UiProvider>
+      <Slot />
+    </UiProvider>
+  );
 }

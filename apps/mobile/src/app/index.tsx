@@ -1,5 +1,11 @@
-import { View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Logo, Screen } from '@/ui';
 
 export default function Index() {
-  return <View />;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('appName')}>
+      <Logo size={96} />
+    </Screen>
+  );
 }

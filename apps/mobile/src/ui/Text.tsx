@@ -1,0 +1,44 @@
+import { Text as NativeText, type TextProps as NativeTextProps, useWindowDimensions } from 'react-native';
+import { fonts, type Tone, typeScale, useTheme } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: Exclude<keyof typeof typeScale, 'timer'>;
+  tone?: Tone;
+  strong?: boolean;
+  /** For every time and duration, so that figures line up. */
+  mono?: boolean;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the room that is left in a row, and wraps within it. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', tone, strong, mono, align, grow, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        typeScale[variant],
+        { color: colors[tone ?? (variant === 'label' ? 'muted' : 'text')], textAlign: align, flexShrink: 1 },
+        strong && { fontFamily: fonts.strong },
+        mono && { fontFamily: strong ? fonts.monoStrong : fonts.mono, letterSpacing: -0.4 },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+/** The room that a page's gutters and a readout's padding take, and the width of hh:mm:ss in ems. */
+const TIMER = { margins: 80, ems: 5.1 };
+
+export function Timer({ tone = 'text', children }: { tone?: Tone; children: string }) {
+  // Browsers cannot shrink text to fit, so the size is worked out from the window.
+  const fontSize = Math.min(typeScale.timer.fontSize, (useWindowDimensions().width - TIMER.margins) / TIMER.ems);
+  return (
+    <Text role="timer" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1} style={[typeScale.timer, { fontSize }]}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,24 @@
+import { Toaster } from 'burnt/web';
+import { fonts, radius, useIsWide, useTheme } from './theme';
+
+export function ToastHost() {
+  const { colors, dark } = useTheme();
+  const style = {
+    gap: 16,
+    padding: '12px 20px',
+    background: colors.face,
+    borderColor: colors.edge,
+    borderRadius: radius.face,
+    color: colors.text,
+    fontFamily: fonts.strong,
+    fontSize: 15,
+  };
+  // On phones the bottom belongs to the swipe tracks and the tab bar.
+  return (
+    <Toaster
+      theme={dark ? 'dark' : 'light'}
+      position={useIsWide() ? 'bottom-right' : 'top-center'}
+      toastOptions={{ style }}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { Link } from 'expo-router';
+import { type ComponentProps, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n';
+import { Icon } from '../Icon';
+import { Divider, Row, Stack } from '../layout';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useTheme } from '../theme';
+import { Count } from './Count';
+import { NavLink, spokenName } from './NavLink';
+import type { NavItem, Navigation } from './navigation';
+import { WorkspaceButton } from './WorkspaceButton';
+
+const PLACES = 5;
+
+export function TabBar({ items, active, workspace, footer }: Navigation & { active: NavItem | undefined }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const tabs = items.length > PLACES ? items.slice(0, PLACES - 1) : items;
+  const rest = items.slice(tabs.length);
+  const more = {
+    label: t('action.more'),
+    icon: 'more',
+    badge: rest.reduce((sum, { badge = 0 }) => sum + badge, 0),
+  } as const;
+
+  function switchWorkspace() {
+    close();
+    workspace.onPress?.();
+  }
+
+  return (
+    <Row
+      role="navigation"
+      aria-label={t('shell.navigation')}
+      gap={0}
+      align="stretch"
+      style={{
+        paddingBottom: insets.bottom,
+        backgroundColor: colors.ground,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+      }}
+    >
+      {tabs.map((item) => (
+        <Link key={item.key} asChild href={item.href}>
+          <Tab role="link" aria-current={item === active ? 'page' : undefined} item={item} active={item === active} />
+        </Link>
+      ))}
+      {rest.length > 0 && (
+        <Tab
+          aria-haspopup="dialog"
+          item={more}
+          active={rest.some((item) => item === active)}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && (
+        <Sheet title={more.label} onClose={close} footer={footer}>
+          <Stack gap={8} style={{ margin: -12 }}>
+            <WorkspaceButton {...workspace} onPress={workspace.onPress && switchWorkspace} />
+            <Divider />
+            <Stack gap={4}>
+              {rest.map((item) => (
+                <NavLink key={item.key} item={item} active={item === active} onPress={close} />
+              ))}
+            </Stack>
+          </Stack>
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+interface TabProps extends ComponentProps<typeof Touchable> {
+  item: Pick<NavItem, 'label' | 'icon' | 'badge'>;
+  active: boolean;
+}
+
+function Tab({ item, active, ...props }: TabProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      {...props}
+      aria-label={spokenName(item)}
+      style={{ flex: 1, minHeight: 60, gap: 4, alignItems: 'center', justifyContent: 'center' }}
+    >
+      {active && (
+        <View style={{ position: 'absolute', top: 0, width: 28, height: 3, backgroundColor: colors.action }} />
+      )}
+      <Icon name={item.icon} size={22} tone={active ? 'action' : 'muted'} />
+      <Text variant="caption" strong tone={active ? 'text' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {item.label}
+      </Text>
+      <Count count={item.badge} style={{ position: 'absolute', top: 4, left: '50%', marginLeft: 9 }} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,123 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { toggled } from '../choices';
+import { Face } from '../Face';
+import { Divider } from '../layout';
+import { size, useIsWide } from '../theme';
+import { usePullToRefresh } from '../usePullToRefresh';
+import { useWidth } from '../useWidth';
+import { type Column, fittingColumns, type Sort, sorted } from './columns';
+import { RowCheck } from './RowCheck';
+import { TableHead } from './TableHead';
+import { NarrowRow, TableRow } from './TableRow';
+
+interface DataTableProps<Item> {
+  label: string;
+  rows: readonly Item[];
+  keyOf: (item: Item) => string;
+  columns: readonly Column<Item>[];
+  /** A row's content on phones, and wherever else the columns do not fit. */
+  renderRow: (item: Item) => ReactNode;
+  onRowPress?: (item: Item) => void;
+  /** Marks the row whose detail is open. */
+  activeKey?: string | null;
+  selection?: { keys: readonly string[]; onChange: (keys: string[]) => void; nameOf: (item: Item) => string };
+  empty?: ReactNode;
+  /** Takes the rest of a `Screen` with `scroll={false}`, and scrolls under its headings. */
+  fill?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+const VIRTUALISED_ABOVE = 100;
+const ROW_PADDING = 34;
+
+export function DataTable<Item>(props: DataTableProps<Item>) {
+  const { label, keyOf, renderRow, onRowPress, activeKey, selection, empty, fill } = props;
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const wide = useIsWide();
+  const [width, onLayout] = useWidth();
+  const [sort, setSort] = useState<Sort>();
+  const refreshControl = usePullToRefresh(props.onRefresh);
+
+  const sortBy = props.columns.find(({ title }) => title === sort?.title)?.sortBy;
+  const rows = useMemo(() => sorted(props.rows, sortBy, sort?.descending ?? false), [props.rows, sortBy, sort]);
+  const room = width ? width - ROW_PADDING - (selection ? size.target : 0) : Number.POSITIVE_INFINITY;
+  const columns = wide ? fittingColumns(props.columns, room) : null;
+  const selected = new Set(selection?.keys);
+
+  function draw(item: Item, index: number) {
+    const key = keyOf(item);
+    const check = selection && (
+      <RowCheck
+        label={t('table.select', { name: selection.nameOf(item) })}
+        checked={selected.has(key)}
+        onPress={() => selection.onChange(toggled(selection.keys, key))}
+      />
+    );
+    const row = { check, active: key === activeKey, onPress: onRowPress && (() => onRowPress(item)) };
+    return (
+      <>
+        {index > 0 && <Divider />}
+        {columns ? (
+          <TableRow {...row} item={item} columns={columns} />
+        ) : (
+          <NarrowRow {...row}>{renderRow(item)}</NarrowRow>
+        )}
+      </>
+    );
+  }
+
+  function body() {
+    if (rows.length > VIRTUALISED_ABOVE) {
+      return (
+        <View style={fill ? { flex: 1 } : { height: height * 0.7 }}>
+          <FlashList
+            data={rows}
+            keyExtractor={keyOf}
+            renderItem={({ item, index }) => draw(item, index)}
+            refreshControl={refreshControl}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            // A new search or sort should start at the top, not follow the row that was in view.
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </View>
+      );
+    }
+    const all = rows.map((item, index) => <View key={keyOf(item)}>{draw(item, index)}</View>);
+    return fill ? (
+      <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
+        {all}
+      </ScrollView>
+    ) : (
+      all
+    );
+  }
+
+  if (rows.length === 0) return empty ? <Face padding={0}>{empty}</Face> : null;
+
+  const allSelected = selection && rows.every((item) => selected.has(keyOf(item)));
+  const checkAll = selection && (
+    <RowCheck
+      label={t('action.selectAll')}
+      checked={allSelected || (selected.size > 0 && 'mixed')}
+      onPress={() => selection.onChange(allSelected ? [] : rows.map(keyOf))}
+    />
+  );
+  return (
+    <Face
+      role={columns ? 'table' : 'list'}
+      aria-label={label}
+      padding={0}
+      gap={0}
+      onLayout={onLayout}
+      style={fill && (rows.length > VIRTUALISED_ABOVE ? { flex: 1 } : { flexShrink: 1 })}
+    >
+      {columns && <TableHead columns={columns} sort={sort} onSort={setSort} check={checkAll} />}
+      {body()}
+    </Face>
+  );
+}

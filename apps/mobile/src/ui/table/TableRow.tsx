@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Icon } from '../Icon';
+import { rowLayout, useActiveFill } from '../ListRow';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { size } from '../theme';
+import { CELL_GAP, type Column, cellStyle } from './columns';
+
+interface RowProps {
+  check: ReactNode;
+  active: boolean;
+  onPress: (() => void) | undefined;
+}
+
+export function TableRow<Item>({
+  item,
+  columns,
+  check,
+  active,
+  onPress,
+}: RowProps & { item: Item; columns: readonly Column<Item>[] }) {
+  const fill = useActiveFill(active);
+  const layout: ViewStyle = {
+    ...rowLayout,
+    gap: CELL_GAP,
+    minHeight: size.target,
+    paddingVertical: 0,
+    paddingLeft: check ? 4 : 16,
+  };
+  const cells = (
+    <>
+      {check ? (
+        <View role="cell" style={{ marginRight: -CELL_GAP }}>
+          {check}
+        </View>
+      ) : null}
+      {columns.map((column) => {
+        const content = column.render(item);
+        const plain = typeof content === 'string' || typeof content === 'number';
+        return (
+          <View key={column.title} role="cell" style={[cellStyle(column), { paddingVertical: 6 }]}>
+            {plain ? (
+              <Text variant="small" mono={column.mono} align={column.align} numberOfLines={2}>
+                {content}
+              </Text>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View role="row" style={[layout, { backgroundColor: fill }]}>
+        {cells}
+      </View>
+    );
+  return (
+    <Touchable role="row" aria-current={active} onPress={onPress} fill={fill} style={layout}>
+      {cells}
+    </Touchable>
+  );
+}
+
+/** The same record where there is no room for columns. */
+export function NarrowRow({ check, active, onPress, children }: RowProps & { children: ReactNode }) {
+  const fill = useActiveFill(active);
+  const layout: ViewStyle = { ...rowLayout, flex: 1, gap: 8, paddingVertical: 10, paddingLeft: check ? 4 : 16 };
+  const content = (
+    <Stack grow gap={4}>
+      {children}
+    </Stack>
+  );
+  return (
+    <Row role="listitem" gap={0} style={{ backgroundColor: fill, paddingLeft: check ? 4 : 0 }}>
+      {check}
+      {onPress ? (
+        <Touchable aria-current={active} onPress={onPress} style={[layout, { paddingRight: 10 }]}>
+          {content}
+          <Icon name="chevronRight" size={18} tone="muted" />
+        </Touchable>
+      ) : (
+        <View style={layout}>{content}</View>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+/** Only browsers have a document to name. */
+export function useDocumentTitle(_title: string): void {}
