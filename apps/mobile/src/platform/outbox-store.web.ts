@@ -1,4 +1,4 @@
-import { type IDBPDatabase, openDB } from 'idb';
+import { type IDBPDatabase, openDB, unwrap } from 'idb';
 import type { OutboxStore, Row } from './ports';
 import { rowChanges } from './row-changes';
 
@@ -21,18 +21,23 @@ export function openOutboxStore<Item extends Row>(name: string): OutboxStore<Ite
     read: (owner) => connected(async (db) => inOrder(await db.getAllFromIndex(STORE, 'owner', owner))),
     update: (owner, revise) =>
       connected(async (db) => {
-        const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+        const transaction = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+        const { store } = transaction;
         const write = async () => {
           const before = inOrder(await store.index('owner').getAll(owner));
-          const after = revise(before);
-          const { written, removed } = rowChanges(before, after);
-          await Promise.all([
-            ...removed.map(({ id }) => store.delete([owner, id])),
-            ...written.map((item) => store.put({ owner, item })),
-          ]);
-          return after;
+          try {
+            const after = revise(before);
+            const { written, removed } = rowChanges(before, after);
+            for (const { id } of removed) unwrap(store).delete([owner, id]);
+            for (const item of written) unwrap(store).put({ owner, item });
+            return after;
+          } catch (error) {
+            // A failed request aborts the transaction by itself, but a throw would let it commit.
+            transaction.abort();
+            throw error;
+          }
         };
-        const [after] = await Promise.all([write(), done]);
+        const [after] = await Promise.all([write(), transaction.done]);
         return after;
       }),
   };
