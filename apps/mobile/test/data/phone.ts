@@ -1,0 +1,35 @@
+// Import this first in a Jest test that renders under DataProvider. It stands in for the phone's native modules.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: () => require('../sync/expo-sqlite').openDatabaseAsync(':memory:'),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => items.set(key, value),
+    deleteItemAsync: async (key) => items.delete(key),
+  };
+});
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  PermissionStatus: { DENIED: 'denied' },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 40.41, longitude: -3.7, accuracy: 9 } })),
+}));
+
+/** Answers the app's requests from a table such as `{ '/me': (body) => answer }`. Any other finds no network. */
+export function answerWith(routes) {
+  globalThis.fetch = async (request) => {
+    const route = routes[new URL(request.url).pathname.replace('/api/v1', '')];
+    if (!route) throw new TypeError('Network request failed');
+    const answer = await route(JSON.parse((await request.text()) || 'null'));
+    return new Response(JSON.stringify(answer), { headers: { 'content-type': 'application/json' } });
+  };
+}
