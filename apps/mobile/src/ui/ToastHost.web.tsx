@@ -1,5 +1,5 @@
 import { Toaster } from 'burnt/web';
-import { fonts, radius, useIsWide, useTheme } from './theme';
+import { fonts, radius, useTheme } from './theme';
 
 export function ToastHost() {
   const { colors, dark } = useTheme();
@@ -13,12 +13,6 @@ export function ToastHost() {
     fontFamily: fonts.strong,
     fontSize: 15,
   };
-  // On phones the bottom belongs to the swipe tracks and the tab bar.
-  return (
-    <Toaster
-      theme={dark ? 'dark' : 'light'}
-      position={useIsWide() ? 'bottom-right' : 'top-center'}
-      toastOptions={{ style }}
-    />
-  );
+  // The bottom belongs to the swipe tracks and the tab bar.
+  return <Toaster theme={dark ? 'dark' : 'light'} position="top-center" toastOptions={{ style }} />;
 }

@@ -29,8 +29,15 @@ export function useSwipe({ travel, disabled, onSwipe, onShort }: SwipeOptions) {
   const startX = useSharedValue(0);
   const firedAt = useRef(Number.NEGATIVE_INFINITY);
 
+  const resting = () => performance.now() - firedAt.current < REST_MS;
+
+  // In browsers the release of Enter arrives as a tap, just after it fired.
+  function fallShort() {
+    if (!resting()) onShort();
+  }
+
   function fire() {
-    if (disabled || performance.now() - firedAt.current < REST_MS) return;
+    if (disabled || resting()) return;
     firedAt.current = performance.now();
     progress.set(withSequence(withTiming(1, { duration: 90 }), withSpring(0, SPRING)));
     buzz();
@@ -56,13 +63,13 @@ export function useSwipe({ travel, disabled, onSwipe, onShort }: SwipeOptions) {
     onDeactivate: ({ absoluteX, canceled }) => {
       'worklet';
       progress.set(withSpring(0, SPRING));
-      if (!canceled) scheduleOnRN(absoluteX - startX.get() >= travel * THRESHOLD ? fire : onShort);
+      if (!canceled) scheduleOnRN(absoluteX - startX.get() >= travel * THRESHOLD ? fire : fallShort);
     },
     onTouchesUp: () => {
       'worklet';
       if (progress.get() > 0) return;
       progress.set(withSequence(withTiming(0.1, { duration: 140 }), withSpring(0, SPRING)));
-      scheduleOnRN(onShort);
+      scheduleOnRN(fallShort);
     },
   });
 
