@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { route } from './route.ts';
-import { InstantOut } from './values.ts';
+import { Done, Id, InstantOut } from './values.ts';
 
 export const ALERT_KINDS = [
   'late',
@@ -12,19 +12,37 @@ export const ALERT_KINDS = [
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+export const ALERTS_PER_PAGE = 200;
+
 const Alert = v.object({
   id: v.string(),
   kind: v.picklist(ALERT_KINDS),
+  companyId: v.string(),
   /** Whom it is about. */
   membershipId: v.string(),
   name: v.string(),
+  branchName: v.string(),
+  /** It is about the caller. */
+  own: v.boolean(),
   date: v.string(),
   read: v.boolean(),
   createdAt: InstantOut,
 });
 
 export const alerts = {
-  list: route('GET', '/alerts', 'The caller’s unresolved alerts, newest first').output(
-    v.object({ alerts: v.array(Alert) }),
+  list: route('GET', '/alerts', 'The caller’s unresolved alerts, newest first; pass `next` as `before` for older ones')
+    .input(v.optional(v.object({ before: v.optional(Id) }), {}))
+    .output(v.object({ alerts: v.array(Alert), next: v.nullable(v.string()) })),
+
+  unread: route('GET', '/alerts/unread', `How many of the newest ${ALERTS_PER_PAGE} alerts are unread`).output(
+    v.object({ count: v.number() }),
   ),
+
+  markRead: route('POST', '/alerts/{id}/read', 'Mark one alert as read')
+    .input(v.object({ id: Id }))
+    .output(Done),
+
+  markAllRead: route('POST', '/alerts/read', 'Mark all alerts as read; with `upTo`, none that came after that one')
+    .input(v.optional(v.object({ upTo: v.optional(Id) }), {}))
+    .output(Done),
 };

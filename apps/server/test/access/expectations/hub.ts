@@ -3,4 +3,7 @@ import { ALL_MANAGERS, type Expectation, SIGNED_IN } from '../world.ts';
 export const expectations: Record<string, Expectation> = {
   'status.list': { allowed: ALL_MANAGERS, input: ({ companyId }) => ({ companyId }) },
   'alerts.list': { allowed: SIGNED_IN },
+  'alerts.unread': { allowed: SIGNED_IN },
+  'alerts.markRead': { allowed: ['self'], input: async ({ self }) => ({ id: (await self.alerts())[0].id }) },
+  'alerts.markAllRead': { allowed: SIGNED_IN },
 };
