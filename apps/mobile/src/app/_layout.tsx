@@ -1,10 +1,15 @@
 import { Slot } from 'expo-router';
+import { DataProvider } from '@/data/DataProvider';
 import { UiProvider } from '@/ui';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
 
 export default function RootLayout() {
   return (
     <UiProvider>
-      <Slot />
+      <DataProvider>
+        <Slot />
+      </DataProvider>
     </UiProvider>
   );
 }

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { useTranslation } from '@/i18n';
+import { Button, EmptyState, Screen } from '@/ui';
+
+const ICONS = { notFound: 'search', notForRole: 'lock' } as const;
+
+export function DeadEnd({ reason }: { reason: keyof typeof ICONS }) {
+  const { t } = useTranslation('nav');
+  return (
+    <Screen title={t(`${reason}.title`)} width="medium">
+      <EmptyState
+        icon={ICONS[reason]}
+        title={t(`${reason}.message`)}
+        message={t(`${reason}.advice`)}
+        action={<Button variant="primary" label={t('goToPunch')} onPress={() => router.replace('/')} />}
+      />
+    </Screen>
+  );
+}

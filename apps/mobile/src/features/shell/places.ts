@@ -1,0 +1,33 @@
+import { type Role, rankOf } from '@timekeeping/rules';
+import type { NavItem } from '@/ui';
+
+export interface Place extends Pick<NavItem, 'href' | 'icon' | 'alsoAt'> {
+  key: string;
+  group: 'mine' | 'team' | 'company';
+  /** The lowest role that may open it and the routes under it. */
+  role: Role;
+  /** Its rank in a phone's tab bar. The places without one come last, under "More". */
+  tab?: number;
+}
+
+/** Every place in the signed-in app, in the sidebar's order. The server checks each read again. */
+const PLACES = [
+  { key: 'punch', href: '/', icon: 'punch', group: 'mine', role: 'employee', tab: 1 },
+  { key: 'history', href: '/history', icon: 'history', group: 'mine', role: 'employee', tab: 2, alsoAt: ['/record'] },
+  { key: 'shifts', href: '/shifts', icon: 'calendar', group: 'mine', role: 'employee', tab: 5 },
+  { key: 'alerts', href: '/alerts', icon: 'alerts', group: 'mine', role: 'employee', tab: 6 },
+  { key: 'team', href: '/team', icon: 'team', group: 'team', role: 'team_lead', tab: 3 },
+  { key: 'schedule', href: '/schedule', icon: 'schedule', group: 'team', role: 'team_lead' },
+  { key: 'inbox', href: '/inbox', icon: 'inbox', group: 'team', role: 'team_lead', tab: 4 },
+  { key: 'export', href: '/export', icon: 'export', group: 'company', role: 'dept_manager' },
+  { key: 'workspace', href: '/workspace', icon: 'setup', group: 'company', role: 'admin' },
+  { key: 'settings', href: '/settings', icon: 'settings', group: 'company', role: 'employee' },
+] as const satisfies readonly Place[];
+
+export type PlaceKey = (typeof PLACES)[number]['key'];
+export const places: readonly (Place & { key: PlaceKey })[] = PLACES;
+
+export const isOpenTo = (role: Role, place: Place): boolean => rankOf(role) >= rankOf(place.role);
+
+export const placeAt = (pathname: string): Place | undefined =>
+  places.find(({ href }) => href === `/${pathname.split('/')[1]}`);
