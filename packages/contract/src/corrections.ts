@@ -19,9 +19,15 @@ export const correctionProblem = problems({
 export const CORRECTION_STATUSES = ['pending', 'approved', 'rejected'] as const;
 const Status = v.picklist(CORRECTION_STATUSES);
 
-const MAX_PUNCHES = 20;
+export const MAX_CORRECTED_PUNCHES = 20;
 const few = <Item extends v.GenericSchema>(item: Item) =>
-  v.optional(v.pipe(v.array(item), v.maxLength(MAX_PUNCHES, `Change at most ${MAX_PUNCHES} punches at a time`)), []);
+  v.optional(
+    v.pipe(
+      v.array(item),
+      v.maxLength(MAX_CORRECTED_PUNCHES, `Change at most ${MAX_CORRECTED_PUNCHES} punches at a time`),
+    ),
+    [],
+  );
 
 /** One punch by `punchId`, `proposedType` and `proposedTime`; several, such as a whole shift, by the two lists. */
 const ProposedChange = {
@@ -40,13 +46,18 @@ export const Decision = v.object({
   comment: v.nullish(text(500)),
 });
 
+/** What a correction does to the punches. */
+export const PunchChange = v.object({
+  voids: v.array(v.object({ id: v.string(), type: PunchType, time: InstantOut })),
+  adds: v.array(v.object({ type: PunchType, time: InstantOut })),
+});
+
 export const Correction = v.object({
   id: v.string(),
   membershipId: v.string(),
   date: v.string(),
   status: Status,
-  voids: v.array(v.object({ id: v.string(), type: PunchType, time: InstantOut })),
-  adds: v.array(v.object({ type: PunchType, time: InstantOut })),
+  ...PunchChange.entries,
   /** The first of `voids` and of `adds`, for the usual correction of one punch. */
   punchId: v.nullable(v.string()),
   proposedType: v.nullable(PunchType),

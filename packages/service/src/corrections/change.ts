@@ -6,7 +6,7 @@ import type { Member } from '../members/member.ts';
 import type { Change } from './tables.ts';
 
 /** A device's clock may run this far ahead without being called wrong. */
-const CLOCK_TOLERANCE = 10 * MINUTE;
+export const CLOCK_TOLERANCE = 10 * MINUTE;
 
 type Proposal = Omit<v.InferOutput<typeof NewCorrection>, 'id' | 'reason'>;
 

@@ -1,4 +1,5 @@
 import { highestRole, rankOf } from '@timekeeping/rules';
+import { nearestManagers } from '../access/managers.ts';
 import type { Reach } from '../access/reach.ts';
 import type { Db } from '../db/database.ts';
 
@@ -12,4 +13,9 @@ export async function mayCorrect(db: Db, { member, own, role }: Reach): Promise<
     .where('status', '=', 'active')
     .execute();
   return rankOf(role) >= rankOf(highestRole(seats));
+}
+
+/** A manager reviews anyone in scope, and themselves only where nobody else could. */
+export async function mayReview(db: Db, { member, own, role }: Reach): Promise<boolean> {
+  return role !== null && (!own || (await nearestManagers(db, member)).length === 0);
 }

@@ -1,4 +1,5 @@
-import { correctionProblem } from '@timekeeping/contract';
+import { correctionProblem, type Decision } from '@timekeeping/contract';
+import type * as v from 'valibot';
 import type { Reach } from '../access/reach.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
@@ -10,11 +11,13 @@ import { earliestOf } from './change.ts';
 import type { Change } from './tables.ts';
 import { tryChange } from './trial.ts';
 
+export type Verdict = v.InferOutput<typeof Decision> & { id: string };
+
 async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
-  const { obstacle } = await tryChange(tx.db, member, change, tx.now);
+  const { obstacle, voidedIds } = await tryChange(tx.db, member, change, tx.now);
   if (obstacle) throw correctionProblem(obstacle);
   const { companyId, personId } = member;
-  for (const { id: punchId } of change.voids) {
+  for (const punchId of voidedIds) {
     await tx.db.insertInto('punch_voids').values({ punchId, companyId, correctionId }).execute();
     await audit(tx, { by, action: 'punch.voided', subjectId: punchId, personId, data: { correctionId } });
   }
@@ -26,11 +29,7 @@ async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId
 }
 
 /** Decides a pending correction, and applies it if approved. The caller has locked the person. */
-export async function settle(
-  tx: Tx,
-  reach: Reach,
-  { id, status, comment }: { id: string; status: 'approved' | 'rejected'; comment?: string | null },
-) {
+export async function settle(tx: Tx, reach: Reach, { id, status, comment }: Verdict) {
   const { member, standing: by, own } = reach;
   const correction = await tx.db
     .updateTable('corrections')

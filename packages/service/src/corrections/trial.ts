@@ -17,11 +17,30 @@ const NO_EVIDENCE = {
 const placesOf = (days: Day[]) =>
   new Map(days.flatMap((day) => day.punches.map(({ id, state }) => [id, { state, day }] as const)));
 
+/** A repeated swipe would count in place of the punch that it repeats, so it is voided with that punch. */
+function withRepeats(ids: string[], days: Day[]): Set<string> {
+  const all = new Set(ids);
+  for (const day of days) {
+    let repeated = '';
+    for (const { id, state } of day.punches) {
+      if (state === 'counted') repeated = id;
+      if (state === 'ignored' && all.has(repeated)) all.add(id);
+    }
+  }
+  return all;
+}
+
 /** Works out what a change would do to a member's days, and changes nothing. */
 export async function tryChange(db: Db, member: Member, change: Change, now: Instant) {
   const { branchId } = member;
   const timesheet = await loadTimesheet(db, member, earliestOf(change), now);
-  const voidedIds = new Set(change.voids.map(({ id }) => id));
+  const daysOf = (punches: readonly Punch[]) =>
+    derive({ ...timesheet, punches }).days.filter(({ date }) => date >= timesheet.fromDate);
+  const before = daysOf(timesheet.punches);
+  const voidedIds = withRepeats(
+    change.voids.map(({ id }) => id),
+    before,
+  );
   const added = change.adds.map(
     ({ type, time, restart }, index): Punch => ({
       ...NO_EVIDENCE,
@@ -37,9 +56,7 @@ export async function tryChange(db: Db, member: Member, change: Change, now: Ins
     }),
   );
   const kept = timesheet.punches.map((punch) => (voidedIds.has(punch.id) ? { ...punch, voided: true } : punch));
-  const daysOf = (punches: readonly Punch[]) =>
-    derive({ ...timesheet, punches }).days.filter(({ date }) => date >= timesheet.fromDate);
-  const [before, after] = [daysOf(timesheet.punches), daysOf([...kept, ...added])];
+  const after = daysOf([...kept, ...added]);
   const [was, is] = [placesOf(before), placesOf(after)];
 
   const voidedPlaces = change.voids.map(({ id }) => was.get(id));
@@ -58,6 +75,7 @@ export async function tryChange(db: Db, member: Member, change: Change, now: Ins
   return {
     before: here(before),
     after: here(after),
+    voidedIds,
     obstacle: obstacle(),
     date: shownUnder ?? localDate(earliestOf(change), timesheet.rulebook.get(branchId).timeZone),
   };

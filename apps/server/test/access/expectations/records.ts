@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Expectation, MANAGERS_IN_SCOPE, SELF_AND_MANAGERS, WORKED_DATE, type World } from '../world.ts';
 
-function missedShift({ membershipId, freshDate }: World) {
+export function missedShift({ membershipId, freshDate }: World) {
   const date = freshDate();
   const addPunches = [
     { type: 'in', time: `${date}T08:00:00Z` },
