@@ -1,5 +1,5 @@
 import { derive } from '@timekeeping/rules';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { loadTimesheet } from '../../../packages/service/src/days/timesheet.ts';
 import { foundCompany, refusal, useServer } from './support/index.ts';

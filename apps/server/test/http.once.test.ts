@@ -42,7 +42,7 @@ it('describes itself with no sign-in', async () => {
   expect((await server.anonymous.http('GET', '/health')).body.status).toBe('ok');
   const { paths } = (await server.anonymous.http('GET', '/openapi.json')).body;
   const upload = paths['/punches'].post.requestBody.content['application/json'].schema.properties.punches;
-  expect(upload.items.anyOf[0].required).toEqual(['id', 'membershipId', 'type', 'deviceTime']);
+  expect(upload.items.required).toEqual(['id', 'membershipId', 'type', 'deviceTime']);
   const day = paths['/memberships/{membershipId}/days/{date}'].get.responses[200].content['application/json'].schema;
   expect(day.properties.punches.items.properties.deviceTime.type).toBe('string');
   expect(paths['/auth/sign-in'].post.security).toEqual([]);

@@ -41,11 +41,17 @@ export const PunchUpload = v.pipe(
 /** Takes what is not a punch, so that one bad entry gets its own answer and never fails the batch. */
 const MalformedPunch = v.pipe(
   v.unknown(),
-  v.description('Anything else is answered as refused.'),
   v.transform((entry) => ({
     id: v.is(v.object({ id: v.string() }), entry) ? entry.id.slice(0, 64) : null,
     fault: v.safeParse(PunchUpload, entry).issues?.map(describeIssue).join('; ') ?? '',
   })),
+);
+
+/** The length is checked first, so that a huge batch is refused before any of it is read. */
+export const PunchBatch = v.pipe(
+  v.array(v.unknown()),
+  v.maxLength(MAX_PUNCHES_PER_UPLOAD, `Send at most ${MAX_PUNCHES_PER_UPLOAD} punches at a time`),
+  v.array(v.union([PunchUpload, MalformedPunch])),
 );
 
 const PunchResult = v.object({
@@ -83,11 +89,7 @@ export const punches = {
   upload: route('POST', '/punches', 'Store punches; each is judged alone, and sending one again changes nothing')
     .input(
       v.object({
-        punches: v.pipe(
-          v.array(v.unknown()),
-          v.maxLength(MAX_PUNCHES_PER_UPLOAD, `Send at most ${MAX_PUNCHES_PER_UPLOAD} punches at a time`),
-          v.array(v.union([PunchUpload, MalformedPunch])),
-        ),
+        punches: PunchBatch,
         /** The device's clock now, which tells "was offline" from "clock is wrong". */
         sentAt: v.nullish(InstantIn),
       }),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { JOBS } from '@timekeeping/service';
 import pg from 'pg';
 import { startServer } from '../../src/server.ts';
@@ -65,6 +66,8 @@ export async function startTestServer({ now, env = {} }: { now?: string; env?: R
     /** Stops the server and starts it again on the same data and port. */
     async restart(whileDown?: () => unknown) {
       await running.close();
+      // Lets clients in this process notice that their kept-alive connections have closed.
+      await setTimeout(50);
       await whileDown?.();
       running = await start(Number(new URL(url).port));
     },
