@@ -5,6 +5,7 @@ import { Created, Done, Id, InstantOut, LocalDate, LocalTime, OfMembership, whol
 
 export const shiftProblem = problems({
   BREAK_TOO_LONG: [400, 'The break must be shorter than the shift.'],
+  SHIFT_IN_SKIPPED_HOUR: [400, 'The clocks go forward that night and leave this shift no time. Choose other times.'],
   SHIFT_OVERLAP: [409, 'This person already has a shift at that time.'],
 });
 

@@ -8,6 +8,7 @@ import type { DayTables } from '../days/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
+import type { ScheduleTables } from '../schedules/tables.ts';
 import type { ShiftTables } from '../shifts/tables.ts';
 
 export interface Database
@@ -20,6 +21,7 @@ export interface Database
     ExportTables,
     MemberTables,
     PunchTables,
+    ScheduleTables,
     ShiftTables {}
 
 export type Db = Kysely<Database>;

@@ -5,12 +5,18 @@ import { checkRange } from '../days/range.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
 import { changeShifts } from './change.ts';
+import type { PlannedShift } from './fit.ts';
 import { shiftsOf } from './list.ts';
 
-async function reachShift(tx: Tx, viewer: Viewer, id: string) {
+/** Deletes a shift, or replaces it with another under the same id. */
+async function replaceShift(tx: Tx, viewer: Viewer, id: string, add: PlannedShift[]) {
   const shift = await tx.db.selectFrom('shifts').select('membershipId').where('id', '=', id).executeTakeFirst();
   if (!shift) throw problem('NOT_FOUND');
-  return reachMember(tx.db, viewer, shift.membershipId, 'team_lead');
+  const { standing, member } = await reachMember(tx.db, viewer, shift.membershipId, 'team_lead');
+  const { removed } = await changeShifts(tx, standing, member, { remove: [id], add });
+  // Another manager deleted it while this change waited for the lock.
+  if (removed.length === 0) throw problem('NOT_FOUND');
+  return DONE;
 }
 
 export const shifts = {
@@ -30,18 +36,10 @@ export const shifts = {
   ),
 
   update: signedIn.shifts.update.handler(({ input, context: { service, viewer } }) =>
-    write(service, async (tx) => {
-      const { standing, member } = await reachShift(tx, viewer, input.id);
-      await changeShifts(tx, standing, member, { remove: [input.id], add: [input] });
-      return DONE;
-    }),
+    write(service, (tx) => replaceShift(tx, viewer, input.id, [input])),
   ),
 
   remove: signedIn.shifts.remove.handler(({ input, context: { service, viewer } }) =>
-    write(service, async (tx) => {
-      const { standing, member } = await reachShift(tx, viewer, input.id);
-      await changeShifts(tx, standing, member, { remove: [input.id] });
-      return DONE;
-    }),
+    write(service, (tx) => replaceShift(tx, viewer, input.id, [])),
   ),
 };

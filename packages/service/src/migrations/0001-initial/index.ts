@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely/migration';
 import { createAccountTables } from './accounts.ts';
+import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
 import { createMemberTables } from './members.ts';
@@ -13,6 +14,7 @@ const STEPS = [
   createRecordTables,
   createDayTables,
   createOutputTables,
+  createCalendarTables,
 ];
 
 export const initial: Migration = {

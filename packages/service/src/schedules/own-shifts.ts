@@ -1,0 +1,30 @@
+import { addDays, DAY, type Instant, localDate, shiftSpan } from '@timekeeping/rules';
+import { standingIn } from '../access/standing.ts';
+import type { Db } from '../db/database.ts';
+import { signedIn } from '../procedure.ts';
+
+const COMING_DAYS = 93;
+
+/** A person's shifts at every branch that end after `since` and start before `until`, earliest first. */
+export async function ownShifts(db: Db, personId: string, since: Instant, until: Instant) {
+  const rows = await db
+    .selectFrom('shifts')
+    .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
+    .innerJoin('branches', 'branches.id', 'memberships.branchId')
+    .selectAll('shifts')
+    .select(['branchId', 'branches.name as branchName', 'branches.timeZone'])
+    .where('shifts.personId', '=', personId)
+    .where('date', '>=', addDays(localDate(since, 'UTC'), -2))
+    .where('date', '<=', addDays(localDate(until, 'UTC'), 1))
+    .execute();
+  return rows
+    .map((row) => ({ ...row, ...shiftSpan(row, row.timeZone) }))
+    .filter(({ start, end }) => end > since && start < until)
+    .sort((a, b) => a.start - b.start);
+}
+
+export const coming = signedIn.schedules.coming.handler(async ({ input, context: { service, db, viewer } }) => {
+  const { personId } = standingIn(viewer, input.companyId);
+  const now = service.now();
+  return { shifts: await ownShifts(db, personId, now, now + COMING_DAYS * DAY) };
+});

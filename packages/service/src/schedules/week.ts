@@ -1,0 +1,57 @@
+import { addDays, type Day, instantOf, policyOn, type Shift, startOfWeek, windowFor } from '@timekeeping/rules';
+import { standingIn } from '../access/standing.ts';
+import { companyRules } from '../companies/rules.ts';
+import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
+import { signedIn } from '../procedure.ts';
+import { crewOf, shiftsOfCrew } from './crew.ts';
+import { forecastDays } from './forecast.ts';
+
+/** In another zone, a shift dated this much later can still be worked first. */
+const LATER_DAYS = 2;
+
+const sumOf = (days: Day[], figure: 'workedMin' | 'overtimeMin' | 'doubleTimeMin') =>
+  days.reduce((sum, day) => sum + day[figure], 0);
+
+const forecastOf = (days: Day[]) => ({
+  plannedMin: sumOf(days, 'workedMin'),
+  overtimeMin: sumOf(days, 'overtimeMin'),
+  doubleTimeMin: sumOf(days, 'doubleTimeMin'),
+});
+
+function planOf(shifts: Shift[], days: Day[]) {
+  const dates = [...new Set(shifts.map(({ date }) => date))];
+  const on = (date: string) => (item: { date: string }) => item.date === date;
+  return {
+    ...forecastOf(days),
+    days: dates.map((date) => ({ date, shifts: shifts.filter(on(date)), ...forecastOf(days.filter(on(date))) })),
+  };
+}
+
+export const week = signedIn.schedules.week.handler(async ({ input, context: { db, viewer } }) => {
+  const { companyId } = input;
+  const crew = await crewOf(db, standingIn(viewer, companyId, 'team_lead'), input);
+  const rules = await companyRules(db, companyId);
+
+  // One branch's crew follows that branch's week, and a crew from several follows the company's.
+  const branchIds = new Set(crew.map(({ branchId }) => branchId));
+  const [onlyBranchId = null] = branchIds.size === 1 ? branchIds : [];
+  const policies = layerPolicies(await policyChangesOf(db, companyId), onlyBranchId);
+  const from = startOfWeek(input.date, policyOn({ timeZone: 'UTC', policies }, input.date).weekStart);
+  const to = addDays(from, 6);
+  const inWeek = ({ date }: { date: string }) => date >= from && date <= to;
+
+  // Earlier shifts count towards this week's overtime where a branch's week or workday begins before it.
+  const { resumeBy } = windowFor(instantOf(from, '00:00', 'UTC'), rules);
+  const counted = { from: addDays(resumeBy, 1), to: addDays(to, LATER_DAYS) };
+
+  const members = [];
+  for await (const { member, everywhere, shifts } of shiftsOfCrew(db, crew, counted)) {
+    const shown = shifts.filter(inWeek);
+    const removed = member.status === 'removed';
+    if (removed && shown.length === 0) continue;
+    const days = shown.length > 0 ? forecastDays(everywhere, rules) : [];
+    const here = days.filter((day) => day.branchId === member.branchId && inWeek(day));
+    members.push({ ...member, removed, ...planOf(shown, here) });
+  }
+  return { from, to, members };
+});
