@@ -34,13 +34,16 @@ const byTrueClock: Fixer = (_, punches) => {
   return adds.length === punches.length ? { voids: voidsOf(punches), adds } : null;
 };
 
-/** A held punch may be the only trace of work, so voiding is offered only where the day is whole without it. */
+/** A held punch may be the only trace of some work. It is a stray only where voiding it can cost the worker nothing. */
+function isStray({ type, deviceTime: at, source }: StoredPunch, { stints }: Day, now: Instant): boolean {
+  const covered = stints.some(({ start, end }) => start <= at && (end === null ? type === 'in' : at <= end));
+  return covered || at > now || source === 'correction';
+}
+
 const forHeld: Fixer = (day, held, now) => {
   const retimed = byTrueClock(day, held, now);
   if (retimed) return retimed;
-  const whole = day.stints.length > 0 && day.stints.every(({ end }) => end !== null);
-  const isStray = ({ type, deviceTime }: StoredPunch) => whole || deviceTime > now || type === 'in';
-  if (held.every(isStray)) return { voids: voidsOf(held), adds: [] };
+  if (held.every((punch) => isStray(punch, day, now))) return { voids: voidsOf(held), adds: [] };
   const start = day.shifts[0]?.start;
   const forgotIn = day.stints.length === 0 && start !== undefined && held.every(({ deviceTime }) => deviceTime > start);
   return forgotIn ? { voids: [], adds: [{ type: 'in', time: start }] } : null;
