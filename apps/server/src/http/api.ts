@@ -7,6 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Installation } from '../installation.ts';
 import { version } from '../paths.ts';
 import { SERVER_FAULT, sendProblem } from './errors.ts';
+import { tendEventStreams } from './event-streams.ts';
 
 const COOKIE = 'timekeeping_session';
 
@@ -26,6 +27,7 @@ function sessionCookie(request: FastifyRequest, reply: FastifyReply, publicUrl: 
 
 export async function apiRoutes(app: FastifyInstance, { service }: { service: Installation }) {
   await app.register(cookie, { hook: false });
+  tendEventStreams(app);
 
   // Many clients name JSON as the type of a request that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -1,0 +1,102 @@
+import { scopeOf } from '@timekeeping/rules';
+import type { Standing } from '../access/standing.ts';
+import type { EventBus } from '../events.ts';
+import type { Service } from '../ports.ts';
+import { createBell } from './bell.ts';
+import { createBoard } from './board.ts';
+
+/** Punches that come within this time of a read share the next one. */
+const COALESCE_MS = 200;
+/** How soon a status that time alone changes is noticed. */
+const TICK_MS = 1000;
+
+// A full read takes longer in a larger scope, so it is spaced by size and stays a small share of the server's time.
+const rosterGapMs = (members: number) => members / 5;
+/** A full read also finds what other servers wrote, of which no event tells. */
+const sweepGapMs = (members: number) => Math.max(3000, members);
+
+export interface Reader {
+  /** First called after a full read that began after the reader joined. */
+  hear(changedIds: string[]): void;
+  fail(error: unknown): void;
+}
+
+/** The same for all who see the same members. */
+export function scopeKeyOf({ companyId, personId, seats }: Standing): string {
+  const { everyone, teamIds, departmentIds } = scopeOf(seats);
+  return everyone ? companyId : [personId, ...teamIds.sort(), ...departmentIds.sort()].join(' ');
+}
+
+/** Keeps a board up to date for as long as it has readers. */
+function startFeed(service: Service, standing: Standing, onEnd: () => void) {
+  const bell = createBell();
+  const board = createBoard(service, standing, bell.ring);
+  const readers = new Set<Reader>();
+  const newcomers = new Set<Reader>();
+  let rosterChanged = false;
+  let lastFullRead = 0;
+
+  const unsubscribe = service.events.subscribe(() => {
+    rosterChanged = true;
+    bell.ring();
+  }, standing.companyId);
+
+  async function turn() {
+    const waiting = new Set(newcomers);
+    // After a change of the roster each reader checks its own scope, even if none of its members changed.
+    const wakeAll = rosterChanged;
+    const gap = (rosterChanged ? rosterGapMs : sweepGapMs)(board.size());
+    const readAll = waiting.size > 0 || performance.now() - lastFullRead >= gap;
+    if (readAll) {
+      rosterChanged = false;
+      lastFullRead = performance.now();
+    }
+    const changed = await (readAll ? board.readAll() : board.readOutdated());
+    for (const reader of waiting) newcomers.delete(reader);
+    for (const reader of readers) {
+      if (waiting.has(reader) || (!newcomers.has(reader) && (wakeAll || changed.length > 0))) reader.hear(changed);
+    }
+  }
+
+  async function run() {
+    try {
+      await bell.sleep(TICK_MS);
+      while (readers.size > 0) {
+        await turn();
+        await new Promise((resolve) => setTimeout(resolve, COALESCE_MS));
+        await bell.sleep(TICK_MS - COALESCE_MS);
+      }
+    } catch (error) {
+      for (const reader of readers) reader.fail(error);
+    } finally {
+      onEnd();
+      unsubscribe();
+      board.close();
+    }
+  }
+  run();
+
+  return function join(reader: Reader) {
+    readers.add(reader);
+    newcomers.add(reader);
+    bell.ring();
+    function leave() {
+      readers.delete(reader);
+      newcomers.delete(reader);
+      bell.ring();
+    }
+    return { board, leave };
+  };
+}
+
+const feedsOf = new WeakMap<EventBus, Map<string, ReturnType<typeof startFeed>>>();
+
+/** Hubs with the same scope share one feed, so a hundred admins cost the database as much as one. */
+export function joinFeed(service: Service, standing: Standing, reader: Reader) {
+  const feeds = feedsOf.get(service.events) ?? new Map<string, ReturnType<typeof startFeed>>();
+  feedsOf.set(service.events, feeds);
+  const key = scopeKeyOf(standing);
+  const join = feeds.get(key) ?? startFeed(service, standing, () => feeds.delete(key));
+  feeds.set(key, join);
+  return join(reader);
+}

@@ -1,0 +1,34 @@
+import type { Instant } from '@timekeeping/rules';
+import type { InferResult } from 'kysely';
+import { membersInScope } from '../access/reach.ts';
+import type { Standing } from '../access/standing.ts';
+import type { Db } from '../db/database.ts';
+
+/** Every column costs time on each of ten thousand rows, so it has only those that a hub shows. */
+export const statusesInScope = (db: Db, standing: Standing) =>
+  membersInScope(db, standing)
+    .leftJoin('statuses', 'statuses.membershipId', 'memberships.id')
+    .clearSelect()
+    .select(['memberships.id as membershipId', 'people.name', 'people.email'])
+    .select(['memberships.branchId', 'memberships.teamId'])
+    .select(['statuses.state', 'statuses.lastPunchAt', 'statuses.deadline', 'statuses.absentUntil']);
+
+export const activeStatuses = (db: Db, standing: Standing) =>
+  statusesInScope(db, standing).where('memberships.status', '=', 'active');
+
+export type StatusRow = InferResult<ReturnType<typeof statusesInScope>>[number];
+
+/** An absence lapses and a clock-out becomes overdue with no write, so both are judged when they are read. */
+export function statusAt(row: StatusRow, now: Instant) {
+  const { membershipId, name, email, branchId, teamId, state, lastPunchAt, deadline, absentUntil } = row;
+  const idle = (absentUntil ?? 0) > now ? ('absent' as const) : ('off' as const);
+  const status = state === null || state === 'off' ? idle : state;
+  const forgotClockOut = deadline !== null && deadline <= now;
+  return { membershipId, name, email, branchId, teamId, status, lastPunchAt, forgotClockOut };
+}
+
+export type MemberStatus = ReturnType<typeof statusAt>;
+
+/** When `statusAt` next gives another answer for the same row. */
+export const nextTurnOf = ({ deadline, absentUntil }: StatusRow, now: Instant): Instant =>
+  Math.min(...[deadline, absentUntil].filter((at): at is Instant => at !== null && at > now));
