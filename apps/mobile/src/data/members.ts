@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Outputs } from '@timekeeping/contract';
-import { query } from './api';
+import { api, query } from './api';
+import { changingSetup } from './company';
 import { useWorkspace } from './me';
 
 export type Member = Outputs['members']['list']['members'][number];
@@ -12,3 +13,8 @@ export function useMembers({ branchId }: { branchId?: string } = {}) {
 }
 
 const membersOf = ({ members }: { members: Member[] }) => members;
+
+export const inviteMember = changingSetup(api.invites.create);
+export const updateMember = changingSetup(api.members.update);
+export const removeMember = changingSetup(api.members.remove);
+export const issuePasswordReset = changingSetup(api.accounts.issuePasswordReset);

@@ -1,0 +1,60 @@
+import { Slot, usePathname } from 'expo-router';
+import { ScrollView } from 'react-native';
+import { useWorkspace } from '@/data/me';
+import { useTranslation } from '@/i18n';
+import { EmptyState, Row, Screen, Stack, Text, useIsSplit, useTheme } from '@/ui';
+import { NavLink } from '@/ui/shell/NavLink';
+import { SECTION_GROUPS } from './sections';
+
+export function SetupLayout() {
+  const { t } = useTranslation('setup');
+  const split = useIsSplit();
+  if (useWorkspace().companyRole !== 'admin') {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState icon="lock" title={t('adminsOnly.title')} message={t('adminsOnly.message')} />
+      </Screen>
+    );
+  }
+  return (
+    <Row grow gap={0} align="stretch">
+      {split && <SectionList />}
+      <Stack grow>
+        <Slot />
+      </Stack>
+    </Row>
+  );
+}
+
+function SectionList() {
+  const { t } = useTranslation('setup');
+  const { colors } = useTheme();
+  const pathname = usePathname();
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={t('title')}
+      style={{ width: 208, flexGrow: 0, backgroundColor: colors.ground, borderRightWidth: 1, borderColor: colors.line }}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 24, gap: 20 }}
+    >
+      <NavLink
+        item={{ key: 'overview', href: '/workspace', icon: 'setup', label: t('overview') }}
+        active={pathname === '/workspace'}
+      />
+      {SECTION_GROUPS.map(({ group, sections }) => (
+        <Stack key={group} gap={2}>
+          <Text variant="label" style={{ paddingHorizontal: 12, paddingBottom: 4 }}>
+            {t(`group.${group}`)}
+          </Text>
+          {sections.map(({ key, icon }) => (
+            <NavLink
+              key={key}
+              item={{ key, icon, href: `/workspace/${key}`, label: t(`section.${key}.title`) }}
+              active={pathname.split('/')[2] === key}
+            />
+          ))}
+        </Stack>
+      ))}
+    </ScrollView>
+  );
+}
