@@ -1,5 +1,6 @@
 export { type CountingPolicy, MAX_STINT_MS } from './count-punches.ts';
 export { addDays, datesIn, daysBetween, isLocalDate, startOfWeek, weekdayOf } from './dates.ts';
+export { deadlineOf } from './deadline.ts';
 export { derive } from './derive.ts';
 export { DAY, formatMinutes, HOUR, MINUTE } from './durations.ts';
 export * from './geofence.ts';
@@ -8,7 +9,7 @@ export { DEFAULT_POLICY, policyOn } from './policy.ts';
 export * from './presets.ts';
 export { allowedPunches, type Swipe, stateAfter } from './punch-order.ts';
 export { continueStint, stateOf, workedMs } from './running-stint.ts';
-export { shiftSpan } from './schedule.ts';
+export { EARLY_IN_MS, shiftSpan } from './schedule.ts';
 export * from './scope.ts';
 export { windowFor } from './window.ts';
 export { instantOf, instantsOf, isTimeZone, localDate, localTime } from './zone.ts';

@@ -9,7 +9,8 @@ import {
   stateOf,
   type WorkState,
 } from '@timekeeping/rules';
-import { type CorrectionRequest, type Items, isFailed, type OutboxItem, type Place } from './items';
+import { instantOrNull, toStint } from '@/data/instants';
+import { type Items, isFailed, type OutboxItem, type Place } from './items';
 
 export type ServerClock = Outputs['punches']['clock'];
 
@@ -24,29 +25,12 @@ export interface OpenStint {
   /** It may be another of the person's branches than the active one. */
   membershipId: string;
   note: string;
-  /** This device has asked for the forgotten clock-out, so only a `restart` makes sense. */
-  outRequested: boolean;
 }
 
 export interface ClockView {
   state: WorkState;
   open: OpenStint | null;
   lastPunchAt: Instant | null;
-}
-
-const instantOrNull = (time: string | null | undefined) => (time ? Date.parse(time) : null);
-
-const toStint = ({ inId, start, end, deadline, breaks }: NonNullable<ServerClock['open']>['stint']): Stint => ({
-  inId,
-  start: Date.parse(start),
-  end: instantOrNull(end),
-  deadline: Date.parse(deadline),
-  breaks: breaks.map((pause) => ({ start: Date.parse(pause.start), end: instantOrNull(pause.end), paid: pause.paid })),
-});
-
-function addsOutAfter({ proposedType, proposedTime = '', addPunches = [] }: CorrectionRequest, start: Instant) {
-  const added = [{ type: proposedType, time: proposedTime }, ...addPunches];
-  return added.some(({ type, time }) => type === 'out' && Date.parse(time) > start);
 }
 
 /**
@@ -60,8 +44,7 @@ export function viewClock(snapshot: ClockSnapshot | undefined, items: Items, com
   const isIncluded = ({ id, delivery }: OutboxItem) =>
     servedIds.has(id) || (delivery.state === 'synced' && delivery.ackedAt <= (snapshot?.ackedThrough ?? 0));
 
-  const own = items.filter((item) => item.companyId === companyId && !isFailed(item));
-  const unheard = own.filter((item) => !isIncluded(item));
+  const unheard = items.filter((item) => item.companyId === companyId && !isFailed(item) && !isIncluded(item));
   // A waiting punch from before the server's last, made on another device, cannot change how things stand now.
   const punches = unheard.filter((item) => item.kind === 'punch').filter(({ at }) => at > (servedUntil ?? -1));
   const stint = continueStint(
@@ -77,7 +60,6 @@ export function viewClock(snapshot: ClockSnapshot | undefined, items: Items, com
     stint,
     membershipId: clockIn.membershipId,
     note: (edits.at(-1) ?? clockIn).note ?? '',
-    outRequested: own.some((item) => item.kind === 'correction' && addsOutAfter(item.request, stint.start)),
   };
   return { state: stateOf(stint), open, lastPunchAt };
 }

@@ -1,23 +1,23 @@
-import { addDays, HOUR, type Instant, instantOf, localDate, type Stint } from '@timekeeping/rules';
+import { DEFAULT_POLICY, deadlineOf, EARLY_IN_MS, type Instant, type Stint } from '@timekeeping/rules';
+import { instantOrNull, toSpan } from '@/data/instants';
 import type { ServerClock } from './clock-view';
 
-const EARLY_IN_MS = 3 * HOUR;
-
-function nextCheck(after: Instant, hour: number, timeZone: string): Instant {
-  const on = (date: string) => instantOf(date, `${String(hour).padStart(2, '0')}:00`, timeZone);
-  const today = localDate(after, timeZone);
-  return on(today) > after ? on(today) : on(addDays(today, 1));
+interface ExpectedEnd {
+  /** The end of the scheduled shift that the stint is working. */
+  shiftEnd: Instant | null;
+  /** When it becomes a missing punch. */
+  deadline: Instant;
 }
 
-/** When to start asking "Still working, or forgot?": at the end of the stint's shift, or else at its deadline. */
-export function askFrom(stint: Stint, clock: ServerClock | undefined, timeZone: string): Instant {
-  if (!clock) return stint.deadline;
+export function expectedEnd(stint: Stint, clock: ServerClock | undefined, timeZone: string): ExpectedEnd {
+  if (!clock) return { shiftEnd: null, deadline: stint.deadline };
   if (clock.open?.stint.inId === stint.inId) {
-    return clock.open.shiftEnd ? Date.parse(clock.open.shiftEnd) : stint.deadline;
+    return { shiftEnd: instantOrNull(clock.open.shiftEnd), deadline: stint.deadline };
   }
   // The server has not seen this stint, so the cached schedule and check hour stand in for its answer.
-  const shift = clock.shifts.find(
-    ({ start, end }) => Date.parse(start) - EARLY_IN_MS <= stint.start && stint.start < Date.parse(end),
-  );
-  return shift ? Date.parse(shift.end) : nextCheck(stint.start, clock.missingPunchHour, timeZone);
+  const shift = clock.shifts
+    .map(toSpan)
+    .find(({ start, end }) => start - EARLY_IN_MS <= stint.start && stint.start < end);
+  const policy = { ...DEFAULT_POLICY, missingPunchHour: clock.missingPunchHour };
+  return { shiftEnd: shift?.end ?? null, deadline: deadlineOf(stint.start, shift, policy, timeZone) };
 }

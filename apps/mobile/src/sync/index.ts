@@ -1,4 +1,4 @@
 export { syncNow } from './current-outbox';
 export type { CorrectionItem, CorrectionRequest, NoteItem, OutboxItem, PunchItem } from './items';
-export { useClock } from './use-clock';
+export { type Clock, useClock } from './use-clock';
 export { useOnSettled, useOutbox } from './use-outbox';

@@ -1,0 +1,1 @@
+export { PunchScreen as default } from '@/features/punch/PunchScreen';

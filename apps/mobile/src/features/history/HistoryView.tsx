@@ -1,0 +1,89 @@
+import { type LocalDate, localDate, MINUTE } from '@timekeeping/rules';
+import { useState } from 'react';
+import { useDays } from '@/data/history';
+import { useWorkspace } from '@/data/me';
+import { useFormat, useTranslation } from '@/i18n';
+import { useNow } from '@/platform/use-now';
+import { useOutbox } from '@/sync';
+import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
+import { WaitingList } from '../sync/WaitingList';
+import { DayList } from './DayList';
+import { OpenDayDialog } from './OpenDayDialog';
+import { openRecord } from './open-record';
+import { PeriodPicker } from './PeriodPicker';
+import { daysIn, monthFrom, type Period, rangeOf } from './period';
+import { Totals } from './Totals';
+
+interface HistoryViewProps {
+  membershipId: string;
+  /** Without it, a day opens as its own screen. */
+  onOpenDay?: (date: LocalDate) => void;
+  activeDate?: LocalDate | null;
+}
+
+/** Any member's days over a period. Its parent does the scrolling. */
+export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryViewProps) {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const workspace = useWorkspace();
+  const now = useNow(MINUTE);
+  const [period, setPeriod] = useState<Period>({ days: 7 });
+  const [choosingDay, setChoosingDay] = useState(false);
+  const earlierMonth = period.days === 'month' && period.monthStart ? monthFrom(period.monthStart) : undefined;
+  const history = useDays(membershipId, earlierMonth, MINUTE);
+  const unsent = useOutbox().items.filter(
+    (item) => item.membershipId === membershipId && item.delivery.state !== 'synced',
+  );
+
+  const timeZone = history.data?.timeZone ?? workspace.timeZone;
+  const today = localDate(now, timeZone);
+  const range = rangeOf(period, today);
+  const open = onOpenDay ?? ((date: LocalDate) => openRecord(membershipId, date));
+  const pendingDates = unsent
+    .filter(({ kind, delivery }) => kind === 'punch' && delivery.state === 'pending')
+    .map(({ at }) => localDate(at, timeZone));
+
+  return (
+    <Stack gap={16}>
+      <PeriodPicker period={period} today={today} onChange={setPeriod} />
+      <QueryView query={history}>
+        {(data) => {
+          const days = daysIn(data.days, range);
+          return (
+            <>
+              {history.failureCount > 0 && (
+                <Banner
+                  icon="offline"
+                  message={t('saved', { when: format.dateTime(history.dataUpdatedAt, timeZone) })}
+                />
+              )}
+              <Readout>
+                <Totals days={days} range={range} />
+              </Readout>
+              <WaitingList items={unsent} />
+              {days.length === 0 && (
+                <Face padding={0}>
+                  <EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />
+                </Face>
+              )}
+              <DayList {...{ days, timeZone, now, pendingDates, activeDate }} onOpen={open} />
+              {timeZone !== workspace.timeZone && (
+                <Text variant="small" tone="muted">
+                  {t('otherZone', { zone: timeZone.replaceAll('_', ' ') })}
+                </Text>
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+      {!history.data && <WaitingList items={unsent} />}
+      <Button
+        icon="calendar"
+        label={t('missed.action')}
+        onPress={() => setChoosingDay(true)}
+        style={{ alignSelf: 'flex-start' }}
+      />
+      {choosingDay && <OpenDayDialog today={today} onOpen={open} onClose={() => setChoosingDay(false)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import { localDate } from '@timekeeping/rules';
+import { useWorkspace } from '@/data/me';
+import { useFormat, useTranslation } from '@/i18n';
+import { Icon, Row, Stack, Text } from '@/ui';
+import { DeliveryBadge } from '../sync/DeliveryBadge';
+import type { LastPunch } from './standing';
+
+const PLACE_WORDS = { locating: 'last.locating', corrected: 'last.corrected', none: 'last.noLocation' } as const;
+
+/** The receipt: what was recorded, where, and whether the server has it. */
+export function LastPunchRow({ punch: { type, at, place, delivery }, today }: { punch: LastPunch; today: string }) {
+  const { t } = useTranslation(['punch', 'common']);
+  const format = useFormat();
+  const { timeZone } = useWorkspace();
+  const when = localDate(at, timeZone) === today ? format.time(at, timeZone) : format.dateTime(at, timeZone);
+  const located = typeof place !== 'string';
+  const accuracy =
+    located && place.accuracyM !== null ? t('common:map.accuracy', { distance: format.distance(place.accuracyM) }) : '';
+  return (
+    <Row role="group" aria-label={t('last.label')} gap={12} style={{ paddingHorizontal: 16, paddingVertical: 8 }}>
+      <Icon name={place === 'none' ? 'noPin' : 'pin'} tone="muted" />
+      <Stack grow gap={0}>
+        <Row justify="space-between">
+          <Text strong>{t('last.title', { what: t(`common:punchType.${type}`), when })}</Text>
+          <DeliveryBadge state={delivery} />
+        </Row>
+        <Text variant="small" tone="muted" mono={located}>
+          {located ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)} ${accuracy}` : t(PLACE_WORDS[place])}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,126 @@
+import { refreshHistory } from '@/data/history';
+import { useWorkspace } from '@/data/me';
+import { useFormat, useTranslation } from '@/i18n';
+import { useOnline } from '@/platform/signals';
+import { syncNow, useOutbox } from '@/sync';
+import {
+  Badge,
+  Banner,
+  EmptyState,
+  Face,
+  Loading,
+  Readout,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useIsSplit,
+  useIsWide,
+} from '@/ui';
+import { ClockFace } from './ClockFace';
+import { Controls } from './Controls';
+import { LastPunchRow } from './LastPunchRow';
+import { NoteField, NoteRow } from './Note';
+import { Notices } from './Notices';
+import { Outlook } from './Outlook';
+import { useNote } from './use-note';
+import { useStanding } from './use-standing';
+
+/** A draft or an answer given at one branch must not follow the person to another. */
+export const PunchScreen = () => <BranchPunch key={useWorkspace().membershipId} />;
+
+function BranchPunch() {
+  const { t } = useTranslation(['punch', 'sync']);
+  const format = useFormat();
+  const { branchName } = useWorkspace();
+  const wide = useIsWide();
+  const split = useIsSplit();
+  const online = useOnline();
+  const { pending, problem } = useOutbox();
+  const standing = useStanding();
+  const note = useNote(standing);
+  const { clock, elsewhere, lastPunch, today } = standing;
+
+  if (clock.loading) {
+    return (
+      <Screen title={t('title')}>
+        <Loading />
+      </Screen>
+    );
+  }
+
+  const offline = (!online || clock.unreachable) && <Badge icon="offline" label={t('sync:offline')} />;
+  const waiting = pending.length > 0 && problem !== null && (
+    <Banner icon="offline" message={t('sync:waiting', { count: pending.length })} />
+  );
+  const controls = <Controls standing={standing} note={note} />;
+  const receipt = lastPunch && <LastPunchRow punch={lastPunch} today={today} />;
+  const face = elsewhere ? (
+    <Readout>
+      <EmptyState
+        icon="company"
+        tone="action"
+        title={t('elsewhere.title', { branch: elsewhere.branchName })}
+        message={t('elsewhere.message')}
+      />
+    </Readout>
+  ) : (
+    <ClockFace standing={standing} />
+  );
+
+  if (split) {
+    return (
+      <Screen title={t('title')} subtitle={`${format.date(today, 'long')} · ${branchName}`} actions={offline}>
+        <Row gap={24} align="flex-start">
+          <Stack gap={16} style={{ flex: 6 }}>
+            <Notices standing={standing} />
+            {face}
+            {controls}
+            {waiting}
+            {receipt && <Face rows>{receipt}</Face>}
+          </Stack>
+          <Stack gap={16} style={{ flex: 5 }}>
+            {!elsewhere && (
+              <Face padding={20}>
+                <NoteField note={note} />
+              </Face>
+            )}
+            <Outlook standing={standing} />
+          </Stack>
+        </Row>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      bare
+      title={t('title')}
+      width="medium"
+      footer={controls}
+      onRefresh={() => Promise.all([syncNow(), clock.refetch(), refreshHistory()])}
+    >
+      <Stack gap={8} style={{ flexGrow: 1 }}>
+        <Row justify="space-between">
+          <Text strong grow numberOfLines={1} role="heading" aria-level={1}>
+            {branchName}
+          </Text>
+          {offline}
+          <Text variant="small" tone="muted">
+            {format.date(today)}
+          </Text>
+        </Row>
+        <Notices standing={standing} />
+        {face}
+        {!elsewhere && (
+          <Face rows>
+            {receipt}
+            <NoteRow note={note} />
+          </Face>
+        )}
+        {waiting}
+        {wide && <Outlook standing={standing} />}
+      </Stack>
+    </Screen>
+  );
+}
