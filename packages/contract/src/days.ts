@@ -75,3 +75,6 @@ export const StoredPunch = v.object({
 });
 
 export const Fence = v.object({ name: v.string(), lat: v.number(), lng: v.number(), radiusM: v.number() });
+
+/** What changed on a locked `date` after the lock. It is paid with the period that holds `postedOn`. */
+export const Adjustment = v.object({ date: v.string(), postedOn: v.string(), ...Minutes.entries });

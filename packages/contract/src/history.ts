@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Correction } from './corrections.ts';
-import { DaySummary, Fence, FindingKindName, Minutes, PayPiece, StoredPunch } from './days.ts';
+import { Adjustment, DaySummary, Fence, FindingKindName, Minutes, PayPiece, StoredPunch } from './days.ts';
 import { Member } from './members.ts';
 import { route } from './route.ts';
 import { InstantOut, LocalDate, OfMembership } from './values.ts';
@@ -22,6 +22,10 @@ const DayDetail = v.object({
       accepted: v.nullable(v.object({ by: v.string(), at: InstantOut })),
     }),
   ),
+  /** In a locked period the figures are those of the lock, while `punches` and `findings` go on. */
+  locked: v.boolean(),
+  /** How far the figures have changed behind the lock. It is paid as an adjustment in a later period. */
+  sinceLock: Minutes,
   /** What the caller may do: `request` for their own day, `correct` and `review` for someone else's. */
   can: v.object({ request: v.boolean(), correct: v.boolean(), review: v.boolean() }),
 });
@@ -29,7 +33,15 @@ const DayDetail = v.object({
 export const history = {
   days: route('GET', '/memberships/{membershipId}/days', 'A member’s days at one branch; the last 30 by default')
     .input(v.object({ ...OfMembership, from: v.optional(LocalDate), to: v.optional(LocalDate) }))
-    .output(v.object({ timeZone: v.string(), days: v.array(DaySummary), totals: Minutes })),
+    .output(
+      v.object({
+        timeZone: v.string(),
+        days: v.array(DaySummary),
+        adjustments: v.array(Adjustment),
+        /** The days and the adjustments together, as in the payroll files. */
+        totals: Minutes,
+      }),
+    ),
   day: route('GET', '/memberships/{membershipId}/days/{date}', 'One day with every stored punch and correction')
     .input(v.object({ ...OfMembership, date: LocalDate }))
     .output(DayDetail),

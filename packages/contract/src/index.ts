@@ -6,6 +6,7 @@ import { corrections } from './corrections.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { invites, members } from './members.ts';
+import { periods } from './periods.ts';
 import { policies } from './policies.ts';
 import { punches } from './punches.ts';
 import { review } from './review.ts';
@@ -22,6 +23,7 @@ export * from './days.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './members.ts';
+export * from './periods.ts';
 export * from './policies.ts';
 export * from './problem.ts';
 export * from './punches.ts';
@@ -51,6 +53,7 @@ export const contract = {
   schedules,
   status,
   alerts,
+  periods,
   exports: exportFiles,
 };
 

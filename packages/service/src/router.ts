@@ -12,6 +12,7 @@ import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
+import { periods } from './periods/operations.ts';
 import { policies } from './policies/operations.ts';
 import type { RequestContext } from './ports.ts';
 import { punches } from './punches/operations.ts';
@@ -38,5 +39,6 @@ export const router = implement(contract).$context<RequestContext>().router({
   schedules,
   status,
   alerts,
+  periods,
   exports: exportFiles,
 });

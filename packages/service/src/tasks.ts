@@ -1,5 +1,6 @@
 import type { Db } from './db/database.ts';
 import { writeExportFile } from './exports/write-file.ts';
+import { readTimesheets } from './periods/timesheets.ts';
 import type { Files } from './ports.ts';
 
 export interface TaskContext {
@@ -9,7 +10,7 @@ export interface TaskContext {
 }
 
 /** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
-export const TASKS = { writeExportFile };
+export const TASKS = { readTimesheets, writeExportFile };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskRunner = <Name extends TaskName>(

@@ -3,6 +3,7 @@ import { PRESETS } from '@timekeeping/rules';
 import type * as v from 'valibot';
 import { audit } from '../audit/audit.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
+import { refuseIfBranchLocked } from '../periods/locks.ts';
 import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { partOfCompany, refuseIfAny, writeAsAdmin } from './parts.ts';
@@ -40,7 +41,9 @@ export const branches = {
       await tx.db.updateTable('branches').set(columns).where('id', '=', id).execute();
       await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns });
       await rulesChanged(tx, companyId);
-      if (before.timeZone !== input.timeZone) await markDaysOutdated(tx, { companyId, branchId: id }, 0);
+      if (before.timeZone === input.timeZone) return;
+      await refuseIfBranchLocked(tx.db, companyId, id);
+      await markDaysOutdated(tx, { companyId, branchId: id }, 0);
     });
     await catchUpDays(context.service, companyId);
     return DONE;

@@ -1,6 +1,7 @@
-import type { BranchRules } from '@timekeeping/rules';
+import type { BranchRules, Period } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import { locksOf } from '../periods/locks.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 import type { Tx } from '../write.ts';
 import { partsOfCompany } from './parts.ts';
@@ -10,9 +11,10 @@ export interface Branch extends BranchRules {
   fences: { name: string; lat: number; lng: number; radiusM: number }[];
 }
 
-/** A rulebook that also has the fences. */
+/** A rulebook that also has the fences and the locked periods. */
 export interface CompanyRules extends ReadonlyMap<string, Branch> {
   get(branchId: string): Branch;
+  locks: Period[];
 }
 
 const MAX_CACHED = 1000;
@@ -33,7 +35,8 @@ async function readRules(db: Db, companyId: string): Promise<CompanyRules> {
     rules.set(id, { timeZone, policies: layerPolicies(changes, id), fences });
   }
   for (const site of sites) rules.get(site.branchId)?.fences.push(site);
-  return rules as CompanyRules;
+  const locks = (await locksOf(db, companyId)).map(({ from, to }) => ({ from, to }));
+  return Object.assign(rules, { locks }) as CompanyRules;
 }
 
 export async function companyRules(db: Db, companyId: string): Promise<CompanyRules> {
@@ -49,7 +52,7 @@ export async function companyRules(db: Db, companyId: string): Promise<CompanyRu
 export const branchRulesOf = async (db: Db, { companyId, branchId }: { companyId: string; branchId: string }) =>
   (await companyRules(db, companyId)).get(branchId);
 
-/** Call it after any change to a company's branches, sites or policies. */
+/** Call it after any change to a company's branches, sites, policies or locks. */
 export async function rulesChanged(tx: Tx, companyId: string): Promise<void> {
   await tx.db.updateTable('companies').set({ rulesVersion: tx.newId() }).where('id', '=', companyId).execute();
 }

@@ -15,7 +15,7 @@ export interface CompanyTables {
     timeZone: string;
     mapProvider: (typeof MAP_PROVIDERS)[number];
     mapboxToken: string | null;
-    /** New with each change to branches, sites or policies, so that no server uses an outdated copy of them. */
+    /** New with each change to branches, sites, policies or locks, so that no server uses an outdated copy of them. */
     rulesVersion: string;
     createdBy: string;
     createdAt: Instant;

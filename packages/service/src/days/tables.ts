@@ -2,7 +2,7 @@ import type { Day, FindingKind, Instant, LocalDate, Minutes, WorkState } from '@
 import type { Json } from '../db/columns.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
-/** All but `acceptances` are caches, which only `rederive` writes. */
+/** Only `rederive` writes these, but for `acceptances`. They are caches, except that a locked day's row is its snapshot. */
 export interface DayTables {
   days: MemberKeys &
     Minutes & {
@@ -14,6 +14,8 @@ export interface DayTables {
       resumeAt: Instant | null;
       /** The whole day. The columns repeat the parts that long reads need, so that those parse nothing. */
       record: Json<Day>;
+      /** On a locked date that has changed since the lock: the day as it derives now. The rest is the snapshot. */
+      liveRecord: Json<Day | null> | null;
     };
   /** The findings that no manager has accepted. */
   open_findings: { companyId: string; membershipId: string; date: LocalDate; kind: FindingKind; punchId: string };

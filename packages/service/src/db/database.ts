@@ -7,6 +7,7 @@ import type { CorrectionTables } from '../corrections/tables.ts';
 import type { DayTables } from '../days/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
+import type { PeriodTables } from '../periods/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
 import type { ScheduleTables } from '../schedules/tables.ts';
 import type { ShiftTables } from '../shifts/tables.ts';
@@ -20,6 +21,7 @@ export interface Database
     DayTables,
     ExportTables,
     MemberTables,
+    PeriodTables,
     PunchTables,
     ScheduleTables,
     ShiftTables {}

@@ -4,7 +4,8 @@ import Papa from 'papaparse';
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 // The library's own pattern stops at a line break, and would let a name of two lines through as a formula.
-const FORMULA = /^[=+\-@\t\r]/;
+// A negative number or duration is no formula, and payroll must be able to read it.
+const FORMULA = /^(?!-[\d:.]+$)[=+\-@\t\r]/;
 
 /** Whole lines, in which users' text stays text when a spreadsheet opens it. */
 export const csvLines = (rows: string[][]): string =>

@@ -1,32 +1,33 @@
+import { MINUTE_FIELDS } from '@timekeeping/rules';
 import type { DateRange } from '../days/range.ts';
 import type { DayTables } from '../days/tables.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
+import { byMembership } from '../db/group.ts';
 import { isAttendance } from '../history/read-days.ts';
 import type { Member } from '../members/member.ts';
+import { type Adjustment, adjustmentsIn, type Whose } from '../periods/adjustments.ts';
 
-const FIGURES = [
-  'date',
-  'firstIn',
-  'lastOut',
-  'workedMin',
-  'regularMin',
-  'overtimeMin',
-  'doubleTimeMin',
-  'flags',
-] as const;
+const FIGURES = ['date', 'firstIn', 'lastOut', 'flags', ...MINUTE_FIELDS] as const;
 const MEMBERS_PER_READ = 100;
 
 /** One member's days in a range. */
 export interface Sheet {
   member: Member;
   days: Pick<DayTables['days'], (typeof FIGURES)[number]>[];
+  /** Changes to locked days that are paid with this range. */
+  adjustments: Adjustment[];
 }
 
 /** Reads a few members at a time, so that memory does not grow with the company. */
-export async function* readSheets(db: Db, members: Member[], { from, to }: DateRange): AsyncGenerator<Sheet> {
+export async function* readSheets(
+  db: Db,
+  whose: Whose,
+  members: Member[],
+  { from, to }: DateRange,
+): AsyncGenerator<Sheet> {
+  const adjustmentsOf = byMembership(await adjustmentsIn(db, whose, { from, to }));
   for (const some of chunksOf(members, MEMBERS_PER_READ)) {
-    const sheets = new Map(some.map((member): [string, Sheet] => [member.membershipId, { member, days: [] }]));
     const days = await db
       .selectFrom('days')
       .select(['membershipId', ...FIGURES])
@@ -40,7 +41,7 @@ export async function* readSheets(db: Db, members: Member[], { from, to }: DateR
       .orderBy('personId')
       .orderBy('date')
       .execute();
-    for (const day of days) if (isAttendance(day)) sheets.get(day.membershipId)?.days.push(day);
-    yield* sheets.values();
+    const daysOf = byMembership(days.filter(isAttendance));
+    for (const member of some) yield { member, days: daysOf(member), adjustments: adjustmentsOf(member) };
   }
 }

@@ -18,11 +18,12 @@ export async function* standardCsv(source: ExportSource): AsyncGenerator<string>
   const doubleTime = hasDoubleTime(source);
   yield BYTE_ORDER_MARK + csvLines([doubleTime ? [...HEADER, 'double time'] : HEADER]);
 
-  for await (const { member, days } of source.sheets) {
+  for await (const { member, days, adjustments } of source.sheets) {
     const { timeZone } = source.rules.get(member.branchId);
     const clock = (instant: Instant | null) => (instant === null ? '' : localTime(instant, timeZone));
+    const adjusted = adjustments.map((minutes) => ({ ...minutes, firstIn: null, lastOut: null, flags: 'adjustment' }));
     yield csvLines(
-      days.map((day) => [
+      [...adjusted, ...days].map((day) => [
         member.email ?? '',
         member.name,
         day.date,

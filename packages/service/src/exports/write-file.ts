@@ -28,7 +28,7 @@ export async function writeExportFile({ db, files }: TaskContext, request: Expor
   const rules = await companyRules(db, request.companyId);
   let dayCount = 0;
   async function* sheets() {
-    for await (const sheet of readSheets(db, members, request)) {
+    for await (const sheet of readSheets(db, { companyId: request.companyId }, members, request)) {
       dayCount += sheet.days.length;
       yield sheet;
     }

@@ -1,26 +1,16 @@
 import { MAX_HISTORY_DAYS } from '@timekeeping/contract';
-import { addDays, type Day, localDate } from '@timekeeping/rules';
+import { addDays, type Day, emptyDay, localDate, NO_MINUTES, periodHolding, totalsOf } from '@timekeeping/rules';
 import { reachMember } from '../access/reach.ts';
-import { branchRulesOf } from '../companies/rules.ts';
+import { branchRulesOf, companyRules } from '../companies/rules.ts';
 import { correctionsOfDay } from '../corrections/list.ts';
 import { mayCorrect } from '../corrections/permission.ts';
 import { checkRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
+import { adjustmentsIn } from '../periods/adjustments.ts';
 import { signedIn } from '../procedure.ts';
 import { storedPunches } from '../punches/stored.ts';
 import { shiftsOf } from '../shifts/list.ts';
-import { isAttendance, NO_MINUTES, readDays, totalsOf } from './read-days.ts';
-
-const EMPTY_DAY = {
-  ...NO_MINUTES,
-  firstIn: null,
-  lastOut: null,
-  flags: [],
-  stints: [],
-  pay: [],
-  punches: [],
-  findings: [],
-};
+import { isAttendance, readDay, readDays } from './read-days.ts';
 
 async function withAcceptances(db: Db, findings: Day['findings']) {
   if (findings.length === 0) return [];
@@ -41,17 +31,23 @@ export const history = {
     const { to = localDate(service.now(), timeZone), from = addDays(to, -29) } = input;
     checkRange({ from, to }, MAX_HISTORY_DAYS);
     const days = (await readDays(db, member, { from, to })).filter(isAttendance);
-    return { timeZone, days, totals: totalsOf(days) };
+    const adjustments = (await adjustmentsIn(db, member, { from, to })).filter(
+      ({ membershipId }) => membershipId === member.membershipId,
+    );
+    return { timeZone, days, adjustments, totals: totalsOf([...days, ...adjustments]) };
   }),
 
   day: signedIn.history.day.handler(async ({ input: { membershipId, date }, context: { db, viewer } }) => {
     const reach = await reachMember(db, viewer, membershipId);
     const { member, own } = reach;
-    const { timeZone, fences } = await branchRulesOf(db, member);
-    const range = { from: date, to: date };
-    const [stored] = await readDays(db, member, range);
-    const day = stored ?? { ...EMPTY_DAY, date, shifts: await shiftsOf(db, member, range) };
-    const punches = await storedPunches(db, day.punches);
+    const rules = await companyRules(db, member.companyId);
+    const { timeZone, fences } = rules.get(member.branchId);
+    const { shown, live } = await readDay(db, member, date);
+    const day = shown ?? {
+      ...emptyDay(member.branchId, date),
+      shifts: await shiftsOf(db, member, { from: date, to: date }),
+    };
+    const punches = await storedPunches(db, live?.punches ?? []);
     return {
       ...day,
       member,
@@ -59,7 +55,9 @@ export const history = {
       fences,
       punches,
       corrections: await correctionsOfDay(db, membershipId, date, punches),
-      findings: await withAcceptances(db, day.findings),
+      findings: await withAcceptances(db, live?.findings ?? []),
+      locked: periodHolding(rules.locks, date) !== undefined,
+      sinceLock: totalsOf([live ?? NO_MINUTES], [day]),
       can: { request: own, correct: await mayCorrect(db, reach), review: !own },
     };
   }),

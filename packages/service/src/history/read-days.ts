@@ -1,16 +1,14 @@
-import type { Day, Minutes } from '@timekeeping/rules';
+import type { Day, LocalDate } from '@timekeeping/rules';
 import type { DateRange } from '../days/range.ts';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
-export const NO_MINUTES: Minutes = { workedMin: 0, breakMin: 0, regularMin: 0, overtimeMin: 0, doubleTimeMin: 0 };
-
 const selectDays = prepared((db, p: MemberKeys & DateRange) =>
   db
     .selectFrom('days')
-    .select('record')
+    .select(['record', 'liveRecord'])
     .where('personId', '=', p.personId)
     .where('date', '>=', p.from)
     .where('date', '<=', p.to)
@@ -22,14 +20,13 @@ export async function readDays(db: Db, member: MemberKeys, range: DateRange): Pr
   return (await selectDays(db, { ...member, ...range })).map(({ record }) => fromJson(record));
 }
 
+/** A date as it is shown and paid, and as it derives now. The two differ only after a change to a locked date. */
+export async function readDay(db: Db, member: MemberKeys, date: LocalDate) {
+  const [row] = await selectDays(db, { ...member, from: date, to: date });
+  const shown = row ? fromJson(row.record) : null;
+  return { shown, live: row?.liveRecord ? fromJson(row.liveRecord) : shown };
+}
+
 /** A date that holds nothing but an ignored punch is not a day of attendance. */
 export const isAttendance = (day: { firstIn: number | null; flags: { length: number } }) =>
   day.firstIn !== null || day.flags.length > 0;
-
-export function totalsOf(days: readonly Minutes[]): Minutes {
-  const totals = { ...NO_MINUTES };
-  for (const field of Object.keys(totals) as (keyof Minutes)[]) {
-    for (const day of days) totals[field] += day[field];
-  }
-  return totals;
-}

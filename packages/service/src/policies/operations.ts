@@ -4,6 +4,7 @@ import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
 import type { Db } from '../db/database.ts';
+import { refuseIfLocked } from '../periods/locks.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { ALWAYS, addPolicyChange, layerPolicies, policyChangesOf } from './layers.ts';
 
@@ -20,6 +21,7 @@ export const policies = {
     await writeAsAdmin(context, companyId, async (tx, by) => {
       const timeZone = await timeZoneOf(tx.db, companyId, branchId);
       const effectiveFrom = chosenDate ?? localDate(tx.now, timeZone);
+      await refuseIfLocked(tx.db, companyId, { from: effectiveFrom });
       await addPolicyChange(tx, by, { branchId, effectiveFrom, fields });
       await rulesChanged(tx, companyId);
       await markDaysOutdated(tx, { companyId, branchId }, instantOf(effectiveFrom, '00:00', timeZone));

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { companyTable, index, refersTo, required, type Schema } from '../builders.ts';
 
 export async function createDayTables(schema: Schema) {
@@ -15,8 +16,10 @@ export async function createDayTables(schema: Schema) {
     .addColumn('flags', 'text', required)
     .addColumn('resumeAt', 'bigint')
     .addColumn('record', 'text', required)
+    .addColumn('liveRecord', 'text')
     .addPrimaryKeyConstraint('days_key', ['personId', 'date', 'membershipId'])
     .execute();
+  await index(schema, 'days', 'companyId', 'personId').where(sql.ref('liveRecord'), 'is not', null).execute();
 
   await companyTable(schema, 'open_findings')
     .addColumn('membershipId', 'text', refersTo('memberships'))

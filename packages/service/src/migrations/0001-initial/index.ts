@@ -5,6 +5,7 @@ import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
 import { createMemberTables } from './members.ts';
 import { createOutputTables } from './outputs.ts';
+import { createPeriodTables } from './periods.ts';
 import { createRecordTables } from './records.ts';
 
 const STEPS = [
@@ -14,6 +15,7 @@ const STEPS = [
   createRecordTables,
   createDayTables,
   createOutputTables,
+  createPeriodTables,
   createCalendarTables,
 ];
 

@@ -1,0 +1,102 @@
+import { MAX_PERIOD_DAYS, periodProblem, problem } from '@timekeeping/contract';
+import { instantOf, type Period, totalsOf } from '@timekeeping/rules';
+import { standingIn } from '../access/standing.ts';
+import { audit } from '../audit/audit.ts';
+import { writeAsAdmin } from '../companies/parts.ts';
+import { rulesChanged } from '../companies/rules.ts';
+import { catchUpDays } from '../days/catch-up.ts';
+import { checkRange } from '../days/range.ts';
+import { rederive } from '../days/rederive.ts';
+import { chunksOf } from '../db/chunks.ts';
+import { toJson } from '../db/columns.ts';
+import { DONE, signedIn } from '../procedure.ts';
+import type { Tx } from '../write.ts';
+import { adjustmentsIn } from './adjustments.ts';
+import { refuseIfLocked } from './locks.ts';
+import { openPointsIn } from './open-points.ts';
+
+const MAX_POINTS_TOLD = 20;
+
+/** Holds everyone's punches until the commit, and derives what fell due in the moment since the last catch-up. */
+async function holdStill(tx: Tx, companyId: string) {
+  await tx.lock('people of company', companyId);
+  const due = tx.db
+    .selectFrom('day_checks')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('dueAt', '<=', tx.now);
+  for (const person of await due.execute()) await rederive(tx, person, tx.now);
+}
+
+async function refuseIfUnresolved(tx: Tx, companyId: string, period: Period) {
+  const { blocking } = await openPointsIn(tx.db, { companyId }, period);
+  if (blocking.length === 0) return;
+  throw periodProblem('PERIOD_UNRESOLVED', {
+    data: { count: blocking.length, first: blocking.slice(0, MAX_POINTS_TOLD) },
+  });
+}
+
+/** Copies no days: from here on `storeDays` leaves the rows of these dates as they are. */
+export const lock = signedIn.periods.lock.handler(async ({ input: { companyId, ...period }, context }) => {
+  standingIn(context.viewer, companyId, 'admin');
+  checkRange(period, MAX_PERIOD_DAYS);
+  await catchUpDays(context.service, companyId);
+
+  return writeAsAdmin(context, companyId, async (tx, by) => {
+    await refuseIfLocked(tx.db, companyId, period);
+    await holdStill(tx, companyId);
+    await refuseIfUnresolved(tx, companyId, period);
+    const adjustments = await adjustmentsIn(tx.db, { companyId }, period);
+
+    const id = tx.newId();
+    await tx.db
+      .insertInto('period_locks')
+      .values({ id, companyId, ...period, lockedBy: by.personId, lockedAt: tx.now })
+      .execute();
+    for (const some of chunksOf(adjustments)) {
+      const rows = some.map(({ personId, membershipId, date, postedOn, ...minutes }) => ({
+        ...{ companyId, personId, membershipId, date, postedOn },
+        lockId: id,
+        minutes: toJson(totalsOf([minutes])),
+      }));
+      await tx.db.insertInto('paid_adjustments').values(rows).execute();
+    }
+    await audit(tx, { by, action: 'period.locked', subjectId: id, data: period });
+    await rulesChanged(tx, companyId);
+    return { id };
+  });
+});
+
+export const reopen = signedIn.periods.reopen.handler(({ input: { companyId, id, reason }, context }) =>
+  writeAsAdmin(context, companyId, async (tx, by) => {
+    const period = await tx.db
+      .updateTable('period_locks')
+      .set({ reopenedBy: by.personId, reopenedAt: tx.now, reason })
+      .where((eb) => eb.and({ id, companyId, reopenedAt: null }))
+      .returning(['from', 'to'])
+      .executeTakeFirst();
+    if (!period) throw problem('NOT_FOUND');
+    const within = (table: 'paid_adjustments' | 'days') =>
+      tx.db
+        .selectFrom(table)
+        .select(['companyId', 'personId'])
+        .distinct()
+        .where('companyId', '=', companyId)
+        .where('date', '>=', period.from)
+        .where('date', '<=', period.to);
+
+    // The reopened days would take those minutes back in, and they would be paid twice.
+    if (await within('paid_adjustments').executeTakeFirst()) throw periodProblem('ADJUSTED_LATER');
+    await tx.lock('people of company', companyId);
+    await tx.db
+      .deleteFrom('paid_adjustments')
+      .where((eb) => eb.and({ companyId, lockId: id }))
+      .execute();
+    await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period });
+    await rulesChanged(tx, companyId);
+    for (const person of await within('days').where('liveRecord', 'is not', null).execute()) {
+      await rederive(tx, person, instantOf(period.from, '00:00', 'UTC'));
+    }
+    return DONE;
+  }),
+);

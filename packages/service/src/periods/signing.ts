@@ -1,0 +1,55 @@
+import { MAX_PERIOD_DAYS, periodProblem, problem, Reason } from '@timekeeping/contract';
+import type { Minutes, Period } from '@timekeeping/rules';
+import * as v from 'valibot';
+import { type Reach, reachMember } from '../access/reach.ts';
+import { standingIn } from '../access/standing.ts';
+import { audit } from '../audit/audit.ts';
+import { checkRange } from '../days/range.ts';
+import { toJson } from '../db/columns.ts';
+import { DONE, signedIn } from '../procedure.ts';
+import { type Tx, write } from '../write.ts';
+
+interface Signature extends Period {
+  totals: Minutes;
+  status: 'confirmed' | 'disputed';
+  comment?: string | null;
+}
+
+async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, totals, status, comment }: Signature) {
+  const { companyId, personId, membershipId } = member;
+  const key = { companyId, from, to, personId, membershipId, side: own ? 'worker' : 'manager' } as const;
+  const word = { status, comment: comment || null, totals: toJson(totals), signedBy: by.personId, signedAt: tx.now };
+  await tx.db
+    .insertInto('timesheet_signatures')
+    .values({ ...key, ...word })
+    .onConflict((conflict) => conflict.columns(Object.keys(key) as (keyof typeof key)[]).doUpdateSet(word))
+    .execute();
+  const action = `timesheet.${own ? status : 'approved'}` as const;
+  await audit(tx, { by, action, subjectId: membershipId, personId, data: { from, to, totals } });
+}
+
+export const answer = signedIn.periods.answer.handler(({ input, context: { service, viewer } }) =>
+  write(service, async (tx) => {
+    const reach = await reachMember(tx.db, viewer, input.membershipId);
+    if (!reach.own) throw problem('NOT_PERMITTED');
+    checkRange(input, MAX_PERIOD_DAYS);
+    if (input.status === 'disputed' && !v.is(Reason, input.comment)) throw periodProblem('DISPUTE_NEEDS_REASON');
+    await tx.lock('person', reach.member.personId);
+    await sign(tx, reach, input);
+    return DONE;
+  }),
+);
+
+export const approve = signedIn.periods.approve.handler(({ input, context: { service, viewer } }) => {
+  standingIn(viewer, input.companyId, 'team_lead');
+  checkRange(input, MAX_PERIOD_DAYS);
+  return write(service, async (tx) => {
+    for (const { membershipId, totals } of input.timesheets) {
+      const reach = await reachMember(tx.db, viewer, membershipId);
+      if (reach.own) throw periodProblem('OWN_TIMESHEET');
+      await tx.lock('person', reach.member.personId);
+      await sign(tx, reach, { from: input.from, to: input.to, totals, status: 'confirmed' });
+    }
+    return DONE;
+  });
+});

@@ -1,0 +1,29 @@
+import type { Instant, LocalDate, Minutes, PaySchedule, Period } from '@timekeeping/rules';
+import type { Json } from '../db/columns.ts';
+import type { MemberKeys } from '../members/tables.ts';
+
+export interface PeriodTables {
+  pay_schedules: PaySchedule & { companyId: string };
+  /** A reopened lock stays, as the record of who reopened it and why. */
+  period_locks: Period & {
+    id: string;
+    companyId: string;
+    lockedBy: string;
+    lockedAt: Instant;
+    reopenedBy: string | null;
+    reopenedAt: Instant | null;
+    reason: string | null;
+  };
+  /** The adjustments that a locked period has paid. Those still owed are worked out from `days`. */
+  paid_adjustments: MemberKeys & { lockId: string; date: LocalDate; postedOn: LocalDate; minutes: Json<Minutes> };
+  /** The latest word of a worker, and of a manager, on one timesheet. */
+  timesheet_signatures: MemberKeys &
+    Period & {
+      side: 'worker' | 'manager';
+      status: 'confirmed' | 'disputed';
+      comment: string | null;
+      totals: Json<Minutes>;
+      signedBy: string;
+      signedAt: Instant;
+    };
+}

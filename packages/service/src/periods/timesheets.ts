@@ -1,0 +1,75 @@
+import { addDays, type Instant, instantOf, type Minutes, type Period, sameMinutes, totalsOf } from '@timekeeping/rules';
+import { membersInScope } from '../access/reach.ts';
+import type { Standing } from '../access/standing.ts';
+import { companyRules } from '../companies/rules.ts';
+import { fromJson } from '../db/columns.ts';
+import type { Db } from '../db/database.ts';
+import { byMembership } from '../db/group.ts';
+import { readSheets } from '../exports/sheets.ts';
+import type { Member } from '../members/member.ts';
+import type { TaskContext } from '../tasks.ts';
+import { type Whose, whoseColumns } from './adjustments.ts';
+import { openPointsIn } from './open-points.ts';
+
+async function signaturesOn(db: Db, whose: Whose, { from, to }: Period) {
+  const signatures = db.selectFrom('timesheet_signatures').selectAll();
+  const rows = await db
+    .selectFrom(signatures.where((eb) => eb.and({ ...whoseColumns(whose), from, to })).as('s'))
+    .innerJoin('people', 'people.id', 's.signedBy')
+    .select(['s.membershipId', 's.side', 's.status', 's.comment', 's.totals', 's.signedAt as at', 'people.name as by'])
+    .execute();
+  const of = byMembership(rows);
+  return (member: Member, side: 'worker' | 'manager', totals: Minutes) => {
+    const signature = of(member).find((row) => row.side === side);
+    return signature ? { ...signature, outdated: !sameMinutes(fromJson(signature.totals), totals) } : null;
+  };
+}
+
+/** An app that is online renews its session every few minutes, and sends its queue whenever it can. */
+async function lastSeenTimes(db: Db, { companyId, personId }: Whose) {
+  const rows = await db
+    .selectFrom('people')
+    .innerJoin('sessions', 'sessions.userId', 'people.userId')
+    .select((eb) => ['people.id', eb.fn.max('sessions.refreshedAt').as('at')])
+    .where((eb) => (personId ? eb('people.id', '=', personId) : eb('people.companyId', '=', companyId)))
+    .groupBy('people.id')
+    .execute();
+  return new Map(rows.map(({ id, at }) => [id, at]));
+}
+
+/** Built on the same sheets as the payroll files, so that the totals cannot differ from theirs. */
+export async function timesheetsOf(db: Db, whose: Whose, members: Member[], period: Period, now: Instant) {
+  const rules = await companyRules(db, whose.companyId);
+  const points = await openPointsIn(db, whose, period);
+  const [blockingOf, lateUploadsOf] = [byMembership(points.blocking), byMembership(points.lateUploads)];
+  const signatureOf = await signaturesOn(db, whose, period);
+  const lastSeen = await lastSeenTimes(db, whose);
+
+  const timesheets = [];
+  for await (const { member, days, adjustments } of readSheets(db, whose, members, period)) {
+    const totals = totalsOf([...days, ...adjustments]);
+    const lastSeenAt = lastSeen.get(member.personId) ?? null;
+    const endsAt = instantOf(addDays(period.to, 1), '00:00', rules.get(member.branchId).timeZone);
+    timesheets.push({
+      ...member,
+      hasRecords: days.length + adjustments.length + blockingOf(member).length > 0,
+      totals,
+      adjustments,
+      unresolved: blockingOf(member),
+      lateUploads: lateUploadsOf(member).map(({ date }) => date),
+      lastSeenAt,
+      deviceSilent: member.status === 'active' && lastSeenAt !== null && lastSeenAt < endsAt && endsAt <= now,
+      answer: signatureOf(member, 'worker', totals),
+      approval: signatureOf(member, 'manager', totals),
+    });
+  }
+  return timesheets;
+}
+
+/** Everyone in scope who is a member now, or has anything in the period. */
+export async function readTimesheets({ db }: TaskContext, input: { standing: Standing; period: Period; now: Instant }) {
+  const { standing, period, now } = input;
+  const members = await membersInScope(db, standing).orderBy('people.searchKey').execute();
+  const timesheets = await timesheetsOf(db, { companyId: standing.companyId }, members, period, now);
+  return timesheets.filter(({ status, hasRecords }) => status === 'active' || hasRecords);
+}
