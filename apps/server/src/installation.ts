@@ -8,7 +8,7 @@ import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
 import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
 import { filesIn } from './platform/files.ts';
 import { loadSecretKey } from './platform/secret-key.ts';
-import { taskRunnerFor } from './platform/task-runner.ts';
+import { startTaskRunner } from './platform/task-runner.ts';
 import type { Settings } from './settings.ts';
 
 export interface InstallationOptions {
@@ -33,12 +33,13 @@ export async function openInstallation({
   const credentials = createCredentials(settings.secretKey ?? loadSecretKey(dataDir));
   const location = { dataDir, databaseUrl: settings.databaseUrl };
   const store = await openStore(location);
+  const tasks = startTaskRunner(location);
   return {
     store,
     credentials,
     events: createEventBus(),
     files: filesIn(dataDir),
-    runTask: taskRunnerFor(location),
+    runTask: tasks.runTask,
     now,
     newId: () => uuid(),
     dataEpoch: await loadDataEpoch(store, uuid()),
@@ -46,6 +47,6 @@ export async function openInstallation({
       publicUrl: settings.publicUrl ?? `http://${DEFAULT_HOST}:${DEFAULT_PORT}`,
       signUpOpen: settings.signUpOpen,
     },
-    close: store.close,
+    close: () => tasks.close().then(store.close),
   };
 }

@@ -1,5 +1,5 @@
-import { Worker } from 'node:worker_threads';
 import type { TaskName, TaskRunner } from '@timekeeping/service';
+import { Piscina } from 'piscina';
 import type { DataLocation } from '../database/open.ts';
 import { workerUrl } from '../paths.ts';
 
@@ -9,12 +9,9 @@ export interface TaskOrder {
   input: unknown;
 }
 
-/** Each task gets a thread of its own, so it stalls no punch, and its memory goes back when it ends. */
-export const taskRunnerFor = (location: DataLocation) =>
-  ((name, input) =>
-    new Promise<unknown>((resolve, reject) => {
-      new Worker(workerUrl, { workerData: { location, name, input } satisfies TaskOrder })
-        .once('message', resolve)
-        .once('error', reject)
-        .once('exit', (code) => reject(new Error(`The task ${name} ended with code ${code} and no result`)));
-    })) as TaskRunner;
+/** Tasks run in threads of their own, so they stall no punch. An idle thread ends, and its memory goes back. */
+export function startTaskRunner(location: DataLocation) {
+  const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads: 2, idleTimeout: 20_000 });
+  const runTask = (name: TaskName, input: unknown) => pool.run({ location, name, input } satisfies TaskOrder);
+  return { runTask: runTask as TaskRunner, close: () => pool.destroy() };
+}
