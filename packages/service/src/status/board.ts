@@ -3,7 +3,14 @@ import type { Standing } from '../access/standing.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { ServiceEvent } from '../events.ts';
 import type { Service } from '../ports.ts';
-import { activeStatuses, type MemberStatus, nextTurnOf, type StatusRow, statusAt } from './read.ts';
+import {
+  activeStatuses,
+  activeStatusesAmong,
+  type MemberStatus,
+  nextTurnOf,
+  type StatusRow,
+  statusAt,
+} from './read.ts';
 
 interface Entry {
   shown: MemberStatus;
@@ -75,7 +82,7 @@ export function createBoard({ store, events, now }: Service, standing: Standing,
       outdated.clear();
       const rows: StatusRow[] = [];
       for (const chunk of chunksOf(ids)) {
-        rows.push(...(await activeStatuses(store.db, standing).where('memberships.id', 'in', chunk).execute()));
+        rows.push(...(await activeStatusesAmong(store.db, standing, chunk).execute()));
       }
       return absorb(ids, rows);
     },

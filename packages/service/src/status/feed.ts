@@ -10,10 +10,10 @@ const COALESCE_MS = 200;
 /** How soon a status that time alone changes is noticed. */
 const TICK_MS = 1000;
 
-// A full read takes longer in a larger scope, so it is spaced by size and stays a small share of the server's time.
+// Full reads are spaced by the size of the scope and the number of feeds, so they stay a small share of the server's time.
+const sweepGapMs = (members: number, feeds: number) => Math.max(3000, members, feeds * 50);
 const rosterGapMs = (members: number) => members / 5;
-/** A full read also finds what other servers wrote, of which no event tells. */
-const sweepGapMs = (members: number) => Math.max(3000, members);
+const staggerMs = (feeds: number) => Math.random() * feeds * 10;
 
 export interface Reader {
   /** First called after a full read that began after the reader joined. */
@@ -27,17 +27,25 @@ export function scopeKeyOf({ companyId, personId, seats }: Standing): string {
   return everyone ? companyId : [personId, ...teamIds.sort(), ...departmentIds.sort()].join(' ');
 }
 
-/** Keeps a board up to date for as long as it has readers. */
-function startFeed(service: Service, standing: Standing, onEnd: () => void) {
+type Join = (reader: Reader) => { board: ReturnType<typeof createBoard>; leave(): void };
+
+/**
+ * Keeps a board up to date for as long as it has readers. It reads the whole scope for a new reader, after a change
+ * of the roster, and now and then to find what other servers wrote.
+ */
+function startFeed(service: Service, standing: Standing, feeds: Map<string, Join>): Join {
   const bell = createBell();
   const board = createBoard(service, standing, bell.ring);
   const readers = new Set<Reader>();
   const newcomers = new Set<Reader>();
   let rosterChanged = false;
   let lastFullRead = 0;
+  let nextFullRead = 0;
 
   const unsubscribe = service.events.subscribe(() => {
     rosterChanged = true;
+    const soonest = Math.max(performance.now(), lastFullRead + rosterGapMs(board.size()));
+    nextFullRead = Math.min(nextFullRead, soonest + staggerMs(feeds.size));
     bell.ring();
   }, standing.companyId);
 
@@ -45,11 +53,11 @@ function startFeed(service: Service, standing: Standing, onEnd: () => void) {
     const waiting = new Set(newcomers);
     // After a change of the roster each reader checks its own scope, even if none of its members changed.
     const wakeAll = rosterChanged;
-    const gap = (rosterChanged ? rosterGapMs : sweepGapMs)(board.size());
-    const readAll = waiting.size > 0 || performance.now() - lastFullRead >= gap;
+    rosterChanged = false;
+    const readAll = waiting.size > 0 || performance.now() >= nextFullRead;
     if (readAll) {
-      rosterChanged = false;
       lastFullRead = performance.now();
+      nextFullRead = lastFullRead + sweepGapMs(board.size(), feeds.size) + staggerMs(feeds.size);
     }
     const changed = await (readAll ? board.readAll() : board.readOutdated());
     for (const reader of waiting) newcomers.delete(reader);
@@ -64,19 +72,19 @@ function startFeed(service: Service, standing: Standing, onEnd: () => void) {
       while (readers.size > 0) {
         await turn();
         await new Promise((resolve) => setTimeout(resolve, COALESCE_MS));
-        await bell.sleep(TICK_MS - COALESCE_MS);
+        await bell.sleep(Math.max(0, Math.min(TICK_MS - COALESCE_MS, nextFullRead - performance.now())));
       }
     } catch (error) {
       for (const reader of readers) reader.fail(error);
     } finally {
-      onEnd();
+      feeds.delete(scopeKeyOf(standing));
       unsubscribe();
       board.close();
     }
   }
   run();
 
-  return function join(reader: Reader) {
+  return function join(reader) {
     readers.add(reader);
     newcomers.add(reader);
     bell.ring();
@@ -89,14 +97,14 @@ function startFeed(service: Service, standing: Standing, onEnd: () => void) {
   };
 }
 
-const feedsOf = new WeakMap<EventBus, Map<string, ReturnType<typeof startFeed>>>();
+const feedsOf = new WeakMap<EventBus, Map<string, Join>>();
 
 /** Hubs with the same scope share one feed, so a hundred admins cost the database as much as one. */
 export function joinFeed(service: Service, standing: Standing, reader: Reader) {
-  const feeds = feedsOf.get(service.events) ?? new Map<string, ReturnType<typeof startFeed>>();
+  const feeds = feedsOf.get(service.events) ?? new Map<string, Join>();
   feedsOf.set(service.events, feeds);
   const key = scopeKeyOf(standing);
-  const join = feeds.get(key) ?? startFeed(service, standing, () => feeds.delete(key));
+  const join = feeds.get(key) ?? startFeed(service, standing, feeds);
   feeds.set(key, join);
   return join(reader);
 }

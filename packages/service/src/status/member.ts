@@ -3,10 +3,10 @@ import { reachMember } from '../access/reach.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { readDays } from '../history/read-days.ts';
-import type { Member } from '../members/member.ts';
+import { type Member, selectMembers } from '../members/member.ts';
 import { signedIn } from '../procedure.ts';
 import { storedPunches } from '../punches/stored.ts';
-import { statusAt, statusesInScope } from './read.ts';
+import { statusAt, withStatus } from './read.ts';
 
 async function lastPunchOn(db: Db, member: Member, date: LocalDate) {
   const [day] = await readDays(db, member, { from: date, to: date });
@@ -16,9 +16,9 @@ async function lastPunchOn(db: Db, member: Member, date: LocalDate) {
 }
 
 export const member = signedIn.status.member.handler(async ({ input, context: { service, db, viewer } }) => {
-  const { standing, member } = await reachMember(db, viewer, input.membershipId);
+  const { member } = await reachMember(db, viewer, input.membershipId);
   const { timeZone, fences } = await branchRulesOf(db, member);
-  const row = await statusesInScope(db, standing)
+  const row = await withStatus(selectMembers(db))
     .innerJoin('branches', 'branches.id', 'memberships.branchId')
     .select(['statuses.lastPunchDate', 'branches.name as branchName', 'teams.name as teamName'])
     .where('memberships.id', '=', member.membershipId)

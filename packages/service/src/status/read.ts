@@ -1,12 +1,13 @@
 import type { Instant } from '@timekeeping/rules';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
 import type { Db } from '../db/database.ts';
+import { selectMembers } from '../members/member.ts';
 
 /** Every column costs time on each of ten thousand rows, so it has only those that a hub shows. */
-export const statusesInScope = (db: Db, standing: Standing) =>
-  membersInScope(db, standing)
+export const withStatus = (members: ReturnType<typeof selectMembers>) =>
+  members
     .leftJoin('statuses', 'statuses.membershipId', 'memberships.id')
     .clearSelect()
     .select(['memberships.id as membershipId', 'people.name', 'people.email'])
@@ -14,9 +15,18 @@ export const statusesInScope = (db: Db, standing: Standing) =>
     .select(['statuses.state', 'statuses.lastPunchAt', 'statuses.deadline', 'statuses.absentUntil']);
 
 export const activeStatuses = (db: Db, standing: Standing) =>
-  statusesInScope(db, standing).where('memberships.status', '=', 'active');
+  withStatus(membersInScope(db, standing)).where('memberships.status', '=', 'active');
 
-export type StatusRow = InferResult<ReturnType<typeof statusesInScope>>[number];
+/** Scope is a subquery here: beside the ids, it would make SQLite walk the whole company to find them. */
+export function activeStatusesAmong(db: Db, standing: Standing, ids: string[]) {
+  const inScope = membersInScope(db, standing)
+    .where('memberships.id', '=', sql.ref<string>('statuses.membershipId'))
+    .clearSelect()
+    .select('memberships.status');
+  return withStatus(selectMembers(db)).where('memberships.id', 'in', ids).where(inScope, '=', 'active');
+}
+
+export type StatusRow = InferResult<ReturnType<typeof withStatus>>[number];
 
 /** An absence lapses and a clock-out becomes overdue with no write, so both are judged when they are read. */
 export function statusAt(row: StatusRow, now: Instant) {
