@@ -1,0 +1,1 @@
+export { TeamHubScreen as default } from '@/features/team/TeamHubScreen';

@@ -1,0 +1,47 @@
+import { MEMBER_STATUSES } from '@timekeeping/contract';
+import { View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Columns, Figure, Readout, Row, radius, STATE_TONES, useIsWide, useTheme } from '@/ui';
+import type { Counts } from './filter';
+
+/** Each status's share of the team. The figures above it say the same in words. */
+function Shares({ counts }: { counts: Counts }) {
+  const { colors } = useTheme();
+  return (
+    <Row aria-hidden gap={2}>
+      {MEMBER_STATUSES.filter((status) => counts[status] > 0).map((status) => (
+        <View
+          key={status}
+          style={{
+            flex: counts[status],
+            minWidth: 4,
+            height: 6,
+            borderRadius: radius.mark,
+            backgroundColor: status === 'off' ? colors.edge : colors[STATE_TONES[status]],
+          }}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function CountsReadout({ counts }: { counts: Counts }) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  return (
+    <Readout gap={12} style={!wide && { paddingHorizontal: 16, paddingBottom: 16 }}>
+      <Columns minWidth={68} gap={4}>
+        {MEMBER_STATUSES.map((status) => (
+          <Figure
+            key={status}
+            label={t(`state.${status}`)}
+            lamp={wide ? status : undefined}
+            value={counts[status]}
+            tone={counts[status] > 0 ? STATE_TONES[status] : 'muted'}
+          />
+        ))}
+      </Columns>
+      <Shares counts={counts} />
+    </Readout>
+  );
+}

@@ -1,0 +1,63 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { POLL_MS, useTeamStatus } from '@/data/status';
+import { useTranslation } from '@/i18n';
+import { MasterDetail, QueryView, Screen, Stack, useIsSplit, useIsWide } from '@/ui';
+import { CountsReadout } from './CountsReadout';
+import { filterMembers, useFilter } from './filter';
+import { HubFilters, PlaceFilter } from './HubFilters';
+import { MemberPane } from './MemberPane';
+import { MemberTable } from './MemberTable';
+import { StaleBanner } from './StaleBanner';
+import { useFreshness } from './useFreshness';
+
+export function TeamHubScreen() {
+  const { t } = useTranslation('team');
+  const wide = useIsWide();
+  const split = useIsSplit();
+  const { member } = useLocalSearchParams<{ member?: string }>();
+  const { board, connection } = useTeamStatus();
+  const { now, staleSince } = useFreshness(board);
+  const [filter] = useFilter();
+  const members = board.data?.members;
+  const { counts, rows } = useMemo(() => filterMembers(members ?? [], filter), [members, filter]);
+
+  const chosenId = split ? member : undefined;
+  const open = (id: string) => (split ? router.setParams({ member: id }) : router.push(`/team/${id}`));
+  const close = () => router.setParams({ member: undefined });
+
+  const list = (
+    <Stack gap={16} grow={wide}>
+      <CountsReadout counts={counts} />
+      <HubFilters />
+      <MemberTable rows={rows} now={now} activeId={chosenId} onOpen={open} />
+    </Stack>
+  );
+  const pane = chosenId && (
+    <MemberPane
+      key={chosenId}
+      membershipId={chosenId}
+      row={members?.find(({ membershipId }) => membershipId === chosenId)}
+      onClose={close}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t(`connection.${staleSince === null ? connection : 'stale'}`, { seconds: POLL_MS / 1000 })}
+      actions={<PlaceFilter />}
+      scroll={!wide}
+      width="full"
+    >
+      <QueryView query={board}>
+        {() => (
+          <>
+            <StaleBanner since={staleSince} />
+            {wide ? <MasterDetail master={list} detail={pane} onClose={close} /> : list}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
