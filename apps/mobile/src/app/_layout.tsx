@@ -1,8 +1,11 @@
 import { Slot } from 'expo-router';
 import { DataProvider } from '@/data/DataProvider';
+import { restoreLanguage } from '@/features/settings/language';
 import { UiProvider } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
+
+restoreLanguage();
 
 export default function RootLayout() {
   return (

@@ -4,6 +4,7 @@ import type { KeyValue, Tabs } from '@/platform/ports';
 import { type AuthProvider, SESSION_LOCK } from './auth-provider';
 import { unreachable } from './errors';
 import type { Link } from './http-link';
+import { ON_DEVICE } from './on-device/identity';
 import { type Identity, ownerOfIdentity, sessionMemory } from './session-memory';
 
 export interface Account extends Identity {
@@ -89,10 +90,11 @@ export function createSession({ keyValue, tabs, ownServer, createProvider }: Por
   const enter = (prove: Parameters<AuthProvider['signIn']>[0], server = store.getState().server) =>
     tabs.withLock(SESSION_LOCK, async () => {
       if (!server) throw unreachable();
-      await tellOfSignOut().catch(() => {});
+      const takesToken = server !== ON_DEVICE;
+      if (takesToken) await tellOfSignOut().catch(() => {});
       const user = await providerOf(server).signIn(prove);
       // The old refresh token has just been replaced, so a late sign-out would end the new session.
-      memory.leaving.clear();
+      if (takesToken) memory.leaving.clear();
       memory.signedIn.write({ server, user });
       memory.expired.clear();
       recall();
@@ -116,7 +118,7 @@ export function createSession({ keyValue, tabs, ownServer, createProvider }: Por
       const identity = memory.signedIn.read();
       memory.signedIn.clear();
       recall();
-      if (identity) memory.leaving.write(identity);
+      if (identity && identity.server !== ON_DEVICE) memory.leaving.write(identity);
       return finishSignOut();
     },
 

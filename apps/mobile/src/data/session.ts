@@ -3,6 +3,8 @@ import { keyValue } from '@/platform/key-value';
 import { ownServer } from '@/platform/own-server';
 import { tabs } from '@/platform/tabs';
 import { tokenStore } from '@/platform/token-store';
+import { ON_DEVICE } from './on-device/identity';
+import { deviceProvider } from './on-device/provider';
 import { createServerProvider } from './server-provider';
 import { createSession } from './session-store';
 
@@ -13,7 +15,7 @@ export const session = createSession({
   keyValue,
   tabs,
   ownServer,
-  createProvider: (server) => createServerProvider(server, http),
+  createProvider: (server) => (server === ON_DEVICE ? deviceProvider : createServerProvider(server, http)),
 });
 
 export const { signIn, signUp, resetPassword, signOut, setServer } = session;

@@ -1,21 +1,64 @@
-import { SignIn } from '@timekeeping/contract';
 import { Redirect } from 'expo-router';
-import { signIn, useSession } from '@/data/session';
+import { useState } from 'react';
+import { useServerOffer } from '@/data/account';
+import { canChooseServer, useSession } from '@/data/session';
+import { DeviceModeOffer } from '@/features/local/DeviceModeOffer';
 import { useWantedPage } from '@/features/shell/detour';
 import { useTranslation } from '@/i18n';
-import { FormActions, Screen, TextField, useForm } from '@/ui';
+import { Banner, Button, Dialog, Row, Text } from '@/ui';
+import { EntryFrame } from './EntryFrame';
+import { ServerForm } from './ServerForm';
+import { ServerLine } from './ServerLine';
+import { SignInForm } from './SignInForm';
+import { SignUpForm } from './SignUpForm';
 
 export function SignInScreen() {
-  const { t } = useTranslation(['auth', 'common']);
-  const { account, expired } = useSession();
+  const { t } = useTranslation('auth');
+  const { account, expired, server } = useSession();
   const wanted = useWantedPage();
-  const form = useForm(SignIn, { email: account?.user.email ?? '', password: '' }, signIn);
+  const offer = useServerOffer();
+  const [step, setStep] = useState<'signIn' | 'signUp' | 'server' | 'forgot'>('signIn');
+  const toSignIn = () => setStep('signIn');
+
   if (account && !expired) return <Redirect href={wanted} />;
+
+  if (!server || step === 'server') {
+    return (
+      <EntryFrame title={t('server.title')} subtitle={t('server.subtitle')}>
+        <ServerForm server={server} onChosen={toSignIn} />
+        {!account && <DeviceModeOffer />}
+      </EntryFrame>
+    );
+  }
+
+  const serverLine = <ServerLine server={server} onChange={() => setStep('server')} />;
+  if (step === 'signUp') {
+    return (
+      <EntryFrame key={step} title={t('signUp.title')} subtitle={t('signUp.subtitle')}>
+        {serverLine}
+        <SignUpForm submitLabel={t('signUp.submit')} />
+        <Button variant="quiet" label={t('haveAccount')} onPress={toSignIn} />
+      </EntryFrame>
+    );
+  }
+
   return (
-    <Screen title={t('signIn.title')} width="narrow">
-      <TextField kind="email" label={t('common:word.email')} {...form.field('email')} />
-      <TextField kind="password" label={t('common:word.password')} {...form.field('password')} />
-      <FormActions block form={form} submitLabel={t('signIn.title')} />
-    </Screen>
+    <EntryFrame title={t('signIn.title')} subtitle={account ? t('expired.message') : undefined}>
+      {serverLine}
+      {canChooseServer && offer.isError && <Banner kind="caution" message={t('server.silent')} />}
+      {offer.data?.firstRun && !offer.data.signUpOpen && (
+        <Banner title={t('firstRun.title')} message={t('firstRun.message')} />
+      )}
+      <SignInForm email={account?.user.email} submitLabel={t('signIn.title')} />
+      <Row wrap gap={0} justify="center">
+        <Button variant="quiet" label={t('forgot.title')} onPress={() => setStep('forgot')} />
+        {offer.data?.signUpOpen && <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />}
+      </Row>
+      {!account && <DeviceModeOffer />}
+      <Dialog open={step === 'forgot'} title={t('forgot.title')} onClose={toSignIn}>
+        <Text>{t('forgot.member')}</Text>
+        <Text tone="muted">{t('forgot.operator')}</Text>
+      </Dialog>
+    </EntryFrame>
   );
 }

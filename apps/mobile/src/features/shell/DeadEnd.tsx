@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from '@/i18n';
 import { Button, EmptyState, Screen } from '@/ui';
 
-const ICONS = { notFound: 'search', notForRole: 'lock' } as const;
+const ICONS = { notFound: 'search', notForRole: 'lock', needsServer: 'server' } as const;
 
 export function DeadEnd({ reason }: { reason: keyof typeof ICONS }) {
   const { t } = useTranslation('nav');

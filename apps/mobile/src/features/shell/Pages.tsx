@@ -1,13 +1,18 @@
 import { Stack } from 'expo-router';
 import { places } from './places';
 
-const isPlace = (routeName: string) => places.some(({ href }) => href === `/${routeName.replace(/\/?index$/, '')}`);
-
-/** A detail slides in and can be swiped back, while a place from the tab bar appears at once. */
+/** A detail slides in and can be swiped back. A place appears at once, and is in the back stack only once. */
 export function Pages() {
   return (
-    <Stack
-      screenOptions={({ route }) => ({ headerShown: false, animation: isPlace(route.name) ? 'none' : 'default' })}
-    />
+    <Stack screenOptions={{ headerShown: false }}>
+      {places.map(({ key, href }) => (
+        <Stack.Screen
+          key={key}
+          name={href.slice(1) || 'index'}
+          dangerouslySingular
+          options={{ animation: 'none', gestureEnabled: false }}
+        />
+      ))}
+    </Stack>
   );
 }

@@ -1,27 +1,28 @@
-import { useActiveWorkspace, useMe, WorkspaceContext } from '@/data/me';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useActiveWorkspace, WorkspaceContext } from '@/data/me';
 import { useSession } from '@/data/session';
-import { useTranslation } from '@/i18n';
-import { QueryView, Screen } from '@/ui';
 import { AppShell } from './AppShell';
 import { Detour } from './detour';
+import { WithMe } from './WithMe';
 
 export function SignedInLayout() {
-  const { t } = useTranslation();
   const { account } = useSession();
-  const me = useMe();
   const workspace = useActiveWorkspace();
-  if (!account) return <Detour to="/sign-in" />;
-  if (!me.data) {
-    return (
-      <Screen title={t('appName')} bare>
-        <QueryView query={me}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  if (!workspace) return <Detour to="/workspaces" />;
+  const [cameSignedIn] = useState(account !== null);
+  // After a sign-out, the next person starts at Punch and not on the page that the last one left.
+  if (!account) return cameSignedIn ? <Redirect href="/sign-in" /> : <Detour to="/sign-in" />;
   return (
-    <WorkspaceContext key={`${account.owner} ${workspace.membershipId}`} value={workspace}>
-      <AppShell />
-    </WorkspaceContext>
+    <WithMe>
+      {() =>
+        workspace ? (
+          <WorkspaceContext key={`${account.owner} ${workspace.membershipId}`} value={workspace}>
+            <AppShell />
+          </WorkspaceContext>
+        ) : (
+          <Detour to="/workspaces" />
+        )
+      }
+    </WithMe>
   );
 }

@@ -27,6 +27,9 @@ const PLACES = [
 export type PlaceKey = (typeof PLACES)[number]['key'];
 export const places: readonly (Place & { key: PlaceKey })[] = PLACES;
 
+/** What one person with no server has a use for. */
+export const ON_DEVICE_PLACES: readonly string[] = ['punch', 'history', 'export', 'settings'] satisfies PlaceKey[];
+
 export const isOpenTo = (role: Role, place: Place): boolean => rankOf(role) >= rankOf(place.role);
 
 export const placeAt = (pathname: string): Place | undefined =>

@@ -1,31 +1,93 @@
-import { router } from 'expo-router';
-import { chooseWorkspace, useMe } from '@/data/me';
+import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
+import { createCompany } from '@/data/account';
+import { chooseWorkspace, type Me, useActiveWorkspace, useMe } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
+import { useSession } from '@/data/session';
+import { askToSignOut } from '@/features/auth/askToSignOut';
+import { EntryFrame } from '@/features/auth/EntryFrame';
+import { DeviceSetup } from '@/features/local/DeviceSetup';
 import { useWantedPage } from '@/features/shell/detour';
+import { WithMe } from '@/features/shell/WithMe';
 import { useTranslation } from '@/i18n';
-import { Face, ListRow, QueryView, Screen } from '@/ui';
+import { Avatar, Badge, Button, Divider, Face, ListRow, Row, Text } from '@/ui';
+import { CompanyForm } from './CompanyForm';
 
 export function WorkspacesScreen() {
-  const { t } = useTranslation(['workspaces', 'common']);
+  const { account } = useSession();
+  const onDevice = useIsOnDevice();
+  if (!account) return <Redirect href="/sign-in" />;
+  return <WithMe>{(me) => (onDevice ? <DeviceSetup me={me} /> : <Workspaces me={me} />)}</WithMe>;
+}
+
+function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) {
+  const { t } = useTranslation(['workspaces', 'common', 'auth']);
   const wanted = useWantedPage();
-  return (
-    <Screen title={t('title')} width="narrow">
-      <QueryView query={useMe()}>
-        {({ workspaces }) => (
-          <Face rows>
-            {workspaces.map(({ membershipId, companyName, branchName, role }) => (
-              <ListRow
-                key={membershipId}
-                title={`${companyName} › ${branchName}`}
-                subtitle={t(`common:role.${role}`)}
-                onPress={() => {
-                  chooseWorkspace(membershipId);
-                  router.replace(wanted);
-                }}
-              />
-            ))}
-          </Face>
+  const active = useActiveWorkspace();
+  const { refetch, isFetching } = useMe();
+  const [creating, setCreating] = useState(canCreateCompany && workspaces.length === 0);
+
+  const signedInAs = (
+    <>
+      <Divider />
+      <Row>
+        <Text grow variant="small" tone="muted">
+          {t('auth:signedInAs', { email: user.email })}
+        </Text>
+        <Button variant="quiet" label={t('auth:signOut.title')} onPress={askToSignOut} />
+      </Row>
+    </>
+  );
+
+  if (creating) {
+    return (
+      <EntryFrame title={t('create.title')} subtitle={t('create.subtitle')}>
+        <CompanyForm
+          nameLabel={t('create.name')}
+          submitLabel={t('create.title')}
+          save={(company) => createCompany(company).then(() => router.replace('/workspace'))}
+        />
+        {workspaces.length > 0 ? (
+          <Button variant="quiet" label={t('common:action.cancel')} onPress={() => setCreating(false)} />
+        ) : (
+          <Text variant="small" tone="muted" align="center">
+            {t('none.invited')}
+          </Text>
         )}
-      </QueryView>
-    </Screen>
+        {signedInAs}
+      </EntryFrame>
+    );
+  }
+
+  if (workspaces.length === 0) {
+    return (
+      <EntryFrame title={t('none.title')} subtitle={t('none.message')}>
+        <Button icon="sync" label={t('none.check')} busy={isFetching} onPress={refetch} />
+        {signedInAs}
+      </EntryFrame>
+    );
+  }
+
+  return (
+    <EntryFrame title={t('title')} subtitle={t('subtitle')}>
+      <Face rows>
+        {workspaces.map(({ membershipId, companyName, branchName, role }) => (
+          <ListRow
+            key={membershipId}
+            leading={<Avatar name={companyName} />}
+            title={t('name', { companyName, branchName })}
+            subtitle={t(`common:role.${role}`)}
+            active={membershipId === active?.membershipId}
+            trailing={membershipId === active?.membershipId && <Badge tone="action" label={t('active')} />}
+            onPress={() => {
+              chooseWorkspace(membershipId);
+              router.replace(wanted);
+            }}
+          />
+        ))}
+      </Face>
+      {canCreateCompany && <Button icon="plus" label={t('create.title')} onPress={() => setCreating(true)} />}
+      {signedInAs}
+    </EntryFrame>
   );
 }

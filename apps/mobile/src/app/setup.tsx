@@ -1,0 +1,1 @@
+export { FirstAccountScreen as default } from '@/features/auth/FirstAccountScreen';

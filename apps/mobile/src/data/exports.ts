@@ -1,0 +1,41 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Inputs, Outputs } from '@timekeeping/contract';
+import { MINUTE } from '@timekeeping/rules';
+import { saveFile } from '@/platform/save-file';
+import { api, query } from './api';
+import { useWorkspace } from './me';
+import { queryClient } from './query-client';
+
+export type Export = Outputs['exports']['get'];
+
+const CHECK_QUEUED_EVERY_MS = 700;
+
+/** The user's exports, newest first. It follows those that are queued until they are ready. */
+export function useExports() {
+  const { companyId } = useWorkspace();
+  return useQuery(
+    query.exports.list.queryOptions({
+      input: { companyId },
+      refetchInterval: ({ state }) =>
+        state.data?.exports.some(({ status }) => status === 'queued') ? CHECK_QUEUED_EVERY_MS : false,
+    }),
+  );
+}
+
+export async function createExport(request: Inputs['exports']['create']): Promise<Export> {
+  const created = await api.exports.create(request);
+  await queryClient.invalidateQueries({ queryKey: query.exports.key() });
+  return created;
+}
+
+export function useSaveExport(id: string, onError: (error: Error) => void) {
+  return useMutation({
+    mutationFn: async () => saveFile(await api.exports.file({ id }, { context: { timeoutMs: 10 * MINUTE } })),
+    onError,
+  });
+}
+
+export function useWeekStart() {
+  const { companyId, branchId } = useWorkspace();
+  return useQuery(query.policies.get.queryOptions({ input: { companyId, branchId } })).data?.policy.weekStart;
+}

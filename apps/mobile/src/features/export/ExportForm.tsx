@@ -1,0 +1,88 @@
+import { MAX_EXPORT_DAYS, NewExport } from '@timekeeping/contract';
+import { daysBetween, isLocalDate, localDate } from '@timekeeping/rules';
+import * as v from 'valibot';
+import { useCompany } from '@/data/company';
+import { createExport, useWeekStart } from '@/data/exports';
+import { useWorkspace } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
+import { useTranslation } from '@/i18n';
+import { Chips, Columns, DateField, Face, FormActions, Select, useForm } from '@/ui';
+import { PERIODS, periodsOn } from './periods';
+
+/** Both ends count. Null while a date is incomplete. */
+const lengthOf = ({ from, to }: { from: string; to: string }) =>
+  isLocalDate(from) && isLocalDate(to) ? daysBetween(from, to) + 1 : null;
+
+export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
+  const { t } = useTranslation(['export', 'common']);
+  const { companyId, timeZone } = useWorkspace();
+  const { branches = [], teams = [] } = useCompany().data ?? {};
+  const weekStart = useWeekStart();
+  const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
+
+  function rangeProblem(range: { from: string; to: string }): string | undefined {
+    const count = lengthOf(range) ?? 1;
+    if (count < 1) return t('backwards');
+    return count > MAX_EXPORT_DAYS ? t('tooLong', { count, max: MAX_EXPORT_DAYS }) : undefined;
+  }
+
+  const schema = v.pipe(
+    NewExport,
+    v.forward(
+      v.check((range) => !rangeProblem(range), ({ input }) => rangeProblem(input) ?? ''),
+      ['to'],
+    ),
+  );
+  const form = useForm(schema, { ...periods.thisMonth, branchId: null, teamId: null }, async (request) =>
+    onQueued((await createExport({ companyId, ...request })).id),
+  );
+  const { from, to, branchId } = form.values;
+  const count = lengthOf(form.values);
+  const branchName = (id: string) => branches.find((branch) => branch.id === id)?.name;
+
+  return (
+    <Face gap={16}>
+      <Chips
+        label={t('period.label')}
+        options={PERIODS.map((period) => ({ value: period, label: t(`period.${period}`) }))}
+        value={PERIODS.find((period) => periods[period].from === from && periods[period].to === to)}
+        onChange={(period) => {
+          form.set('from', periods[period].from);
+          form.set('to', periods[period].to);
+        }}
+      />
+      <Columns minWidth={200}>
+        <DateField label={t('common:word.from')} {...form.field('from')} />
+        <DateField
+          label={t('common:word.to')}
+          {...form.field('to')}
+          hint={count ? t('length', { count, max: MAX_EXPORT_DAYS }) : undefined}
+          error={rangeProblem(form.values) ?? form.field('to').error}
+        />
+      </Columns>
+      {!useIsOnDevice() && (
+        <Columns minWidth={200}>
+          <Select
+            label={t('common:word.branch')}
+            noneLabel={t('allBranches')}
+            options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+            {...form.field('branchId')}
+            onChange={(id) => {
+              form.set('branchId', id);
+              form.set('teamId', null);
+            }}
+          />
+          <Select
+            label={t('common:word.team')}
+            noneLabel={t('allTeams')}
+            options={teams
+              .filter((team) => !branchId || team.branchId === branchId)
+              .map((team) => ({ value: team.id, label: team.name, detail: branchName(team.branchId) }))}
+            {...form.field('teamId')}
+          />
+        </Columns>
+      )}
+      <FormActions form={form} submitLabel={t('generate')} />
+    </Face>
+  );
+}

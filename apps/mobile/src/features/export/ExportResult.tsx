@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { Export } from '@/data/exports';
+import { useIsOnDevice } from '@/data/on-device';
+import { useFormat, useTranslation } from '@/i18n';
+import { Banner, Columns, Figure, Readout, Row, Stack, Text } from '@/ui';
+import { ExportStatus, SaveButton, useCoverage } from './parts';
+
+export function ExportResult({ file }: { file: Export }) {
+  const { t } = useTranslation('export');
+  const format = useFormat();
+  const coverageOf = useCoverage();
+  const place = useIsOnDevice() ? 'history' : 'inbox';
+  const { status, dayCount, unresolvedDayCount } = file;
+  return (
+    <>
+      <Readout role="region" aria-label={t('result')}>
+        <Row align="flex-start" aria-live="polite">
+          <Stack grow gap={2}>
+            <Text variant="heading">{format.dateRange(file.from, file.to)}</Text>
+            <Text variant="small" tone="muted">
+              {coverageOf(file)}
+            </Text>
+          </Stack>
+          <ExportStatus status={status} />
+        </Row>
+        {status === 'ready' ? (
+          <Columns minWidth={110}>
+            <Figure label={t('days')} value={format.number(dayCount ?? 0)} />
+            <Figure
+              label={t('unresolved')}
+              value={format.number(unresolvedDayCount ?? 0)}
+              tone={unresolvedDayCount ? 'caution' : undefined}
+            />
+          </Columns>
+        ) : (
+          <Text tone="muted">{t(`advice.${status}`)}</Text>
+        )}
+        <SaveButton primary file={file} />
+      </Readout>
+      {dayCount === 0 && <Banner message={t('advice.empty')} />}
+      {unresolvedDayCount ? (
+        <Banner
+          kind="caution"
+          title={t('unresolvedDays', { count: unresolvedDayCount })}
+          message={t('advice.unresolved')}
+          action={{ label: t(`open.${place}`), onPress: () => router.push(`/${place}`) }}
+        />
+      ) : null}
+    </>
+  );
+}

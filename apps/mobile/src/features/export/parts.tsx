@@ -1,0 +1,46 @@
+import { Platform } from 'react-native';
+import { useCompany } from '@/data/company';
+import { type Export, useSaveExport } from '@/data/exports';
+import { useIsOnDevice } from '@/data/on-device';
+import { errorMessage, useFormat, useTranslation } from '@/i18n';
+import { Badge, Button, toast } from '@/ui';
+
+const LOOKS = {
+  queued: { tone: 'muted', icon: 'clock' },
+  ready: { tone: 'success', icon: 'check' },
+  failed: { tone: 'error', icon: 'error' },
+} as const;
+
+export function ExportStatus({ status }: Pick<Export, 'status'>) {
+  const { t } = useTranslation('export');
+  return <Badge {...LOOKS[status]} label={t(`status.${status}`)} />;
+}
+
+export function SaveButton({ file, primary }: { file: Export; primary?: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const save = useSaveExport(file.id, (error) => toast.error(errorMessage(error)));
+  const action = Platform.OS === 'web' ? 'download' : 'share';
+  if (file.status !== 'ready') return null;
+  return (
+    <Button
+      variant={primary ? 'primary' : 'quiet'}
+      icon={action}
+      label={t(`action.${action}`)}
+      aria-label={primary ? undefined : `${t(`action.${action}`)} ${format.dateRange(file.from, file.to)}`}
+      busy={save.isPending}
+      onPress={save.mutate}
+    />
+  );
+}
+
+/** Names whom an export covers. */
+export function useCoverage(): (file: Export) => string {
+  const { t } = useTranslation('export');
+  const { branches = [], teams = [] } = useCompany().data ?? {};
+  const everyone = t(useIsOnDevice() ? 'ownHours' : 'allBranches');
+  return ({ branchId, teamId }) =>
+    [branches.find(({ id }) => id === branchId), teams.find(({ id }) => id === teamId)]
+      .flatMap((part) => part?.name ?? [])
+      .join(' › ') || everyone;
+}

@@ -1,0 +1,26 @@
+import { useIsOnDevice } from '@/data/on-device';
+import { DeviceSection } from '@/features/local/DeviceSection';
+import { useTranslation } from '@/i18n';
+import { Screen } from '@/ui';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { LanguageSection } from './LanguageSection';
+import { WorkspaceSection } from './WorkspaceSection';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen title={t('title')} width="medium">
+      {useIsOnDevice() ? (
+        <DeviceSection />
+      ) : (
+        <>
+          <WorkspaceSection />
+          <AccountSection />
+        </>
+      )}
+      <LanguageSection />
+      <AboutSection />
+    </Screen>
+  );
+}
