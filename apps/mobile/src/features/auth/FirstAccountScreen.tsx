@@ -24,7 +24,11 @@ function FirstAccount({ setupToken }: { setupToken: string }) {
   return (
     <EntryFrame title={t('setup.title')} subtitle={t('setup.subtitle')}>
       <ServerLine server={server} />
-      <SignUpForm link={{ setupToken }} submitLabel={t('signUp.submit')} onSignedUp={() => router.replace('/workspaces')} />
+      <SignUpForm
+        link={{ setupToken }}
+        submitLabel={t('signUp.submit')}
+        onSignedUp={() => router.replace('/workspaces')}
+      />
     </EntryFrame>
   );
 }

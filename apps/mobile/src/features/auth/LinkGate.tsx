@@ -10,7 +10,9 @@ import { ServerLine } from './ServerLine';
 export function LeaveLink() {
   const { t } = useTranslation('auth');
   const { account } = useSession();
-  return <Button variant="quiet" label={t(account ? 'link.toApp' : 'link.toSignIn')} onPress={() => router.replace('/')} />;
+  return (
+    <Button variant="quiet" label={t(account ? 'link.toApp' : 'link.toSignIn')} onPress={() => router.replace('/')} />
+  );
 }
 
 /** Reads a link's secret. A link that names another server changes nothing until the person has seen that address. */

@@ -11,7 +11,10 @@ export function ServerForm({ server, onChosen }: { server: string | null; onChos
   const Address = v.pipe(
     v.string(),
     v.transform(parseServerAddress),
-    v.nonNullable(v.custom<ReturnType<typeof parseServerAddress>>(() => true), t('server.invalid')),
+    v.nonNullable(
+      v.custom<ReturnType<typeof parseServerAddress>>(() => true),
+      t('server.invalid'),
+    ),
   );
   const form = useForm(v.object({ address: Address }), { address: server ?? '' }, ({ address }) => {
     setServer(address.server);

@@ -52,7 +52,9 @@ export function SignInScreen() {
       <SignInForm email={account?.user.email} submitLabel={t('signIn.title')} />
       <Row wrap gap={0} justify="center">
         <Button variant="quiet" label={t('forgot.title')} onPress={() => setStep('forgot')} />
-        {offer.data?.signUpOpen && <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />}
+        {offer.data?.signUpOpen && (
+          <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />
+        )}
       </Row>
       {!account && <DeviceModeOffer />}
       <Dialog open={step === 'forgot'} title={t('forgot.title')} onClose={toSignIn}>

@@ -29,7 +29,10 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
   const schema = v.pipe(
     NewExport,
     v.forward(
-      v.check((range) => !rangeProblem(range), ({ input }) => rangeProblem(input) ?? ''),
+      v.check(
+        (range) => !rangeProblem(range),
+        ({ input }) => rangeProblem(input) ?? '',
+      ),
       ['to'],
     ),
   );
@@ -67,7 +70,7 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
             noneLabel={t('allBranches')}
             options={branches.map(({ id, name }) => ({ value: id, label: name }))}
             {...form.field('branchId')}
-            onChange={(id) => {
+            onChange={(id: string | null) => {
               form.set('branchId', id);
               form.set('teamId', null);
             }}

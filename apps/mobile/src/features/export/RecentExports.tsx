@@ -28,7 +28,14 @@ export function RecentExports({ files }: { files: readonly Export[] }) {
         { title: t('period.label'), render: period, flex: 1.6 },
         { title: t('recent.covers'), render: coverageOf, flex: 1.4 },
         { title: t('recent.made'), render: made, width: 130, optional: true },
-        { title: t('days'), render: ({ dayCount }) => dayCount ?? '', width: 90, mono: true, align: 'right', optional: true },
+        {
+          title: t('days'),
+          render: ({ dayCount }) => dayCount ?? '',
+          width: 90,
+          mono: true,
+          align: 'right',
+          optional: true,
+        },
         { title: t('common:word.status'), render: status, width: 190 },
         { title: t('recent.file'), render: (file) => <SaveButton file={file} />, width: 130, align: 'right' },
       ]}

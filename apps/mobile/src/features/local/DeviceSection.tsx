@@ -19,7 +19,12 @@ export function DeviceSection() {
     <Section title={t('title')}>
       <OnlyHereNotice />
       <Face rows>
-        <ListRow icon="clock" title={t('rules.title')} subtitle={t('rules.hint')} onPress={() => setChangingRules(true)} />
+        <ListRow
+          icon="clock"
+          title={t('rules.title')}
+          subtitle={t('rules.hint')}
+          onPress={() => setChangingRules(true)}
+        />
         <ListRow icon="signOut" title={t('leave')} subtitle={t('leaveHint')} onPress={signOut} />
       </Face>
       {changingRules && <RulesDialog onClose={() => setChangingRules(false)} />}

@@ -4,5 +4,11 @@ import { Banner } from '@/ui';
 
 export function OnlyHereNotice() {
   const { t } = useTranslation('local');
-  return <Banner icon="device" title={t('onlyHere.title')} message={t(Platform.OS === 'web' ? 'onlyHere.browser' : 'onlyHere.phone')} />;
+  return (
+    <Banner
+      icon="device"
+      title={t('onlyHere.title')}
+      message={t(Platform.OS === 'web' ? 'onlyHere.browser' : 'onlyHere.phone')}
+    />
+  );
 }

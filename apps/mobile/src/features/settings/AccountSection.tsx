@@ -12,7 +12,9 @@ export function AccountSection() {
   return (
     <Section title={t('account')}>
       <Face rows>
-        {user && <ListRow leading={<Avatar name={user.displayName} />} title={user.displayName} subtitle={user.email} />}
+        {user && (
+          <ListRow leading={<Avatar name={user.displayName} />} title={user.displayName} subtitle={user.email} />
+        )}
         <ListRow icon="key" title={t('password.title')} onPress={() => setChangingPassword(true)} />
         <ListRow icon="signOut" title={t('auth:signOut.title')} onPress={askToSignOut} />
       </Face>

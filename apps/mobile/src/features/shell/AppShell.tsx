@@ -2,6 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { useUnreadAlertCount } from '@/data/alerts';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
+import { useInboxCount } from '@/data/review';
+import { SyncNotices } from '@/features/sync/SyncNotices';
 import { useTranslation } from '@/i18n';
 import { NavShell, useIsWide } from '@/ui';
 import { DeadEnd } from './DeadEnd';
@@ -15,7 +17,7 @@ export function AppShell() {
   const { t } = useTranslation(['nav', 'local']);
   const { companyRole, companyName, branchName } = useWorkspace();
   const onDevice = useIsOnDevice();
-  const badges: Partial<Record<PlaceKey, number>> = { alerts: useUnreadAlertCount() };
+  const badges: Partial<Record<PlaceKey, number>> = { alerts: useUnreadAlertCount(), inbox: useInboxCount() };
   const isOpen = (place: Place) => (onDevice ? ON_DEVICE_PLACES.includes(place.key) : isOpenTo(companyRole, place));
   const open = places.filter(isOpen);
   const items = (useIsWide() ? open : open.sort(byTab)).map((place) => ({
@@ -30,6 +32,7 @@ export function AppShell() {
   const here = placeAt(usePathname());
   return (
     <NavShell items={items} workspace={workspace}>
+      <SyncNotices />
       <ExpiryNotice>
         {here && !isOpen(here) ? <DeadEnd reason={onDevice ? 'needsServer' : 'notForRole'} /> : <Pages />}
       </ExpiryNotice>
