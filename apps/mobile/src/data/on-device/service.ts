@@ -88,7 +88,7 @@ export async function startDeviceService({ sqlite, keyValue, now, randomId }: Po
     now,
     events: createEventBus(),
     credentials: noCredentials,
-    runTask: ((name, input) => TASKS[name]({ db, files }, input)) as TaskRunner,
+    runTask: ((name, input) => TASKS[name]({ db, files }, input as never)) as TaskRunner,
     newId: () => v7({ msecs: now(), seq: seq++, random: parse(randomId()) }),
     dataEpoch: await loadDataEpoch(store, randomId()),
     settings: { publicUrl: '', signUpOpen: false },
