@@ -71,6 +71,9 @@ export const companies = {
   get: route('GET', '/companies/{companyId}', 'A company with the branches, sites, departments and teams in scope')
     .input(v.object(InCompany))
     .output(Company),
+  progress: route('GET', '/companies/{companyId}/progress', 'Which first steps a company has taken')
+    .input(v.object(InCompany))
+    .output(v.object({ fenced: v.boolean(), rulesConfirmed: v.boolean(), invited: v.boolean(), punched: v.boolean() })),
   update: route('PATCH', '/companies/{companyId}', 'Rename a company or choose its maps')
     .input(v.object({ ...InCompany, ...v.partial(CompanyFields).entries }))
     .output(Done),

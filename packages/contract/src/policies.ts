@@ -32,12 +32,35 @@ export const PolicyChange = v.strictObject(
   'Not a policy field',
 );
 
+const MonthFigures = v.object({
+  regularMin: v.number(),
+  overtimeMin: v.number(),
+  doubleTimeMin: v.number(),
+  lateDays: v.number(),
+});
+
 export const policies = {
   change: route('PUT', '/companies/{companyId}/policy', 'Change the named policy fields from a date on')
     .input(PolicyChange)
     .output(Done),
-  get: route('GET', '/companies/{companyId}/policy', 'The policy in force today, and every dated change')
-    .input(v.object({ ...InCompany, branchId: v.optional(Id) }))
+  preview: route('POST', '/companies/{companyId}/policy/preview', 'What a change would have done to last month')
+    .input(v.omit(PolicyChange, ['effectiveFrom']))
+    .output(
+      v.object({
+        from: v.string(),
+        to: v.string(),
+        /** Those with a day in that month, by name. Their figures cover all their branches, as overtime does. */
+        people: v.array(
+          v.object({ personId: v.string(), name: v.string(), before: MonthFigures, after: MonthFigures }),
+        ),
+      }),
+    ),
+  get: route(
+    'GET',
+    '/companies/{companyId}/policy',
+    'The policy in force on a date, today by default, and every dated change',
+  )
+    .input(v.object({ ...InCompany, branchId: v.optional(Id), date: v.optional(LocalDate) }))
     .output(
       v.object({
         policy: Policy,

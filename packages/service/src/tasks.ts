@@ -1,6 +1,7 @@
 import type { Db } from './db/database.ts';
 import { writeExportFile } from './exports/write-file.ts';
 import { readTimesheets } from './periods/timesheets.ts';
+import { previewPolicy } from './policies/preview.ts';
 import type { Files } from './ports.ts';
 
 export interface TaskContext {
@@ -10,7 +11,7 @@ export interface TaskContext {
 }
 
 /** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
-export const TASKS = { readTimesheets, writeExportFile };
+export const TASKS = { previewPolicy, readTimesheets, writeExportFile };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskRunner = <Name extends TaskName>(

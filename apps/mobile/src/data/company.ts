@@ -13,6 +13,11 @@ export function useCompany() {
   return useQuery(query.companies.get.queryOptions({ input: { companyId }, ...keptOffline }));
 }
 
+export function useSetupProgress() {
+  const { companyId } = useWorkspace();
+  return useQuery(query.companies.progress.queryOptions({ input: { companyId }, staleTime: 0 }));
+}
+
 /** A change of set-up reaches nearly every answer: scopes, workspaces, days and the hub. So all are read again. */
 export function changingSetup<Input, Output>(change: (input: Input) => Promise<Output>) {
   return async (input: Input): Promise<Output> => {

@@ -5,9 +5,11 @@ import { audit } from '../audit/audit.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { create } from './create.ts';
 import { partsOfCompany, writeAsAdmin } from './parts.ts';
+import { progress } from './progress.ts';
 
 export const companies = {
   create,
+  progress,
 
   get: signedIn.companies.get.handler(async ({ input: { companyId }, context: { db, viewer } }) => {
     const scope = scopeOf(standingIn(viewer, companyId, 'team_lead').seats);

@@ -1,4 +1,4 @@
-import { instantOf, localDate, policyOn } from '@timekeeping/rules';
+import { addDays, instantOf, type LocalDate, localDate, policyOn } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
@@ -15,6 +15,8 @@ async function timeZoneOf(db: Db, companyId: string, branchId: string | null) {
   return (await owner).timeZone;
 }
 
+const firstOfMonth = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
+
 export const policies = {
   change: signedIn.policies.change.handler(async ({ input, context }) => {
     const { companyId, branchId = null, effectiveFrom: chosenDate, ...fields } = input;
@@ -30,13 +32,23 @@ export const policies = {
     return DONE;
   }),
 
+  preview: signedIn.policies.preview.handler(async ({ input, context: { service, db, viewer } }) => {
+    const { companyId, branchId = null, ...fields } = input;
+    standingIn(viewer, companyId, 'admin');
+    const now = service.now();
+    const to = addDays(firstOfMonth(localDate(now, await timeZoneOf(db, companyId, branchId))), -1);
+    const month = { from: firstOfMonth(to), to };
+    return { ...month, people: await service.runTask('previewPolicy', { companyId, branchId, fields, month, now }) };
+  }),
+
   get: signedIn.policies.get.handler(async ({ input, context: { service, db, viewer } }) => {
     const { companyId, branchId = null } = input;
     standingIn(viewer, companyId, 'admin');
     const timeZone = await timeZoneOf(db, companyId, branchId);
     const changes = await policyChangesOf(db, companyId);
+    const date = input.date ?? localDate(service.now(), timeZone);
     return {
-      policy: policyOn({ timeZone, policies: layerPolicies(changes, branchId) }, localDate(service.now(), timeZone)),
+      policy: policyOn({ timeZone, policies: layerPolicies(changes, branchId) }, date),
       changes: changes.map((change) => ({
         ...change,
         effectiveFrom: change.effectiveFrom === ALWAYS ? null : change.effectiveFrom,

@@ -1,7 +1,14 @@
 import type { IconName } from '@/ui';
 
 /** Each section is the route `/workspace/<key>`, and has its words under `section.<key>` in the setup namespace. */
-export const SECTIONS = [{ key: 'members', icon: 'user', group: 'people' }] as const satisfies {
+export const SECTIONS = [
+  { key: 'members', icon: 'user', group: 'people' },
+  { key: 'teams', icon: 'team', group: 'people' },
+  { key: 'branches', icon: 'pin', group: 'work' },
+  { key: 'policy', icon: 'clock', group: 'work' },
+  { key: 'company', icon: 'company', group: 'company' },
+  { key: 'maps', icon: 'globe', group: 'company' },
+] as const satisfies {
   key: string;
   icon: IconName;
   group: string;

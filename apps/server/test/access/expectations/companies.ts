@@ -22,6 +22,7 @@ async function inviteElsewhere({ server }: World) {
 export const expectations: Record<string, Expectation> = {
   'companies.create': { allowed: SIGNED_IN, input: () => ({ name: 'Side job', timeZone }) },
   'companies.get': { allowed: ALL_MANAGERS, input: ({ companyId }) => ({ companyId }) },
+  'companies.progress': asAdmin(() => ({})),
   'companies.update': asAdmin(() => ({ name: 'Acme' })),
   'branches.create': asAdmin(() => ({ name: 'South', timeZone })),
   'branches.update': asAdmin(({ company }) => ({ id: company.branchId, name: 'Main', timeZone })),
@@ -36,6 +37,7 @@ export const expectations: Record<string, Expectation> = {
   'teams.update': asAdmin(({ company: { teamId, departmentId } }) => ({ id: teamId, name: 'Day', departmentId })),
   'teams.remove': asAdmin(async ({ company }) => ({ id: await company.addTeam() })),
   'policies.change': asAdmin(() => ({ graceMin: 5 })),
+  'policies.preview': asAdmin(() => ({ graceMin: 10 })),
   'policies.get': asAdmin(() => ({})),
   'invites.create': asAdmin(({ company }) => ({ email: uniqueEmail(), role: 'admin', branchId: company.branchId })),
   'invites.preview': { allowed: ANYONE, input: inviteElsewhere },

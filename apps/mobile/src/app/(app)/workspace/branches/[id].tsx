@@ -1,0 +1,1 @@
+export { BranchScreen as default } from '@/features/setup/branches/BranchScreen';

@@ -1,0 +1,1 @@
+export { MapsScreen as default } from '@/features/setup/company/MapsScreen';

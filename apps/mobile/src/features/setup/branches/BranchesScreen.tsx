@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useFormat, useTranslation } from '@/i18n';
+import { Button, Face, ListRow } from '@/ui';
+import { SectionScreen } from '../SectionScreen';
+import { WithCompany } from '../WithCompany';
+import { BranchDialog } from './BranchDialog';
+import { type Branch, sitesOf } from './fences';
+
+export function BranchesScreen() {
+  const { t } = useTranslation('setup');
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+
+  const summaryOf = ({ timeZone, geofenceRadiusM }: Branch, sites: number) =>
+    [
+      timeZone,
+      geofenceRadiusM ? t('branches.fenced', { radius: format.distance(geofenceRadiusM) }) : t('branches.unfenced'),
+      ...(sites > 0 ? [t('branches.sites', { count: sites })] : []),
+    ].join(' · ');
+
+  return (
+    <SectionScreen
+      section="branches"
+      actions={<Button variant="primary" icon="plus" label={t('branches.add')} onPress={() => setAdding(true)} />}
+    >
+      <WithCompany>
+        {(company) => (
+          <>
+            <Face rows>
+              {company.branches.map((branch) => (
+                <ListRow
+                  key={branch.id}
+                  icon={branch.geofenceRadiusM ? 'pin' : 'noPin'}
+                  title={branch.name}
+                  subtitle={summaryOf(branch, sitesOf(company, branch).length)}
+                  onPress={() => router.push(`/workspace/branches/${branch.id}`)}
+                />
+              ))}
+            </Face>
+            {adding && <BranchDialog company={company} onClose={() => setAdding(false)} />}
+          </>
+        )}
+      </WithCompany>
+    </SectionScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { localDate } from '@timekeeping/rules';
+import { useState } from 'react';
+import { useSetupProgress } from '@/data/company';
+import { useWorkspace } from '@/data/me';
+import { changePolicy, usePolicy } from '@/data/policy';
+import { useTranslation } from '@/i18n';
+import { Banner, Button, QueryView, Select, toast } from '@/ui';
+import { optionsOf } from '../parts';
+import { SectionScreen } from '../SectionScreen';
+import { useAttempt } from '../useAttempt';
+import { WithCompany } from '../WithCompany';
+import { PolicyDialog } from './PolicyDialog';
+import { PolicyHistory } from './PolicyHistory';
+import { PolicySummary } from './PolicySummary';
+import { ownRules } from './rules';
+
+export function PolicyScreen() {
+  const { t } = useTranslation('setup');
+  const { companyId } = useWorkspace();
+  const [branchId, setBranchId] = useState<string>();
+  const [editing, setEditing] = useState(false);
+  const policyQuery = usePolicy({ companyId, branchId });
+
+  return (
+    <SectionScreen
+      section="policy"
+      actions={
+        <Button
+          variant="primary"
+          icon="edit"
+          label={t('policy.change')}
+          disabled={!policyQuery.data}
+          onPress={() => setEditing(true)}
+        />
+      }
+    >
+      <ConfirmRules />
+      <WithCompany>
+        {(company) => {
+          const { name, timeZone } = company.branches.find(({ id }) => id === branchId) ?? company;
+          const today = localDate(Date.now(), timeZone);
+          return (
+            <>
+              {company.branches.length > 1 && (
+                <Select
+                  label={t('policy.for')}
+                  noneLabel={t('policy.wholeCompany')}
+                  options={optionsOf(company.branches)}
+                  value={branchId}
+                  onChange={(id: string | null) => setBranchId(id ?? undefined)}
+                />
+              )}
+              <QueryView query={policyQuery}>
+                {({ policy, changes }) => (
+                  <>
+                    <PolicySummary policy={policy} own={branchId ? ownRules(changes, branchId, today) : []} />
+                    <PolicyHistory
+                      company={company}
+                      changes={changes.filter(
+                        (change) => !branchId || !change.branchId || change.branchId === branchId,
+                      )}
+                      today={today}
+                    />
+                    {editing && (
+                      <PolicyDialog
+                        company={company}
+                        owner={{ companyId, branchId, name, timeZone }}
+                        current={policy}
+                        onClose={() => setEditing(false)}
+                      />
+                    )}
+                  </>
+                )}
+              </QueryView>
+            </>
+          );
+        }}
+      </WithCompany>
+    </SectionScreen>
+  );
+}
+
+function ConfirmRules() {
+  const { t } = useTranslation('setup');
+  const { companyId } = useWorkspace();
+  const { run, busy, failure } = useAttempt();
+  if (useSetupProgress().data?.rulesConfirmed !== false) return null;
+
+  async function confirmRules() {
+    await changePolicy({ companyId });
+    toast.success(t('policy.confirm.done'));
+  }
+
+  return (
+    <Banner
+      kind={failure ? 'error' : 'info'}
+      title={t('policy.confirm.title')}
+      message={failure ?? t('policy.confirm.message')}
+      action={{ label: t('policy.confirm.submit'), busy, onPress: () => run(confirmRules) }}
+    />
+  );
+}
