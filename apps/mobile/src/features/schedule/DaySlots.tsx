@@ -1,0 +1,97 @@
+import type { LocalDate } from '@timekeeping/rules';
+import type { PlannedMember, PlannedShift } from '@/data/schedule';
+import { useFormat, useTranslation } from '@/i18n';
+import { Icon, Row, radius, Stack, size, Text, Touchable, useTheme } from '@/ui';
+import { DayScale } from './DayScale';
+import { Premium } from './Hours';
+import { dayOf, isOvernight, type Slot } from './plan';
+
+interface DaySlotsProps {
+  member: PlannedMember;
+  date: LocalDate;
+  onPress: (slot: Slot) => void;
+}
+
+/** One person's day: its shifts, or else the place to add one. */
+export function DaySlots({ member, date, onPress }: DaySlotsProps) {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const { colors } = useTheme();
+  const day = dayOf(member, date);
+  if (day) {
+    return (
+      <Stack gap={4}>
+        {day.shifts.map((shift) => (
+          <ShiftBlock key={shift.id} member={member} date={date} shift={shift} onPress={onPress} />
+        ))}
+        <Premium forecast={day} />
+      </Stack>
+    );
+  }
+  if (member.removed) return null;
+  return (
+    <Touchable
+      aria-label={t('shift.addFor', { name: member.name, date: format.date(date) })}
+      onPress={() => onPress({ member, date })}
+      style={{
+        flexGrow: 1,
+        minHeight: size.target,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.face,
+      }}
+    >
+      <Text aria-hidden variant="heading" style={{ color: colors.edge }}>
+        +
+      </Text>
+    </Touchable>
+  );
+}
+
+function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: PlannedShift }) {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const { colors } = useTheme();
+  const overnight = isOvernight(shift);
+  const range = format.clockRange(shift.startLocal, shift.endLocal);
+  const times = overnight ? t('shift.overnight', { times: range }) : range;
+  return (
+    <Touchable
+      aria-label={t('shift.describe', { name: member.name, date: format.date(date), times })}
+      onPress={() => onPress({ member, date, shift })}
+      fill={colors.ground}
+      style={{
+        minHeight: size.target,
+        justifyContent: 'center',
+        gap: 4,
+        paddingHorizontal: 6,
+        paddingVertical: 6,
+        borderRadius: radius.face,
+        borderWidth: 1,
+        borderColor: colors.line,
+      }}
+    >
+      <Row wrap gap={0}>
+        <Text variant="small" mono strong>
+          {format.clock(shift.startLocal)}–
+        </Text>
+        <Text variant="small" mono strong>
+          {format.clock(shift.endLocal)}
+        </Text>
+      </Row>
+      <Row gap={4}>
+        <Stack grow>
+          <DayScale times={shift} />
+        </Stack>
+        {overnight && (
+          <Row gap={1} style={{ marginVertical: -5 }}>
+            <Icon name="night" size={12} tone="muted" />
+            <Text variant="caption" mono tone="muted">
+              {t('shift.nextDay')}
+            </Text>
+          </Row>
+        )}
+      </Row>
+    </Touchable>
+  );
+}

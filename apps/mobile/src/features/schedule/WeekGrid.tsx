@@ -1,0 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
+import { datesIn, type LocalDate } from '@timekeeping/rules';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Week } from '@/data/schedule';
+import { useFormat, useTranslation } from '@/i18n';
+import { Face, mix, Row, Stack, Text, useTheme } from '@/ui';
+import { DaySlots } from './DaySlots';
+import { Hours, PersonAndHours } from './Hours';
+import { type Slot, totalOf, totalOn } from './plan';
+
+export interface WeekViewProps {
+  week: Week;
+  today: LocalDate;
+  onPress: (slot: Slot) => void;
+}
+
+/** Below this the grid scrolls sideways. */
+const MIN_WIDTH = 700;
+
+export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekViewProps) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const format = useFormat();
+  const frame = { dates: datesIn(from, to), today };
+  const label = t('week.grid', { range: format.dateRange(from, to) });
+
+  function heading(date: LocalDate) {
+    const tone = date === today ? 'action' : undefined;
+    return (
+      <Stack gap={0}>
+        <Text variant="label" tone={tone}>
+          {date === today ? t('common:word.today') : format.weekday(date)}
+        </Text>
+        <Text strong tone={tone}>
+          {format.date(date, 'short')}
+        </Text>
+      </Stack>
+    );
+  }
+
+  function total(title: string, forecast: ReturnType<typeof totalOf>) {
+    return (
+      <Stack gap={0}>
+        <Text variant="small" strong>
+          {title}
+        </Text>
+        <Hours forecast={forecast} />
+      </Stack>
+    );
+  }
+
+  return (
+    <Face grow padding={0}>
+      <ScrollView horizontal contentContainerStyle={{ flex: 1, minWidth: MIN_WIDTH }}>
+        <View role="table" aria-label={label} style={{ flex: 1 }}>
+          <GridRow
+            {...frame}
+            kind="head"
+            first={<Text variant="label">{t('hours.people', { count: members.length })}</Text>}
+            cell={heading}
+          />
+          <FlashList
+            data={members}
+            keyExtractor={({ membershipId }) => membershipId}
+            maintainVisibleContentPosition={{ disabled: true }}
+            // A scroll bar that takes room would push the rows' columns out of line with the headings.
+            showsVerticalScrollIndicator={false}
+            renderItem={({ item: member }) => (
+              <GridRow
+                {...frame}
+                kind="body"
+                first={<PersonAndHours member={member} />}
+                cell={(date) => <DaySlots member={member} date={date} onPress={onPress} />}
+              />
+            )}
+          />
+          <GridRow
+            {...frame}
+            kind="foot"
+            first={total(t('common:word.total'), totalOf(members))}
+            cell={(date) => {
+              const day = totalOn(members, date);
+              return total(t('hours.people', { count: day.people }), day);
+            }}
+          />
+        </View>
+      </ScrollView>
+    </Face>
+  );
+}
+
+interface GridRowProps {
+  kind: 'head' | 'body' | 'foot';
+  dates: LocalDate[];
+  today: LocalDate;
+  first: ReactNode;
+  cell: (date: LocalDate) => ReactNode;
+}
+
+function GridRow({ kind, dates, today, first, cell }: GridRowProps) {
+  const { colors } = useTheme();
+  const fill = kind === 'body' ? colors.face : mix(colors.face, colors.ground, 0.5);
+  const rule = kind === 'foot' ? { borderTopWidth: 1 } : { borderBottomWidth: 1 };
+  return (
+    <Row role="row" gap={0} align="stretch" style={[rule, { borderColor: colors.line, backgroundColor: fill }]}>
+      <View
+        role={kind === 'head' ? 'columnheader' : 'rowheader'}
+        style={{ width: '19%', justifyContent: 'center', paddingHorizontal: 12, paddingVertical: 6 }}
+      >
+        {first}
+      </View>
+      {dates.map((date, column) => (
+        <View
+          // biome-ignore lint/suspicious/noArrayIndexKey: a column keeps its cells when the week changes
+          key={column}
+          role={kind === 'head' ? 'columnheader' : 'cell'}
+          style={[
+            { flex: 1, minWidth: 0, borderLeftWidth: 1, borderColor: colors.line },
+            date === today && { backgroundColor: mix(fill, colors.action, 0.07) },
+          ]}
+        >
+          <View style={{ flexGrow: 1, padding: kind === 'body' ? 4 : 8 }}>{cell(date)}</View>
+        </View>
+      ))}
+    </Row>
+  );
+}
