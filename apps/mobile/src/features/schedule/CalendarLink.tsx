@@ -5,7 +5,7 @@ import { useWorkspace } from '@/data/me';
 import { useCalendarLink } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, CopyField, confirm, Face, Icon, QueryView, Row, Text, toast } from '@/ui';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../setup/useAttempt';
 
 export function CalendarLink() {
   const { t } = useTranslation('schedule');
@@ -18,7 +18,7 @@ export function CalendarLink() {
 
   async function afterAsking(what: 'replace' | 'revoke', action: () => Promise<void>) {
     const question = { title: t(`calendar.${what}Title`), message: t('calendar.endsOldLink') };
-    if (await confirm({ ...question, confirmLabel: t(`calendar.${what}`), danger: true })) await attempt.run(action);
+    if (await confirm({ ...question, confirmLabel: t(`calendar.${what}`), danger: true })) attempt.run(action);
   }
 
   const subscribe = (url: string) =>
@@ -36,14 +36,20 @@ export function CalendarLink() {
         </>
       ) : (
         <>
-          <Text>{t('calendar.active', { date: format.date(localDate(Date.parse(createdAt), timeZone), 'withYear') })}</Text>
+          <Text>
+            {t('calendar.active', { date: format.date(localDate(Date.parse(createdAt), timeZone), 'withYear') })}
+          </Text>
           <Text variant="small" tone="muted">
             {t('calendar.activeHint')}
           </Text>
         </>
       )}
       <Row wrap>
-        <Button label={t('calendar.replace')} disabled={attempt.busy} onPress={() => afterAsking('replace', makeLink)} />
+        <Button
+          label={t('calendar.replace')}
+          disabled={attempt.busy}
+          onPress={() => afterAsking('replace', makeLink)}
+        />
         <Button
           variant="danger"
           label={t('calendar.revoke')}
@@ -69,7 +75,12 @@ export function CalendarLink() {
           ) : (
             <>
               <Text tone="muted">{t('calendar.pitch')}</Text>
-              <Button icon="link" label={t('calendar.make')} busy={attempt.busy} onPress={() => attempt.run(makeLink)} />
+              <Button
+                icon="link"
+                label={t('calendar.make')}
+                busy={attempt.busy}
+                onPress={() => attempt.run(makeLink)}
+              />
             </>
           )
         }

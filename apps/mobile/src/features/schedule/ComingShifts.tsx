@@ -1,11 +1,12 @@
+import { MINUTE } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useWorkspace } from '@/data/me';
 import type { ComingShift } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
+import { useNow } from '@/platform/use-now';
 import { Button, type Column, DataTable, EmptyState, Face, Row, Section, Text } from '@/ui';
 import { NextShift } from './NextShift';
 import { isOvernight } from './plan';
-import { useNow } from './useNow';
 
 const PAGE = 10;
 
@@ -13,7 +14,7 @@ export function ComingShifts({ shifts }: { shifts: ComingShift[] }) {
   const { t } = useTranslation(['schedule', 'common']);
   const format = useFormat();
   const workspace = useWorkspace();
-  const now = useNow();
+  const now = useNow(MINUTE);
   const [shown, setShown] = useState(PAGE);
   // A list from the cache may begin with shifts that have ended since.
   const [next, ...later] = shifts.filter(({ end }) => Date.parse(end) > now);

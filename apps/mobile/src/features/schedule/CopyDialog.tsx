@@ -17,8 +17,11 @@ export function CopyDialog({ week, onDone, onClose }: BulkDialogProps) {
   const startOf = (date: string) => startOfWeek(date, weekdayOf(week.from));
 
   const everyone = members.map(({ membershipId }) => membershipId);
-  const form = useForm(Copy, { membershipIds: everyone, from: addDays(week.from, -7) }, async ({ membershipIds, from }) =>
-    onDone(await changes.copyWeek({ membershipIds, sourceStart: startOf(from), targetStart: week.from })),
+  const form = useForm(
+    Copy,
+    { membershipIds: everyone, from: addDays(week.from, -7) },
+    async ({ membershipIds, from }) =>
+      onDone(await changes.copyWeek({ membershipIds, sourceStart: startOf(from), targetStart: week.from })),
   );
   const source = isLocalDate(form.values.from) ? startOf(form.values.from) : undefined;
 

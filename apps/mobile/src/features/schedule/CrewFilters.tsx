@@ -27,7 +27,7 @@ export function CrewFilters({ filter, onChange }: { filter: CrewFilter; onChange
             noneLabel={t('filter.allBranches')}
             options={branches.map(({ id, name }) => ({ value: id, label: name }))}
             value={filter.branchId}
-            onChange={(branchId) => onChange({ search: filter.search, branchId: branchId ?? undefined })}
+            onChange={(branchId: string | null) => onChange({ search: filter.search, branchId: branchId ?? undefined })}
           />,
         )}
       {teamsHere.length > 1 &&
@@ -36,9 +36,13 @@ export function CrewFilters({ filter, onChange }: { filter: CrewFilter; onChange
             hideLabel={wide}
             label={t('common:word.team')}
             noneLabel={t('filter.allTeams')}
-            options={teamsHere.map(({ id, name, branchId }) => ({ value: id, label: name, detail: branchOf(branchId) }))}
+            options={teamsHere.map(({ id, name, branchId }) => ({
+              value: id,
+              label: name,
+              detail: branchOf(branchId),
+            }))}
             value={filter.teamId}
-            onChange={(teamId) => onChange({ ...filter, teamId: teamId ?? undefined })}
+            onChange={(teamId: string | null) => onChange({ ...filter, teamId: teamId ?? undefined })}
           />,
         )}
       {sized(

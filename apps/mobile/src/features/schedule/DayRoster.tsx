@@ -94,7 +94,12 @@ function DayTab({ date, people, isToday, selected, onPress }: DayTabProps) {
       <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1}>
         {format.weekday(date)}
       </Text>
-      <Text variant="heading" tone={tone} maxFontSizeMultiplier={1.4} style={isToday && { textDecorationLine: 'underline' }}>
+      <Text
+        variant="heading"
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        style={isToday && { textDecorationLine: 'underline' }}
+      >
         {Number(date.slice(8))}
       </Text>
       <Row gap={2}>

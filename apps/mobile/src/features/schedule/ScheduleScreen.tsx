@@ -2,7 +2,19 @@ import { useState } from 'react';
 import type { Week } from '@/data/schedule';
 import { useTranslation } from '@/i18n';
 import { useOnline } from '@/platform/signals';
-import { Banner, Button, Dialog, Divider, EmptyState, IconButton, QueryView, Row, Screen, Stack, useIsWide } from '@/ui';
+import {
+  Banner,
+  Button,
+  Dialog,
+  Divider,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  useIsWide,
+} from '@/ui';
 import { CrewFilters } from './CrewFilters';
 import { DayRoster } from './DayRoster';
 import { ScheduleDialogs, type Task } from './ScheduleDialogs';

@@ -2,9 +2,9 @@ import { ShiftFields } from '@timekeeping/contract';
 import { useScheduleChanges } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, confirm, DateField, FormDialog, Row, useForm } from '@/ui';
+import { useAttempt } from '../setup/useAttempt';
 import { dayOf, OFFICE_HOURS, type ShiftTimes, type Slot, timesOf, usualTimes } from './plan';
 import { TimesFields } from './TimesFields';
-import { useAttempt } from './useAttempt';
 
 interface ShiftDialogProps {
   slot: Slot;
@@ -43,7 +43,7 @@ export function ShiftDialog({ slot, usual, onRepeat, onSplit, onClose }: ShiftDi
       confirmLabel: t('shift.deleteConfirm'),
       danger: true,
     });
-    if (sure) await deletion.run(() => changes.remove(id).then(onClose));
+    if (sure) deletion.run(() => changes.remove(id).then(onClose));
   }
 
   // Leaving for another dialog would drop an unsaved edit. A new shift's values go along to the pattern.

@@ -16,7 +16,11 @@ export function ShiftsScreen() {
   return (
     <Screen title={t('mine.title')} onRefresh={coming.refetch}>
       {isStale && coming.data && (
-        <Banner kind="caution" icon="offline" message={t('mine.saved', { time: format.dateTime(coming.dataUpdatedAt, timeZone) })} />
+        <Banner
+          kind="caution"
+          icon="offline"
+          message={t('mine.saved', { time: format.dateTime(coming.dataUpdatedAt, timeZone) })}
+        />
       )}
       <Stack gap={24} style={split && { flexDirection: 'row', alignItems: 'flex-start' }}>
         <Stack grow={split}>

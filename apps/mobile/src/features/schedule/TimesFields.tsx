@@ -21,7 +21,8 @@ export function TimesFields({ start, end, pause, usual }: TimesFieldsProps) {
 
   function labelOf({ startLocal, endLocal, breakMin }: ShiftTimes) {
     const range = format.clockRange(startLocal, endLocal);
-    const isAmbiguous = usual.filter((other) => other.startLocal === startLocal && other.endLocal === endLocal).length > 1;
+    const isAmbiguous =
+      usual.filter((other) => other.startLocal === startLocal && other.endLocal === endLocal).length > 1;
     return isAmbiguous ? `${range}, ${t('shift.breakOf', { count: breakMin })}` : range;
   }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import type { Week } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
-import { Button, DateField, FormActions, Dialog, IconButton, Row, useForm, useIsWide } from '@/ui';
+import { Button, DateField, Dialog, FormActions, IconButton, Row, useForm, useIsWide } from '@/ui';
 
 interface WeekPickerProps {
   /** Any day of the wanted week. */

@@ -49,6 +49,7 @@ export function usualTimes(members: readonly PlannedMember[]): ShiftTimes[] {
 
 /** Those who work on the date, by their first start, and then the rest. Ties keep their order. */
 export function byFirstStart(members: readonly PlannedMember[], date: LocalDate): PlannedMember[] {
-  const startOf = (member: PlannedMember) => Number(dayOf(member, date)?.shifts[0]?.startLocal.replace(':', '') ?? 2400);
+  const startOf = (member: PlannedMember) =>
+    Number(dayOf(member, date)?.shifts[0]?.startLocal.replace(':', '') ?? 2400);
   return [...members].sort((a, b) => startOf(a) - startOf(b));
 }

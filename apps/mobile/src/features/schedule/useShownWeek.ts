@@ -1,11 +1,11 @@
 import { foldForSearch } from '@timekeeping/contract';
-import { localDate } from '@timekeeping/rules';
+import { localDate, MINUTE } from '@timekeeping/rules';
 import { useMemo, useState } from 'react';
 import { useCompany } from '@/data/company';
 import { useWorkspace } from '@/data/me';
 import { useWeek } from '@/data/schedule';
+import { useNow } from '@/platform/use-now';
 import type { CrewFilter } from './CrewFilters';
-import { useNow } from './useNow';
 
 /** The week and the people that the editor shows. It opens on today, at the active branch. */
 export function useShownWeek() {
@@ -15,7 +15,7 @@ export function useShownWeek() {
   const company = useCompany().data;
   const branch = company?.branches.find(({ id }) => id === crew.branchId);
   const team = company?.teams.find(({ id }) => id === crew.teamId);
-  const today = localDate(useNow(), (branch ?? workspace).timeZone);
+  const today = localDate(useNow(MINUTE), (branch ?? workspace).timeZone);
   const [date, setDate] = useState(today);
 
   const query = useWeek({ date, ...crew });
