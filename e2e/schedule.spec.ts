@@ -72,7 +72,7 @@ test('a lead plans two weeks on a desktop', async ({ server, deviceOf }) => {
   });
 
   await test.step('a shift is repeated, and the week cleared', async () => {
-    await button(page, 'Ana Ruiz, Tue 3 Mar, 22:00 – 07:30, ends the next day').click();
+    await button(page, 'Ana Ruiz, Tue 3 Mar, 22:00 – 07:30 +1 day').click();
     await button(page, 'Repeat').click();
     await button(page, 'Add 4 shifts').click();
     await button(page, 'Done').click();
@@ -90,7 +90,7 @@ test('a lead edits a day on a phone, through a loss of the network', async ({ se
   await company.schedule(ben, '2026-03-05', '06:00', '14:00');
   const page = await deviceOf(lead);
   await page.goto('/schedule');
-  await page.getByRole('tab', { name: 'Thu 5 Mar, 2 people' }).click();
+  await page.getByRole('tab', { name: 'Thu 5, 2 people' }).click();
   await expectAccessible(page);
 
   await button(page, 'Ana Ruiz, Thu 5 Mar, 09:00 – 17:00').click();
@@ -104,7 +104,7 @@ test('a lead edits a day on a phone, through a loss of the network', async ({ se
   await button(page, 'Ben Ito, Thu 5 Mar, 06:00 – 14:00').click();
   await button(page, 'Delete').click();
   await button(page, 'Delete shift').click();
-  await expect(page.getByRole('tab', { name: 'Thu 5 Mar, 1 person' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Thu 5, 1 person' })).toBeVisible();
 });
 
 test('an employee sees what is coming, also with no server, and subscribes to it', async ({ server, deviceOf }) => {

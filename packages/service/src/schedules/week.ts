@@ -1,4 +1,13 @@
-import { addDays, type Day, instantOf, policyOn, type Shift, startOfWeek, windowFor } from '@timekeeping/rules';
+import {
+  addDays,
+  type Day,
+  instantOf,
+  policyOn,
+  type Shift,
+  startOfWeek,
+  totalsOf,
+  windowFor,
+} from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
@@ -9,14 +18,10 @@ import { forecastDays } from './forecast.ts';
 /** In another zone, a shift dated this much later can still be worked first. */
 const LATER_DAYS = 2;
 
-const sumOf = (days: Day[], figure: 'workedMin' | 'overtimeMin' | 'doubleTimeMin') =>
-  days.reduce((sum, day) => sum + day[figure], 0);
-
-const forecastOf = (days: Day[]) => ({
-  plannedMin: sumOf(days, 'workedMin'),
-  overtimeMin: sumOf(days, 'overtimeMin'),
-  doubleTimeMin: sumOf(days, 'doubleTimeMin'),
-});
+function forecastOf(days: Day[]) {
+  const { workedMin, overtimeMin, doubleTimeMin } = totalsOf(days);
+  return { plannedMin: workedMin, overtimeMin, doubleTimeMin };
+}
 
 function planOf(shifts: Shift[], days: Day[]) {
   const dates = [...new Set(shifts.map(({ date }) => date))];

@@ -5,6 +5,7 @@ import { useScheduleChanges, type Week } from '@/data/schedule';
 import { useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, FormDialog, toast, useForm } from '@/ui';
 import { PeopleField } from './PeopleField';
+import { firstOpenDay } from './plan';
 
 const Clearing = v.pick(ShiftPattern, ['membershipIds', 'from', 'to']);
 
@@ -12,8 +13,7 @@ export function ClearDialog({ week, today, onClose }: { week: Week; today: Local
   const { t } = useTranslation(['schedule', 'common']);
   const changes = useScheduleChanges();
   const { members, to } = week;
-  // The days of this week that have passed are left out unless asked for, since their flags rest on their shifts.
-  const from = week.from < today && today <= to ? today : week.from;
+  const from = firstOpenDay(week, today);
   const membershipIds = members.map(({ membershipId }) => membershipId);
 
   const form = useForm(Clearing, { membershipIds, from, to }, async (range) => {

@@ -16,7 +16,9 @@ export function CrewFilters({ filter, onChange }: { filter: CrewFilter; onChange
   const { branches = [], teams = [] } = useCompany().data ?? {};
   const teamsHere = teams.filter(({ branchId }) => branchId === (filter.branchId ?? branchId));
   const branchOf = (id: string) => (filter.branchId ? undefined : branches.find((branch) => branch.id === id)?.name);
-  const sized = (field: ReactNode) => <Stack style={wide && { width: 200 }}>{field}</Stack>;
+  const sized = (field: ReactNode) => (
+    <Stack style={wide && { flexGrow: 1, flexBasis: 140, maxWidth: 220 }}>{field}</Stack>
+  );
   return (
     <>
       {branches.length > 1 &&

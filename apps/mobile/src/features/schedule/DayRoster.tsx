@@ -73,13 +73,14 @@ function DayTab({ date, people, isToday, selected, onPress }: DayTabProps) {
   const { t } = useTranslation('schedule');
   const format = useFormat();
   const { colors } = useTheme();
+  const day = Number(date.slice(8));
   const tone = isToday ? 'action' : undefined;
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-current={isToday ? 'date' : undefined}
-      aria-label={`${format.date(date)}, ${t('hours.people', { count: people })}`}
+      aria-label={t('week.day', { weekday: format.weekday(date), day, people: t('hours.people', { count: people }) })}
       onPress={onPress}
       fill={selected ? mix(colors.face, colors.action, 0.12) : undefined}
       style={{
@@ -100,7 +101,7 @@ function DayTab({ date, people, isToday, selected, onPress }: DayTabProps) {
         maxFontSizeMultiplier={1.4}
         style={isToday && { textDecorationLine: 'underline' }}
       >
-        {Number(date.slice(8))}
+        {day}
       </Text>
       <Row gap={2}>
         <Icon name="user" size={11} tone="muted" />

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@timekeeping/rules';
+import type { LocalDate, LocalTime } from '@timekeeping/rules';
 import type { PlannedMember, PlannedShift } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Icon, Row, radius, Stack, size, Text, Touchable, useTheme } from '@/ui';
@@ -49,11 +49,19 @@ export function DaySlots({ member, date, onPress }: DaySlotsProps) {
 }
 
 function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: PlannedShift }) {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const format = useFormat();
   const { colors } = useTheme();
   const overnight = isOvernight(shift);
-  const range = format.clockRange(shift.startLocal, shift.endLocal);
+  /** "9a" for "9:00 AM", which would not fit in a cell. */
+  function short(time: LocalTime) {
+    if (format.uses24Hours) return time;
+    const hour = Number(time.slice(0, 2));
+    const minutes = time.endsWith(':00') ? '' : time.slice(2);
+    return t(hour < 12 ? 'common:format.hourAm' : 'common:format.hourPm', { hour: `${hour % 12 || 12}${minutes}` });
+  }
+  const [from, to] = [short(shift.startLocal), short(shift.endLocal)];
+  const range = t('common:format.range', { from, to });
   const times = overnight ? t('shift.overnight', { times: range }) : range;
   return (
     <Touchable
@@ -73,10 +81,10 @@ function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: P
     >
       <Row wrap gap={0}>
         <Text variant="small" mono strong>
-          {format.clock(shift.startLocal)}–
+          {from}–
         </Text>
         <Text variant="small" mono strong>
-          {format.clock(shift.endLocal)}
+          {to}
         </Text>
       </Row>
       <Row gap={4}>

@@ -1,11 +1,11 @@
 import { MAX_BULK_DAYS, patternDates, ShiftPattern } from '@timekeeping/contract';
-import { datesIn, daysBetween, WEEKDAYS, weekdayOf } from '@timekeeping/rules';
+import { datesIn, daysBetween, type LocalDate, WEEKDAYS, weekdayOf } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { type BulkOutcome, useScheduleChanges, type Week } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Columns, DateField, Field, FormDialog, MultiChips, Select, useForm } from '@/ui';
 import { PeopleField } from './PeopleField';
-import { OFFICE_HOURS, type ShiftTimes } from './plan';
+import { firstOpenDay, OFFICE_HOURS, type ShiftTimes } from './plan';
 import { TimesFields } from './TimesFields';
 
 export type Pattern = v.InferInput<typeof ShiftPattern>;
@@ -25,13 +25,15 @@ function sizeOf(values: Pattern, week: Week): number {
   return patternDates(output, weekdayOf(week.from)).length * output.membershipIds.length;
 }
 
-export function FillDialog(props: BulkDialogProps & { usual: ShiftTimes[]; given?: Partial<Pattern> }) {
-  const { week, usual, given, onDone, onClose } = props;
+export function FillDialog(
+  props: BulkDialogProps & { today: LocalDate; usual: ShiftTimes[]; given?: Partial<Pattern> },
+) {
+  const { week, today, usual, given, onDone, onClose } = props;
   const { t } = useTranslation(['schedule', 'common']);
   const format = useFormat();
   const changes = useScheduleChanges();
   const weekdays = WEEKDAYS.slice(0, 5);
-  const blank = { membershipIds: [], from: week.from, to: week.to, weekdays, everyWeeks: 1 };
+  const blank = { membershipIds: [], from: firstOpenDay(week, today), to: week.to, weekdays, everyWeeks: 1 };
   const form = useForm(ShiftPattern, { ...blank, ...(usual[0] ?? OFFICE_HOURS), ...given }, async (pattern) =>
     onDone(await changes.fill(pattern)),
   );

@@ -45,7 +45,14 @@ export function ScheduleDialogs({ task, week, today, onNext }: ScheduleDialogsPr
     }
     case 'fill':
       return (
-        <FillDialog week={week} usual={usualTimes(week.members)} given={task.given} onDone={onDone} onClose={onClose} />
+        <FillDialog
+          week={week}
+          today={today}
+          usual={usualTimes(week.members)}
+          given={task.given}
+          onDone={onDone}
+          onClose={onClose}
+        />
       );
     case 'copy':
       return <CopyDialog week={week} onDone={onDone} onClose={onClose} />;

@@ -73,7 +73,7 @@ export function ScheduleScreen() {
         <WeekPicker date={date} week={week} onChange={setDate} />
         {wide && !isCurrent && <Button variant="quiet" {...toToday} />}
         {wide && (
-          <Row wrap justify="flex-end" style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Row wrap justify="flex-end" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 440 }}>
             {filters}
           </Row>
         )}

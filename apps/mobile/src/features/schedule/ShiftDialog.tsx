@@ -49,7 +49,13 @@ export function ShiftDialog({ slot, usual, onRepeat, onSplit, onClose }: ShiftDi
   // Leaving for another dialog would drop an unsaved edit. A new shift's values go along to the pattern.
   const mustSaveFirst = member.removed || (shift !== undefined && form.dirty);
   return (
-    <FormDialog title={t(shift ? 'shift.edit' : 'shift.add')} subtitle={member.name} form={form} onClose={onClose}>
+    <FormDialog
+      title={t(shift ? 'shift.edit' : 'shift.add')}
+      subtitle={member.name}
+      width={600}
+      form={form}
+      onClose={onClose}
+    >
       <DateField label={t('common:word.date')} {...form.field('date')} />
       <TimesFields
         usual={usual}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { datesIn, type LocalDate } from '@timekeeping/rules';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Week } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
@@ -21,6 +21,8 @@ const MIN_WIDTH = 700;
 export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekViewProps) {
   const { t } = useTranslation(['schedule', 'common']);
   const format = useFormat();
+  // Where a scroll bar takes room from the rows, the headings and totals narrow with them.
+  const [rowWidth, setRowWidth] = useState<number>();
   const frame = { dates: datesIn(from, to), today };
   const label = t('week.grid', { range: format.dateRange(from, to) });
 
@@ -56,6 +58,7 @@ export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekVi
           <GridRow
             {...frame}
             kind="head"
+            width={rowWidth}
             first={<Text variant="label">{t('hours.people', { count: members.length })}</Text>}
             cell={heading}
           />
@@ -63,8 +66,7 @@ export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekVi
             data={members}
             keyExtractor={({ membershipId }) => membershipId}
             maintainVisibleContentPosition={{ disabled: true }}
-            // A scroll bar that takes room would push the rows' columns out of line with the headings.
-            showsVerticalScrollIndicator={false}
+            ListHeaderComponent={<View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)} />}
             renderItem={({ item: member }) => (
               <GridRow
                 {...frame}
@@ -77,6 +79,7 @@ export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekVi
           <GridRow
             {...frame}
             kind="foot"
+            width={rowWidth}
             first={total(t('common:word.total'), totalOf(members))}
             cell={(date) => {
               const day = totalOn(members, date);
@@ -93,16 +96,17 @@ interface GridRowProps {
   kind: 'head' | 'body' | 'foot';
   dates: LocalDate[];
   today: LocalDate;
+  width?: number;
   first: ReactNode;
   cell: (date: LocalDate) => ReactNode;
 }
 
-function GridRow({ kind, dates, today, first, cell }: GridRowProps) {
+function GridRow({ kind, dates, today, width, first, cell }: GridRowProps) {
   const { colors } = useTheme();
   const fill = kind === 'body' ? colors.face : mix(colors.face, colors.ground, 0.5);
   const rule = kind === 'foot' ? { borderTopWidth: 1 } : { borderBottomWidth: 1 };
   return (
-    <Row role="row" gap={0} align="stretch" style={[rule, { borderColor: colors.line, backgroundColor: fill }]}>
+    <Row role="row" gap={0} align="stretch" style={[rule, { width, borderColor: colors.line, backgroundColor: fill }]}>
       <View
         role={kind === 'head' ? 'columnheader' : 'rowheader'}
         style={{ width: '19%', justifyContent: 'center', paddingHorizontal: 12, paddingVertical: 6 }}

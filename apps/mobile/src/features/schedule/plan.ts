@@ -1,5 +1,5 @@
 import type { LocalDate } from '@timekeeping/rules';
-import type { PlannedDay, PlannedMember, PlannedShift } from '@/data/schedule';
+import type { PlannedDay, PlannedMember, PlannedShift, Week } from '@/data/schedule';
 
 export type ShiftTimes = Omit<PlannedShift, 'id'>;
 export type Forecast = Pick<PlannedDay, 'plannedMin' | 'overtimeMin' | 'doubleTimeMin'>;
@@ -22,6 +22,9 @@ export const timesOf = ({ startLocal, endLocal, breakMin }: ShiftTimes) => ({ st
 
 export const keyOfTimes = ({ startLocal, endLocal, breakMin }: Partial<ShiftTimes>) =>
   `${startLocal} ${endLocal} ${breakMin}`;
+
+/** Bulk changes leave out the days of this week that have passed unless asked: their flags rest on their shifts. */
+export const firstOpenDay = ({ from, to }: Week, today: LocalDate) => (from < today && today <= to ? today : from);
 
 export function totalOf(parts: readonly Forecast[]) {
   const sum = (figure: keyof Forecast) => parts.reduce((total, part) => total + part[figure], 0);
