@@ -1,0 +1,68 @@
+import { type Instant, MINUTE } from '@timekeeping/rules';
+import type { DayRecord } from '@/data/record';
+import { deviceTimeZone, useFormat, useTranslation } from '@/i18n';
+import { Columns, DayTimeline, Figure, FlagBadges, Readout, Stack, Text } from '@/ui';
+import { timelineOf } from './timeline';
+import type { ShownDay } from './useShownDay';
+
+export function DayReadout({ day: { record, date, timeZone } }: { day: ShownDay }) {
+  const { t } = useTranslation('record');
+  const format = useFormat();
+  const shifts = record?.shifts.map(({ start, end }) => format.timeRange(Date.parse(start), Date.parse(end), timeZone));
+  const facts = [
+    shifts && (shifts.length > 0 ? t('scheduled', { shifts: shifts.join(', ') }) : t('noShift')),
+    timeZone !== deviceTimeZone() && t('inZone', { zone: timeZone.replaceAll('_', ' ') }),
+  ].filter(Boolean);
+  return (
+    <Readout>
+      <Stack gap={2}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {format.date(date, 'long')}
+        </Text>
+        {facts.length > 0 && (
+          <Text variant="small" tone="muted">
+            {facts.join(' · ')}
+          </Text>
+        )}
+      </Stack>
+      {record && <Figures record={record} />}
+    </Readout>
+  );
+}
+
+/** The stretch of work that is going on now, which the day's figures take in only once it ends. */
+function runningMin({ stints }: ReturnType<typeof timelineOf>, now: Instant): number | null {
+  const stint = stints.at(-1);
+  if (!stint || stint.end !== null || now >= stint.deadline) return null;
+  const lastBreak = stint.breaks.at(-1);
+  const since = lastBreak ? lastBreak.end : stint.start;
+  return since === null ? null : Math.max(0, Math.floor((now - since) / MINUTE));
+}
+
+function Figures({ record }: { record: DayRecord }) {
+  const { t } = useTranslation(['common', 'record']);
+  const { duration } = useFormat();
+  const { workedMin, regularMin, overtimeMin, doubleTimeMin, breakMin } = record;
+  const now = Date.now();
+  const timeline = timelineOf(record);
+  const running = runningMin(timeline, now);
+  return (
+    <>
+      <Columns minWidth={100}>
+        <Figure
+          label={t('hours.worked')}
+          value={duration(workedMin)}
+          detail={running === null ? undefined : t('record:running', { duration: duration(running) })}
+        />
+        <Figure label={t('hours.breaks')} value={duration(breakMin)} />
+        <Figure label={t('hours.regular')} value={duration(regularMin)} />
+        <Figure label={t('hours.overtime')} value={duration(overtimeMin)} tone={overtimeMin ? 'overtime' : undefined} />
+        {doubleTimeMin > 0 && <Figure label={t('hours.doubleTime')} value={duration(doubleTimeMin)} tone="overtime" />}
+      </Columns>
+      {timeline.stints.length + timeline.shifts.length > 0 && (
+        <DayTimeline {...timeline} timeZone={record.timeZone} now={now} legend />
+      )}
+      <FlagBadges flags={record.flags} />
+    </>
+  );
+}
