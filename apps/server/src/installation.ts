@@ -9,6 +9,7 @@ import { createCredentials, type ServerCredentials } from './platform/credential
 import { filesIn } from './platform/files.ts';
 import { loadSecretKey } from './platform/secret-key.ts';
 import { startTaskRunner } from './platform/task-runner.ts';
+import { createVault } from './platform/vault.ts';
 import type { Settings } from './settings.ts';
 
 export interface InstallationOptions {
@@ -30,13 +31,17 @@ export async function openInstallation({
 }: InstallationOptions): Promise<Installation> {
   const dataDir = resolve(options.dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const credentials = createCredentials(settings.secretKey ?? loadSecretKey(dataDir));
   const location = { dataDir, databaseUrl: settings.databaseUrl };
   const store = await openStore(location);
+  const secretKey = await loadSecretKey(store, dataDir, settings).catch(async (error) => {
+    await store.close();
+    throw error;
+  });
   const tasks = startTaskRunner(location);
   return {
     store,
-    credentials,
+    credentials: createCredentials(secretKey),
+    vault: createVault(secretKey),
     events: createEventBus(),
     files: filesIn(dataDir),
     runTask: tasks.runTask,

@@ -1,5 +1,6 @@
 import type { Job, Service } from '@timekeeping/service';
 import type { Logger } from 'pino';
+import { jobRuns, observed } from './observed.ts';
 
 /** Runs each job in a loop of its own, so that a slow one holds up no other. Returns the way to stop them all. */
 export function startJobs(service: Service, jobs: Record<string, Job>, log: Logger): () => Promise<void> {
@@ -16,7 +17,9 @@ export function startJobs(service: Service, jobs: Record<string, Job>, log: Logg
     async function loop() {
       while (!stopped) {
         wanted = false;
-        await job.run(service).catch((err) => log.error({ err, job: name }, 'A job failed, and will run again'));
+        await observed(jobRuns, name, () => job.run(service)).catch((err) =>
+          log.error({ err, job: name }, 'A job failed, and will run again'),
+        );
         if (wanted || stopped) continue;
         let timer: NodeJS.Timeout | undefined;
         await new Promise<void>((resolve) => {

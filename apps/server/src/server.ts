@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import { JOBS } from '@timekeeping/service';
-import { destination, pino } from 'pino';
 import { createHttpApp } from './http/app.ts';
 import { type InstallationOptions, openInstallation } from './installation.ts';
 import { startJobs } from './jobs.ts';
+import { createLog } from './log.ts';
 
 export interface ServerOptions extends InstallationOptions {
   host: string;
@@ -20,26 +20,27 @@ export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 /** The API, the web app and the jobs. */
 export async function startServer({ host, port, ...options }: ServerOptions) {
   const { settings } = options;
-  const log = pino({ level: settings.logLevel }, destination(2));
+  const log = createLog(settings.logLevel);
   const service = await openInstallation(options);
-  const app = await createHttpApp(service, settings, log);
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
+  const stops: (() => PromiseLike<unknown>)[] = [];
+
+  /** Answers the requests under way first. */
+  async function close() {
+    await Promise.all(stops.map((stop) => stop()));
     await service.close();
+  }
+
+  try {
+    if (settings.metrics) stops.push(await (await import('./metrics.ts')).serveMetrics(service, settings.metrics));
+    const app = await createHttpApp(service, settings, log);
+    stops.push(() => app.close());
+    await app.listen({ host, port });
+    const url = urlOf(app.server.address() as AddressInfo);
+    service.settings.publicUrl = settings.publicUrl ?? url;
+    stops.push(startJobs(service, JOBS, log));
+    return { url, service, close };
+  } catch (error) {
+    await close();
     throw error;
   }
-  const url = urlOf(app.server.address() as AddressInfo);
-  service.settings.publicUrl = settings.publicUrl ?? url;
-  const stopJobs = startJobs(service, JOBS, log);
-
-  return {
-    url,
-    service,
-    /** Answers the requests under way first. */
-    async close() {
-      await Promise.all([app.close(), stopJobs()]);
-      await service.close();
-    },
-  };
 }

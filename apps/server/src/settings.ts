@@ -1,7 +1,12 @@
-import { describeIssue } from '@timekeeping/contract';
+import { describeIssue, wholeNumber } from '@timekeeping/contract';
 import * as v from 'valibot';
 
 const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
+
+const Switch = v.pipe(
+  v.optional(v.picklist(['true', 'false'], 'Use true or false'), 'false'),
+  v.transform((text) => text === 'true'),
+);
 
 const Environment = v.object({
   DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address'))),
@@ -14,6 +19,9 @@ const Environment = v.object({
   ),
   TIMEKEEPING_SIGN_UP: v.optional(v.picklist(['open', 'invite'], 'Use open or invite'), 'invite'),
   TIMEKEEPING_SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'Use at least 32 random characters'))),
+  TIMEKEEPING_ACCEPT_NEW_KEY: Switch,
+  TIMEKEEPING_METRICS_PORT: v.optional(v.pipe(v.string(), v.transform(Number), wholeNumber(1, 65_535))),
+  TIMEKEEPING_METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
   TIMEKEEPING_TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
   TIMEKEEPING_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
 });
@@ -31,6 +39,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     publicUrl: env.TIMEKEEPING_PUBLIC_URL,
     signUpOpen: env.TIMEKEEPING_SIGN_UP === 'open',
     secretKey: env.TIMEKEEPING_SECRET_KEY,
+    acceptNewKey: env.TIMEKEEPING_ACCEPT_NEW_KEY,
+    metrics: env.TIMEKEEPING_METRICS_PORT && { host: env.TIMEKEEPING_METRICS_HOST, port: env.TIMEKEEPING_METRICS_PORT },
     trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
     logLevel: env.TIMEKEEPING_LOG_LEVEL,
   };

@@ -18,6 +18,7 @@ export const problem = problems({
   NOT_SIGNED_IN: [401, 'Sign in again.'],
   NOT_PERMITTED: [403, 'Not permitted'],
   NOT_FOUND: [404, 'That does not exist, or you may not see it.'],
+  NOT_SET_UP: [409, 'This needs a server that is set up for it.'],
   TOO_LARGE: [413, 'The request is too large.'],
   TOO_MANY_ATTEMPTS: [429, 'Too many failed attempts. Try again in 15 minutes.'],
 });

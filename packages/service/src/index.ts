@@ -1,6 +1,6 @@
-export { loadDataEpoch } from './accounts/data-epoch.ts';
 export { firstRunLink } from './accounts/links.ts';
 export { recoveryLink } from './accounts/passwords.ts';
+export { loadDataEpoch, settledValue } from './accounts/server-state.ts';
 export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
 export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
@@ -14,7 +14,13 @@ export { createEventBus } from './events.ts';
 export { JOBS, type Job } from './jobs.ts';
 export { type Member, selectMembers } from './members/member.ts';
 export { migrate } from './migrations/migrate.ts';
-export type { Credentials, Files, RequestContext, Service } from './ports.ts';
+export type {
+  Credentials,
+  Files,
+  RequestContext,
+  Service,
+  Vault,
+} from './ports.ts';
 export { storePunch } from './punches/store.ts';
 export { router } from './router.ts';
 export { changeShifts } from './shifts/change.ts';

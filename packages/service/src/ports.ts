@@ -1,3 +1,4 @@
+import { problem } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import type { Store } from './db/store.ts';
 import type { EventBus } from './events.ts';
@@ -15,6 +16,12 @@ export interface Credentials {
   signAccessToken(claims: { userId: string; sessionId: string }): { token: string; expiresInSec: number };
 }
 
+/** Encrypts the secrets that must be read back. `owner` names the row, so that one cannot be moved to another. */
+export interface Vault {
+  seal(secret: string, owner: string): string;
+  unseal(sealed: string, owner: string): string;
+}
+
 export interface Files {
   /** The file appears whole or not at all. */
   write(id: string, chunks: AsyncIterable<string | Uint8Array>): Promise<void>;
@@ -22,12 +29,13 @@ export interface Files {
   remove(id: string): Promise<void>;
 }
 
-/** All that the operations need from the platform that runs them. */
+/** All that the operations need from the platform that runs them. Only a server has the optional ports: see `needed`. */
 export interface Service {
   store: Store;
   events: EventBus;
   credentials: Credentials;
   files: Files;
+  vault?: Vault;
   runTask: TaskRunner;
   now(): Instant;
   /** Unique, and increasing with time. */
@@ -44,4 +52,9 @@ export interface RequestContext {
   address: string;
   /** Present where a browser keeps its refresh token in a cookie. */
   cookie?: { read(): string | undefined; write(refreshToken: string | null): void };
+}
+
+export function needed<Port>(port: Port | undefined): Port {
+  if (!port) throw problem('NOT_SET_UP');
+  return port;
 }

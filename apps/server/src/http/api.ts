@@ -5,9 +5,10 @@ import { API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contrac
 import { type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Installation } from '../installation.ts';
-import { version } from '../paths.ts';
+import { observed, operationRuns } from '../observed.ts';
 import { SERVER_FAULT, sendProblem } from './errors.ts';
 import { tendEventStreams } from './event-streams.ts';
+import { addProbes } from './probes.ts';
 
 const COOKIE = 'timekeeping_session';
 
@@ -40,11 +41,10 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
     customErrorResponseBodyEncoder: ({ status, code, message, data }) =>
       status === 500 ? { ...SERVER_FAULT, status, defined: false } : { code, message, data, status, defined: false },
     clientInterceptors: [
+      ({ next, path }) => observed(operationRuns, path.join('.'), next),
       onError((err, { path }) => {
         if (err instanceof ORPCError && err.status < 500) return;
-        // An output's validation error carries the output, which may be personal.
-        const { name, message, stack } = err as Error;
-        app.log.error({ err: { name, message, stack }, operation: path.join('.') }, 'An operation failed');
+        app.log.error({ err, operation: path.join('.') }, 'An operation failed');
       }),
     ],
     rootInterceptors: [
@@ -58,7 +58,7 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
     ],
   });
 
-  app.get('/health', async () => ({ status: 'ok', version }));
+  addProbes(app, service);
   app.get('/openapi.json', async () => (await import('./openapi.ts')).openApiDocument);
 
   app.all('/*', async (request, reply) => {

@@ -1,18 +1,44 @@
 import { hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { type Store, settledValue } from '@timekeeping/service';
+import type { Settings } from '../settings.ts';
 
 export const secretKeyFileIn = (dataDir: string) => join(dataDir, 'secret.key');
 
-/** The installation's one secret, made on the first start. It is kept out of the database, and so out of its dumps. */
-export function loadSecretKey(dataDir: string): string {
+const newKey = () => randomBytes(32).toString('base64url');
+
+function keyInFolder(dataDir: string): string {
   const file = secretKeyFileIn(dataDir);
   if (!existsSync(file)) {
-    writeFileSync(`${file}.new`, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
+    writeFileSync(`${file}.new`, newKey(), { mode: 0o600, flush: true });
     renameSync(`${file}.new`, file);
   }
-  const key = readFileSync(file, 'utf8').trim();
-  if (key.length < 32) throw new Error(`${file} is damaged. Restore it from a backup.`);
+  return readFileSync(file, 'utf8').trim();
+}
+
+/**
+ * The installation's one secret, made on the first start. Servers that share a PostgreSQL database must agree on it,
+ * so there it is in the database until the operator takes it out by giving it as a setting.
+ */
+export async function loadSecretKey(store: Store, dataDir: string, settings: Settings): Promise<string> {
+  const forget = (name: 'secretKey' | 'secretKeyDigest') =>
+    store.transact((db) => db.deleteFrom('server_state').where('name', '=', name).execute());
+  const key =
+    settings.secretKey ??
+    (settings.databaseUrl ? await settledValue(store, 'secretKey', newKey()) : keyInFolder(dataDir));
+
+  // With another key the server would seem to work, while every stored secret had become unreadable.
+  const digest = keyFor(key, 'digest').toString('base64url');
+  if (settings.acceptNewKey) await forget('secretKeyDigest');
+  if ((await settledValue(store, 'secretKeyDigest', digest)) !== digest) {
+    if (!settings.secretKey) await forget('secretKey');
+    throw new Error(
+      'The secret key is not the one that this data was made with. Put back secret.key or TIMEKEEPING_SECRET_KEY. ' +
+        'If it is lost, start once with TIMEKEEPING_ACCEPT_NEW_KEY=true: hours are unharmed, stored secrets must be set again.',
+    );
+  }
+  if (settings.secretKey) await forget('secretKey');
   return key;
 }
 
