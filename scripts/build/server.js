@@ -5,7 +5,7 @@ import { root } from '../checkout/project.js';
 
 await build({
   absWorkingDir: root,
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts'],
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts', 'apps/server/src/backup-process.ts'],
   outdir: process.argv[2],
   bundle: true,
   splitting: true,

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import type { Instant } from '@timekeeping/rules';
 import { createEventBus, loadDataEpoch, type Service } from '@timekeeping/service';
 import { v7 as uuid } from 'uuid';
+import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { openStore } from './database/open.ts';
 import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
 import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
@@ -20,6 +21,7 @@ export interface InstallationOptions {
 
 export interface Installation extends Service {
   credentials: ServerCredentials;
+  backups: AutomaticBackups;
   close(): Promise<void>;
 }
 
@@ -32,7 +34,8 @@ export async function openInstallation({
   const dataDir = resolve(options.dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const location = { dataDir, databaseUrl: settings.databaseUrl };
-  const store = await openStore(location);
+  const backups = automaticBackups({ ...location, givenKey: settings.secretKey }, settings.backup);
+  const store = await openStore(location, () => backups.beforeUpgrade(now()));
   const secretKey = await loadSecretKey(store, dataDir, settings).catch(async (error) => {
     await store.close();
     throw error;
@@ -45,6 +48,8 @@ export async function openInstallation({
     events: createEventBus(),
     files: filesIn(dataDir),
     runTask: tasks.runTask,
+    backups,
+    host: backups.host,
     now,
     newId: () => uuid(),
     dataEpoch: await loadDataEpoch(store, uuid()),

@@ -1,13 +1,16 @@
 import { Command } from 'commander';
+import { backupCommand } from './cli/backup.ts';
 import { calculateCommand } from './cli/calculate.ts';
 import { demoCommand } from './cli/demo.ts';
 import { recoverCommand } from './cli/recover.ts';
+import { restoreCommand } from './cli/restore.ts';
 import { serveCommand } from './cli/serve.ts';
 import { version } from './paths.ts';
 
 // Each command imports its machinery when it runs, so that none pays for another's start-up.
 const program = new Command('timekeeping').description('Timekeeping for teams and field crews').version(version);
-for (const command of [serveCommand, demoCommand, calculateCommand, recoverCommand]) program.addCommand(command);
+for (const command of [serveCommand, demoCommand, calculateCommand, recoverCommand, backupCommand, restoreCommand])
+  program.addCommand(command);
 
 try {
   await program.parseAsync();

@@ -38,6 +38,7 @@ export async function startServer({ host, port, ...options }: ServerOptions) {
     const url = urlOf(app.server.address() as AddressInfo);
     service.settings.publicUrl = settings.publicUrl ?? url;
     stops.push(startJobs(service, JOBS, log));
+    stops.push(service.backups.stop, startJobs(service, service.backups.jobs, log));
     return { url, service, close };
   } catch (error) {
     await close();

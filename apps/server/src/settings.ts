@@ -1,5 +1,6 @@
 import { describeIssue, wholeNumber } from '@timekeeping/contract';
 import * as v from 'valibot';
+import { readBackupSettings } from './backup/settings.ts';
 
 const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
 
@@ -43,5 +44,6 @@ export function readSettings(environment: Record<string, string | undefined>) {
     metrics: env.TIMEKEEPING_METRICS_PORT && { host: env.TIMEKEEPING_METRICS_HOST, port: env.TIMEKEEPING_METRICS_PORT },
     trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
     logLevel: env.TIMEKEEPING_LOG_LEVEL,
+    backup: readBackupSettings(given),
   };
 }

@@ -6,6 +6,7 @@ import { corrections } from './corrections.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { invites, members } from './members.ts';
+import { operator } from './operator.ts';
 import { periods } from './periods.ts';
 import { policies } from './policies.ts';
 import { punches } from './punches.ts';
@@ -23,6 +24,7 @@ export * from './days.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './members.ts';
+export * from './operator.ts';
 export * from './periods.ts';
 export * from './policies.ts';
 export * from './problem.ts';
@@ -55,6 +57,7 @@ export const contract = {
   alerts,
   periods,
   exports: exportFiles,
+  operator,
 };
 
 export type Api = ContractRouterClient<typeof contract>;

@@ -13,7 +13,10 @@ export type { Store } from './db/store.ts';
 export { createEventBus } from './events.ts';
 export { JOBS, type Job } from './jobs.ts';
 export { type Member, selectMembers } from './members/member.ts';
-export { migrate } from './migrations/migrate.ts';
+export { MIGRATIONS, migrate } from './migrations/migrate.ts';
+export { resetAfterRestore } from './operator/after-restore.ts';
+export { backupJob, backupJobName, type MadeBackup } from './operator/backup-job.ts';
+export type { Host } from './operator/host.ts';
 export type {
   Credentials,
   Files,

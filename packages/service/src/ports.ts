@@ -2,6 +2,7 @@ import { problem } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import type { Store } from './db/store.ts';
 import type { EventBus } from './events.ts';
+import type { Host } from './operator/host.ts';
 import type { TaskRunner } from './tasks.ts';
 
 export interface Credentials {
@@ -37,6 +38,7 @@ export interface Service {
   files: Files;
   vault?: Vault;
   runTask: TaskRunner;
+  host?: Host;
   now(): Instant;
   /** Unique, and increasing with time. */
   newId(): string;

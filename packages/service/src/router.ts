@@ -12,6 +12,7 @@ import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
+import { operator } from './operator/operations.ts';
 import { periods } from './periods/operations.ts';
 import { policies } from './policies/operations.ts';
 import type { RequestContext } from './ports.ts';
@@ -41,4 +42,5 @@ export const router = implement(contract).$context<RequestContext>().router({
   alerts,
   periods,
   exports: exportFiles,
+  operator,
 });

@@ -15,11 +15,14 @@ async function connect({ dataDir, databaseUrl }: DataLocation, readonly: boolean
   return (await import('./postgres.ts')).connectPostgres(databaseUrl);
 }
 
-/** Opens the database and brings its schema up to date. */
-export async function openStore(location: DataLocation): Promise<Store & { close(): Promise<void> }> {
+/** Opens the database and brings its schema up to date, unless `beforeUpgrade` fails. */
+export async function openStore(
+  location: DataLocation,
+  beforeUpgrade?: () => Promise<void>,
+): Promise<Store & { close(): Promise<void> }> {
   const writer = await connect(location, false);
   try {
-    await migrate(writer);
+    await migrate(writer, beforeUpgrade);
   } catch (error) {
     await writer.destroy();
     throw error;

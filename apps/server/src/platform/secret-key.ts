@@ -8,14 +8,22 @@ export const secretKeyFileIn = (dataDir: string) => join(dataDir, 'secret.key');
 
 const newKey = () => randomBytes(32).toString('base64url');
 
-function keyInFolder(dataDir: string): string {
+export function readKeyFile(dataDir: string): string | undefined {
   const file = secretKeyFileIn(dataDir);
-  if (!existsSync(file)) {
-    writeFileSync(`${file}.new`, newKey(), { mode: 0o600, flush: true });
-    renameSync(`${file}.new`, file);
-  }
-  return readFileSync(file, 'utf8').trim();
+  return existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined;
 }
+
+function makeKeyFile(dataDir: string): string {
+  const [file, key] = [secretKeyFileIn(dataDir), newKey()];
+  writeFileSync(`${file}.new`, key, { mode: 0o600, flush: true });
+  renameSync(`${file}.new`, file);
+  return key;
+}
+
+const keyInFolder = (dataDir: string) => readKeyFile(dataDir) ?? makeKeyFile(dataDir);
+
+/** Stored with the data, to tell its key from any other. */
+export const digestOfKey = (secretKey: string) => keyFor(secretKey, 'digest').toString('base64url');
 
 /**
  * The installation's one secret, made on the first start. Servers that share a PostgreSQL database must agree on it,
@@ -29,7 +37,7 @@ export async function loadSecretKey(store: Store, dataDir: string, settings: Set
     (settings.databaseUrl ? await settledValue(store, 'secretKey', newKey()) : keyInFolder(dataDir));
 
   // With another key the server would seem to work, while every stored secret had become unreadable.
-  const digest = keyFor(key, 'digest').toString('base64url');
+  const digest = digestOfKey(key);
   if (settings.acceptNewKey) await forget('secretKeyDigest');
   if ((await settledValue(store, 'secretKeyDigest', digest)) !== digest) {
     if (!settings.secretKey) await forget('secretKey');

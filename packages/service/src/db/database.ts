@@ -7,6 +7,7 @@ import type { CorrectionTables } from '../corrections/tables.ts';
 import type { DayTables } from '../days/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
+import type { OperatorTables } from '../operator/tables.ts';
 import type { PeriodTables } from '../periods/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
 import type { ScheduleTables } from '../schedules/tables.ts';
@@ -21,6 +22,7 @@ export interface Database
     DayTables,
     ExportTables,
     MemberTables,
+    OperatorTables,
     PeriodTables,
     PunchTables,
     ScheduleTables,

@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely/migration';
 import { createAccountTables } from './accounts.ts';
+import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
@@ -17,6 +18,7 @@ const STEPS = [
   createOutputTables,
   createPeriodTables,
   createCalendarTables,
+  createBackupTables,
 ];
 
 export const initial: Migration = {

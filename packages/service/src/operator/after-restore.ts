@@ -1,0 +1,13 @@
+import type { Store } from '../db/store.ts';
+
+/** Drops what would be wrong in data that has just gone back in time. */
+export const resetAfterRestore = (store: Store): Promise<void> =>
+  store.transact(async (db) => {
+    // The next start makes a new epoch, at which devices send their recent punches again.
+    await db.deleteFrom('server_state').where('name', '=', 'dataEpoch').execute();
+    // A one-time link may have been used since.
+    await db.deleteFrom('account_links').execute();
+    // Their files are not in a backup. Made again now, they would lack the punches that devices have yet to send.
+    await db.deleteFrom('exports').execute();
+    await db.deleteFrom('backup_targets').execute();
+  });
