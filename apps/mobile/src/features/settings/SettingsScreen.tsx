@@ -1,5 +1,7 @@
 import { useIsOnDevice } from '@/data/on-device';
+import { useIsOperator } from '@/data/operator';
 import { DeviceSection } from '@/features/local/DeviceSection';
+import { ServerLink } from '@/features/server/ServerLink';
 import { useTranslation } from '@/i18n';
 import { Screen } from '@/ui';
 import { AboutSection } from './AboutSection';
@@ -20,6 +22,7 @@ export function SettingsScreen() {
         </>
       )}
       <LanguageSection />
+      {useIsOperator() && <ServerLink />}
       <AboutSection />
     </Screen>
   );

@@ -21,7 +21,7 @@ const PLACES = [
   { key: 'inbox', href: '/inbox', icon: 'inbox', group: 'team', role: 'team_lead', tab: 4 },
   { key: 'export', href: '/export', icon: 'export', group: 'company', role: 'dept_manager' },
   { key: 'workspace', href: '/workspace', icon: 'setup', group: 'company', role: 'admin' },
-  { key: 'settings', href: '/settings', icon: 'settings', group: 'company', role: 'employee' },
+  { key: 'settings', href: '/settings', icon: 'settings', group: 'company', role: 'employee', alsoAt: ['/server'] },
 ] as const satisfies readonly Place[];
 
 export type PlaceKey = (typeof PLACES)[number]['key'];

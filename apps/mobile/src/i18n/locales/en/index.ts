@@ -11,6 +11,7 @@ import nav from './nav.json';
 import punch from './punch.json';
 import record from './record.json';
 import schedule from './schedule.json';
+import server from './server.json';
 import settings from './settings.json';
 import setup from './setup.json';
 import sync from './sync.json';
@@ -36,4 +37,5 @@ export const en = {
   setup,
   local,
   sync,
+  server,
 };
