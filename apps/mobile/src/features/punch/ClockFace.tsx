@@ -47,9 +47,9 @@ export function ClockFace({ standing: { running, clock, days, today, now } }: { 
 
   return (
     <Readout
-      gap={wide ? 20 : 8}
+      gap={wide ? 20 : 4}
       justify="space-between"
-      style={{ flexGrow: 1, maxHeight: 380, paddingBottom: wide ? 20 : 12 }}
+      style={{ flexGrow: 1, maxHeight: 380, ...(!wide && { paddingTop: 22, paddingBottom: 12 }) }}
     >
       <Row wrap justify="space-between" role="status">
         <Lamp state={stateOf(stint ?? null)} size={20} variant="title" />

@@ -26,10 +26,7 @@ import { Outlook } from './Outlook';
 import { useNote } from './use-note';
 import { useStanding } from './use-standing';
 
-/** A draft or an answer given at one branch must not follow the person to another. */
-export const PunchScreen = () => <BranchPunch key={useWorkspace().membershipId} />;
-
-function BranchPunch() {
+export function PunchScreen() {
   const { t } = useTranslation(['punch', 'sync']);
   const format = useFormat();
   const { branchName } = useWorkspace();
