@@ -28,6 +28,7 @@ test('acceptance 6: an offline clock-out shows pending, then synced, and the man
   await expectState(page, 'Off');
   await expect(lastPunch(page)).toContainText(/Clock out.*Pending/);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Worked today 2:0\d$/ })).toBeVisible();
   expect(await statusOfAna()).toBe('on_shift');
 
   await page.context().setOffline(false);

@@ -1,64 +1,43 @@
-import { addDays, HOUR, instantOf, localDate, MINUTE, stateOf, workedMs } from '@timekeeping/rules';
+import { addDays, HOUR, instantOf, MINUTE, type Stint, stateOf, workedMs } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { DayTimeline, Lamp, Readout, Row, Stack, Text, Timer, useIsWide } from '@/ui';
 import { LiveTimer } from './LiveTimer';
 import type { Standing } from './use-standing';
+import { useWhen } from './use-when';
 
-function Detail({ label, value, align }: { label: string; value: string; align: 'left' | 'right' }) {
-  return (
-    <Stack gap={0} accessible role="group" aria-label={`${label} ${value}`} style={{ flexShrink: 1 }}>
-      <Text variant="label" align={align}>
-        {label}
-      </Text>
-      <Text strong mono={/\d/.test(value)} align={align}>
-        {value}
-      </Text>
-    </Stack>
-  );
-}
+const breakMinOf = (stint: Stint, now: number) =>
+  Math.max(0, Math.round((now - stint.start - workedMs(stint, now)) / MINUTE));
 
 /** The state, the timer and the day so far. */
-export function ClockFace({ standing: { running, clock, days, today, now } }: { standing: Standing }) {
-  const { t } = useTranslation(['punch', 'common']);
+export function ClockFace({ standing }: { standing: Standing }) {
+  const { t } = useTranslation('punch');
   const format = useFormat();
   const wide = useIsWide();
   const { timeZone } = useWorkspace();
+  const { running, clock, day, today, now } = standing;
+  const when = useWhen(today);
   const stint = running?.stint;
   const lastBreak = stint?.breaks.at(-1);
   const since = lastBreak?.end === null ? lastBreak.start : stint?.start;
 
-  const shift =
-    clock.shifts.find(({ end }) => end > (stint?.start ?? now)) ??
-    clock.shifts.filter(({ date }) => date === today).at(-1);
-  const shiftDay = shift?.date === addDays(today, 1) ? t('common:word.tomorrow') : shift && format.date(shift.date);
-
-  const date = stint
-    ? (days?.find((day) => day.stints.some(({ inId }) => inId === stint.inId))?.date ??
-      localDate(stint.start, timeZone))
-    : today;
-  const day = days?.find((each) => each.date === date);
-  // A stint with no end is drawn from the clock, which also knows the punches that are still on this device.
-  const finished = day?.stints.filter(({ end, inId }) => end !== null && inId !== stint?.inId) ?? [];
-  const stints = stint ? [...finished, { ...stint, deadline: undefined }] : finished;
-  const shifts = clock.shifts.filter((each) => each.date === date);
+  // With no deadline it is drawn as running for as long as the timer runs.
+  const stints = stint ? [...day.stints, { ...stint, deadline: undefined }] : day.stints;
+  const shifts = clock.shifts.filter(({ date }) => date === day.date);
   const noon = instantOf(today, '12:00', timeZone);
-  const emptyAxis = { start: Math.min(now, noon - 6 * HOUR), end: Math.max(now, noon + 6 * HOUR) };
+  const daytime = { start: noon - 6 * HOUR, end: noon + 8 * HOUR };
 
   return (
     <Readout
       gap={wide ? 20 : 4}
       justify="space-between"
-      style={{ flexGrow: 1, maxHeight: 380, ...(!wide && { paddingTop: 22, paddingBottom: 12 }) }}
+      style={{ flexGrow: 1, maxHeight: 440, ...(!wide && { paddingTop: 22, paddingBottom: 12 }) }}
     >
       <Row wrap justify="space-between" role="status">
         <Lamp state={stateOf(stint ?? null)} size={20} variant="title" />
         {since !== undefined && (
           <Text variant="small" tone="muted">
-            {t('since', {
-              time:
-                localDate(since, timeZone) === today ? format.time(since, timeZone) : format.dateTime(since, timeZone),
-            })}
+            {t('since', { time: when(since) })}
           </Text>
         )}
       </Row>
@@ -68,27 +47,56 @@ export function ClockFace({ standing: { running, clock, days, today, now } }: { 
       <Stack gap={wide ? 12 : 4}>
         <DayTimeline
           {...{ stints, shifts, timeZone, now }}
-          axis={stints.length + shifts.length ? undefined : emptyAxis}
+          axis={stints.length + shifts.length ? undefined : daytime}
         />
         <Row align="flex-start" justify="space-between">
           {stint ? (
-            <Detail
-              align="left"
-              label={t('breaks')}
-              value={t('minutes', {
-                count: Math.max(0, Math.round((now - stint.start - workedMs(stint, now)) / MINUTE)),
-              })}
-            />
+            <Detail label={t('breaks')} value={t('minutes', { count: breakMinOf(stint, now) })} />
           ) : (
-            <Detail align="left" label={t('workedToday')} value={format.duration(day?.workedMin ?? 0)} />
+            <Detail
+              label={day.date === today ? t('workedToday') : t('workedOn', { day: format.weekday(day.date) })}
+              value={format.duration(day.workedMin)}
+            />
           )}
-          <Detail
-            align="right"
-            label={shift && shift.date !== today ? t('shift.on', { day: shiftDay }) : t('shift.today')}
-            value={shift ? format.timeRange(shift.start, shift.end, timeZone) : t('shift.none')}
-          />
+          <ShiftDetail standing={standing} />
         </Row>
       </Stack>
     </Readout>
+  );
+}
+
+/** The shift being worked, or else the next, or else today's last. */
+function ShiftDetail({ standing: { clock, running, today, now } }: { standing: Standing }) {
+  const { t } = useTranslation(['punch', 'common']);
+  const format = useFormat();
+  const { timeZone } = useWorkspace();
+  const from = running?.stint.start ?? now;
+  const shift = clock.shifts.find(({ end }) => end > from) ?? clock.shifts.filter(({ date }) => date === today).at(-1);
+  if (!shift) return <Detail align="right" mono={false} label={t('shift.today')} value={t('shift.none')} />;
+  const day = shift.date === addDays(today, 1) ? t('common:word.tomorrow') : format.date(shift.date);
+  const label = shift.date === today ? t('shift.today') : t('shift.on', { day });
+  return <Detail align="right" label={label} value={format.timeRange(shift.start, shift.end, timeZone)} />;
+}
+
+function Detail({
+  label,
+  value,
+  align,
+  mono = true,
+}: {
+  label: string;
+  value: string;
+  align?: 'right';
+  mono?: boolean;
+}) {
+  return (
+    <Stack gap={0} accessible role="group" aria-label={`${label} ${value}`} style={{ flexShrink: 1 }}>
+      <Text variant="label" align={align}>
+        {label}
+      </Text>
+      <Text strong mono={mono} align={align}>
+        {value}
+      </Text>
+    </Stack>
   );
 }

@@ -1,9 +1,8 @@
-import { localDate } from '@timekeeping/rules';
-import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Icon, Row, Stack, Text } from '@/ui';
 import { DeliveryBadge } from '../sync/DeliveryBadge';
 import type { LastPunch } from './standing';
+import { useWhen } from './use-when';
 
 const PLACE_WORDS = { locating: 'last.locating', corrected: 'last.corrected', none: 'last.noLocation' } as const;
 
@@ -11,8 +10,7 @@ const PLACE_WORDS = { locating: 'last.locating', corrected: 'last.corrected', no
 export function LastPunchRow({ punch: { type, at, place, delivery }, today }: { punch: LastPunch; today: string }) {
   const { t } = useTranslation(['punch', 'common']);
   const format = useFormat();
-  const { timeZone } = useWorkspace();
-  const when = localDate(at, timeZone) === today ? format.time(at, timeZone) : format.dateTime(at, timeZone);
+  const when = useWhen(today)(at);
   const located = typeof place !== 'string';
   const accuracy =
     located && place.accuracyM !== null ? t('common:map.accuracy', { distance: format.distance(place.accuracyM) }) : '';

@@ -5,6 +5,7 @@ import { useMe, useWorkspace } from '@/data/me';
 import { useNow } from '@/platform/use-now';
 import { useClock, useOutbox } from '@/sync';
 import { lastPunchOf, requestedOutOf } from './standing';
+import { workedDayOf } from './worked-day';
 
 export type Standing = ReturnType<typeof useStanding>;
 
@@ -14,7 +15,8 @@ export function useStanding() {
   const now = useNow(MINUTE);
   const clock = useClock();
   const items = useOutbox().items.filter((item) => item.membershipId === membershipId);
-  const days = useDays(membershipId).data?.days;
+  const history = useDays(membershipId);
+  const days = history.data?.days;
   const latestDay = useOwnDay(
     days?.filter(({ flags, firstIn }) => firstIn !== null || flags.includes('needs_review')).at(-1)?.date,
   ).data;
@@ -31,6 +33,9 @@ export function useStanding() {
   const elsewhere = otherBranches?.find((workspace) => workspace.membershipId === clock.open?.membershipId) ?? null;
   const open = elsewhere ? null : clock.open;
   const requestedOut = open && requestedOutOf(open.stint.start, items, latestDay);
+  // Once its clock-out has been asked for, a stint no longer runs.
+  const running = requestedOut ? null : open;
+  const records = { days: days ?? [], daysAt: history.dataUpdatedAt, items, running: running?.stint ?? null };
 
   return {
     clock,
@@ -39,8 +44,8 @@ export function useStanding() {
     days,
     /** The workspace in which the person is clocked in, where that is not this one. */
     elsewhere,
-    /** Once its clock-out has been asked for, a stint no longer runs. */
-    running: requestedOut ? null : open,
+    running,
+    day: workedDayOf(records, now, timeZone),
     requestedOut,
     lastPunch: lastPunchOf(items, latestDay, now),
   };
