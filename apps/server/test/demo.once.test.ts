@@ -7,6 +7,7 @@ import { createInterface } from 'node:readline';
 import { addDays, FLAGS, localDate, ROLES } from '@timekeeping/rules';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDemoCompany, SIGN_INS } from '../src/demo/create.ts';
+import { withoutDurability } from '../src/demo/throwaway.ts';
 import { clientFor, startTestServer } from './support/index.ts';
 
 const MAIN = new URL('../src/main.ts', import.meta.url).pathname;
@@ -60,7 +61,9 @@ describe('timekeeping demo', () => {
   ])('has people at work and a history of every kind %s', SLOW, async (_, now) => {
     const server = await startTestServer({ now });
     onTestFinished(server.close);
-    await createDemoCompany(server.service, server.now(), () => {});
+    await withoutDurability(server.service, server.dataDir, (quick) =>
+      createDemoCompany(quick, server.now(), () => {}),
+    );
     const [owner, , lead, employee] = await Promise.all(SIGN_INS.map((account) => signIn(server.url, account)));
     await expectBusyNow(owner);
     await expectBusyNow(lead);
