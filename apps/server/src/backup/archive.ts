@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+import { digestOfKey } from '../platform/secret-key.ts';
 import { BadBackup, damaged, foreign, type Manifest, parseManifest } from './manifest.ts';
 
 type Bytes = AsyncIterable<Uint8Array>;
@@ -56,6 +57,7 @@ export async function readArchive(source: Bytes, takeDatabase: (bytes: Bytes, ma
   async function readEntries() {
     const manifest = parseManifest(await text(await next(MANIFEST, MAX_TEXT_BYTES, foreign)));
     const secretKey = await text(await next(KEY, MAX_TEXT_BYTES, damaged));
+    if (digestOfKey(secretKey) !== manifest.secretKeyDigest) throw damaged();
     const sha256 = await takeDatabase(await next(DATABASES[manifest.database], Infinity, damaged), manifest);
     if (sha256 !== manifest.databaseSha256 || !(await entries.next()).done) throw damaged();
     return { manifest, secretKey };
@@ -67,6 +69,7 @@ export async function readArchive(source: Bytes, takeDatabase: (bytes: Bytes, ma
   } catch (error) {
     tar.destroy();
     // A full disk or a failing one is not the backup's fault.
-    throw error instanceof BadBackup || 'syscall' in Object(error) ? error : damaged(error);
+    if (error instanceof BadBackup || 'syscall' in Object(error)) throw error;
+    throw String(error).includes('Invalid tar header') ? foreign() : damaged(error);
   }
 }

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import type { Instant } from '@timekeeping/rules';
 import { type DataLocation, sqliteFileIn } from '../database/open.ts';
 import { version } from '../paths.ts';
+import { digestOfKey } from '../platform/secret-key.ts';
 import { readArchive, readLarge, sha256Of, writeArchive } from './archive.ts';
 import { renameDurably, withScratch } from './disk.ts';
 import { kindOfFile } from './file-kind.ts';
@@ -31,6 +32,7 @@ export async function draftBackup(source: Source, scratch: string, at: Instant) 
     migration,
     ...(await copyDatabase(source, copy)),
     databaseSha256: await sha256Of(readLarge(copy)),
+    secretKeyDigest: digestOfKey(secretKey),
   };
   await writeArchive(draft, manifest, secretKey, copy);
   await readArchive(readLarge(draft), sha256Of).catch((cause) => {

@@ -6,7 +6,7 @@ export const FORMAT = { format: 'timekeeping-backup', formatVersion: 1 } as cons
 /** A fault of the backup itself. Its message continues a sentence that starts with the file's name. */
 export class BadBackup extends Error {}
 
-export const foreign = () => new BadBackup('is not a Timekeeping backup.');
+export const foreign = () => new BadBackup('is not a Timekeeping backup, or is damaged past recognition.');
 export const damaged = (cause?: unknown) => new BadBackup('is damaged or incomplete. Use another backup.', { cause });
 
 /** What every format version has. */
@@ -21,6 +21,7 @@ const Manifest = v.object({
   /** The major version of the pg_dump that wrote it. */
   postgresVersion: v.optional(v.number()),
   databaseSha256: v.string(),
+  secretKeyDigest: v.string(),
 });
 export type Manifest = v.InferOutput<typeof Manifest>;
 
