@@ -4,10 +4,9 @@ import type { Instant } from '@timekeeping/rules';
 import { createEventBus, loadDataEpoch, type Service } from '@timekeeping/service';
 import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
-import { openStore } from './database/open.ts';
+import { filesOf, openStore } from './database/open.ts';
 import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
 import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
-import { filesIn } from './platform/files.ts';
 import { loadSecretKey } from './platform/secret-key.ts';
 import { startTaskRunner } from './platform/task-runner.ts';
 import { createVault } from './platform/vault.ts';
@@ -40,13 +39,17 @@ export async function openInstallation({
     await store.close();
     throw error;
   });
+  const events = createEventBus();
+  const sharedEvents = settings.databaseUrl
+    ? await (await import('./database/postgres-events.ts')).bridgeEvents(events, settings.databaseUrl)
+    : undefined;
   const tasks = startTaskRunner(location);
   return {
     store,
     credentials: createCredentials(secretKey),
     vault: createVault(secretKey),
-    events: createEventBus(),
-    files: filesIn(dataDir),
+    events: sharedEvents ?? events,
+    files: filesOf(location, store.db),
     runTask: tasks.runTask,
     backups,
     host: backups.host,
@@ -57,6 +60,6 @@ export async function openInstallation({
       publicUrl: settings.publicUrl ?? `http://${DEFAULT_HOST}:${DEFAULT_PORT}`,
       signUpOpen: settings.signUpOpen,
     },
-    close: () => tasks.close().then(store.close),
+    close: () => Promise.all([tasks.close(), sharedEvents?.close()]).then(store.close),
   };
 }

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { backupCommand } from './cli/backup.ts';
 import { calculateCommand } from './cli/calculate.ts';
 import { demoCommand } from './cli/demo.ts';
+import { moveToPostgresCommand } from './cli/move-to-postgres.ts';
 import { recoverCommand } from './cli/recover.ts';
 import { restoreCommand } from './cli/restore.ts';
 import { serveCommand } from './cli/serve.ts';
@@ -9,7 +10,15 @@ import { version } from './paths.ts';
 
 // Each command imports its machinery when it runs, so that none pays for another's start-up.
 const program = new Command('timekeeping').description('Timekeeping for teams and field crews').version(version);
-for (const command of [serveCommand, demoCommand, calculateCommand, recoverCommand, backupCommand, restoreCommand])
+for (const command of [
+  serveCommand,
+  demoCommand,
+  calculateCommand,
+  recoverCommand,
+  backupCommand,
+  restoreCommand,
+  moveToPostgresCommand,
+])
   program.addCommand(command);
 
 try {

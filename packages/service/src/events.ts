@@ -8,7 +8,7 @@ export type ServiceEvent =
 
 type Listener = (event: ServiceEvent) => void;
 
-/** Reaches only this process. Whoever must hear of another server's changes also reads the database now and then. */
+/** An event from another server can get lost, so whoever must not miss one also reads the database now and then. */
 export interface EventBus {
   publish(event: ServiceEvent): void;
   /** With `about`, the listener hears only of that member's status or that company's roster, and costs others nothing. */

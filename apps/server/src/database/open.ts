@@ -1,8 +1,10 @@
 import { join } from 'node:path';
-import { createPostgresStore, createSqliteStore, type Db, migrate, type Store } from '@timekeeping/service';
+import { createPostgresStore, createSqliteStore, type Db, type Files, migrate, type Store } from '@timekeeping/service';
+import { filesIn } from '../platform/files.ts';
+import { filesInDatabase } from './postgres-files.ts';
 import { connectSqlite } from './sqlite.ts';
 
-/** Where an installation keeps its data. With `databaseUrl`, the folder has only its key and files. */
+/** Where an installation keeps its data. With `databaseUrl`, the folder has only its backups. */
 export interface DataLocation {
   dataDir: string;
   databaseUrl: string | undefined;
@@ -14,6 +16,9 @@ async function connect({ dataDir, databaseUrl }: DataLocation, readonly: boolean
   if (!databaseUrl) return connectSqlite(sqliteFileIn(dataDir), { readonly });
   return (await import('./postgres.ts')).connectPostgres(databaseUrl);
 }
+
+export const filesOf = ({ dataDir, databaseUrl }: DataLocation, db: Db): Files =>
+  databaseUrl ? filesInDatabase(db) : filesIn(dataDir);
 
 /** Opens the database and brings its schema up to date, unless `beforeUpgrade` fails. */
 export async function openStore(
@@ -41,8 +46,8 @@ export async function openStore(
 }
 
 /** Runs a long read on a connection of its own, which sees one moment of the data throughout. */
-export async function readSnapshot<Result>(location: DataLocation, read: (db: Db) => Promise<Result>) {
+export async function readSnapshot<Result>(location: DataLocation, read: (db: Db, files: Files) => Promise<Result>) {
   const db = await connect(location, true);
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  return snapshot.execute(read).finally(() => db.destroy());
+  return snapshot.execute((tx) => read(tx, filesOf(location, db))).finally(() => db.destroy());
 }

@@ -4,8 +4,10 @@ import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Files } from '@timekeeping/service';
 
+export const filesFolderIn = (dataDir: string) => join(dataDir, 'files');
+
 export function filesIn(dataDir: string): Files {
-  const folder = join(dataDir, 'files');
+  const folder = filesFolderIn(dataDir);
   const pathOf = (id: string) => join(folder, id);
   return {
     async write(id, chunks) {

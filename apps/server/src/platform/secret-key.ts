@@ -20,7 +20,7 @@ function makeKeyFile(dataDir: string): string {
   return key;
 }
 
-const keyInFolder = (dataDir: string) => readKeyFile(dataDir) ?? makeKeyFile(dataDir);
+export const keyInFolder = (dataDir: string) => readKeyFile(dataDir) ?? makeKeyFile(dataDir);
 
 /** Stored with the data, to tell its key from any other. */
 export const digestOfKey = (secretKey: string) => keyFor(secretKey, 'digest').toString('base64url');

@@ -63,6 +63,7 @@ export async function startTestServer({ now, env = {} }: { now?: string; env?: R
       setClock(time);
       await JOBS.days.run(running.service);
     },
+    stop: () => running.close(),
     /** Stops the server and starts it again on the same data and port. */
     async restart(whileDown?: () => unknown) {
       await running.close();

@@ -24,4 +24,6 @@ export interface ExportRow {
 
 export interface ExportTables {
   exports: ExportRow;
+  /** Where servers that share a database keep their files. */
+  file_pieces: { fileId: string; position: number; bytes: Uint8Array<ArrayBuffer> };
 }

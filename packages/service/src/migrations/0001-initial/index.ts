@@ -4,6 +4,7 @@ import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
+import { createFileTables } from './files.ts';
 import { createMemberTables } from './members.ts';
 import { createOutputTables } from './outputs.ts';
 import { createPeriodTables } from './periods.ts';
@@ -16,6 +17,7 @@ const STEPS = [
   createRecordTables,
   createDayTables,
   createOutputTables,
+  createFileTables,
   createPeriodTables,
   createCalendarTables,
   createBackupTables,
