@@ -83,4 +83,4 @@ async function review({ action, items }: { action: ReviewAction; items: readonly
 }
 
 /** Resolves with each item's own outcome. */
-export const useReview = () => useMutation({ mutationFn: review, onSettled: refreshRecords });
+export const useReview = () => useMutation({ mutationFn: review, onSuccess: refreshRecords });

@@ -2,6 +2,7 @@ import { NewCorrection } from '@timekeeping/contract';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
 import { correctDirectly, proposalOf, usePreview } from '@/data/corrections';
+import { isRefusal } from '@/data/errors';
 import { isStanding, type ShownDay } from '@/features/record/useShownDay';
 import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/ids';
@@ -67,6 +68,6 @@ export function useCorrectionForm(day: ShownDay, punchId: string | undefined, on
     setDraft: (lines: DraftPunch[]) => setDraft(withLikelyDates(lines, timeZone)),
     submitted,
     outcome,
-    estimated: !preview.data && preview.isError,
+    estimated: !preview.data && preview.isError && !isRefusal(preview.error),
   };
 }

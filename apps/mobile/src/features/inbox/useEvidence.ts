@@ -16,11 +16,12 @@ export function useEvidence(item: ReviewItem): { lines: string[]; fix: string | 
   const { kind, request, punches, fix } = item;
 
   function length(ms: number): string {
-    const minutes = Math.round(Math.abs(ms) / MINUTE);
-    if (Math.abs(ms) >= 2 * DAY) return t('length.days', { count: Math.round(Math.abs(ms) / DAY) });
-    return minutes < 60
-      ? t('length.minutes', { minutes })
-      : t('length.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+    const size = Math.abs(ms);
+    if (size >= 2 * DAY) return t('length.days', { count: Math.round(size / DAY) });
+    const total = Math.round(size / MINUTE);
+    const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
+    if (parts.hours === 0) return t('length.minutes', parts);
+    return t(parts.minutes === 0 ? 'length.hours' : 'length.both', parts);
   }
 
   function finding({

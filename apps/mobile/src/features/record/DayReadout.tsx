@@ -1,11 +1,11 @@
 import { type Instant, MINUTE } from '@timekeeping/rules';
 import type { DayRecord } from '@/data/record';
 import { deviceTimeZone, useFormat, useTranslation } from '@/i18n';
-import { Columns, DayTimeline, Figure, FlagBadges, Readout, Stack, Text } from '@/ui';
+import { Badge, Columns, DayTimeline, Figure, FlagBadges, Readout, Stack, Text } from '@/ui';
 import { timelineOf } from './timeline';
 import type { ShownDay } from './useShownDay';
 
-export function DayReadout({ day: { record, date, timeZone } }: { day: ShownDay }) {
+export function DayReadout({ day: { record, date, timeZone, queued } }: { day: ShownDay }) {
   const { t } = useTranslation('record');
   const format = useFormat();
   const shifts = record?.shifts.map(({ start, end }) => format.timeRange(Date.parse(start), Date.parse(end), timeZone));
@@ -13,6 +13,8 @@ export function DayReadout({ day: { record, date, timeZone } }: { day: ShownDay 
     shifts && (shifts.length > 0 ? t('scheduled', { shifts: shifts.join(', ') }) : t('noShift')),
     timeZone !== deviceTimeZone() && t('inZone', { zone: timeZone.replaceAll('_', ' ') }),
   ].filter(Boolean);
+  const unsent = queued.some(({ delivery }) => delivery.state !== 'synced');
+  const requested = queued.length > 0 || record?.corrections.some(({ status }) => status === 'pending');
   return (
     <Readout>
       <Stack gap={2}>
@@ -26,6 +28,7 @@ export function DayReadout({ day: { record, date, timeZone } }: { day: ShownDay 
         )}
       </Stack>
       {record && <Figures record={record} />}
+      {requested && <Badge icon="clock" tone="caution" label={t(unsent ? 'requestUnsent' : 'requestWaiting')} />}
     </Readout>
   );
 }

@@ -49,9 +49,9 @@ function Day({ day }: { day: ShownDay }) {
           >
             <PunchList day={day} onPress={correct} />
           </Section>
-          <PunchNotes day={day} />
         </Stack>
         <Stack gap={16}>
+          <PunchNotes day={day} />
           <CorrectionHistory day={day} />
           <PunchMap day={day} />
         </Stack>

@@ -30,7 +30,9 @@ export function useShownDay({ membershipId, date }: DayKey) {
   const workspace = useOwnWorkspace(membershipId);
   const { data: record, dataUpdatedAt: fetchedAt } = query;
   const unanswered = query.failureCount > 0 || query.isError;
-  const timeZone = record?.timeZone ?? (unanswered ? workspace?.timeZone : undefined);
+  // A new try must not take the day away again, and with it a form that is being filled in.
+  const everUnanswered = unanswered || query.errorUpdateCount > 0;
+  const timeZone = record?.timeZone ?? (everUnanswered ? workspace?.timeZone : undefined);
   if (!timeZone) return { query, day: undefined };
 
   const unheard = unheardOf(items, { membershipId, date, timeZone, record, fetchedAt });
@@ -53,7 +55,7 @@ export function useShownDay({ membershipId, date }: DayKey) {
     own: record?.can.request ?? true,
     tiles: (workspace ?? active).tiles,
     /** When the record was fetched, if the server has not answered since. */
-    staleSince: unanswered ? fetchedAt : null,
+    staleSince: unanswered || !record ? fetchedAt : null,
   };
   return { query, day };
 }
