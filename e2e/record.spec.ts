@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { at, crew, MONDAY } from '../apps/server/test/support/records.ts';
+import { add, at, correct, crew, MONDAY } from '../apps/server/test/support/records.ts';
 import { expect, expectAccessible, MADRID, swipe, test } from './support/index.ts';
 
 const PIXEL = Buffer.from(
@@ -29,6 +29,7 @@ test('a record shows its note as text, and its map with no provider, with tiles 
   await owner.api.sites.create({ companyId, branchId: company.branchId, name: 'Yard', ...MADRID, radiusM: 100 });
   await ana.punch('in', at('09:00'), { note: MARKUP });
   await ana.punch('out', at('18:30'), { lat: 40.42, accuracyM: 30 });
+  await correct(ana, ana, { addPunches: [add('in', '07:00'), add('out', '08:00')], reason: MARKUP });
   const page = await deviceOf(ana);
   const outside = await interceptOutside(page, server.url);
   const map = page.getByRole('img', { name: 'Map' });
@@ -38,6 +39,7 @@ test('a record shows its note as text, and its map with no provider, with tiles 
   await expect(page.getByRole('group', { name: 'Overtime 1:30' })).toBeVisible();
   await expect(page.getByRole('button', { name: /18:30.*40\.42000, -3\.70380 ±30 m.*Outside the site/ })).toBeVisible();
   await expect(page.getByText(MARKUP, { exact: true })).toBeVisible();
+  await expect(page.getByText(`“${MARKUP}”`)).toBeVisible();
   await expect(page.getByText('Yard radius 100 m')).toBeVisible();
   await expect(map.locator('svg')).toBeVisible();
   await expectAccessible(page);

@@ -21,7 +21,7 @@ export const openFindings = (db: Db) =>
         .where('status', '=', 'pending');
       return eb.or([eb('f.kind', '!=', 'missing_punch'), not(exists(request))]);
     })
-    .distinct();
+    .groupBy(['f.date', 'f.membershipId', 'f.kind']);
 
 /** All that awaits one manager in a company, as queries. */
 export async function waitingFor(db: Db, viewer: Viewer, companyId: string) {

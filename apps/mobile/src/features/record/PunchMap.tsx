@@ -23,7 +23,7 @@ export function PunchMap({ day }: { day: ShownDay }) {
   return (
     <Section title={t('where')}>
       <Face>
-        <MapView pins={pins} fences={record?.fences} tiles={tiles} />
+        <MapView pins={pins} fences={record?.fences.map((fence) => ({ ...fence, label: fence.name }))} tiles={tiles} />
       </Face>
     </Section>
   );
