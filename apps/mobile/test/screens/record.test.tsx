@@ -1,6 +1,7 @@
 // biome-ignore-all assist/source/organizeImports: the stand-ins have to be in place before the app's modules load
 import { renderSignedIn } from './support';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RecordView } from '@/features/record/RecordView';
 
 const PUNCH = { state: 'counted', lat: 40.41, lng: -3.7, accuracyM: 9, note: null };
@@ -24,11 +25,16 @@ const DAY = {
 
 it('shows a held punch, and sends a request to void it', async () => {
   const requests = [];
-  await renderSignedIn(<RecordView membershipId="ana-north" date="2026-03-02" />, {
-    '/memberships/ana-north/days/2026-03-02': () => DAY,
-    '/corrections/preview': () => ({ days: [], obstacle: null }),
-    '/corrections': (request) => requests.push(request) && { id: request.id, status: 'pending' },
-  });
+  await renderSignedIn(
+    <GestureHandlerRootView>
+      <RecordView membershipId="ana-north" date="2026-03-02" />
+    </GestureHandlerRootView>,
+    {
+      '/memberships/ana-north/days/2026-03-02': () => DAY,
+      '/corrections/preview': () => ({ days: [], obstacle: null }),
+      '/corrections': (request) => requests.push(request) && { id: request.id, status: 'pending' },
+    },
+  );
   expect(await screen.findByText('Held for review')).toBeOnTheScreen();
 
   await fireEvent.press(screen.getByRole('button', { name: 'Request correction' }));
