@@ -52,7 +52,7 @@ test('from the printed link to a payroll file, through the screens alone', async
   await expectAccessible(owner);
   await owner.getByRole('button', { name: 'Create company' }).click();
 
-  await owner.getByRole('tab', { name: 'Members' }).click();
+  await owner.getByRole('link', { name: 'Members' }).click();
   await owner.getByRole('button', { name: 'Invite', exact: true }).click();
   await owner.getByRole('dialog').getByLabel('E-mail').fill('ana@example.test');
   await owner.getByRole('button', { name: 'Create invitation' }).click();

@@ -1,10 +1,10 @@
 import { downloadedLines } from './support/download.ts';
-import { expect, expectAccessible, swipe, test } from './support/index.ts';
+import { expect, expectAccessible, PHONE, swipe, test } from './support/index.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('one person keeps their hours in the browser alone', async ({ device, travelTo }) => {
-  const page = await device();
+  const page = await device({ ...PHONE, serviceWorkers: 'allow' });
   const calls = [];
   await page.context().route('**/api/**', (route) => {
     calls.push(new URL(route.request().url()).pathname);
@@ -23,16 +23,18 @@ test('one person keeps their hours in the browser alone', async ({ device, trave
   await swipe(page, 'Clock in');
   await expect(button(page, 'Clock out')).toBeVisible();
   await travelTo('2026-03-02T18:30:59+01:00');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
   await page.reload();
   await swipe(page, 'Clock out');
   await expect(button(page, 'Clock in')).toBeVisible();
 
   const secondTab = await page.context().newPage();
-  await secondTab.goto('/history');
+  await secondTab.goto('/');
   await expect(secondTab.getByText('Your records are open in another tab')).toBeVisible();
   await page.close();
   await button(secondTab, 'Try again').click();
-  await expect(secondTab.getByRole('heading', { name: 'History' })).toBeVisible();
+  await expect(button(secondTab, 'Clock in')).toBeVisible();
 
   await secondTab.getByRole('link', { name: 'Settings' }).click();
   await secondTab.getByRole('button', { name: /Back to sign-in/ }).click();

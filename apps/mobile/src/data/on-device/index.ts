@@ -24,8 +24,11 @@ export function useDeviceDatabase() {
 }
 
 export async function setUpDevice(personName: string, company: Inputs['companies']['create']): Promise<void> {
-  const { membershipId } = await api.companies.create(company);
-  await api.members.update({ membershipId, name: personName }).finally(refreshMe);
+  const { id: companyId, branchId, membershipId } = await api.companies.create(company);
+  await Promise.all([
+    api.members.update({ membershipId, name: personName }),
+    api.branches.update({ companyId, id: branchId, name: company.name, timeZone: company.timeZone }),
+  ]).finally(refreshMe);
 }
 
 export async function adoptPreset(companyId: string, preset: PresetName): Promise<void> {

@@ -7,6 +7,7 @@ import { useWantedPage } from '@/features/shell/detour';
 import { useTranslation } from '@/i18n';
 import { Banner, Button, Dialog, Row, Text } from '@/ui';
 import { EntryFrame } from './EntryFrame';
+import { LeaveLink } from './LinkGate';
 import { ServerForm } from './ServerForm';
 import { ServerLine } from './ServerLine';
 import { SignInForm } from './SignInForm';
@@ -56,7 +57,7 @@ export function SignInScreen() {
           <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />
         )}
       </Row>
-      {!account && <DeviceModeOffer />}
+      {account ? <LeaveLink /> : <DeviceModeOffer />}
       <Dialog open={step === 'forgot'} title={t('forgot.title')} onClose={toSignIn}>
         <Text>{t('forgot.member')}</Text>
         <Text tone="muted">{t('forgot.operator')}</Text>

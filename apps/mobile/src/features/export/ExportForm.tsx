@@ -6,7 +6,7 @@ import { createExport, useWeekStart } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
-import { Chips, Columns, DateField, Face, FormActions, Select, useForm } from '@/ui';
+import { Chips, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
 import { PERIODS, periodsOn } from './periods';
 
 /** Both ends count. Null while a date is incomplete. */
@@ -39,12 +39,13 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
   const form = useForm(schema, { ...periods.thisMonth, branchId: null, teamId: null }, async (request) =>
     onQueued((await createExport({ companyId, ...request })).id),
   );
+  const Frame = useIsWide() ? Face : Stack;
   const { from, to, branchId } = form.values;
   const count = lengthOf(form.values);
   const branchName = (id: string) => branches.find((branch) => branch.id === id)?.name;
 
   return (
-    <Face gap={16}>
+    <Frame gap={16}>
       <Chips
         label={t('period.label')}
         options={PERIODS.map((period) => ({ value: period, label: t(`period.${period}`) }))}
@@ -86,6 +87,6 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
         </Columns>
       )}
       <FormActions form={form} submitLabel={t('generate')} />
-    </Face>
+    </Frame>
   );
 }

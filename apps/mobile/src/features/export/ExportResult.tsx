@@ -5,14 +5,20 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Columns, Figure, Readout, Row, Stack, Text } from '@/ui';
 import { ExportStatus, SaveButton, useCoverage } from './parts';
 
-export function ExportResult({ file }: { file: Export }) {
+export function ExportResult({ file, onLeave }: { file: Export; onLeave: () => void }) {
   const { t } = useTranslation('export');
   const format = useFormat();
   const coverageOf = useCoverage();
   const place = useIsOnDevice() ? 'history' : 'inbox';
   const { status, dayCount, unresolvedDayCount } = file;
+
+  function openFlags() {
+    onLeave();
+    router.push(`/${place}`);
+  }
+
   return (
-    <>
+    <Stack>
       <Readout role="region" aria-label={t('result')}>
         <Row align="flex-start" aria-live="polite">
           <Stack grow gap={2}>
@@ -43,9 +49,9 @@ export function ExportResult({ file }: { file: Export }) {
           kind="caution"
           title={t('unresolvedDays', { count: unresolvedDayCount })}
           message={t('advice.unresolved')}
-          action={{ label: t(`open.${place}`), onPress: () => router.push(`/${place}`) }}
+          action={{ label: t(`open.${place}`), onPress: openFlags }}
         />
       ) : null}
-    </>
+    </Stack>
   );
 }

@@ -31,7 +31,7 @@ export function RecentExports({ files }: { files: readonly Export[] }) {
         {
           title: t('days'),
           render: ({ dayCount }) => dayCount ?? '',
-          width: 90,
+          width: 110,
           mono: true,
           align: 'right',
           optional: true,
@@ -43,7 +43,7 @@ export function RecentExports({ files }: { files: readonly Export[] }) {
         <Row grow>
           <Stack grow gap={4}>
             <Text strong>{period(file)}</Text>
-            <Text variant="small" tone="muted">{`${coverageOf(file)} · ${made(file)}`}</Text>
+            <Text variant="small" tone="muted">{`${coverageOf(file)}\n${made(file)}`}</Text>
             {status(file)}
           </Stack>
           <SaveButton file={file} />
