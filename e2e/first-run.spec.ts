@@ -34,7 +34,7 @@ const test = base.extend({
 });
 
 test('from the printed link to a payroll file, through the screens alone', async ({ server, device }) => {
-  test.slow();
+  test.setTimeout(150_000);
   const owner = await device(DESKTOP);
   await owner.goto('/');
   await expect(owner.getByText('This server has no account yet')).toBeVisible();
@@ -57,7 +57,7 @@ test('from the printed link to a payroll file, through the screens alone', async
   await owner.getByRole('dialog').getByLabel('E-mail').fill('ana@example.test');
   await owner.getByRole('button', { name: 'Create invitation' }).click();
   const invitation = await owner.getByRole('textbox', { name: 'Invitation link' }).inputValue();
-  await owner.keyboard.press('Escape');
+  await owner.getByRole('button', { name: 'Close', exact: true }).click();
 
   const ana = await device(PHONE);
   await ana.goto(invitation);

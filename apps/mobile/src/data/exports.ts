@@ -34,8 +34,3 @@ export function useSaveExport(id: string, onError: (error: Error) => void) {
     onError,
   });
 }
-
-export function useWeekStart() {
-  const { companyId, branchId } = useWorkspace();
-  return useQuery(query.policies.get.queryOptions({ input: { companyId, branchId } })).data?.policy.weekStart;
-}

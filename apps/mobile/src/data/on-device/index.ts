@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Inputs } from '@timekeeping/contract';
-import { PRESETS, type PresetName } from '@timekeeping/rules';
 import { api } from '../api';
 import { refreshMe } from '../me';
-import { queryClient } from '../query-client';
 import { session, useSession } from '../session';
 import { ON_DEVICE } from './identity';
 import { openDevice } from './provider';
@@ -29,9 +27,4 @@ export async function setUpDevice(personName: string, company: Inputs['companies
     api.members.update({ membershipId, name: personName }),
     api.branches.update({ companyId, id: branchId, name: company.name, timeZone: company.timeZone }),
   ]).finally(refreshMe);
-}
-
-export async function adoptPreset(companyId: string, preset: PresetName): Promise<void> {
-  await api.policies.change({ companyId, ...PRESETS[preset] });
-  await queryClient.invalidateQueries();
 }

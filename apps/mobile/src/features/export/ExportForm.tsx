@@ -2,9 +2,10 @@ import { MAX_EXPORT_DAYS, NewExport } from '@timekeeping/contract';
 import { daysBetween, isLocalDate, localDate } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { useCompany } from '@/data/company';
-import { createExport, useWeekStart } from '@/data/exports';
+import { createExport } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
+import { usePolicy } from '@/data/policy';
 import { useTranslation } from '@/i18n';
 import { Chips, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
 import { PERIODS, periodsOn } from './periods';
@@ -15,9 +16,9 @@ const lengthOf = ({ from, to }: { from: string; to: string }) =>
 
 export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
   const { t } = useTranslation(['export', 'common']);
-  const { companyId, timeZone } = useWorkspace();
+  const { companyId, timeZone, branchId: ownBranchId } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
-  const weekStart = useWeekStart();
+  const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
   const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
 
   function rangeProblem(range: { from: string; to: string }): string | undefined {

@@ -1,9 +1,9 @@
 import { Preset } from '@timekeeping/contract';
-import { suggestPreset } from '@timekeeping/rules';
+import { PRESETS, suggestPreset } from '@timekeeping/rules';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useWorkspace } from '@/data/me';
-import { adoptPreset } from '@/data/on-device';
+import { changePolicy } from '@/data/policy';
 import { signOut } from '@/data/session';
 import { PresetField } from '@/features/workspaces/PresetField';
 import { useTranslation } from '@/i18n';
@@ -36,7 +36,7 @@ function RulesDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('local');
   const { companyId, timeZone } = useWorkspace();
   const form = useForm(Rules, { preset: suggestPreset(timeZone) }, async ({ preset }) => {
-    await adoptPreset(companyId, preset);
+    await changePolicy({ companyId, ...PRESETS[preset] });
     toast.success(t('rules.changed'));
     onClose();
   });
