@@ -70,12 +70,12 @@ test('from the printed link to a payroll file, through the screens alone', async
   await expect(ana.getByRole('button', { name: 'Clock in', exact: true })).toBeVisible();
 
   // This server keeps the real time, so the phone's clock runs up to it, within the difference that is tolerated.
-  const start = Math.floor(Date.now() / MINUTE - 9) * MINUTE;
+  const start = Math.floor(Date.now() / MINUTE - 7) * MINUTE;
   const swipes = [
     ['Clock in', 0],
-    ['Start break', 3],
-    ['End break', 5],
-    ['Clock out', 8],
+    ['Start break', 2],
+    ['End break', 4],
+    ['Clock out', 7],
   ];
   for (const [name, minute] of swipes) {
     await ana.clock.setFixedTime(start + minute * MINUTE);
@@ -86,9 +86,9 @@ test('from the printed link to a payroll file, through the screens alone', async
 
   const inMadrid = (minute: number) =>
     new Date(start + minute * MINUTE).toLocaleString('sv', { timeZone: 'Europe/Madrid' });
-  const [date, firstIn, lastOut] = [inMadrid(0).slice(0, 10), inMadrid(0).slice(11, 16), inMadrid(8).slice(11, 16)];
+  const [date, firstIn, lastOut] = [inMadrid(0).slice(0, 10), inMadrid(0).slice(11, 16), inMadrid(7).slice(11, 16)];
   await ana.getByRole('link', { name: 'History' }).click();
-  await ana.getByRole('button').filter({ hasText: firstIn }).filter({ hasText: '0:06' }).click();
+  await ana.getByRole('button').filter({ hasText: firstIn }).filter({ hasText: '0:05' }).click();
   await expect(ana).toHaveURL(new RegExp(`/record/.+/${date}`));
   await expect(ana.getByText('Start break').first()).toBeVisible();
   await expect(ana.getByText(/40\.4168/).first()).toBeVisible();
@@ -98,7 +98,7 @@ test('from the printed link to a payroll file, through the screens alone', async
   await owner.getByRole('button', { name: 'Generate' }).click();
   expect(await downloadedLines(owner)).toEqual([
     'employee email,name,date,first in,last out,worked,regular,overtime,flags',
-    `ana@example.test,"'=Ana ""Ani"", Ruiz",${date},${firstIn},${lastOut},0:06,0:06,0:00,`,
+    `ana@example.test,"'=Ana ""Ani"", Ruiz",${date},${firstIn},${lastOut},0:05,0:05,0:00,`,
   ]);
 
   await owner.goto(server.link);
