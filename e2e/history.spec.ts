@@ -31,6 +31,12 @@ test('acceptance 7: a period lists only its days, and the totals match them', as
     await expect(figure(page, name)).toBeVisible();
   await expectAccessible(page);
 
+  await rows.first().click();
+  await expect(page.getByRole('heading', { name: /10 March 2026/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Request correction' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('radio', { name: '30d' }).click();
   await expect(rows).toHaveCount(20);
   await page.getByRole('radio', { name: 'Month' }).click();

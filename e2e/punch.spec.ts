@@ -143,11 +143,16 @@ test('a forgotten clock-out becomes a request, and the next shift starts afresh'
   expect(await ana.day('2026-03-02')).toMatchObject({ workedMin: 450, breakMin: 30, flags: ['corrected'] });
 });
 
-test('a device whose clock is far off is told so', async ({ server, deviceOf }) => {
+test('a wrong clock and a plain-HTTP address are explained, and stop no punch', async ({ server, deviceOf }) => {
   const ana = await (await foundCompany(server)).hire();
   const page = await deviceOf(ana);
   await expectState(page, 'Off');
   await page.clock.setSystemTime(server.now() + 90 * 60_000);
+  // Loopback always counts as secure, and the tests reach no other address.
+  await page.addInitScript(() => Object.defineProperty(window, 'isSecureContext', { value: false }));
   await page.reload();
   await expect(page.getByText(/It is 1:30 h ahead/)).toBeVisible();
+  await expect(page.getByText(/only to https:\/\/ addresses/)).toBeVisible();
+  await swipe(page, 'Clock in');
+  await expect(lastPunch(page)).toContainText(/Synced.*No location/);
 });

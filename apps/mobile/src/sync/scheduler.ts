@@ -16,7 +16,7 @@ export interface Timing {
 
 /** Runs `round` when woken, never twice at once, and again when it fails or returns a number of milliseconds. */
 export function createScheduler(round: () => Promise<number | null>, { now, random, after }: Timing) {
-  const store = createStore(() => ({ uploading: false, problem: null as unknown }));
+  const store = createStore(() => ({ problem: null as unknown }));
   let running: Promise<void> | undefined;
   let wokenMeanwhile = false;
   let stopped = false;
@@ -40,7 +40,6 @@ export function createScheduler(round: () => Promise<number | null>, { now, rand
   const isQuiet = () => quiet.from <= now() && now() < quiet.until;
 
   async function run(): Promise<void> {
-    store.setState({ uploading: true });
     let problem: unknown;
     do {
       wokenMeanwhile = false;
@@ -54,7 +53,7 @@ export function createScheduler(round: () => Promise<number | null>, { now, rand
       }
     } while (wokenMeanwhile && !stopped && !isQuiet());
     running = undefined;
-    store.setState({ uploading: false, problem });
+    store.setState({ problem });
   }
 
   /** Cuts a backoff short, but not a wait that the server asked for. It never rejects. */

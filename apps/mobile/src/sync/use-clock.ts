@@ -8,7 +8,7 @@ import { toSpan } from '@/data/instants';
 import { useWorkspace } from '@/data/me';
 import { alwaysKeptOffline } from '@/data/offline-cache';
 import { keepStorage } from '@/platform/offline-app';
-import { allowedAt, viewClock } from './clock-view';
+import { viewClock } from './clock-view';
 import { expectedEnd } from './forgotten';
 import type { PunchOptions } from './outbox';
 import { useOwnOutbox } from './use-outbox';
@@ -21,7 +21,7 @@ export function useClock() {
   const { membershipId, companyId, timeZone } = workspace;
   const outbox = useOwnOutbox();
   const { items, loaded } = useStore(outbox.items);
-  const { problem } = useStore(outbox.progress);
+  const problem = useStore(outbox.progress, ({ problem }) => problem);
   const served = useQuery({
     ...alwaysKeptOffline,
     queryKey: query.punches.clock.key({ input: { membershipId } }),
@@ -38,7 +38,6 @@ export function useClock() {
     ...view,
     shifts,
     open: open && { ...open, ...expectedEnd(open.stint, snapshot?.clock, timeZone) },
-    allowed: allowedAt(view, Date.now()),
     /** How far the device's clock is ahead of the server's. An old answer says nothing of the clock now. */
     clockOffsetMs: snapshot && isFresh ? served.dataUpdatedAt - Date.parse(snapshot.clock.serverTime) : 0,
     /** Changes when the server has other punches than before. */

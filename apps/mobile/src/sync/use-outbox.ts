@@ -19,13 +19,12 @@ export function useOutbox() {
   const outbox = useOwnOutbox();
   const { companyId } = useWorkspace();
   const { items } = useStore(outbox.items);
-  const { uploading, problem } = useStore(outbox.progress);
+  const problem = useStore(outbox.progress, ({ problem }) => problem);
   const [pending, failed] = useMemo(() => [items.filter(isPending), items.filter(isFailed)], [items]);
   return {
     items,
     pending,
     failed,
-    uploading,
     /** Why the last try did not get through, or null. */
     problem,
     syncNow,

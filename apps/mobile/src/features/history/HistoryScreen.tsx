@@ -1,15 +1,48 @@
+import type { LocalDate } from '@timekeeping/rules';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { refreshHistory } from '@/data/history';
 import { useWorkspace } from '@/data/me';
-import { useTranslation } from '@/i18n';
-import { Screen } from '@/ui';
+import { useFormat, useTranslation } from '@/i18n';
+import { IconButton, MasterDetail, Row, Screen, Text, useIsSplit } from '@/ui';
+import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
 export function HistoryScreen() {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
+  const format = useFormat();
   const { membershipId, branchName } = useWorkspace();
+  const split = useIsSplit();
+  const [date, setDate] = useState<LocalDate | null>(null);
+  const close = () => setDate(null);
+
+  if (!split) {
+    return (
+      <Screen title={t('title')} subtitle={branchName} onRefresh={refreshHistory}>
+        <HistoryView membershipId={membershipId} />
+      </Screen>
+    );
+  }
+
+  const list = (
+    <ScrollView>
+      <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
+    </ScrollView>
+  );
+  const record = date && (
+    <>
+      <Row>
+        <Text grow variant="heading" role="heading" aria-level={2}>
+          {format.date(date, 'long')}
+        </Text>
+        <IconButton icon="close" label={t('common:action.close')} onPress={close} />
+      </Row>
+      <RecordView membershipId={membershipId} date={date} />
+    </>
+  );
   return (
-    <Screen title={t('title')} subtitle={branchName} onRefresh={refreshHistory}>
-      <HistoryView membershipId={membershipId} />
+    <Screen title={t('title')} subtitle={branchName} scroll={false}>
+      <MasterDetail master={list} detail={record} detailWidth="40%" onClose={close} />
     </Screen>
   );
 }

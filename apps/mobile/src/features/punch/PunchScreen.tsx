@@ -40,7 +40,7 @@ export function PunchScreen() {
 
   if (clock.loading) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('title')} bare={!split}>
         <Loading />
       </Screen>
     );
