@@ -32,7 +32,7 @@ test('acceptance 7: a period lists only its days, and the totals match them', as
   await expectAccessible(page);
 
   await rows.first().click();
-  await expect(page.getByRole('heading', { name: /10 March 2026/ })).toBeVisible();
+  await expect(page.getByText('Tuesday, 10 March 2026')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Request correction' })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();

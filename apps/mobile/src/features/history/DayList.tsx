@@ -27,7 +27,7 @@ export function DayList({ days, timeZone, now, pendingDates, activeDate, onOpen 
   const { t } = useTranslation(['history', 'common']);
   const format = useFormat();
   const axis = sharedAxis(days, timeZone, now);
-  const timeWidth = format.uses24Hours ? 72 : 96;
+  const timeWidth = format.uses24Hours ? 72 : 92;
 
   function timeOf({ date }: HistoryDay, at: Instant | null) {
     if (at === null) return NO_TIME;
@@ -73,7 +73,7 @@ export function DayList({ days, timeZone, now, pendingDates, activeDate, onOpen 
     },
     { title: t('column.firstIn'), width: timeWidth, mono: true, render: (day) => timeOf(day, day.firstIn) },
     { title: t('column.lastOut'), width: timeWidth, mono: true, render: (day) => timeOf(day, day.lastOut) },
-    { title: t('column.timeline'), flex: 1.6, render: timeline },
+    { title: t('column.timeline'), flex: 1.6, optional: true, render: timeline },
     ...BUCKETS.filter(({ name, field }) => name !== 'doubleTime' || days.some((day) => day[field] > 0)).map(
       (bucket) => ({
         title: t(`common:hours.${bucket.name}`),

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { refreshHistory } from '@/data/history';
 import { useWorkspace } from '@/data/me';
-import { useFormat, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { IconButton, MasterDetail, Row, Screen, Text, useIsSplit } from '@/ui';
 import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
 export function HistoryScreen() {
   const { t } = useTranslation(['history', 'common']);
-  const format = useFormat();
   const { membershipId, branchName } = useWorkspace();
   const split = useIsSplit();
   const [date, setDate] = useState<LocalDate | null>(null);
@@ -33,7 +32,7 @@ export function HistoryScreen() {
     <>
       <Row>
         <Text grow variant="heading" role="heading" aria-level={2}>
-          {format.date(date, 'long')}
+          {t('record')}
         </Text>
         <IconButton icon="close" label={t('common:action.close')} onPress={close} />
       </Row>
