@@ -43,11 +43,12 @@ test('acceptance 5: past the check hour an open shift is flagged and alerted, in
 }) => {
   const company = await foundCompany(server);
   const ana = await company.hire();
-  const phone = await deviceOf(ana);
-  await swipe(phone, 'Clock in');
-  await expect.poll(async () => (await ana.days(DATE)).length).toBe(1);
   const other = await foundCompany(server, { name: 'Borealis', timeZone: 'Asia/Tokyo' });
   const moonlighting = await other.place(ana);
+  const phone = await deviceOf(ana);
+  await phone.getByRole('button', { name: /Acme/ }).click();
+  await swipe(phone, 'Clock in');
+  await expect.poll(async () => (await ana.days(DATE)).length).toBe(1);
   await moonlighting.upload('in', `${DATE}T10:15:00+09:00`);
   await travelTo(at('23:00'));
 

@@ -34,7 +34,7 @@ function Headline({ line: { alert, sentence }, detail }: { line: AlertLine; deta
   return (
     <Row gap={12}>
       <Icon name={icon} tone={alert.read ? 'muted' : tone} />
-      <Stack grow gap={2}>
+      <Stack gap={2} style={{ flexShrink: 1, flexGrow: detail ? 1 : 0 }}>
         <Text variant={detail ? 'body' : 'small'} strong={!alert.read}>
           {sentence}
         </Text>

@@ -28,19 +28,24 @@ function Shares({ counts }: { counts: Counts }) {
 export function CountsReadout({ counts }: { counts: Counts }) {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const figures = MEMBER_STATUSES.map((status) => (
+    <Figure
+      key={status}
+      label={t(`state.${status}`)}
+      lamp={wide ? status : undefined}
+      value={counts[status]}
+      tone={counts[status] > 0 ? STATE_TONES[status] : 'muted'}
+    />
+  ));
   return (
-    <Readout gap={12} style={!wide && { paddingHorizontal: 16, paddingBottom: 16 }}>
-      <Columns minWidth={68} gap={4}>
-        {MEMBER_STATUSES.map((status) => (
-          <Figure
-            key={status}
-            label={t(`state.${status}`)}
-            lamp={wide ? status : undefined}
-            value={counts[status]}
-            tone={counts[status] > 0 ? STATE_TONES[status] : 'muted'}
-          />
-        ))}
-      </Columns>
+    <Readout gap={12}>
+      {wide ? (
+        <Columns minWidth={96}>{figures}</Columns>
+      ) : (
+        <Row wrap justify="space-between">
+          {figures}
+        </Row>
+      )}
       <Shares counts={counts} />
     </Readout>
   );

@@ -72,7 +72,7 @@ export function MemberTable({ rows, now, activeId, onOpen }: MemberTableProps) {
         </Stack>
       ),
     },
-    { title: t('lastPunch'), width: 128, mono: true, sortBy: ORDERS.lastPunch, render: since },
+    { title: t('lastPunch'), width: 136, mono: true, sortBy: ORDERS.lastPunch, render: since },
     { title: t('common:word.team'), flex: 1.6, optional: true, render: (member) => small(placeName(member)) },
     { title: t('common:word.email'), flex: 2, optional: true, render: ({ email }) => small(email) },
   ];

@@ -17,7 +17,8 @@ export function TeamHubScreen() {
   const split = useIsSplit();
   const { member } = useLocalSearchParams<{ member?: string }>();
   const { board, connection } = useTeamStatus();
-  const { now, staleSince } = useFreshness(board);
+  const { now, ...freshness } = useFreshness(board);
+  const staleSince = connection === 'connecting' ? null : freshness.staleSince;
   const [filter] = useFilter();
   const members = board.data?.members;
   const { counts, rows } = useMemo(() => filterMembers(members ?? [], filter), [members, filter]);
@@ -28,7 +29,6 @@ export function TeamHubScreen() {
 
   const list = (
     <Stack gap={16} grow={wide}>
-      <CountsReadout counts={counts} />
       <HubFilters />
       <MemberTable rows={rows} now={now} activeId={chosenId} onOpen={open} />
     </Stack>
@@ -54,6 +54,7 @@ export function TeamHubScreen() {
         {() => (
           <>
             <StaleBanner since={staleSince} />
+            <CountsReadout counts={counts} />
             {wide ? <MasterDetail master={list} detail={pane} onClose={close} /> : list}
           </>
         )}
