@@ -1,5 +1,3 @@
-export type Bell = ReturnType<typeof createBell>;
-
 /** Wakes one sleeper. A ring while nobody sleeps ends the next sleep at once. */
 export function createBell() {
   let rung = false;
