@@ -2,10 +2,10 @@ import { REVIEW_BADGE_LIMIT, REVIEW_KINDS, type ReviewKind } from '@timekeeping/
 import type { Db } from '../db/database.ts';
 import type { Waiting } from './waiting.ts';
 
-export async function countByKind(db: Db, { requests, findings }: Waiting) {
+export async function countByKind(db: Db, { requests, allFindings }: Waiting) {
   const pending = await requests.clearSelect().select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
   const open = await db
-    .selectFrom(findings.as('item'))
+    .selectFrom(allFindings.as('item'))
     .select(['kind', db.fn.countAll<number>().as('count')])
     .groupBy('kind')
     .execute();

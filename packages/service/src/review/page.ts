@@ -19,7 +19,7 @@ export async function readPage(waiting: Waiting, { kind, after }: { kind?: Revie
   const wantsRequests = amongRequests && (kind ?? 'request') === 'request';
   const requests = wantsRequests ? await requestQuery.limit(REVIEW_PAGE_SIZE + 1).execute() : [];
 
-  let findingQuery = waiting.findingsByDate
+  let findingQuery = waiting.findings
     .orderBy('f.date', 'desc')
     .orderBy('f.membershipId', 'desc')
     .orderBy('f.kind', 'desc');

@@ -8,8 +8,8 @@ import type { Db } from '../db/database.ts';
 
 export const pendingRequests = (db: Db) => selectCorrections(db).where('corrections.status', '=', 'pending');
 
-/** One row for each member, day and kind. A missing punch gives way to a request about its day, until that is decided. */
-export const openFindings = (db: Db) =>
+/** A missing punch gives way to a request about its day, until that is decided. */
+const listedFindings = (db: Db) =>
   db
     .selectFrom('open_findings as f')
     .select(['f.date', 'f.membershipId', 'f.kind'])
@@ -20,8 +20,19 @@ export const openFindings = (db: Db) =>
         .whereRef('date', '=', 'f.date')
         .where('status', '=', 'pending');
       return eb.or([eb('f.kind', '!=', 'missing_punch'), not(exists(request))]);
-    })
-    .groupBy(['f.date', 'f.membershipId', 'f.kind']);
+    });
+
+/** One row for each member, day and kind. `group by` would read every row before giving the first. */
+export const openFindings = (db: Db) =>
+  listedFindings(db).where(({ not, exists, selectFrom }) => {
+    const earlier = selectFrom('open_findings')
+      .select('punchId')
+      .whereRef('membershipId', '=', 'f.membershipId')
+      .whereRef('date', '=', 'f.date')
+      .whereRef('kind', '=', 'f.kind')
+      .whereRef('punchId', '<', 'f.punchId');
+    return not(exists(earlier));
+  });
 
 /** All that awaits one manager in a company, as queries. */
 export async function waitingFor(db: Db, viewer: Viewer, companyId: string) {
@@ -34,18 +45,20 @@ export async function waitingFor(db: Db, viewer: Viewer, companyId: string) {
     .clearSelect()
     .select('memberships.id')
     .where('memberships.id', 'not in', leftToOthers);
-  const findings = openFindings(db).where('f.membershipId', 'in', reviewed);
 
   return {
     standing,
     requests: pendingRequests(db)
       .where('corrections.companyId', '=', companyId)
       .where('corrections.membershipId', 'in', reviewed),
-    findings,
-    /** The same rows. For a whole company, the index by date finds a page without reading them all. */
-    findingsByDate: scopeOf(standing.seats).everyone
+    /** For reading a few. In a whole company, the index by date finds them without reading the rest. */
+    findings: scopeOf(standing.seats).everyone
       ? openFindings(db).where('f.companyId', '=', companyId).where('f.membershipId', 'not in', leftToOthers)
-      : findings,
+      : openFindings(db).where('f.membershipId', 'in', reviewed),
+    /** The same rows, for reading them all. */
+    allFindings: listedFindings(db)
+      .where('f.membershipId', 'in', reviewed)
+      .groupBy(['f.membershipId', 'f.date', 'f.kind']),
   };
 }
 
