@@ -64,3 +64,18 @@ test('going back passes each place once and ends on Punch', async () => {
   }
   expect(router.canGoBack()).toBe(false);
 });
+
+test('a screen that crashes says what to do, and can be tried again', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('Out of order');
+    return <Text>Mended</Text>;
+  }
+  await renderRouter({ _layout: routes._layout, index: Fragile });
+  await screen.findByText(/Your punches are safe/);
+  broken = false;
+  await press('Try again');
+  await screen.findByText('Mended');
+  log.mockRestore();
+});
