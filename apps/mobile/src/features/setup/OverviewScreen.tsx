@@ -8,7 +8,7 @@ import { SECTION_GROUPS } from './sections';
 export function OverviewScreen() {
   const { t } = useTranslation('setup');
   return (
-    <Screen title={t('title')} subtitle={useWorkspace().companyName} width="medium">
+    <Screen title={t('title')} subtitle={useWorkspace().companyName}>
       <SetupChecklist />
       {SECTION_GROUPS.map(({ group, sections }) => (
         <Section key={group} title={t(`group.${group}`)}>

@@ -14,7 +14,6 @@ export function SectionScreen({ section, ...screen }: SectionScreenProps) {
       title={t(`section.${section}.title`)}
       subtitle={split ? t(`section.${section}.summary`) : undefined}
       back={split ? undefined : '/workspace'}
-      width="medium"
       {...screen}
     />
   );

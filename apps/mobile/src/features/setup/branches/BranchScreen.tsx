@@ -22,7 +22,6 @@ export function BranchScreen() {
       title={branch?.name ?? t('section.branches.title')}
       subtitle={branch?.timeZone}
       back={LIST}
-      width="medium"
       actions={branch && <Button icon="edit" label={t('branches.edit')} onPress={() => setDialog('edit')} />}
     >
       <QueryView query={companyQuery}>

@@ -20,7 +20,6 @@ export function MembersScreen() {
     <SectionScreen
       section="members"
       scroll={false}
-      width="wide"
       actions={<Button variant="primary" icon="invite" label={t('invite.open')} onPress={() => setInviting(true)} />}
     >
       <QueryView query={companyQuery}>

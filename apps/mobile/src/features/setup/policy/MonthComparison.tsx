@@ -70,7 +70,8 @@ export function MonthComparison({ from, people }: PolicyPreview) {
       }
     >
       <Readout>
-        <Columns minWidth={120}>
+        {/* A large company's totals have too many digits to stand in pairs on a phone. */}
+        <Columns minWidth={people.length > 50 ? 160 : 120}>
           {MEASURES.map(({ key, label }) => {
             const [before, after] = [total('before', key), total('after', key)];
             return (

@@ -48,7 +48,7 @@ export function RuleField({ rule, policy, error, onChange }: RuleFieldProps) {
 
   switch (rule) {
     case 'seventhDay':
-      return <Switch label={label} hint={t('policy.field.seventhDay.on')} value={policy[rule]} onChange={onChange} />;
+      return <Switch label={label} hint={words.sentence(rule, policy)} value={policy[rule]} onChange={onChange} />;
     case 'weekStart': {
       const options = WEEKDAYS.map((value) => ({ value, label: t(`common:weekday.${value}`) }));
       return <Select label={label} options={options} value={policy[rule]} onChange={onChange} />;
