@@ -6,6 +6,8 @@ import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { filesOf, openStore } from './database/open.ts';
 import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
+import { createWebhooks } from './erp/webhooks.ts';
+import { createAddressGuard } from './outbound/guard.ts';
 import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
 import { loadSecretKey } from './platform/secret-key.ts';
 import { startTaskRunner } from './platform/task-runner.ts';
@@ -21,6 +23,7 @@ export interface InstallationOptions {
 export interface Installation extends Service {
   credentials: ServerCredentials;
   backups: AutomaticBackups;
+  webhooks: ReturnType<typeof createWebhooks>;
   close(): Promise<void>;
 }
 
@@ -48,6 +51,7 @@ export async function openInstallation({
     store,
     credentials: createCredentials(secretKey),
     vault: createVault(secretKey),
+    webhooks: createWebhooks(createAddressGuard(settings.allowPrivateTargets)),
     events: sharedEvents ?? events,
     files: filesOf(location, store.db),
     runTask: tasks.runTask,

@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import { JOBS } from '@timekeeping/service';
+import { createErpSender, JOBS } from '@timekeeping/service';
 import { createHttpApp } from './http/app.ts';
 import { type InstallationOptions, openInstallation } from './installation.ts';
 import { startJobs } from './jobs.ts';
@@ -39,6 +39,8 @@ export async function startServer({ host, port, ...options }: ServerOptions) {
     service.settings.publicUrl = settings.publicUrl ?? url;
     stops.push(startJobs(service, JOBS, log));
     stops.push(service.backups.stop, startJobs(service, service.backups.jobs, log));
+    const erp = createErpSender(service, (err) => log.error({ err }, 'Sending to an ERP failed, and will go on'));
+    stops.push(erp.stop, async () => service.webhooks.stop(), startJobs(service, erp.jobs, log));
     return { url, service, close };
   } catch (error) {
     await close();

@@ -3,6 +3,7 @@ import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
 import { corrections } from './corrections.ts';
+import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { invites, members } from './members.ts';
@@ -21,6 +22,7 @@ export * from './calculate.ts';
 export * from './companies.ts';
 export * from './corrections.ts';
 export * from './days.ts';
+export * from './erp.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './members.ts';
@@ -57,6 +59,7 @@ export const contract = {
   alerts,
   periods,
   exports: exportFiles,
+  erp,
   operator,
 };
 

@@ -10,6 +10,8 @@ export { createPostgresStore } from './db/postgres-store.ts';
 export { type SqliteConnection, sqliteDialect } from './db/sqlite-dialect.ts';
 export { createSqliteStore } from './db/sqlite-store.ts';
 export type { Store } from './db/store.ts';
+export type { Attempt, Webhooks } from './erp/port.ts';
+export { createErpSender } from './erp/sender.ts';
 export { createEventBus, type EventBus, type ServiceEvent } from './events.ts';
 export { JOBS, type Job } from './jobs.ts';
 export { type Member, selectMembers } from './members/member.ts';

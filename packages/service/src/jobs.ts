@@ -1,6 +1,7 @@
 import { MINUTE } from '@timekeeping/rules';
 import { forgetExpiredCredentials } from './accounts/housekeeping.ts';
 import { catchUpDays } from './days/catch-up.ts';
+import { forgetSentRecords } from './erp/log.ts';
 import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
 import type { Service } from './ports.ts';
 
@@ -13,6 +14,7 @@ export interface Job {
 export const JOBS = {
   days: { everyMs: 1000, run: catchUpDays },
   exports: { everyMs: 5000, run: runQueuedExports },
+  sentErpRecords: { everyMs: 10 * MINUTE, run: forgetSentRecords },
   oldExports: { everyMs: 10 * MINUTE, run: forgetOldExports },
   expiredCredentials: { everyMs: 10 * MINUTE, run: forgetExpiredCredentials },
 } satisfies Record<string, Job>;

@@ -1,6 +1,7 @@
 import { problem } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import type { Store } from './db/store.ts';
+import type { Webhooks } from './erp/port.ts';
 import type { EventBus } from './events.ts';
 import type { Host } from './operator/host.ts';
 import type { TaskRunner } from './tasks.ts';
@@ -37,6 +38,7 @@ export interface Service {
   credentials: Credentials;
   files: Files;
   vault?: Vault;
+  webhooks?: Webhooks;
   runTask: TaskRunner;
   host?: Host;
   now(): Instant;

@@ -8,6 +8,7 @@ import { companies } from './companies/operations.ts';
 import { sites } from './companies/sites.ts';
 import { teams } from './companies/teams.ts';
 import { corrections } from './corrections/operations.ts';
+import { erp } from './erp/operations.ts';
 import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { invites } from './members/invites.ts';
@@ -42,5 +43,6 @@ export const router = implement(contract).$context<RequestContext>().router({
   alerts,
   periods,
   exports: exportFiles,
+  erp,
   operator,
 });

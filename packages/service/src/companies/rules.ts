@@ -1,6 +1,7 @@
 import type { BranchRules, Period } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import { connectionOf } from '../erp/connection.ts';
 import { locksOf } from '../periods/locks.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 import type { Tx } from '../write.ts';
@@ -15,6 +16,7 @@ export interface Branch extends BranchRules {
 export interface CompanyRules extends ReadonlyMap<string, Branch> {
   get(branchId: string): Branch;
   locks: Period[];
+  hasErp: boolean;
 }
 
 const MAX_CACHED = 1000;
@@ -36,7 +38,8 @@ async function readRules(db: Db, companyId: string): Promise<CompanyRules> {
   }
   for (const site of sites) rules.get(site.branchId)?.fences.push(site);
   const locks = (await locksOf(db, companyId)).map(({ from, to }) => ({ from, to }));
-  return Object.assign(rules, { locks }) as CompanyRules;
+  const hasErp = (await connectionOf(db, companyId)) !== undefined;
+  return Object.assign(rules, { hasErp, locks }) as CompanyRules;
 }
 
 export async function companyRules(db: Db, companyId: string): Promise<CompanyRules> {
@@ -52,7 +55,7 @@ export async function companyRules(db: Db, companyId: string): Promise<CompanyRu
 export const branchRulesOf = async (db: Db, { companyId, branchId }: { companyId: string; branchId: string }) =>
   (await companyRules(db, companyId)).get(branchId);
 
-/** Call it after any change to a company's branches, sites, policies or locks. */
+/** Call it after any change to a company's branches, sites, policies, locks or ERP. */
 export async function rulesChanged(tx: Tx, companyId: string): Promise<void> {
   await tx.db.updateTable('companies').set({ rulesVersion: tx.newId() }).where('id', '=', companyId).execute();
 }

@@ -1,6 +1,7 @@
 import { type Day, derive, type Instant } from '@timekeeping/rules';
 import { alertOnFlags } from '../alerts/flags.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
+import { queueForErp } from '../erp/queue.ts';
 import type { Tx } from '../write.ts';
 import { storeDays } from './store-days.ts';
 import { storeFindings } from './store-findings.ts';
@@ -29,10 +30,12 @@ export async function rederive(tx: Tx, { companyId, personId }: PersonKey, chang
   const { days: derived, status, nextChangeAt } = derive(timesheet);
   const days = derived.filter(({ date }) => date >= timesheet.fromDate);
 
-  for (const change of await storeDays(tx, person, timesheet, days)) {
+  const changes = await storeDays(tx, person, timesheet, days);
+  for (const change of changes) {
     await storeFindings(tx, change);
     await alertOnFlags(tx, change);
   }
+  if (timesheet.rulebook.hasErp) await queueForErp(tx, person, changes);
   await storeStatuses(tx, person, timesheet, days, status);
 
   if (nextChangeAt !== (timesheet.seats[0]?.dueAt ?? null)) {

@@ -5,6 +5,7 @@ import type { AuditTables } from '../audit/tables.ts';
 import type { CompanyTables } from '../companies/tables.ts';
 import type { CorrectionTables } from '../corrections/tables.ts';
 import type { DayTables } from '../days/tables.ts';
+import type { ErpTables } from '../erp/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
 import type { OperatorTables } from '../operator/tables.ts';
@@ -20,6 +21,7 @@ export interface Database
     CompanyTables,
     CorrectionTables,
     DayTables,
+    ErpTables,
     ExportTables,
     MemberTables,
     OperatorTables,

@@ -4,6 +4,7 @@ import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
+import { createErpTables } from './erp.ts';
 import { createFileTables } from './files.ts';
 import { createMemberTables } from './members.ts';
 import { createOutputTables } from './outputs.ts';
@@ -21,6 +22,7 @@ const STEPS = [
   createPeriodTables,
   createCalendarTables,
   createBackupTables,
+  createErpTables,
 ];
 
 export const initial: Migration = {
