@@ -67,15 +67,13 @@ test('going back passes each place once and ends on Punch', async () => {
 
 test('a screen that crashes says what to do, and can be tried again', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  let broken = true;
-  function Fragile() {
-    if (broken) throw new Error('Out of order');
-    return <Text>Mended</Text>;
-  }
-  await renderRouter({ _layout: routes._layout, index: Fragile });
+  const index = jest.fn(() => {
+    throw new Error('Out of order');
+  });
+  await renderRouter({ _layout: routes._layout, index });
   await screen.findByText(/Your punches are safe/);
-  broken = false;
+  index.mockImplementation(page('mended'));
   await press('Try again');
-  await screen.findByText('Mended');
+  await screen.findByText('The mended page');
   log.mockRestore();
 });
