@@ -6,7 +6,6 @@ import { keptOffline } from './offline-cache';
 import { queryClient } from './query-client';
 
 export type DayRecord = Outputs['history']['day'];
-export type RecordPunch = DayRecord['punches'][number];
 export type Correction = DayRecord['corrections'][number];
 
 export interface DayKey {
