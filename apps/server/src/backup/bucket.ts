@@ -73,7 +73,9 @@ function latestOf(names: string[], url: string): string {
 /** The named backup in the bucket, or else the latest. */
 export async function bucketOrigin(settings: BucketSettings, wanted: string | undefined): Promise<Origin> {
   const bucket = openBucket(settings);
-  const name = wanted ?? latestOf([...(await bucket.list()).keys()], settings.url);
+  const names = [...(await bucket.list()).keys()];
+  const name = wanted ?? latestOf(names, settings.url);
+  if (!names.includes(name)) throw new Error(`The bucket ${settings.url} holds no ${name}.`);
   return {
     name,
     async fetch(scratch) {

@@ -36,7 +36,7 @@ export function BackupCard({ backups: { target, place, underWay, nextAt, lastGoo
         <Badge label={t(`state.${state}`)} {...BADGES[state]} />
       </Row>
       {failure && <Banner kind="error" title={t('failedAt', { time: when(failure.at) })} message={failure.message} />}
-      <Columns>
+      <Columns minWidth={240}>
         <Figure
           label={t('lastGood')}
           value={lastGood ? format.ago(Date.parse(lastGood.at), now) : t('noneYet')}
