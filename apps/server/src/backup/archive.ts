@@ -15,7 +15,7 @@ const KEY = 'secret.key';
 const DATABASES = { sqlite: 'timekeeping.db', postgres: 'timekeeping.pgdump' };
 const MAX_TEXT_BYTES = 64 * 1024;
 const PRIVATE = 0o600;
-/** Level 6 takes over twice as long, for a file that is a tenth smaller. */
+/** Level 6 takes over twice as long, for a file that is 15% smaller. */
 const GZIP = { level: 1, chunkSize: 256 * 1024 };
 
 export async function sha256Of(bytes: Bytes): Promise<string> {

@@ -2,7 +2,7 @@ import type { BackupTarget } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import type { Json } from '../db/columns.ts';
 
-export interface GoodBackup {
+interface GoodBackup {
   at: Instant;
   bytes: number;
   name: string;
