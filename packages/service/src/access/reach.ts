@@ -36,9 +36,9 @@ export async function reachMember(db: Db, viewer: Viewer, membershipId: string, 
  */
 export function membersInScope(db: Db, { companyId, personId, seats }: Standing, atLeast?: Role) {
   const { everyone, teamIds, departmentIds } = scopeOf(seats, atLeast);
-  const members = selectMembers(db).where('memberships.companyId', '=', companyId);
-  if (everyone) return members;
-  return members.where(({ eb, or, selectFrom }) => {
+  if (everyone) return selectMembers(db).where('memberships.companyId', '=', companyId);
+  // These ids are all the company's own. Naming it too would make SQLite walk the whole company.
+  return selectMembers(db).where(({ eb, or, selectFrom }) => {
     const departmentTeams = selectFrom('teams as t').select('t.id').where('t.departmentId', 'in', departmentIds);
     return or([
       eb('memberships.personId', '=', personId),

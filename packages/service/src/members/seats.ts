@@ -45,6 +45,12 @@ export async function unseat(tx: Tx, by: Actor, member: Member): Promise<void> {
     .set({ status: 'removed', ...(member.status === 'active' && { removedAt: tx.now }) })
     .where('id', '=', membershipId)
     .execute();
+  const stillActive = tx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ personId, status: 'active' }));
+  if (!(await stillActive.executeTakeFirst()))
+    await tx.db.deleteFrom('calendar_links').where('personId', '=', personId).execute();
   await audit(tx, { by, action: 'member.removed', subjectId: membershipId, personId });
   tx.emit({ type: 'roster', companyId });
 }

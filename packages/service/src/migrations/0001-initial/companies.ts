@@ -44,6 +44,7 @@ export async function createCompanyTables(schema: Schema) {
     .addColumn('fields', 'text', required)
     .execute();
 
+  await index(schema, 'teams', 'departmentId').execute();
   for (const table of ['branches', 'sites', 'departments', 'teams', 'policy_changes']) {
     await index(schema, table, 'companyId').execute();
   }

@@ -28,7 +28,7 @@ export async function createDayTables(schema: Schema) {
     .addColumn('punchId', 'text', refersTo('punches'))
     .addPrimaryKeyConstraint('open_findings_key', ['membershipId', 'date', 'kind', 'punchId'])
     .execute();
-  await index(schema, 'open_findings', 'companyId', 'date').execute();
+  await index(schema, 'open_findings', 'companyId', 'date', 'membershipId', 'kind').execute();
 
   await companyTable(schema, 'statuses')
     .addColumn('membershipId', 'text', (column) => refersTo('memberships')(column).primaryKey())
