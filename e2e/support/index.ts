@@ -42,11 +42,15 @@ export async function swipe(page: Page, name: string) {
   await page.mouse.up();
 }
 
+/** Looks again for a while, since a dialog or a toast that is fading has no fixed contrast. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`),
-  ).toEqual([]);
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const found = violations.map(
+      ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`,
+    );
+    expect(found).toEqual([]);
+  }).toPass({ timeout: 20_000 });
 }
 
 export const test = base.extend<Fixtures>({

@@ -1,21 +1,12 @@
 import { Slot, usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
-import { useWorkspace } from '@/data/me';
 import { useTranslation } from '@/i18n';
-import { EmptyState, Row, Screen, Stack, Text, useIsSplit, useTheme } from '@/ui';
+import { Row, Stack, Text, useIsSplit, useTheme } from '@/ui';
 import { NavLink } from '@/ui/shell/NavLink';
 import { SECTION_GROUPS } from './sections';
 
 export function SetupLayout() {
-  const { t } = useTranslation('setup');
   const split = useIsSplit();
-  if (useWorkspace().companyRole !== 'admin') {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon="lock" title={t('adminsOnly.title')} message={t('adminsOnly.message')} />
-      </Screen>
-    );
-  }
   return (
     <Row grow gap={0} align="stretch">
       {split && <SectionList />}

@@ -1,3 +1,5 @@
+import { foldForSearch } from '@timekeeping/contract';
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -7,19 +9,13 @@ export interface Option<Value> {
   keywords?: string;
 }
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** Finds the options that hold every word typed, whatever the case and accents. */
 export function searchOptions<Value>(options: readonly Option<Value>[]) {
   let texts: string[] | undefined;
   return (search: string): readonly Option<Value>[] => {
-    const words = fold(search).split(/\s+/).filter(Boolean);
+    const words = foldForSearch(search).split(/\s+/).filter(Boolean);
     if (words.length === 0) return options;
-    texts ??= options.map(({ label, detail, keywords }) => fold([label, detail, keywords].join(' ')));
+    texts ??= options.map(({ label, detail, keywords }) => foldForSearch([label, detail, keywords].join(' ')));
     return options.filter((_, index) => words.every((word) => texts?.[index]?.includes(word)));
   };
 }
