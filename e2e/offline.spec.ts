@@ -72,9 +72,12 @@ test('a lost reply and a second tab still make one punch each, and a reload keep
   await expectState(other, 'Off');
 
   await page.context().route(UPLOAD, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.bringToFront();
   await swipe(page, 'Clock in');
   await expectState(other, 'On shift');
+  await other.bringToFront();
   await swipe(other, 'Start break');
+  await page.bringToFront();
   await expectState(page, 'On break');
   await expect(lastPunch(page)).toContainText(/Start break.*Synced/);
   expect(await punchesOf(ana)).toMatchObject([{ type: 'in' }, { type: 'break_start' }]);

@@ -47,7 +47,7 @@ test('acceptance 2: a break pauses the timer, on a new device that picked up the
   await expectState(page, 'On break');
   await expect.poll(() => tracks(page)).toEqual(['End break']);
   const stopped = await page.getByRole('timer').textContent();
-  await expect(lastPunch(page)).toContainText('Synced');
+  await expect(lastPunch(page)).toContainText(/Start break.*Synced/);
   await travelTo(Date.parse((await punchesOf(ana))[1].deviceTime) + 2 * 60_000);
   await expect(page.getByRole('timer')).toHaveText(stopped);
 
@@ -64,7 +64,7 @@ test('acceptance 3: denied location blocks Clock in, but a running shift can end
   const page = await deviceOf(ana, { ...SMALL_PHONE, permissions: [] });
   await expect(page.getByText(/You can still end this shift/)).toBeVisible();
   await swipe(page, 'Clock out');
-  await expect(lastPunch(page)).toContainText('Synced');
+  await expect(lastPunch(page)).toContainText(/Clock out.*Synced/);
   expect((await ana.day('2026-03-02')).flags).toContain('no_location');
 
   await expect(page.getByText(/Clocking in needs your location/)).toBeVisible();
