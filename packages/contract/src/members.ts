@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { problems } from './problem.ts';
 import { openRoute, route } from './route.ts';
-import { Done, Email, Id, InCompany, InstantOut, Name, OfMembership, Role, Secret } from './values.ts';
+import { Done, Email, Id, InCompany, InstantOut, Name, OfMembership, Role, Secret, text } from './values.ts';
 
 export const memberProblem = problems({
   INVITE_FOR_SOMEONE_ELSE: [403, 'This invitation is for another account. Sign in with that one.'],
   ALREADY_MEMBER: [409, 'This person is already a member of that branch.'],
   ALREADY_IN_COMPANY: [409, 'You are in this company under another address. Ask your admin to invite that one.'],
+  EMPLOYEE_NUMBER_TAKEN: [409, 'Someone else in this company, present or former, has that employee number.'],
   LAST_ADMIN: [409, 'A company needs an admin. Make someone else an admin first.'],
   MEMBER_REMOVED: [409, 'This member has been removed. Invite them again first.'],
 });
@@ -22,7 +23,22 @@ export const NewInvite = v.object({
   name: v.optional(Name),
 });
 
-export const MemberChange = v.partial(v.object({ name: Name, role: Role, branchId: Id, teamId: v.nullable(Id) }));
+/** An employee number or a payroll id. It is text, so leading zeros stay, and a blank clears it. */
+export const PersonNumber = v.pipe(
+  v.nullable(text(40)),
+  v.transform((number) => number || null),
+);
+
+export const MemberChange = v.partial(
+  v.object({
+    name: Name,
+    role: Role,
+    branchId: Id,
+    teamId: v.nullable(Id),
+    employeeNumber: PersonNumber,
+    payrollId: PersonNumber,
+  }),
+);
 
 export const Member = v.object({
   membershipId: v.string(),
@@ -34,6 +50,9 @@ export const Member = v.object({
   role: Role,
   status: v.picklist(MEMBERSHIP_STATUSES),
 });
+
+/** Both are null unless an admin asks. */
+const numbers = { employeeNumber: v.nullable(v.string()), payrollId: v.nullable(v.string()) };
 
 export const invites = {
   create: route('POST', '/companies/{companyId}/invites', 'Invite someone; inviting again replaces the earlier link')
@@ -60,8 +79,8 @@ export const invites = {
 export const members = {
   list: route('GET', '/companies/{companyId}/members', 'The members in scope, invited and removed ones too')
     .input(v.object({ ...InCompany, branchId: v.optional(Id) }))
-    .output(v.object({ members: v.array(Member) })),
-  update: route('PATCH', '/memberships/{membershipId}', 'Rename a member, change their role, or move them')
+    .output(v.object({ members: v.array(v.object({ ...Member.entries, ...numbers })) })),
+  update: route('PATCH', '/memberships/{membershipId}', 'Rename or number a member, change their role, or move them')
     .input(v.object({ ...OfMembership, ...MemberChange.entries }))
     // A move to another branch gives a new id: the history stays with the branch where it was worked.
     .output(v.object({ membershipId: v.string() })),

@@ -5,6 +5,7 @@ import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
+import { setNumbers } from './numbers.ts';
 import { setIdentity } from './people.ts';
 import { refuseIfNoAdminLeft, refuseIfSeated, seatPerson, unseat } from './seats.ts';
 
@@ -17,9 +18,12 @@ async function lockForAdmin(tx: Tx, viewer: Viewer, membershipId: string): Promi
 
 export const members = {
   list: signedIn.members.list.handler(async ({ input, context: { db, viewer } }) => {
-    let query = membersInScope(db, standingIn(viewer, input.companyId, 'team_lead'));
+    const standing = standingIn(viewer, input.companyId, 'team_lead');
+    let query = membersInScope(db, standing).select(['people.employeeNumber', 'people.payrollId']);
     if (input.branchId) query = query.where('memberships.branchId', '=', input.branchId);
-    return { members: await query.orderBy('people.searchKey').execute() };
+    const rows = await query.orderBy('people.searchKey').execute();
+    if (standing.role === 'admin') return { members: rows };
+    return { members: rows.map((row) => ({ ...row, employeeNumber: null, payrollId: null })) };
   }),
 
   update: signedIn.members.update.handler(({ input, context: { service, viewer } }) =>
@@ -31,6 +35,7 @@ export const members = {
         await setIdentity(tx, personId, { name: input.name, email: member.email });
         await audit(tx, { by: standing, action: 'person.renamed', subjectId: personId, personId });
       }
+      await setNumbers(tx, standing, personId, input);
 
       const { branchId = member.branchId, role = member.role } = input;
       const moved = branchId !== member.branchId;

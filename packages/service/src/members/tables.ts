@@ -11,6 +11,10 @@ export interface MemberTables {
     email: string | null;
     /** Name and e-mail without case or accents, for searching and sorting. */
     searchKey: string;
+    /** The company's own number for the person, unique within it. */
+    employeeNumber: string | null;
+    /** The person's key at the payroll provider. */
+    payrollId: string | null;
   };
   /** A person's place at one branch. */
   memberships: {

@@ -7,6 +7,9 @@ export async function createMemberTables(schema: Schema) {
     .addColumn('name', 'text', required)
     .addColumn('email', 'text')
     .addColumn('searchKey', 'text', required)
+    .addColumn('employeeNumber', 'text')
+    .addColumn('payrollId', 'text')
+    .addUniqueConstraint('one_person_per_number', ['companyId', 'employeeNumber'])
     .addUniqueConstraint('one_person_per_account', ['userId', 'companyId'])
     .addUniqueConstraint('one_person_per_email', ['companyId', 'email'])
     .execute();
