@@ -1,10 +1,11 @@
 // biome-ignore-all assist/source/organizeImports: the stand-ins have to be in place before the app's modules load
-import { renderSignedIn } from './support';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { answerWith, renderSignedIn } from './support';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PunchScreen } from '@/features/punch/PunchScreen';
+import { syncNow } from '@/sync';
 
 const renderPunch = () =>
   renderSignedIn(
@@ -39,7 +40,7 @@ test('the location is explained before the system asks for it', async () => {
   );
 });
 
-test('with no server in reach, Clock in starts the shift and shows a pending punch', async () => {
+test('with no server in reach, Clock in starts the shift and its punch is sent later', async () => {
   await renderPunch();
   const track = await screen.findByRole('button', { name: 'Clock in' });
   await waitFor(() => expect(track).toBeEnabled());
@@ -48,4 +49,8 @@ test('with no server in reach, Clock in starts the shift and shows a pending pun
   for (const text of ['On shift', 'Pending', /^00:00:\d\d$/]) expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Clock out' })).toBeEnabled();
   expect(screen.queryByRole('button', { name: 'Clock in' })).toBeNull();
+
+  answerWith({ '/punches': ({ punches: [{ id }] }) => ({ dataEpoch: '1', results: [{ id, state: 'counted' }] }) });
+  await act(syncNow);
+  expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
