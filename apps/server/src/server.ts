@@ -1,9 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import { createErpSender, JOBS } from '@timekeeping/service';
+import { createErpSender, JOBS, notificationJobs } from '@timekeeping/service';
 import { createHttpApp } from './http/app.ts';
 import { type InstallationOptions, openInstallation } from './installation.ts';
 import { startJobs } from './jobs.ts';
 import { createLog } from './log.ts';
+import { connectCouriers } from './notifications/couriers.ts';
 
 export interface ServerOptions extends InstallationOptions {
   host: string;
@@ -31,6 +32,7 @@ export async function startServer({ host, port, ...options }: ServerOptions) {
   }
 
   try {
+    stops.push(connectCouriers(service, settings));
     if (settings.metrics) stops.push(await (await import('./metrics.ts')).serveMetrics(service, settings.metrics));
     const app = await createHttpApp(service, settings, log);
     stops.push(() => app.close());
@@ -41,6 +43,7 @@ export async function startServer({ host, port, ...options }: ServerOptions) {
     stops.push(service.backups.stop, startJobs(service, service.backups.jobs, log));
     const erp = createErpSender(service, (err) => log.error({ err }, 'Sending to an ERP failed, and will go on'));
     stops.push(erp.stop, async () => service.webhooks.stop(), startJobs(service, erp.jobs, log));
+    stops.push(startJobs(service, notificationJobs(service.couriers), log));
     return { url, service, close };
   } catch (error) {
     await close();

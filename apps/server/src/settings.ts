@@ -1,6 +1,7 @@
 import { describeIssue, wholeNumber } from '@timekeeping/contract';
 import * as v from 'valibot';
 import { readBackupSettings } from './backup/settings.ts';
+import { readNotificationSettings } from './notifications/settings.ts';
 
 const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
 
@@ -47,5 +48,6 @@ export function readSettings(environment: Record<string, string | undefined>) {
     trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
     logLevel: env.TIMEKEEPING_LOG_LEVEL,
     backup: readBackupSettings(given),
+    notifications: readNotificationSettings(given),
   };
 }

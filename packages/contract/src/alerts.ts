@@ -12,6 +12,10 @@ export const ALERT_KINDS = [
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+/** The page of the app that an alert leads to. */
+export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) =>
+  kind === 'password_reset' ? '/settings' : `/record/${membershipId}/${date}`;
+
 export const ALERTS_PER_PAGE = 200;
 
 const Alert = v.object({

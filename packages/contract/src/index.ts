@@ -7,6 +7,7 @@ import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { invites, members } from './members.ts';
+import { notifications } from './notifications.ts';
 import { operator } from './operator.ts';
 import { periods } from './periods.ts';
 import { policies } from './policies.ts';
@@ -26,6 +27,7 @@ export * from './erp.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './members.ts';
+export * from './notifications.ts';
 export * from './operator.ts';
 export * from './periods.ts';
 export * from './policies.ts';
@@ -57,6 +59,7 @@ export const contract = {
   schedules,
   status,
   alerts,
+  notifications,
   periods,
   exports: exportFiles,
   erp,

@@ -57,7 +57,16 @@ const numbers = { employeeNumber: v.nullable(v.string()), payrollId: v.nullable(
 export const invites = {
   create: route('POST', '/companies/{companyId}/invites', 'Invite someone; inviting again replaces the earlier link')
     .input(v.object({ ...InCompany, ...NewInvite.entries }))
-    .output(v.object({ membershipId: v.string(), inviteToken: v.string(), url: v.string(), expiresAt: InstantOut })),
+    .output(
+      v.object({
+        membershipId: v.string(),
+        inviteToken: v.string(),
+        url: v.string(),
+        expiresAt: InstantOut,
+        /** The link also goes out by e-mail. */
+        mailed: v.boolean(),
+      }),
+    ),
   // A POST keeps the token out of proxies' logs.
   preview: openRoute('POST', '/invites/preview', 'What an invitation is for')
     .input(v.object({ inviteToken: Secret }))

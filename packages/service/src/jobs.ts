@@ -3,6 +3,7 @@ import { forgetExpiredCredentials } from './accounts/housekeeping.ts';
 import { catchUpDays } from './days/catch-up.ts';
 import { forgetSentRecords } from './erp/log.ts';
 import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
+import { forgetOldNotifications } from './notifications/jobs.ts';
 import type { Service } from './ports.ts';
 
 export interface Job {
@@ -17,4 +18,5 @@ export const JOBS = {
   sentErpRecords: { everyMs: 10 * MINUTE, run: forgetSentRecords },
   oldExports: { everyMs: 10 * MINUTE, run: forgetOldExports },
   expiredCredentials: { everyMs: 10 * MINUTE, run: forgetExpiredCredentials },
+  oldNotifications: { everyMs: 10 * MINUTE, run: forgetOldNotifications },
 } satisfies Record<string, Job>;

@@ -3,6 +3,7 @@ import type { Instant } from '@timekeeping/rules';
 import type { Store } from './db/store.ts';
 import type { Webhooks } from './erp/port.ts';
 import type { EventBus } from './events.ts';
+import type { Couriers } from './notifications/couriers.ts';
 import type { Host } from './operator/host.ts';
 import type { TaskRunner } from './tasks.ts';
 
@@ -41,6 +42,7 @@ export interface Service {
   webhooks?: Webhooks;
   runTask: TaskRunner;
   host?: Host;
+  couriers?: Couriers;
   now(): Instant;
   /** Unique, and increasing with time. */
   newId(): string;

@@ -13,6 +13,7 @@ import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
+import { notifications } from './notifications/operations.ts';
 import { operator } from './operator/operations.ts';
 import { periods } from './periods/operations.ts';
 import { policies } from './policies/operations.ts';
@@ -41,6 +42,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   schedules,
   status,
   alerts,
+  notifications,
   periods,
   exports: exportFiles,
   erp,

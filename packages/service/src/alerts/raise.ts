@@ -8,7 +8,7 @@ type Cause = Pick<Row, 'kind' | 'date'> & { subjectId?: string };
 
 const IDENTITY = ['membershipId', 'date', 'kind', 'subjectId', 'recipientId'] as const;
 
-const upsertAlert = prepared((db, row: Omit<Row, 'readAt' | 'resolvedAt'>) =>
+const upsertAlert = prepared((db, row: Omit<Row, 'readAt' | 'resolvedAt' | 'announcedAt'>) =>
   db
     .insertInto('alerts')
     .values(columnsOf(row, 'id', 'companyId', 'createdAt', ...IDENTITY))

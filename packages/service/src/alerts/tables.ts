@@ -16,5 +16,7 @@ export interface AlertTables {
     createdAt: Instant;
     readAt: Instant | null;
     resolvedAt: Instant | null;
+    /** When it was handed to the notification channels. */
+    announcedAt: Instant | null;
   };
 }

@@ -8,6 +8,7 @@ import type { DayTables } from '../days/tables.ts';
 import type { ErpTables } from '../erp/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
+import type { NotificationTables } from '../notifications/tables.ts';
 import type { OperatorTables } from '../operator/tables.ts';
 import type { PeriodTables } from '../periods/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
@@ -24,6 +25,7 @@ export interface Database
     ErpTables,
     ExportTables,
     MemberTables,
+    NotificationTables,
     OperatorTables,
     PeriodTables,
     PunchTables,

@@ -3,6 +3,7 @@ import { DAY, type Instant } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { linkTo } from '../accounts/links.ts';
 import type { Db } from '../db/database.ts';
+import { queueLetter } from '../notifications/letters.ts';
 import { open, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
 import { selectMembers } from './member.ts';
@@ -76,7 +77,19 @@ export const invites = {
         .values({ membershipId, companyId, ...link })
         .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(link))
         .execute();
-      return { membershipId, inviteToken, url: linkTo(service, 'invite', inviteToken), expiresAt: link.expiresAt };
+      const mailed = await queueLetter(service, tx, {
+        kind: 'invitation',
+        email,
+        inviteToken,
+        inviterId: viewer.userId,
+      });
+      return {
+        membershipId,
+        inviteToken,
+        url: linkTo(service, 'invite', inviteToken),
+        expiresAt: link.expiresAt,
+        mailed,
+      };
     });
   }),
 

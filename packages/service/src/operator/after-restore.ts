@@ -7,6 +7,8 @@ export const resetAfterRestore = (store: Store): Promise<void> =>
     await db.deleteFrom('server_state').where('name', '=', 'dataEpoch').execute();
     // A one-time link may have been used since.
     await db.deleteFrom('account_links').execute();
+    // A phone may have changed hands since, and what waited has been sent. Apps register again when they start.
+    for (const table of ['push_devices', 'notifications', 'letters'] as const) await db.deleteFrom(table).execute();
     // Their files are not in a backup. Made again now, they would lack the punches that devices have yet to send.
     await db.deleteFrom('exports').execute();
     await db.deleteFrom('backup_targets').execute();

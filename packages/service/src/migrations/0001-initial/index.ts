@@ -7,6 +7,7 @@ import { createDayTables } from './days.ts';
 import { createErpTables } from './erp.ts';
 import { createFileTables } from './files.ts';
 import { createMemberTables } from './members.ts';
+import { createNotificationTables } from './notifications.ts';
 import { createOutputTables } from './outputs.ts';
 import { createPeriodTables } from './periods.ts';
 import { createRecordTables } from './records.ts';
@@ -23,6 +24,7 @@ const STEPS = [
   createCalendarTables,
   createBackupTables,
   createErpTables,
+  createNotificationTables,
 ];
 
 export const initial: Migration = {

@@ -1,0 +1,33 @@
+import type { AlertKind } from '@timekeeping/contract';
+
+export const en = {
+  /** An alert about its reader. */
+  own: {
+    late: 'You clocked in late',
+    missing_punch: 'You have a missing punch',
+    no_show: 'You did not clock in for a shift',
+    correction_requested: 'You asked for a correction',
+    correction_decided: 'A correction to your record was decided',
+    password_reset: 'An admin made a link to reset your password',
+  } satisfies Record<AlertKind, string>,
+  other: {
+    late: '{name} clocked in late',
+    missing_punch: '{name} has a missing punch',
+    no_show: '{name} did not clock in for a shift',
+    correction_requested: '{name} asks for a correction',
+    correction_decided: 'A correction for {name} was decided',
+    password_reset: 'A link was made to reset the password of {name}',
+  } satisfies Record<AlertKind, string>,
+  /** `count` is 2 or more. */
+  several: '{count} new alerts',
+  allAlerts: 'See all your alerts:',
+  chooseAlerts: 'Choose which alerts you get by e-mail:',
+  invitation: {
+    title: 'Join {company} to record your working time',
+    body: '{name} invites you to {company} on Timekeeping. Open this link to join:\n\n{url}\n\nThe link is yours alone. It works once, for 14 days.',
+  },
+  reset: {
+    title: 'Set a new password for Timekeeping',
+    body: 'Open this link to set a new password:\n\n{url}\n\nIt works once, for an hour. If you did not ask for it, ignore this message: your password stays as it is.',
+  },
+};
