@@ -1,4 +1,5 @@
 // Usage: node scripts/build/server.js OUTPUT_FOLDER
+import { copyFileSync } from 'node:fs';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { root } from '../checkout/project.js';
@@ -22,3 +23,5 @@ await build({
   // esbuild has printed what is wrong.
   process.exitCode = 1;
 });
+
+copyFileSync(new URL(import.meta.resolve('rapidoc')), `${process.argv[2]}/docs-viewer.js`);

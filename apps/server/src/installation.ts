@@ -54,6 +54,7 @@ export async function openInstallation({
     webhooks: createWebhooks(createAddressGuard(settings.allowPrivateTargets)),
     events: sharedEvents ?? events,
     files: filesOf(location, store.db),
+    sso: settings.sso && (await import('./sso/provider.ts')).createIdentityProvider(settings.sso),
     runTask: tasks.runTask,
     backups,
     host: backups.host,

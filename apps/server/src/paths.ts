@@ -10,4 +10,9 @@ export const backupProcessUrl: URL = new URL(`./backup-process.${isSource ? 'ts'
 
 export const webRoot: string = fileURLToPath(new URL(isSource ? '../../../dist/web' : '../web', import.meta.url));
 
+export const docsViewerUrl: URL = new URL(
+  isSource ? import.meta.resolve('rapidoc') : './docs-viewer.js',
+  import.meta.url,
+);
+
 export const version: string = manifest.version;

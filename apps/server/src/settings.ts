@@ -2,6 +2,7 @@ import { describeIssue, wholeNumber } from '@timekeeping/contract';
 import * as v from 'valibot';
 import { readBackupSettings } from './backup/settings.ts';
 import { readNotificationSettings } from './notifications/settings.ts';
+import { readSsoSettings } from './sso/settings.ts';
 
 const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
 
@@ -48,6 +49,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
     logLevel: env.TIMEKEEPING_LOG_LEVEL,
     backup: readBackupSettings(given),
+    sso: readSsoSettings(given),
     notifications: readNotificationSettings(given),
   };
 }

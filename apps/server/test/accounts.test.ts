@@ -21,7 +21,7 @@ describe('a fresh server', () => {
   it('gives one account to the first-run link, and the rest to invitations', async () => {
     const closed = await startTestServer({ env: { TIMEKEEPING_SIGN_UP: '' } });
     onTestFinished(closed.close);
-    expect(await closed.anonymous.api.accounts.server()).toEqual({ firstRun: true, signUpOpen: false });
+    expect(await closed.anonymous.api.accounts.server()).toEqual({ firstRun: true, signUpOpen: false, ssoName: null });
     expect(await refusal(signUp(closed))).toBe('403 SIGN_UP_CLOSED');
     expect(await refusal(signUp(closed, { setupToken: 'a guess' }))).toBe('403 LINK_EXPIRED');
 

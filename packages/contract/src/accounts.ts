@@ -16,14 +16,22 @@ export const accountProblem = problems({
 /** A browser sends this header, with any value, to keep its refresh token in an HttpOnly cookie. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';
 
-const TypedPassword = v.pipe(
+export const TypedPassword = v.pipe(
   v.string('Enter your password'),
   v.nonEmpty('Enter your password'),
   v.maxLength(256, 'Use at most 256 characters'),
 );
 export const NewPassword = v.pipe(TypedPassword, v.minLength(8, 'Use at least 8 characters'));
 
-export const SignIn = v.object({ email: Email, password: TypedPassword });
+/** Six digits from an authenticator app, or a recovery code. */
+export const TwoStepCode = v.pipe(
+  v.string('Enter the code'),
+  v.maxLength(40, 'That is too long for a code'),
+  v.transform((code) => code.replace(/[\s-]/g, '').toUpperCase()),
+  v.nonEmpty('Enter the code'),
+);
+
+export const SignIn = v.object({ email: Email, password: TypedPassword, code: v.optional(TwoStepCode) });
 export const SignUp = v.object({
   email: Email,
   password: NewPassword,
@@ -36,7 +44,7 @@ export const ChangePassword = v.object({ currentPassword: TypedPassword, passwor
 
 const User = v.object({ id: v.string(), email: v.string(), displayName: v.string(), isOperator: v.boolean() });
 
-const Session = v.object({
+export const Session = v.object({
   token: v.string(),
   expiresInSec: v.number(),
   /** Left out where it went into the cookie. */
@@ -59,15 +67,19 @@ const Workspace = v.object({
   role: Role,
   /** The highest role in any branch of the company: a manager's scope is not bound to the chosen branch. */
   companyRole: Role,
+  /** The company requires two-step sign-in of this manager. Until they have it, both roles are `employee`. */
+  heldBack: v.boolean(),
   tiles: v.nullable(MapTiles),
 });
 
 export const accounts = {
   server: openRoute('GET', '/server', 'What this server offers before sign-in').output(
-    v.object({ firstRun: v.boolean(), signUpOpen: v.boolean() }),
+    v.object({ firstRun: v.boolean(), signUpOpen: v.boolean(), ssoName: v.nullable(v.string()) }),
   ),
   signUp: openRoute('POST', '/auth/sign-up', 'Create an account').input(SignUp).output(Session),
-  signIn: openRoute('POST', '/auth/sign-in', 'Sign in').input(SignIn).output(Session),
+  signIn: openRoute('POST', '/auth/sign-in', 'Sign in; with two-step sign-in on, `code` is needed too')
+    .input(SignIn)
+    .output(Session),
   refresh: openRoute('POST', '/auth/refresh', 'Trade a refresh token for a new pair of tokens')
     .input(HeldRefreshToken)
     .output(Session),
@@ -75,7 +87,7 @@ export const accounts = {
     .input(HeldRefreshToken)
     .output(Done),
   resetPassword: openRoute('POST', '/auth/reset-password', 'Set a new password with a reset link')
-    .input(v.object({ resetToken: Secret, password: NewPassword }))
+    .input(v.object({ resetToken: Secret, password: NewPassword, code: v.optional(TwoStepCode) }))
     .output(Session),
   changePassword: route('POST', '/auth/change-password', 'Change the password and end all other sessions')
     .input(ChangePassword)

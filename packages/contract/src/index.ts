@@ -1,6 +1,7 @@
 import type { ContractRouterClient, InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
 import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
+import { apiKeys } from './api-keys.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
 import { corrections } from './corrections.ts';
 import { erp } from './erp.ts';
@@ -14,11 +15,13 @@ import { policies } from './policies.ts';
 import { punches } from './punches.ts';
 import { review } from './review.ts';
 import { schedules } from './schedules.ts';
+import { security, sso, twoStep } from './security.ts';
 import { shifts } from './shifts.ts';
 import { status } from './status.ts';
 
 export * from './accounts.ts';
 export * from './alerts.ts';
+export * from './api-keys.ts';
 export * from './calculate.ts';
 export * from './companies.ts';
 export * from './corrections.ts';
@@ -37,12 +40,17 @@ export * from './review.ts';
 export * from './route.ts';
 export * from './schedules.ts';
 export * from './search.ts';
+export * from './security.ts';
 export * from './shifts.ts';
 export * from './status.ts';
 export * from './values.ts';
 
 export const contract = {
   accounts,
+  security,
+  twoStep,
+  sso,
+  apiKeys,
   companies,
   branches,
   sites,

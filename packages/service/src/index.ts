@@ -2,6 +2,7 @@ export { firstRunLink } from './accounts/links.ts';
 export { recoveryLink } from './accounts/passwords.ts';
 export { loadDataEpoch, settledValue } from './accounts/server-state.ts';
 export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
+export { scopesOpening } from './api-keys/scopes.ts';
 export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
 export { chunksOf } from './db/chunks.ts';
@@ -32,5 +33,7 @@ export type {
 export { storePunch } from './punches/store.ts';
 export { router } from './router.ts';
 export { changeShifts } from './shifts/change.ts';
+export type { IdentityProvider } from './sso/provider.ts';
+export { receiveSsoAnswer, SSO_CALLBACK_PATH } from './sso/round-trip.ts';
 export { TASKS, type TaskName, type TaskRunner } from './tasks.ts';
 export { type Tx, write } from './write.ts';

@@ -5,6 +5,7 @@ import type { Webhooks } from './erp/port.ts';
 import type { EventBus } from './events.ts';
 import type { Couriers } from './notifications/couriers.ts';
 import type { Host } from './operator/host.ts';
+import type { IdentityProvider } from './sso/provider.ts';
 import type { TaskRunner } from './tasks.ts';
 
 export interface Credentials {
@@ -39,6 +40,7 @@ export interface Service {
   credentials: Credentials;
   files: Files;
   vault?: Vault;
+  sso?: IdentityProvider;
   webhooks?: Webhooks;
   runTask: TaskRunner;
   host?: Host;
@@ -54,6 +56,10 @@ export interface RequestContext {
   service: Service;
   /** From a verified access token. */
   sessionId: string | null;
+  /** As presented in place of an access token, not yet checked. */
+  apiKey?: string;
+  /** For the list of signed-in devices. */
+  deviceName?(): string | null;
   /** The caller's network address, for limiting failed attempts. */
   address: string;
   /** Present where a browser keeps its refresh token in a cookie. */

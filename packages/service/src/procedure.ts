@@ -2,6 +2,7 @@ import { implement, ORPCError, ValidationError } from '@orpc/server';
 import { contract, describeIssue, problem } from '@timekeeping/contract';
 import type * as v from 'valibot';
 import { loadViewer } from './access/viewer.ts';
+import { loadKeyViewer } from './api-keys/key-viewer.ts';
 import type { RequestContext } from './ports.ts';
 
 const MAX_ISSUES_TOLD = 5;
@@ -19,10 +20,11 @@ export const open = implement(contract)
   .$context<RequestContext>()
   .use(({ next }) => Promise.resolve(next()).catch(explainBadInput));
 
-/** Starts an operation for a signed-in caller, whose memberships are read afresh for each request. */
-export const signedIn = open.use(async ({ context: { service, sessionId }, next }) => {
+/** Starts an operation for a signed-in caller or an API key, whose memberships are read afresh for each request. */
+export const signedIn = open.use(async ({ context: { service, sessionId, apiKey }, path, next }) => {
   const { db } = service.store;
-  return next({ context: { db, viewer: await loadViewer(db, sessionId) } });
+  const viewer = await (apiKey ? loadKeyViewer(service, apiKey, path.join('.')) : loadViewer(db, sessionId));
+  return next({ context: { db, viewer } });
 });
 
 export const DONE = { ok: true } as const;

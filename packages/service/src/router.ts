@@ -1,7 +1,9 @@
 import { implement } from '@orpc/server';
 import { contract } from '@timekeeping/contract';
 import { accounts } from './accounts/operations.ts';
+import { security } from './accounts/security.ts';
 import { alerts } from './alerts/operations.ts';
+import { apiKeys } from './api-keys/operations.ts';
 import { branches } from './companies/branches.ts';
 import { departments } from './companies/departments.ts';
 import { companies } from './companies/operations.ts';
@@ -22,10 +24,16 @@ import { punches } from './punches/operations.ts';
 import { review } from './review/operations.ts';
 import { schedules } from './schedules/operations.ts';
 import { shifts } from './shifts/operations.ts';
+import { sso } from './sso/operations.ts';
 import { status } from './status/operations.ts';
+import { twoStep } from './two-step/operations.ts';
 
 export const router = implement(contract).$context<RequestContext>().router({
   accounts,
+  security,
+  twoStep,
+  sso,
+  apiKeys,
   companies,
   branches,
   sites,

@@ -1,11 +1,14 @@
 import cookie from '@fastify/cookie';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, onError } from '@orpc/server';
-import { API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contract';
+import { API_KEY_PREFIX, API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contract';
 import { type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Installation } from '../installation.ts';
 import { observed, operationRuns } from '../observed.ts';
+import { addSsoCallback } from '../sso/callback.ts';
+import { addApiDocs } from './api-docs.ts';
+import { deviceNameOf } from './device-name.ts';
 import { SERVER_FAULT, sendProblem } from './errors.ts';
 import { tendEventStreams } from './event-streams.ts';
 import { addProbes } from './probes.ts';
@@ -59,13 +62,17 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
   });
 
   addProbes(app, service);
-  app.get('/openapi.json', async () => (await import('./openapi.ts')).openApiDocument);
+  if (service.sso) addSsoCallback(app, service);
+  addApiDocs(app);
 
   app.all('/*', async (request, reply) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const apiKey = token?.startsWith(API_KEY_PREFIX) ? token : undefined;
     const context: RequestContext = {
       service,
-      sessionId: token ? service.credentials.sessionIdOf(token) : null,
+      apiKey,
+      deviceName: () => deviceNameOf(request.headers['user-agent']),
+      sessionId: token && !apiKey ? service.credentials.sessionIdOf(token) : null,
       address: request.ip,
       cookie: sessionCookie(request, reply, service.settings.publicUrl),
     };

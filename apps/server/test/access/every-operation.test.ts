@@ -1,7 +1,9 @@
 import { isContractProcedure } from '@orpc/contract';
-import { contract } from '@timekeeping/contract';
+import { contract, KEY_SCOPES } from '@timekeeping/contract';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { startTestServer } from '../support/index.ts';
+import { clientFor, startTestServer } from '../support/index.ts';
+import { startProvider } from '../support/oidc.ts';
+import { OPEN_TO_SCOPE } from './key-scopes.ts';
 import { ACTORS, buildWorld, type Expectation, SELF_AND_MANAGERS, type World } from './world.ts';
 
 const operationsOf = (node, path: string[] = []): string[] =>
@@ -13,10 +15,18 @@ const files = import.meta.glob('./expectations/*.ts', { eager: true, import: 'ex
 const expectations: Record<string, Expectation> = Object.assign({}, ...Object.values(files));
 
 let world: World;
+const keys = {};
 beforeAll(async () => {
-  world = await buildWorld(await startTestServer({ now: '2026-03-02T06:00:00+01:00' }));
+  const provider = await startProvider();
+  world = await buildWorld(await startTestServer({ now: '2026-03-02T06:00:00+01:00', env: provider.env }), provider);
+  for (const scope of KEY_SCOPES) {
+    const { key } = await world.admin.api.apiKeys.create({ companyId: world.companyId, name: scope, scopes: [scope] });
+    keys[scope] = clientFor(world.server.url, key);
+  }
 });
-afterAll(() => world.server.close());
+afterAll(() => Promise.all([world.server.close(), world.provider.close()]));
+
+const callOf = ({ api }, operation: string) => operation.split('.').reduce((node, key) => node[key], api);
 
 const auditSize = async () =>
   (await world.server.service.store.db.selectFrom('audit_entries').select('id').execute()).length;
@@ -38,8 +48,10 @@ it.each(Object.keys(expectations))('%s answers only those who may call it', asyn
   for (const actor of ACTORS) {
     const given = await input?.(world, actor);
     const audited = await auditSize();
-    const call = operation.split('.').reduce((node, key) => node[key], world[actor].api);
-    outcomes[actor] = await call(given).then(
+    outcomes[actor] = await callOf(
+      world[actor],
+      operation,
+    )(given).then(
       async (output) => {
         const text = await textOf(output);
         const leaks =
@@ -55,4 +67,22 @@ it.each(Object.keys(expectations))('%s answers only those who may call it', asyn
   expect(outcomes).toEqual(
     Object.fromEntries(ACTORS.map((actor) => [actor, allowed.includes(actor) ? 'allowed' : 'refused'])),
   );
+});
+
+const needingSignIn = Object.keys(expectations).filter((name) => !expectations[name].allowed.includes('anonymous'));
+
+it.each(needingSignIn)('%s is open only to the API keys whose scope lists it', async (operation) => {
+  const newInput = () => expectations[operation].input?.(world, 'admin');
+  const forRefusals = await newInput();
+  for (const scope of KEY_SCOPES) {
+    const listed = OPEN_TO_SCOPE[scope].includes(operation);
+    const outcome = await callOf(
+      keys[scope],
+      operation,
+    )(listed ? await newInput() : forRefusals).then(
+      () => 'allowed',
+      (error) => ([401, 403].includes(error.status) ? 'refused' : error.message),
+    );
+    expect(outcome, scope).toBe(listed ? 'allowed' : 'refused');
+  }
 });

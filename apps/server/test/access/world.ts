@@ -1,4 +1,5 @@
 import { foundCompany, signUp, type TestServer } from '../support/index.ts';
+import type { startProvider } from '../support/oidc.ts';
 
 /** Everyone who might call an operation about `self`, an employee in the company's first team. */
 export const ACTORS = [
@@ -26,7 +27,8 @@ export const ALL_MANAGERS: Actor[] = [...MANAGERS_IN_SCOPE, 'otherTeamsLead', 'o
 
 export const WORKED_DATE = '2026-03-02';
 
-export async function buildWorld(server: TestServer) {
+export async function buildWorld(server: TestServer, provider: Awaited<ReturnType<typeof startProvider>>) {
+  provider.serve(server);
   const company = await foundCompany(server);
   const elsewhere = await company.addTeam({ departmentId: await company.addDepartment() });
   const farBranchId = await company.addBranch();
@@ -58,6 +60,7 @@ export async function buildWorld(server: TestServer) {
   let days = 0;
   return {
     server,
+    provider,
     company,
     ...actors,
     companyId: company.companyId,

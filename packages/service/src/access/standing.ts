@@ -8,6 +8,8 @@ export interface Standing {
   personId: string;
   seats: Seat[];
   role: Role;
+  /** Set where an API key acts in this person's name. */
+  apiKeyId?: string;
 }
 
 /** Every operation on a company starts here. To a stranger, the company does not exist. */
@@ -17,7 +19,7 @@ export function standingIn(viewer: Viewer, companyId: string, atLeast: Role = 'e
   if (!first) throw problem('NOT_FOUND');
   const role = highestRole(seats);
   if (rankOf(role) < rankOf(atLeast)) throw problem('NOT_PERMITTED');
-  return { companyId, personId: first.personId, seats, role };
+  return { companyId, personId: first.personId, seats, role, apiKeyId: viewer.apiKeyId };
 }
 
 export function allStandings(viewer: Viewer): Standing[] {

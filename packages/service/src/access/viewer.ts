@@ -1,5 +1,6 @@
 import { problem } from '@timekeeping/contract';
 import type { Instant, Seat } from '@timekeeping/rules';
+import type { InferResult } from 'kysely';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
@@ -8,35 +9,70 @@ export interface OwnMembership extends MemberKeys, Seat {
   branchId: string;
   active: boolean;
   removedAt: Instant | null;
+  /** A manager's seat that counts as an employee's, until they have the two-step sign-in that the company requires. */
+  heldBack: boolean;
 }
 
 /** The caller of a request. */
 export interface Viewer {
   userId: string;
+  /** Empty for an API key. */
   sessionId: string;
+  apiKeyId?: string;
   isOperator: boolean;
   /** In every company, active or not. */
   memberships: OwnMembership[];
 }
 
-const selectViewer = prepared((db, { sessionId }: { sessionId: string }) =>
+/** A row for each membership of an account, or one row of nulls. */
+export const selectAccounts = (db: Db) =>
   db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectFrom('users')
+    .leftJoin('authenticators', 'authenticators.userId', 'users.id')
     .leftJoin('people', 'people.userId', 'users.id')
     .leftJoin('memberships as m', 'm.personId', 'people.id')
     .leftJoin('teams', 'teams.id', 'm.teamId')
-    .select(['sessions.userId', 'users.isOperator', 'm.id as membershipId', 'm.companyId', 'm.personId', 'm.branchId'])
+    .leftJoin('two_step_rules as rule', 'rule.companyId', 'm.companyId')
+    .select([
+      'users.id as userId',
+      'users.isOperator',
+      'm.id as membershipId',
+      'm.companyId',
+      'm.personId',
+      'm.branchId',
+    ])
     .select(['m.teamId', 'teams.departmentId', 'm.role', 'm.status', 'm.removedAt'])
-    .where('sessions.id', '=', sessionId),
+    .select(['authenticators.confirmedAt as twoStepSince', 'rule.companyId as twoStepRule']);
+
+export const ownMemberships = (rows: InferResult<ReturnType<typeof selectAccounts>>): OwnMembership[] =>
+  rows
+    .filter((row) => row.membershipId !== null)
+    .map((row) => {
+      const { membershipId, companyId, personId, branchId, teamId, departmentId, removedAt } = row;
+      const active = row.status === 'active';
+      const heldBack = active && row.role !== 'employee' && row.twoStepRule !== null && row.twoStepSince === null;
+      const role = heldBack ? 'employee' : row.role;
+      return {
+        membershipId,
+        companyId,
+        personId,
+        branchId,
+        teamId,
+        departmentId,
+        removedAt,
+        active,
+        role,
+        heldBack,
+      } as OwnMembership;
+    });
+
+const selectViewer = prepared((db, { sessionId }: { sessionId: string }) =>
+  selectAccounts(db).innerJoin('sessions', 'sessions.userId', 'users.id').where('sessions.id', '=', sessionId),
 );
 
 export async function loadViewer(db: Db, sessionId: string | null): Promise<Viewer> {
   const rows = sessionId ? await selectViewer(db, { sessionId }) : [];
   const [first] = rows;
   if (!sessionId || !first) throw problem('NOT_SIGNED_IN');
-  const memberships = rows
-    .filter((row) => row.membershipId !== null)
-    .map(({ userId, isOperator, status, ...row }) => ({ ...row, active: status === 'active' }) as OwnMembership);
-  return { userId: first.userId, sessionId, isOperator: first.isOperator === 1, memberships };
+  return { userId: first.userId, sessionId, isOperator: first.isOperator === 1, memberships: ownMemberships(rows) };
 }

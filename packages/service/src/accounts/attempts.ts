@@ -1,4 +1,4 @@
-import { problem } from '@timekeeping/contract';
+import { accountProblem, problem } from '@timekeeping/contract';
 import { MINUTE } from '@timekeeping/rules';
 import type { RequestContext, Service } from '../ports.ts';
 import { write } from '../write.ts';
@@ -15,6 +15,9 @@ export const passwordLimits = ({ address }: RequestContext, email: string): Limi
   [`from ${address}`]: 1000,
 });
 
+export const tooManyAttempts = (waitMs: number) =>
+  problem('TOO_MANY_ATTEMPTS', { data: { retryAfterSec: Math.ceil(waitMs / 1000) } });
+
 async function refuseIfSpent(service: Service, limits: Limits) {
   const failures = await service.store.db
     .selectFrom('failed_attempts')
@@ -23,8 +26,7 @@ async function refuseIfSpent(service: Service, limits: Limits) {
     .where('expiresAt', '>', service.now())
     .execute();
   const spent = failures.find(({ key, count }) => count >= (limits[key] ?? 0));
-  if (!spent) return;
-  throw problem('TOO_MANY_ATTEMPTS', { data: { retryAfterSec: Math.ceil((spent.expiresAt - service.now()) / 1000) } });
+  if (spent) throw tooManyAttempts(spent.expiresAt - service.now());
 }
 
 const recordFailure = (service: Service, limits: Limits) =>
@@ -48,4 +50,20 @@ export async function limitedAttempt(service: Service, limits: Limits, check: ()
   await refuseIfSpent(service, limits);
   if (!passed) await recordFailure(service, limits);
   return passed;
+}
+
+/** Asked before a change to how an account signs in, so that a device left open is not enough to take it over. */
+export async function confirmPassword(context: RequestContext, userId: string, password = '') {
+  const { service } = context;
+  const { email, passwordHash } = await service.store.db
+    .selectFrom('users')
+    .select(['email', 'passwordHash'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  // An account that came by single sign-on has nothing to confirm, so any password given for it is wrong.
+  if (passwordHash === null && password === '') return;
+  const passed = await limitedAttempt(service, passwordLimits(context, email), () =>
+    service.credentials.verifyPassword(passwordHash, password),
+  );
+  if (!passed) throw accountProblem('WRONG_PASSWORD');
 }

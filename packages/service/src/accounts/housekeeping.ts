@@ -8,7 +8,7 @@ export const forgetExpiredCredentials = (service: Service) =>
       .deleteFrom('sessions')
       .where('refreshedAt', '<=', now - SESSION_IDLE_LIFETIME)
       .execute();
-    for (const table of ['account_links', 'invites', 'failed_attempts'] as const) {
+    for (const table of ['account_links', 'invites', 'failed_attempts', 'sso_handoffs'] as const) {
       await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
     }
   });

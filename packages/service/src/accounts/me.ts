@@ -10,7 +10,7 @@ export const me = signedIn.accounts.me.handler(async ({ context: { service, db, 
     .selectFrom('memberships as m')
     .innerJoin('companies', 'companies.id', 'm.companyId')
     .innerJoin('branches', 'branches.id', 'm.branchId')
-    .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId', 'm.role'])
+    .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId'])
     .select(['companies.name as companyName', 'companies.mapProvider', 'companies.mapboxToken'])
     .select(['branches.name as branchName', 'branches.timeZone'])
     .where('m.id', 'in', ['', ...active])
@@ -22,6 +22,8 @@ export const me = signedIn.accounts.me.handler(async ({ context: { service, db, 
     canCreateCompany: mayCreateCompany(service, viewer),
     workspaces: rows.map((row) => ({
       ...row,
+      role: viewer.memberships.find(({ membershipId }) => membershipId === row.membershipId)?.role ?? 'employee',
+      heldBack: viewer.memberships.some(({ companyId, heldBack }) => heldBack && companyId === row.companyId),
       companyRole: standingIn(viewer, row.companyId).role,
       tiles: mapTilesOf(row),
     })),

@@ -6,10 +6,13 @@ import { audit } from '../audit/audit.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import type { Service } from '../ports.ts';
 import { DONE, open, signedIn } from '../procedure.ts';
+import { afterSecondStep } from '../two-step/codes.ts';
+import { removeAuthenticator } from '../two-step/enrolment.ts';
 import { type Tx, write } from '../write.ts';
-import { limitedAttempt, passwordLimits } from './attempts.ts';
+import { auditAccount } from './account-audit.ts';
+import { confirmPassword } from './attempts.ts';
 import { issueLink, liveLink, useUpLink } from './links.ts';
-import { handOver, startSession } from './sessions.ts';
+import { endSessions, handOver, startSession } from './sessions.ts';
 
 /** An admin who holds a reset link can sign in as the worker, so the account must open nothing but that company. */
 async function refuseIfWiderThan(tx: Tx, companyId: string, userId: string) {
@@ -23,9 +26,9 @@ async function refuseIfWiderThan(tx: Tx, companyId: string, userId: string) {
   if (wider) throw accountProblem('RESET_NOT_ALLOWED');
 }
 
-async function setPassword(tx: Tx, userId: string, passwordHash: string, keptSessionId = '') {
+async function setPassword(tx: Tx, userId: string, passwordHash: string, keptSessionId?: string) {
   await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await tx.db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptSessionId).execute();
+  await endSessions(tx, userId, keptSessionId);
   await tx.db.deleteFrom('account_links').where('userId', '=', userId).execute();
 }
 
@@ -49,44 +52,31 @@ export const resetPassword = open.accounts.resetPassword.handler(async ({ input,
   const link = await liveLink(service.store.db, 'reset', service.credentials.digest(input.resetToken), service.now());
   const userId = link.userId as string;
   const passwordHash = await service.credentials.hashPassword(input.password);
-  const session = await write(service, async (tx) => {
+  const session = await afterSecondStep(service, { userId, code: input.code }, async (tx) => {
     await useUpLink(tx, link);
     if (link.issuedInCompanyId) await refuseIfWiderThan(tx, link.issuedInCompanyId, userId);
     await setPassword(tx, userId, passwordHash);
+    // Whoever had the old password could have linked an identity of their own.
+    await tx.db.deleteFrom('sso_identities').where('userId', '=', userId).execute();
     return startSession(context, tx, userId);
   });
   return handOver(context, session);
 });
 
 export const changePassword = signedIn.accounts.changePassword.handler(async ({ input, context }) => {
-  const { service, db, viewer } = context;
-  const user = await db
-    .selectFrom('users')
-    .select(['email', 'passwordHash'])
-    .where('id', '=', viewer.userId)
-    .executeTakeFirstOrThrow();
-  const passed = await limitedAttempt(service, passwordLimits(context, user.email), () =>
-    service.credentials.verifyPassword(user.passwordHash, input.currentPassword),
-  );
-  if (!passed) throw accountProblem('WRONG_PASSWORD');
+  const { service, viewer } = context;
+  await confirmPassword(context, viewer.userId, input.currentPassword);
   const passwordHash = await service.credentials.hashPassword(input.password);
   await write(service, (tx) => setPassword(tx, viewer.userId, passwordHash, viewer.sessionId));
   return DONE;
 });
 
 /** For whoever runs the server: a reset link for any account, or null where the address has none. */
-export const recoveryLink = (service: Service, email: string) =>
+export const recoveryLink = (service: Service, email: string, { removeTwoStep = false } = {}) =>
   write(service, async (tx) => {
     const user = await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
     if (!user) return null;
-    const people = await tx.db.selectFrom('people').select(['id', 'companyId']).where('userId', '=', user.id).execute();
-    for (const { id, companyId } of people) {
-      await audit(tx, {
-        by: { companyId, personId: null },
-        action: 'password.reset_issued',
-        subjectId: id,
-        personId: id,
-      });
-    }
+    await auditAccount(tx, user.id, 'password.reset_issued', 'operator');
+    if (removeTwoStep) await removeAuthenticator(tx, user.id, 'operator');
     return issueLink(service, tx, { kind: 'reset', userId: user.id, issuedInCompanyId: null });
   });

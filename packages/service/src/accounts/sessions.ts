@@ -7,6 +7,8 @@ import { type Tx, write } from '../write.ts';
 
 /** Long enough for a season's absence not to sign a worker out. */
 export const SESSION_IDLE_LIFETIME = 90 * DAY;
+/** For one account. One more ends the session that has been idle longest. */
+const MAX_SESSIONS = 100;
 
 interface Session {
   sessionId: string;
@@ -23,12 +25,25 @@ export async function userOf(db: Db, id: string) {
   return { ...user, isOperator: user.isOperator === 1 };
 }
 
-export async function startSession({ service }: RequestContext, tx: Tx, userId: string): Promise<Session> {
+/** The most recently seen first. */
+export const sessionsOf = (db: Db, userId: string) =>
+  db.selectFrom('sessions').where('userId', '=', userId).orderBy('refreshedAt', 'desc').orderBy('id', 'desc');
+
+export const endSessions = (tx: Tx, userId: string, keptSessionId = '') =>
+  tx.db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptSessionId).execute();
+
+export async function startSession({ service, deviceName }: RequestContext, tx: Tx, userId: string): Promise<Session> {
+  const kept = sessionsOf(tx.db, userId)
+    .select('id')
+    .limit(MAX_SESSIONS - 1);
+  await tx.db.deleteFrom('sessions').where('userId', '=', userId).where('id', 'not in', kept).execute();
+
   const refreshToken = service.credentials.newSecret();
+  const tokenHash = service.credentials.digest(refreshToken);
   const id = tx.newId();
   await tx.db
     .insertInto('sessions')
-    .values({ id, userId, tokenHash: service.credentials.digest(refreshToken), createdAt: tx.now, refreshedAt: tx.now })
+    .values({ id, userId, tokenHash, deviceName: deviceName?.() ?? null, createdAt: tx.now, refreshedAt: tx.now })
     .execute();
   return { sessionId: id, userId, refreshToken };
 }

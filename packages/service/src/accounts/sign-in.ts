@@ -2,15 +2,29 @@ import { accountProblem } from '@timekeeping/contract';
 import { bit } from '../db/columns.ts';
 import { acceptInvite, invitedMember } from '../members/invites.ts';
 import { open } from '../procedure.ts';
-import { write } from '../write.ts';
+import { afterSecondStep } from '../two-step/codes.ts';
+import { type Tx, write } from '../write.ts';
 import { limitedAttempt, passwordLimits } from './attempts.ts';
 import { isFirstRun, liveLink, useUpLink } from './links.ts';
 import { handOver, startSession } from './sessions.ts';
+import type { AccountTables } from './tables.ts';
 
 export const server = open.accounts.server.handler(async ({ context: { service } }) => ({
   firstRun: await isFirstRun(service.store.db),
   signUpOpen: service.settings.signUpOpen,
+  ssoName: service.sso?.name ?? null,
 }));
+
+export async function addUser(tx: Tx, fields: Omit<AccountTables['users'], 'id' | 'createdAt'>): Promise<string> {
+  const user = await tx.db
+    .insertInto('users')
+    .values({ id: tx.newId(), ...fields, createdAt: tx.now })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!user) throw accountProblem('EMAIL_TAKEN');
+  return user.id;
+}
 
 export const signUp = open.accounts.signUp.handler(async ({ input, context }) => {
   const { service } = context;
@@ -26,20 +40,14 @@ export const signUp = open.accounts.signUp.handler(async ({ input, context }) =>
 
   const session = await write(service, async (tx) => {
     if (setup) await useUpLink(tx, setup);
-    const user = await tx.db
-      .insertInto('users')
-      .values({ id: tx.newId(), email, displayName, passwordHash, isOperator: bit(Boolean(setup)), createdAt: tx.now })
-      .onConflict((conflict) => conflict.column('email').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!user) throw accountProblem('EMAIL_TAKEN');
-    if (inviteHash) await acceptInvite(tx, inviteHash, user.id);
-    return startSession(context, tx, user.id);
+    const userId = await addUser(tx, { email, displayName, passwordHash, isOperator: bit(Boolean(setup)) });
+    if (inviteHash) await acceptInvite(tx, inviteHash, userId);
+    return startSession(context, tx, userId);
   });
   return handOver(context, session);
 });
 
-export const signIn = open.accounts.signIn.handler(async ({ input: { email, password }, context }) => {
+export const signIn = open.accounts.signIn.handler(async ({ input: { email, password, code }, context }) => {
   const { service } = context;
   const user = await service.store.db
     .selectFrom('users')
@@ -50,5 +58,6 @@ export const signIn = open.accounts.signIn.handler(async ({ input: { email, pass
     service.credentials.verifyPassword(user?.passwordHash ?? null, password),
   );
   if (!passed || !user) throw accountProblem('SIGN_IN_FAILED');
-  return handOver(context, await write(service, (tx) => startSession(context, tx, user.id)));
+  const session = await afterSecondStep(service, { userId: user.id, code }, (tx) => startSession(context, tx, user.id));
+  return handOver(context, session);
 });

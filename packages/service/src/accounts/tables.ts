@@ -16,6 +16,7 @@ export interface AccountTables {
     userId: string;
     tokenHash: string;
     previousTokenHash: string | null;
+    deviceName: string | null;
     createdAt: Instant;
     refreshedAt: Instant;
   };

@@ -6,7 +6,7 @@ import type { AuditTables } from './tables.ts';
 type Row = AuditTables['audit_entries'];
 
 export interface AuditEntry extends Pick<Row, 'action' | 'subjectId'> {
-  by: { companyId: string; personId: string | null };
+  by: { companyId: string; personId: string | null; apiKeyId?: string };
   /** The person whom it concerns, unless it concerns the company as a whole. */
   personId?: string;
   /** Kept for good, so never a name, a note, a reason or a person's coordinates: those stay in rows that can be erased. */
@@ -29,6 +29,6 @@ export async function audit(tx: Tx, { by, action, subjectId, personId, data = {}
     actorId: by.personId,
     personId: personId ?? null,
     subjectId,
-    data: toJson(data),
+    data: toJson(by.apiKeyId ? { ...data, apiKeyId: by.apiKeyId } : data),
   });
 }

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables.ts';
 import type { AlertTables } from '../alerts/tables.ts';
+import type { ApiKeyTables } from '../api-keys/tables.ts';
 import type { AuditTables } from '../audit/tables.ts';
 import type { CompanyTables } from '../companies/tables.ts';
 import type { CorrectionTables } from '../corrections/tables.ts';
@@ -14,10 +15,13 @@ import type { PeriodTables } from '../periods/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
 import type { ScheduleTables } from '../schedules/tables.ts';
 import type { ShiftTables } from '../shifts/tables.ts';
+import type { SsoTables } from '../sso/tables.ts';
+import type { TwoStepTables } from '../two-step/tables.ts';
 
 export interface Database
   extends AccountTables,
     AlertTables,
+    ApiKeyTables,
     AuditTables,
     CompanyTables,
     CorrectionTables,
@@ -30,6 +34,8 @@ export interface Database
     PeriodTables,
     PunchTables,
     ScheduleTables,
-    ShiftTables {}
+    ShiftTables,
+    SsoTables,
+    TwoStepTables {}
 
 export type Db = Kysely<Database>;

@@ -1,6 +1,7 @@
 import { companyProblem, memberProblem } from '@timekeeping/contract';
 import { addDays, localDate } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
+import { refuseIfBeyondKey, revokeKeysOfFormerAdmin } from '../api-keys/seats.ts';
 import { audit } from '../audit/audit.ts';
 import { partOfCompany } from '../companies/parts.ts';
 import { changeShifts } from '../shifts/change.ts';
@@ -8,13 +9,14 @@ import { shiftsOf } from '../shifts/list.ts';
 import type { Tx } from '../write.ts';
 import type { Member } from './member.ts';
 
-type Actor = Pick<Standing, 'companyId' | 'personId'>;
+type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
 type Placement = Pick<Member, 'personId' | 'branchId' | 'teamId' | 'role' | 'status'>;
 
 /** Gives a person their place at a branch. Someone who returns gets their old membership, and its history, back. */
 export async function seatPerson(tx: Tx, by: Actor, placement: Placement): Promise<string> {
   const { companyId } = by;
   const { personId, branchId, teamId, role, status } = placement;
+  await refuseIfBeyondKey(tx, by, placement);
   await partOfCompany(tx.db, 'branches', { companyId, id: branchId });
   if (teamId && (await partOfCompany(tx.db, 'teams', { companyId, id: teamId })).branchId !== branchId) {
     throw companyProblem('TEAM_NOT_IN_BRANCH');
@@ -26,6 +28,7 @@ export async function seatPerson(tx: Tx, by: Actor, placement: Placement): Promi
     .onConflict((conflict) => conflict.columns(['personId', 'branchId']).doUpdateSet(place))
     .returning('id')
     .executeTakeFirstOrThrow();
+  await revokeKeysOfFormerAdmin(tx, by, personId);
   await audit(tx, { by, action: 'member.placed', subjectId: id, personId, data: { branchId, teamId, role, status } });
   tx.emit({ type: 'roster', companyId });
   return id;
@@ -34,6 +37,7 @@ export async function seatPerson(tx: Tx, by: Actor, placement: Placement): Promi
 /** Ends a membership and keeps its history. Coming shifts go, or each of them would become an absence. */
 export async function unseat(tx: Tx, by: Actor, member: Member): Promise<void> {
   const { companyId, membershipId, personId } = member;
+  await refuseIfBeyondKey(tx, by, { ...member, status: 'removed' });
   const shifts = await shiftsOf(tx.db, member, { from: addDays(localDate(tx.now, 'UTC'), -1), to: '9999-12-31' });
   const coming = shifts.filter(({ start }) => start > tx.now);
   await changeShifts(tx, by, member, { remove: coming.map(({ id }) => id) });
@@ -51,6 +55,7 @@ export async function unseat(tx: Tx, by: Actor, member: Member): Promise<void> {
     .where((eb) => eb.and({ personId, status: 'active' }));
   if (!(await stillActive.executeTakeFirst()))
     await tx.db.deleteFrom('calendar_links').where('personId', '=', personId).execute();
+  await revokeKeysOfFormerAdmin(tx, by, personId);
   await audit(tx, { by, action: 'member.removed', subjectId: membershipId, personId });
   tx.emit({ type: 'roster', companyId });
 }

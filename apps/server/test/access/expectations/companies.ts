@@ -39,7 +39,7 @@ export const expectations: Record<string, Expectation> = {
   'policies.change': asAdmin(() => ({ graceMin: 5 })),
   'policies.preview': asAdmin(() => ({ graceMin: 10 })),
   'policies.get': asAdmin(() => ({})),
-  'invites.create': asAdmin(({ company }) => ({ email: uniqueEmail(), role: 'admin', branchId: company.branchId })),
+  'invites.create': asAdmin(({ company }) => ({ email: uniqueEmail(), role: 'employee', branchId: company.branchId })),
   'invites.preview': { allowed: ANYONE, input: inviteElsewhere },
   'invites.accept': { allowed: SIGNED_IN, input: inviteElsewhere },
   'members.list': { allowed: ALL_MANAGERS, input: ({ companyId }) => ({ companyId }) },

@@ -23,6 +23,7 @@ export async function createAccountTables(schema: Schema) {
     .addColumn('userId', 'text', refersTo('users'))
     .addColumn('tokenHash', 'text', (column) => column.notNull().unique())
     .addColumn('previousTokenHash', 'text', (column) => column.unique())
+    .addColumn('deviceName', 'text')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('refreshedAt', 'bigint', required)
     .execute();

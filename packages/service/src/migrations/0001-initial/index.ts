@@ -11,6 +11,7 @@ import { createNotificationTables } from './notifications.ts';
 import { createOutputTables } from './outputs.ts';
 import { createPeriodTables } from './periods.ts';
 import { createRecordTables } from './records.ts';
+import { createSecurityTables } from './security.ts';
 
 const STEPS = [
   createAccountTables,
@@ -23,6 +24,7 @@ const STEPS = [
   createPeriodTables,
   createCalendarTables,
   createBackupTables,
+  createSecurityTables,
   createErpTables,
   createNotificationTables,
 ];
