@@ -10,7 +10,8 @@ const selectEmployee = prepared((db, p: { membershipId: string }) =>
   db
     .selectFrom('memberships')
     .innerJoin('people', 'people.id', 'memberships.personId')
-    .select(['people.email as employeeEmail', 'people.name as employeeName', 'people.id as employeeId', 'branchId'])
+    .select(['people.email as employeeEmail', 'people.name as employeeName', 'people.id as employeeId'])
+    .select(['people.employeeNumber', 'branchId'])
     .where('memberships.id', '=', p.membershipId),
 );
 

@@ -8,6 +8,7 @@ export const SECTIONS = [
   { key: 'policy', icon: 'clock', group: 'work' },
   { key: 'company', icon: 'company', group: 'company' },
   { key: 'maps', icon: 'globe', group: 'company' },
+  { key: 'erp', icon: 'sync', group: 'company' },
 ] as const satisfies {
   key: string;
   icon: IconName;

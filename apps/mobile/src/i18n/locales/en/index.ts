@@ -2,6 +2,7 @@ import alerts from './alerts.json';
 import auth from './auth.json';
 import common from './common.json';
 import corrections from './corrections.json';
+import erp from './erp.json';
 import errors from './errors.json';
 import payrollExport from './export.json';
 import history from './history.json';
@@ -35,6 +36,7 @@ export const en = {
   corrections,
   inbox,
   setup,
+  erp,
   local,
   sync,
   server,

@@ -1,0 +1,1 @@
+export { ErpScreen as default } from '@/features/erp/ErpScreen';
