@@ -1,0 +1,129 @@
+import type { Handling, Inventory } from './handling.ts';
+
+const ERASED = '[erased]';
+const MINUTES = ['workedMin', 'breakMin', 'regularMin', 'overtimeMin', 'doubleTimeMin'] as const;
+
+const NOBODYS: [] = [];
+/** Goes at once. */
+const DROPPED = { erase: 'delete', purge: 'delete', download: [] } satisfies Partial<Handling<unknown>>;
+/** Stays under the pseudonym for the retention period. */
+const RETAINED = { erase: 'keep', purge: 'delete', download: [] } satisfies Partial<Handling<unknown>>;
+/** Stays for good, since other people's records refer to it. */
+const STAYS = { erase: 'keep', purge: 'keep', download: [] } satisfies Partial<Handling<unknown>>;
+
+/**
+ * What erasure, the purge and "Download my data" do with each table. They go from top to bottom, so a table stands
+ * above those that it refers to.
+ */
+export const INVENTORY: Inventory = {
+  server_state: NOBODYS,
+  backup_targets: NOBODYS,
+  companies: NOBODYS,
+  branches: NOBODYS,
+  sites: NOBODYS,
+  departments: NOBODYS,
+  teams: NOBODYS,
+  policy_changes: NOBODYS,
+  pay_schedules: NOBODYS,
+  erp_connections: NOBODYS,
+  // These are the files of `exports`, and go with them.
+  file_pieces: NOBODYS,
+
+  sessions: [{ ...DROPPED, whose: ['account', 'userId'], download: ['createdAt', 'refreshedAt'] }],
+  account_links: [{ ...DROPPED, whose: ['account', 'userId'] }],
+  failed_attempts: [{ ...DROPPED, whose: ['account', 'key'], erase: 'apart' }],
+  users: [{ ...STAYS, whose: ['account', 'id'], erase: 'apart', download: ['email', 'displayName', 'createdAt'] }],
+
+  invites: [{ ...DROPPED, whose: ['membership', 'membershipId'], download: ['membershipId', 'expiresAt'] }],
+  calendar_links: [{ ...DROPPED, whose: ['person', 'personId'], download: ['createdAt'] }],
+  exports: [
+    { ...DROPPED, whose: ['person', 'requestedBy'], erase: 'apart', download: ['format', 'from', 'to', 'createdAt'] },
+  ],
+  // The queue holds no name or place: they are joined in when a record is sent.
+  erp_records: [{ ...RETAINED, whose: ['person', 'personId'], batchBy: 'id' }],
+  erp_lines: [{ ...RETAINED, whose: ['person', 'personId'] }],
+  alerts: [
+    { ...DROPPED, whose: ['person', 'recipientId'], batchBy: 'id' },
+    { ...RETAINED, whose: ['membership', 'membershipId'], download: ['date', 'kind', 'createdAt'] },
+  ],
+
+  period_locks: [{ ...STAYS, whose: ['person', 'reopenedBy'], erase: { reason: ERASED } }],
+  paid_adjustments: [
+    { ...RETAINED, whose: ['person', 'personId'], download: ['date', 'postedOn', 'minutes'], json: ['minutes'] },
+  ],
+  timesheet_signatures: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      erase: { comment: null },
+      download: ['from', 'to', 'side', 'status', 'comment', 'totals', 'signedAt'],
+      json: ['totals'],
+    },
+    { ...STAYS, whose: ['person', 'signedBy'], erase: { comment: null } },
+  ],
+
+  day_checks: [{ ...RETAINED, whose: ['person', 'personId'] }],
+  statuses: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],
+  open_findings: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],
+  shifts: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      download: ['date', 'membershipId', 'startLocal', 'endLocal', 'breakMin'],
+      batchBy: 'date',
+    },
+  ],
+  days: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      download: ['date', 'membershipId', 'firstIn', 'lastOut', ...MINUTES, 'flags'],
+      batchBy: 'date',
+    },
+  ],
+  acceptances: [{ ...RETAINED, whose: ['punch', 'punchId'], download: ['acceptedAt', 'punchId', 'kind'] }],
+  punch_voids: [{ ...RETAINED, whose: ['punch', 'punchId'], download: ['punchId', 'correctionId'] }],
+  punch_details: [
+    {
+      ...DROPPED,
+      whose: ['punch', 'punchId'],
+      download: ['punchId', 'lat', 'lng', 'accuracyM', 'note'],
+      batchBy: 'punchId',
+    },
+  ],
+  punches: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      download: ['deviceTime', 'id', 'membershipId', 'type', 'serverTime', 'source', 'geofenceResult', 'mocked'],
+      batchBy: 'id',
+    },
+  ],
+  corrections: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      erase: { reason: ERASED, comment: null },
+      download: ['requestedAt', 'id', 'date', 'change', 'reason', 'status', 'decidedAt', 'comment'],
+      json: ['change'],
+    },
+    { ...STAYS, whose: ['person', 'requestedBy'], erase: { reason: ERASED } },
+    { ...STAYS, whose: ['person', 'decidedBy'], erase: { comment: null } },
+  ],
+  audit_entries: [
+    { ...RETAINED, whose: ['person', 'personId'], download: ['at', 'action', 'data'], json: ['data'], batchBy: 'id' },
+  ],
+
+  memberships: [
+    { ...STAYS, whose: ['person', 'personId'], erase: 'apart', download: ['id', 'role', 'status', 'removedAt'] },
+  ],
+  // `erase.ts` puts the pseudonym in place of the name and the address.
+  people: [
+    {
+      ...STAYS,
+      whose: ['person', 'id'],
+      erase: { employeeNumber: null, payrollId: null },
+      download: ['name', 'email', 'employeeNumber', 'payrollId'],
+    },
+  ],
+};
