@@ -8,6 +8,7 @@ export const ALERT_KINDS = [
   'no_show',
   'correction_requested',
   'correction_decided',
+  'timesheet_disputed',
   'password_reset',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -16,7 +16,7 @@ export const correctionProblem = problems({
   ID_TAKEN: [409, 'That id belongs to another correction.'],
 });
 
-export const CORRECTION_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export const CORRECTION_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
 const Status = v.picklist(CORRECTION_STATUSES);
 
 export const MAX_CORRECTED_PUNCHES = 20;
@@ -91,5 +91,8 @@ export const corrections = {
     ),
   decide: route('POST', '/corrections/{id}/decision', 'Approve or reject a request')
     .input(v.object({ id: Id, ...Decision.entries }))
+    .output(Outcome),
+  withdraw: route('POST', '/corrections/{id}/withdrawal', 'Take back one’s own request while it is pending')
+    .input(v.object({ id: Id }))
     .output(Outcome),
 };

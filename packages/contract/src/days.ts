@@ -1,4 +1,5 @@
 import {
+  DATING_RULES,
   FINDING_FLAGS,
   type FindingKind,
   FLAGS,
@@ -39,13 +40,31 @@ export const DayFigures = v.object({
 
 export const DaySummary = v.object({ ...DayFigures.entries, stints: v.array(Stint), shifts: v.array(ShiftSpan) });
 
-export const PayPiece = v.object({
+const PayPiece = v.object({
   start: InstantOut,
   end: InstantOut,
   minutes: v.number(),
   workday: v.string(),
   rule: v.picklist(Object.keys(PAY_RULES) as PayRule[]),
   afterMin: v.nullable(v.number()),
+  /** Minutes at another branch counted towards the rule. */
+  elsewhere: v.optional(v.boolean()),
+});
+
+/** A day's figures, with all that the calculation noted on its way to them. */
+export const Workings = v.object({
+  ...DaySummary.entries,
+  pay: v.array(PayPiece),
+  /** One for each of `stints`: the rule that gave it this date, and its ends where rounding moved them. */
+  bases: v.array(
+    v.object({
+      datedBy: v.picklist(DATING_RULES),
+      roundedIn: v.optional(InstantOut),
+      roundedOut: v.optional(InstantOut),
+    }),
+  ),
+  /** `arrival` is null for a clock-in at another branch. */
+  lateness: v.array(v.object({ shiftStart: InstantOut, due: InstantOut, arrival: v.nullable(InstantOut) })),
 });
 
 export const FindingKindName = v.picklist(Object.keys(FINDING_FLAGS) as FindingKind[]);

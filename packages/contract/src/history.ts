@@ -1,6 +1,7 @@
+import { WEEKDAYS } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { Correction } from './corrections.ts';
-import { Adjustment, DaySummary, Fence, FindingKindName, Minutes, PayPiece, StoredPunch } from './days.ts';
+import { Adjustment, DaySummary, Fence, FindingKindName, Minutes, StoredPunch, Workings } from './days.ts';
 import { Member } from './members.ts';
 import { route } from './route.ts';
 import { InstantOut, LocalDate, OfMembership } from './values.ts';
@@ -8,11 +9,17 @@ import { InstantOut, LocalDate, OfMembership } from './values.ts';
 export const MAX_HISTORY_DAYS = 1100;
 
 const DayDetail = v.object({
-  ...DaySummary.entries,
+  ...Workings.entries,
   member: Member,
   timeZone: v.string(),
   fences: v.array(Fence),
-  pay: v.array(PayPiece),
+  /** The terms of the day's policy that its workings refer to. */
+  policy: v.object({
+    roundToMin: v.number(),
+    paidBreakUpToMin: v.number(),
+    workdayStart: v.nullable(v.string()),
+    weekStart: v.picklist(WEEKDAYS),
+  }),
   punches: v.array(StoredPunch),
   corrections: v.array(Correction),
   findings: v.array(
@@ -26,6 +33,10 @@ const DayDetail = v.object({
   locked: v.boolean(),
   /** How far the figures have changed behind the lock. It is paid as an adjustment in a later period. */
   sinceLock: Minutes,
+  /** Where that change has been paid, or will be. */
+  adjustments: v.array(Adjustment),
+  /** A locked day as it works out now, if anything has reached it since the lock. */
+  live: v.nullable(Workings),
   /** What the caller may do: `request` for their own day, `correct` and `review` for someone else's. */
   can: v.object({ request: v.boolean(), correct: v.boolean(), review: v.boolean() }),
 });
@@ -37,7 +48,11 @@ export const history = {
       v.object({
         timeZone: v.string(),
         days: v.array(DaySummary),
+        /** Those that are paid with this range. */
         adjustments: v.array(Adjustment),
+        /** Those that come from this range's days, wherever they are paid. */
+        changedSinceLock: v.array(Adjustment),
+        locks: v.array(v.object({ from: v.string(), to: v.string() })),
         /** The days and the adjustments together, as in the payroll files. */
         totals: Minutes,
       }),

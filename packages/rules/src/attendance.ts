@@ -24,10 +24,11 @@ function isExcused(shift: PlannedShift, stints: readonly PlacedStint[], sheets: 
   return excused;
 }
 
-function isLate(shift: PlannedShift, { shifts }: DaySheet, attended: readonly PlacedStint[]): boolean {
+/** The stint with which the person came to this shift, if that was too late. */
+function lateArrival(shift: PlannedShift, { shifts }: DaySheet, attended: readonly PlacedStint[]): PlacedStint | null {
   const isFirst = shift === shifts[0];
-  const arrival = (isFirst ? attended[0] : attended.find((stint) => outlasts(stint, shift)))?.stint.start;
-  return arrival !== undefined && arrival > shift.due && (isFirst || arrival < shift.span.end);
+  const came = isFirst ? attended[0] : attended.find((stint) => outlasts(stint, shift));
+  return came && came.stint.start > shift.due && (isFirst || came.stint.start < shift.span.end) ? came : null;
 }
 
 /** Settles for each day whether the person came late, or from when they are absent. */
@@ -39,10 +40,13 @@ export function judgeAttendance(stints: readonly PlacedStint[], sheets: DaySheet
   for (const sheet of sheets.all()) {
     const attended = [...sheet.stints, ...sheet.guests].sort((a, b) => a.stint.start - b.stint.start);
     for (const shift of sheet.shifts) {
-      if (attended.length > 0 && !isLate(shift, sheet, attended)) continue;
+      const late = lateArrival(shift, sheet, attended);
+      if (attended.length > 0 && !late) continue;
       if (isExcused(shift, stints, sheets)) continue;
-      if (attended.length > 0) sheet.late = true;
-      else sheet.absentAt ??= shift.due + 1;
+      if (late) {
+        const arrival = late.terms.branchId === sheet.branchId ? late.stint.start : null;
+        sheet.lateness.push({ shiftStart: shift.span.start, due: shift.due, arrival });
+      } else sheet.absentAt ??= shift.due + 1;
     }
   }
 }

@@ -10,7 +10,7 @@ import { stintFindings } from './stint-findings.ts';
 
 function flagsOf(sheet: DaySheet, findings: readonly Finding[], absent: boolean): Flag[] {
   const raised: (Flag | null)[] = findings.map(({ kind }) => FINDING_FLAGS[kind]);
-  if (sheet.late) raised.push('late');
+  if (sheet.lateness.length > 0) raised.push('late');
   if (absent) raised.push('absent');
   if (sheet.punches.some(({ punch }) => punch.voided || punch.source === 'correction')) raised.push('corrected');
   return raised.length === 0 ? [] : FLAGS.filter((flag) => raised.includes(flag));
@@ -19,10 +19,11 @@ function flagsOf(sheet: DaySheet, findings: readonly Finding[], absent: boolean)
 /** The finished record, or null for a day with nothing to show. `latest` is the person's last stint of all. */
 export function dayRecord(sheet: DaySheet, latest: PlacedStint | undefined, now: Instant): Day | null {
   const absent = sheet.absentAt !== null && now >= sheet.absentAt;
-  if (sheet.punches.length === 0 && !sheet.late && !absent) return null;
+  const late = sheet.lateness.length > 0;
+  if (sheet.punches.length === 0 && !late && !absent) return null;
   const findings = [...stintFindings(sheet, latest, now), ...punchFindings(sheet)];
   // A wrong clock can put a punch years ahead, and its day must not depend on a schedule that far out.
-  const showsShifts = absent || sheet.late || sheet.punches.some(({ punch }) => !isDatedAhead(punch));
+  const showsShifts = absent || late || sheet.punches.some(({ punch }) => !isDatedAhead(punch));
   const day: Day = {
     branchId: sheet.branchId,
     date: dateOf(sheet.day),
@@ -37,6 +38,8 @@ export function dayRecord(sheet: DaySheet, latest: PlacedStint | undefined, now:
     stints: sheet.stints.map(({ stint }) => stint),
     shifts: showsShifts ? sheet.shifts.map(({ span }) => span) : [],
     pay: sheet.pay,
+    bases: sheet.bases,
+    lateness: sheet.lateness,
     punches: sheet.punches.map(({ punch, state }) => ({ id: punch.id, type: punch.type, at: punch.deviceTime, state })),
     findings,
     resumeAt: sheet.resumeAt,

@@ -1,5 +1,5 @@
 import type { EpochDay } from './dates.ts';
-import type { Instant, PayPiece } from './model.ts';
+import type { Instant, Lateness, PayPiece, StintBasis } from './model.ts';
 import type { PlannedShift } from './schedule.ts';
 import { compareText } from './sorted.ts';
 import type { JudgedPunch, Place, PlacedStint } from './stint-day.ts';
@@ -13,7 +13,8 @@ export interface DaySheet extends Place {
   punches: JudgedPunch[];
   paidMs: number;
   pay: PayPiece[];
-  late: boolean;
+  bases: StintBasis[];
+  lateness: Lateness[];
   /** From when the person is absent, unless a stint turns up. */
   absentAt: Instant | null;
   /** The latest day whose figures or flags can depend on this day's punches, weekly rules aside. */
@@ -37,7 +38,8 @@ export class DaySheets {
       punches: [],
       paidMs: 0,
       pay: [],
-      late: false,
+      bases: [],
+      lateness: [],
       absentAt: null,
       reach: day,
       resumeAt: null,

@@ -26,6 +26,8 @@ export const emptyDay = (branchId: string, date: LocalDate): Day => ({
   stints: [],
   shifts: [],
   pay: [],
+  bases: [],
+  lateness: [],
   punches: [],
   findings: [],
   resumeAt: null,

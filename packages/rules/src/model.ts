@@ -164,6 +164,26 @@ export interface PayPiece {
   rule: PayRule;
   /** The threshold that the rule passed, where it has one. */
   afterMin: number | null;
+  /** Set where minutes at another branch counted towards the rule. */
+  elsewhere?: true;
+}
+
+export const DATING_RULES = ['shift', 'continued', 'clock_in'] as const;
+export type DatingRule = (typeof DATING_RULES)[number];
+
+/** What the rules made of one stint. The rounded ends are there only where rounding moved them. */
+export interface StintBasis {
+  datedBy: DatingRule;
+  roundedIn?: Instant;
+  roundedOut?: Instant;
+}
+
+export interface Lateness {
+  shiftStart: Instant;
+  /** The start plus grace. */
+  due: Instant;
+  /** Null for a clock-in at another branch, which this branch's day does not show. */
+  arrival: Instant | null;
 }
 
 export interface Minutes {
@@ -184,6 +204,9 @@ export interface Day extends Minutes {
   stints: Stint[];
   shifts: ShiftSpan[];
   pay: PayPiece[];
+  /** One for each of `stints`, in their order. */
+  bases: StintBasis[];
+  lateness: Lateness[];
   /** Every punch shown under this day, in counting order. Each punch is under exactly one day. */
   punches: { id: string; type: PunchType; at: Instant; state: PunchState }[];
   findings: Finding[];

@@ -1,5 +1,6 @@
 import { type EpochDay, firstDayOfWeek } from './dates.ts';
 import type { PayRule, Policy } from './model.ts';
+import type { Placement } from './stint-day.ts';
 
 const SEVENTH_DAY_DOUBLE_AFTER_MIN = 480;
 
@@ -19,15 +20,25 @@ export class OvertimeCounters {
   private readonly straight = new Map<EpochDay, number>();
   /** By the week's first day. Kept apart so that weeks with different starts never depend on each other. */
   private readonly weeklyOvertime = new Map<EpochDay, number>();
+  private readonly branches = new Map<EpochDay, Set<string>>();
 
-  /** Counts as many of the minutes as fall under one rule. */
-  take(minutes: number, workday: EpochDay, policy: Policy): Run {
+  /** Counts as many of the minutes as fall under one rule, and tells whether another branch's minutes led up to it. */
+  take(minutes: number, workday: EpochDay, { policy, branchId }: Placement): Run & { elsewhere: boolean } {
     const week = firstDayOfWeek(workday, policy.weekStart);
     const run = this.nextRun(minutes, workday, week, policy);
     add(this.paid, workday, run.minutes);
     if (run.rule === 'regular' || run.rule === 'weekly_overtime') add(this.straight, workday, run.minutes);
     if (run.rule === 'weekly_overtime') add(this.weeklyOvertime, week, run.minutes);
-    return run;
+    this.branches.set(workday, (this.branches.get(workday) ?? new Set<string>()).add(branchId));
+    const since = run.rule.startsWith('daily') ? workday : week;
+    return { ...run, elsewhere: run.rule !== 'regular' && this.workedElsewhere(branchId, since, workday) };
+  }
+
+  private workedElsewhere(branchId: string, from: EpochDay, to: EpochDay): boolean {
+    for (let day = from; day <= to; day++) {
+      for (const other of this.branches.get(day) ?? []) if (other !== branchId) return true;
+    }
+    return false;
   }
 
   private nextRun(available: number, workday: EpochDay, week: EpochDay, policy: Policy): Run {

@@ -2,7 +2,7 @@ import type { CountedStint, Verdict } from './count-punches.ts';
 import { dateOf, type EpochDay } from './dates.ts';
 import { deadlineOf } from './deadline.ts';
 import { HOUR } from './durations.ts';
-import type { Instant, Policy, Punch, Rulebook } from './model.ts';
+import type { DatingRule, Instant, Policy, Punch, Rulebook } from './model.ts';
 import { policyOn, rulesOf } from './policy.ts';
 import { matchShift, type PlannedShift, type Schedule } from './schedule.ts';
 import { localDay } from './zone.ts';
@@ -22,6 +22,7 @@ export interface Placement extends Place {
   zone: string;
   policy: Policy;
   shift: PlannedShift | null;
+  datedBy: DatingRule;
   deadline: Instant;
   /** The first `in` of the run of stints, at any branch, that share this one's date. */
   dayBeganAt: Instant;
@@ -51,9 +52,11 @@ export function placeStint(
   const rules = rulesOf(rulebook, branchId);
   const zone = rules.timeZone;
   const shift = matchShift(schedule, deviceTime, branchId);
-  const day = shift?.day ?? continuedDay(deviceTime, previous) ?? localDay(deviceTime, zone);
+  const continued = continuedDay(deviceTime, previous);
+  const day = shift?.day ?? continued ?? localDay(deviceTime, zone);
+  const datedBy = shift ? 'shift' : continued === null ? 'clock_in' : 'continued';
   const policy = policyOn(rules, dateOf(day));
   const deadline = deadlineOf(deviceTime, shift?.span, policy, zone);
   const dayBeganAt = previous?.terms.day === day ? previous.terms.dayBeganAt : deviceTime;
-  return { branchId, day, zone, policy, shift, deadline, dayBeganAt };
+  return { branchId, day, zone, policy, shift, datedBy, deadline, dayBeganAt };
 }

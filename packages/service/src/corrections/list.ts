@@ -20,7 +20,7 @@ export function presentCorrection(row: InferResult<ReturnType<typeof selectCorre
     punchId: voids[0]?.id ?? null,
     proposedType: adds[0]?.type ?? null,
     proposedTime: adds[0]?.time ?? null,
-    selfDeclared: row.decidedBy === row.personId,
+    selfDeclared: row.status === 'approved' && row.decidedBy === row.personId,
   };
 }
 

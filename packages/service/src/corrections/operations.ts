@@ -4,7 +4,7 @@ import { signedIn } from '../procedure.ts';
 import { write } from '../write.ts';
 import { readChange } from './change.ts';
 import { createCorrection } from './create.ts';
-import { decideCorrection } from './decide.ts';
+import { decideCorrection, withdrawCorrection } from './decide.ts';
 import { tryChange } from './trial.ts';
 
 export const corrections = {
@@ -24,5 +24,9 @@ export const corrections = {
 
   decide: signedIn.corrections.decide.handler(({ input, context: { service, viewer } }) =>
     write(service, (tx) => decideCorrection(tx, viewer, input)),
+  ),
+
+  withdraw: signedIn.corrections.withdraw.handler(({ input, context: { service, viewer } }) =>
+    write(service, (tx) => withdrawCorrection(tx, viewer, input.id)),
   ),
 };

@@ -12,6 +12,7 @@ import type { Change } from './tables.ts';
 import { tryChange } from './trial.ts';
 
 export type Verdict = v.InferOutput<typeof Decision> & { id: string };
+type Withdrawal = { id: string; status: 'withdrawn'; comment?: undefined };
 
 async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
   const { obstacle, voidedIds } = await tryChange(tx.db, member, change, tx.now);
@@ -29,7 +30,7 @@ async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId
 }
 
 /** Decides a pending correction, and applies it if approved. The caller has locked the person. */
-export async function settle(tx: Tx, reach: Reach, { id, status, comment }: Verdict) {
+export async function settle(tx: Tx, reach: Reach, { id, status, comment }: Verdict | Withdrawal) {
   const { member, standing: by, own } = reach;
   const correction = await tx.db
     .updateTable('corrections')

@@ -1,6 +1,6 @@
 import { addDays, type Day, instantOf, type Status } from '@timekeeping/rules';
-import { fromJson } from '../db/columns.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
+import { liveDay } from '../history/read-days.ts';
 import type { Tx } from '../write.ts';
 import type { DayTables } from './tables.ts';
 import type { LoadedTimesheet, PersonKey, Seat } from './timesheet.ts';
@@ -27,16 +27,18 @@ function lastPunchIn(days: Day[]) {
 async function earlierLastPunch(tx: Tx, personId: string, seat: Seat, fromDate: string) {
   const { lastPunchAt, lastPunchDate } = seat;
   if (lastPunchDate === null || lastPunchDate < fromDate) return { lastPunchAt, lastPunchDate };
-  const rows = await tx.db
+  const days = tx.db
     .selectFrom('days')
-    .select('record')
+    .select(['record', 'liveRecord'])
     .where('personId', '=', personId)
     .where('membershipId', '=', seat.membershipId)
-    .where('firstIn', 'is not', null)
-    .orderBy('date', 'desc')
-    .limit(1)
-    .execute();
-  return lastPunchIn(rows.map(({ record }) => fromJson(record))) ?? { lastPunchAt: null, lastPunchDate: null };
+    .orderBy('date', 'desc');
+  // The columns of a day that changed behind a lock say nothing of the punches that it has now.
+  const rows = [
+    ...(await days.where('liveRecord', 'is', null).where('firstIn', 'is not', null).limit(1).execute()),
+    ...(await days.where('liveRecord', 'is not', null).execute()),
+  ];
+  return lastPunchIn(rows.flatMap((row) => liveDay(row) ?? [])) ?? { lastPunchAt: null, lastPunchDate: null };
 }
 
 /** Someone is absent for the rest of the day, and through the end of a night shift. */

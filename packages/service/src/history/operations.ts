@@ -1,11 +1,21 @@
 import { MAX_HISTORY_DAYS } from '@timekeeping/contract';
-import { addDays, type Day, emptyDay, localDate, NO_MINUTES, periodHolding, totalsOf } from '@timekeeping/rules';
+import {
+  addDays,
+  type Day,
+  emptyDay,
+  localDate,
+  NO_MINUTES,
+  periodHolding,
+  policyOn,
+  totalsOf,
+} from '@timekeeping/rules';
 import { reachMember } from '../access/reach.ts';
-import { branchRulesOf, companyRules } from '../companies/rules.ts';
+import { companyRules } from '../companies/rules.ts';
 import { correctionsOfDay } from '../corrections/list.ts';
-import { mayCorrect } from '../corrections/permission.ts';
+import { mayCorrect, mayReview } from '../corrections/permission.ts';
 import { checkRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
+import type { MemberKeys } from '../members/tables.ts';
 import { adjustmentsIn } from '../periods/adjustments.ts';
 import { signedIn } from '../procedure.ts';
 import { storedPunches } from '../punches/stored.ts';
@@ -24,25 +34,38 @@ async function withAcceptances(db: Db, findings: Day['findings']) {
   return findings.map((finding) => ({ ...finding, accepted: byFinding.get(finding.kind + finding.punchId) ?? null }));
 }
 
+/** Those paid from this date on, which includes all that come from it or from a later one. */
+async function adjustmentsFrom(db: Db, member: MemberKeys, from: string) {
+  const ofPerson = await adjustmentsIn(db, member, { from, to: '9999-12-31' });
+  return ofPerson.filter(({ membershipId }) => membershipId === member.membershipId);
+}
+
 export const history = {
   days: signedIn.history.days.handler(async ({ input, context: { service, db, viewer } }) => {
     const { member } = await reachMember(db, viewer, input.membershipId);
-    const { timeZone } = await branchRulesOf(db, member);
+    const rules = await companyRules(db, member.companyId);
+    const { timeZone } = rules.get(member.branchId);
     const { to = localDate(service.now(), timeZone), from = addDays(to, -29) } = input;
     checkRange({ from, to }, MAX_HISTORY_DAYS);
     const days = (await readDays(db, member, { from, to })).filter(isAttendance);
-    const adjustments = (await adjustmentsIn(db, member, { from, to })).filter(
-      ({ membershipId }) => membershipId === member.membershipId,
-    );
-    return { timeZone, days, adjustments, totals: totalsOf([...days, ...adjustments]) };
+    const all = await adjustmentsFrom(db, member, from);
+    const adjustments = all.filter(({ postedOn }) => postedOn <= to);
+    return {
+      timeZone,
+      days,
+      adjustments,
+      changedSinceLock: all.filter(({ date }) => from <= date && date <= to),
+      locks: rules.locks.filter((lock) => lock.from <= to && from <= lock.to),
+      totals: totalsOf([...days, ...adjustments]),
+    };
   }),
 
   day: signedIn.history.day.handler(async ({ input: { membershipId, date }, context: { db, viewer } }) => {
     const reach = await reachMember(db, viewer, membershipId);
     const { member, own } = reach;
     const rules = await companyRules(db, member.companyId);
-    const { timeZone, fences } = rules.get(member.branchId);
-    const { shown, live } = await readDay(db, member, date);
+    const branch = rules.get(member.branchId);
+    const { shown, live, changed } = await readDay(db, member, date);
     const day = shown ?? {
       ...emptyDay(member.branchId, date),
       shifts: await shiftsOf(db, member, { from: date, to: date }),
@@ -51,14 +74,17 @@ export const history = {
     return {
       ...day,
       member,
-      timeZone,
-      fences,
+      timeZone: branch.timeZone,
+      fences: branch.fences,
+      policy: policyOn(branch, date),
       punches,
       corrections: await correctionsOfDay(db, membershipId, date, punches),
       findings: await withAcceptances(db, live?.findings ?? []),
       locked: periodHolding(rules.locks, date) !== undefined,
       sinceLock: totalsOf([live ?? NO_MINUTES], [day]),
-      can: { request: own, correct: await mayCorrect(db, reach), review: !own },
+      adjustments: changed ? (await adjustmentsFrom(db, member, date)).filter((each) => each.date === date) : [],
+      live: changed ? (live ?? emptyDay(member.branchId, date)) : null,
+      can: { request: own, correct: await mayCorrect(db, reach), review: await mayReview(db, reach) },
     };
   }),
 };

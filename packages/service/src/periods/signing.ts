@@ -1,8 +1,10 @@
 import { MAX_PERIOD_DAYS, periodProblem, problem, Reason } from '@timekeeping/contract';
 import type { Minutes, Period } from '@timekeeping/rules';
 import * as v from 'valibot';
+import { nearestManagers } from '../access/managers.ts';
 import { type Reach, reachMember } from '../access/reach.ts';
 import { standingIn } from '../access/standing.ts';
+import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
 import { checkRange } from '../days/range.ts';
 import { toJson } from '../db/columns.ts';
@@ -26,6 +28,11 @@ async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, to
     .execute();
   const action = `timesheet.${own ? status : 'approved'}` as const;
   await audit(tx, { by, action, subjectId: membershipId, personId, data: { from, to, totals } });
+
+  // Confirming after all, or a manager's approval, settles a dispute.
+  const cause = { kind: 'timesheet_disputed', date: from, subjectId: to } as const;
+  if (status === 'disputed') await raiseAlert(tx, member, cause, await nearestManagers(tx.db, member));
+  else await resolveAlert(tx, member, cause);
 }
 
 export const answer = signedIn.periods.answer.handler(({ input, context: { service, viewer } }) =>
@@ -44,9 +51,16 @@ export const approve = signedIn.periods.approve.handler(({ input, context: { ser
   standingIn(viewer, input.companyId, 'team_lead');
   checkRange(input, MAX_PERIOD_DAYS);
   return write(service, async (tx) => {
+    const sheets = [];
     for (const { membershipId, totals } of input.timesheets) {
       const reach = await reachMember(tx.db, viewer, membershipId);
+      if (reach.member.companyId !== input.companyId) throw problem('NOT_FOUND');
       if (reach.own) throw periodProblem('OWN_TIMESHEET');
+      sheets.push({ reach, totals });
+    }
+    // In one order, so that two managers who approve the same people cannot wait for each other.
+    sheets.sort((a, b) => a.reach.member.personId.localeCompare(b.reach.member.personId));
+    for (const { reach, totals } of sheets) {
       await tx.lock('person', reach.member.personId);
       await sign(tx, reach, { from: input.from, to: input.to, totals, status: 'confirmed' });
     }

@@ -5,9 +5,9 @@ import type { Standing } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
 import { presentCorrection } from '../corrections/list.ts';
 import { mayCorrect } from '../corrections/permission.ts';
-import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import { liveDay } from '../history/read-days.ts';
 import { type Member, selectMembers } from '../members/member.ts';
 import { storedPunches } from '../punches/stored.ts';
 import { evidenceOf } from './evidence.ts';
@@ -27,7 +27,7 @@ const selectOpenPunches = prepared((db, group: Group & { personId: string }) =>
     .selectFrom('open_findings as f')
     .innerJoin('days', (on) => on.onRef('days.membershipId', '=', 'f.membershipId').onRef('days.date', '=', 'f.date'))
     .innerJoin('punches', 'punches.id', 'f.punchId')
-    .select(['f.punchId', 'days.record'])
+    .select(['f.punchId', 'days.record', 'days.liveRecord'])
     .where('days.personId', '=', group.personId)
     .where('f.membershipId', '=', group.membershipId)
     .where('f.date', '=', group.date)
@@ -39,8 +39,8 @@ const selectOpenPunches = prepared((db, group: Group & { personId: string }) =>
 /** Nothing, where the findings were dealt with after the page was read. */
 async function withDay(db: Db, group: Group, member: Member) {
   const open = await selectOpenPunches(db, { ...group, personId: member.personId });
-  if (!open[0]) return [];
-  const day = fromJson(open[0].record);
+  const day = open[0] && liveDay(open[0]);
+  if (!day) return [];
   const ids = new Set(open.map(({ punchId }) => punchId));
   return [{ ...group, member, day, shown: day.punches.filter(({ id }) => ids.has(id)) }];
 }

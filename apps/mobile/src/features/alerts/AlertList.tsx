@@ -22,6 +22,7 @@ const LOOKS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   no_show: { icon: 'close', tone: 'error' },
   correction_requested: { icon: 'edit', tone: 'action' },
   correction_decided: { icon: 'check', tone: 'action' },
+  timesheet_disputed: { icon: 'flag', tone: 'error' },
   password_reset: { icon: 'key', tone: 'caution' },
 };
 

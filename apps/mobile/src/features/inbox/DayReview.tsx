@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { usePreview } from '@/data/corrections';
-import { useWorkspace } from '@/data/me';
 import type { DayRecord } from '@/data/record';
 import { actionsOf, type ReviewItem, useDayReview } from '@/data/review';
 import { ChangePreview, outcomeOf } from '@/features/corrections/ChangePreview';
@@ -17,13 +16,12 @@ interface DayReviewProps {
   onCorrect: ((punchId?: string) => void) | undefined;
 }
 
-/** What awaits the manager on one day. An admin with nobody above them gets it on their own days too. */
+/** What awaits the manager on one day. */
 export function DayReview({ record, onCorrect }: DayReviewProps) {
   const { t } = useTranslation('inbox');
-  const { companyRole } = useWorkspace();
   const reviewer = useReviewer();
   const key = { membershipId: record.member.membershipId, date: record.date };
-  const review = useDayReview(key, record.can.review || companyRole === 'admin');
+  const review = useDayReview(key, record.can.review);
   const items = review.data?.items ?? [];
   useOnSettled(() => review.isEnabled && review.refetch());
 

@@ -59,7 +59,9 @@ export function requestedOutOf(
   const served = stored.filter(({ status }) => status === 'pending').map(({ adds }) => ({ adds, refused: false }));
   const local = items
     .filter((item) => item.kind === 'correction')
-    .filter((item) => !stored.some(({ id, status }) => id === item.id && status === 'rejected'))
+    .filter(
+      (item) => !stored.some(({ id, status }) => id === item.id && (status === 'rejected' || status === 'withdrawn')),
+    )
     .map(({ request: { proposedType, proposedTime = '', addPunches = [] }, delivery }) => ({
       adds: [{ type: proposedType, time: proposedTime }, ...addPunches],
       refused: delivery.state === 'failed',

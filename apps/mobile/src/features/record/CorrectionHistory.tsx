@@ -14,6 +14,7 @@ const TONES = {
   pending: 'caution',
   approved: 'success',
   rejected: 'error',
+  withdrawn: 'muted',
   corrected: 'action',
   selfDeclared: 'action',
 } satisfies Record<string, Tone>;

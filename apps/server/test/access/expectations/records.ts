@@ -24,6 +24,10 @@ export const expectations: Record<string, Expectation> = {
   'history.day': { allowed: SELF_AND_MANAGERS, input: ({ membershipId }) => ({ membershipId, date: WORKED_DATE }) },
   'corrections.create': { allowed: SELF_AND_MANAGERS, input: missedShift },
   'corrections.preview': { allowed: SELF_AND_MANAGERS, input: missedShift },
+  'corrections.withdraw': {
+    allowed: ['self'],
+    input: async (world) => ({ id: (await world.self.api.corrections.create(missedShift(world))).id }),
+  },
   'corrections.decide': {
     allowed: MANAGERS_IN_SCOPE,
     input: async (world) => ({
