@@ -14,8 +14,10 @@ export const ALERT_KINDS = [
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /** The page of the app that an alert leads to. */
-export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) =>
-  kind === 'password_reset' ? '/settings' : `/record/${membershipId}/${date}`;
+export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) => {
+  if (kind === 'password_reset') return '/settings';
+  return kind === 'timesheet_disputed' ? `/timesheet/${membershipId}?from=${date}` : `/record/${membershipId}/${date}`;
+};
 
 export const ALERTS_PER_PAGE = 200;
 

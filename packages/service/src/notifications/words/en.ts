@@ -8,6 +8,7 @@ export const en = {
     no_show: 'You did not clock in for a shift',
     correction_requested: 'You asked for a correction',
     correction_decided: 'A correction to your record was decided',
+    timesheet_disputed: 'You disputed a timesheet',
     password_reset: 'An admin made a link to reset your password',
   } satisfies Record<AlertKind, string>,
   other: {
@@ -16,6 +17,7 @@ export const en = {
     no_show: '{name} did not clock in for a shift',
     correction_requested: '{name} asks for a correction',
     correction_decided: 'A correction for {name} was decided',
+    timesheet_disputed: '{name} disputes a timesheet',
     password_reset: 'A link was made to reset the password of {name}',
   } satisfies Record<AlertKind, string>,
   /** `count` is 2 or more. */
