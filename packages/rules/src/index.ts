@@ -4,6 +4,7 @@ export { deadlineOf } from './deadline.ts';
 export { derive } from './derive.ts';
 export { DAY, formatMinutes, HOUR, MINUTE } from './durations.ts';
 export * from './geofence.ts';
+export { isHoliday } from './holidays.ts';
 export * from './minutes.ts';
 export * from './model.ts';
 export * from './pay-period.ts';

@@ -73,6 +73,8 @@ export interface Policy {
 export interface BranchRules {
   timeZone: string;
   policies: readonly { effectiveFrom: LocalDate; policy: Policy }[];
+  /** Its public holidays, each with its name. */
+  holidays?: ReadonlyMap<LocalDate, string>;
 }
 
 /** The rules of every branch of one company, by branch id. */
