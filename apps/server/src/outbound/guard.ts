@@ -9,7 +9,7 @@ const LOOKUP_TIMEOUT_MS = 2000;
 const IDLE_TIMEOUT_MS = 4000;
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 
-export type TargetRefusal = 'not_https' | 'private_address';
+type TargetRefusal = 'not_https' | 'private_address';
 
 /** Keeps requests to addresses that users supply away from the server's own network. */
 export interface AddressGuard {
