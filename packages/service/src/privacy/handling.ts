@@ -5,10 +5,10 @@ type Column<Row> = keyof Row & string;
 /** What happens to the rows of one table that belong to one person. */
 export interface Handling<Row> {
   /** The column that tells whose a row is, and what it holds the id of. */
-  whose: [of: 'account' | 'person' | 'membership' | 'punch', column: Column<Row>];
+  whose: [of: 'account' | 'session' | 'person' | 'membership' | 'punch', column: Column<Row>];
   /**
    * When an admin decides "done". Values overwrite their columns. An account's rows are touched only if no other
-   * company needs the account. `apart` is for what `erase.ts` does by itself.
+   * company needs the account. `apart` is for what `erase.ts` and `deciding.ts` do themselves.
    */
   erase: 'keep' | 'delete' | 'apart' | Partial<Row>;
   /** When the company's retention period has passed since the erasure. An account's rows are gone by then. */

@@ -28,12 +28,29 @@ export const INVENTORY: Inventory = {
   erp_connections: NOBODYS,
   // These are the files of `exports`, and go with them.
   file_pieces: NOBODYS,
+  two_step_rules: NOBODYS,
+  // Only ids. Notifications go with their alerts.
+  notifications: NOBODYS,
+  push_receipts: NOBODYS,
+  // Not tied to an account, and short-lived: a letter is encrypted and waits only to be mailed.
+  letters: NOBODYS,
+  sso_handoffs: NOBODYS,
 
-  sessions: [{ ...DROPPED, whose: ['account', 'userId'], download: ['createdAt', 'refreshedAt'] }],
+  push_devices: [{ ...DROPPED, whose: ['session', 'sessionId'], download: ['channel'] }],
+  notification_choices: [
+    { ...DROPPED, whose: ['account', 'userId'], download: ['kind', 'channels'], json: ['channels'] },
+  ],
+  user_languages: [{ ...DROPPED, whose: ['account', 'userId'], download: ['language'] }],
+  authenticators: [{ ...DROPPED, whose: ['account', 'userId'], download: ['confirmedAt'] }],
+  sso_identities: [{ ...DROPPED, whose: ['account', 'userId'], download: ['issuer', 'subject', 'email'] }],
+  sessions: [{ ...DROPPED, whose: ['account', 'userId'], download: ['createdAt', 'refreshedAt', 'deviceName'] }],
   account_links: [{ ...DROPPED, whose: ['account', 'userId'] }],
   failed_attempts: [{ ...DROPPED, whose: ['account', 'key'], erase: 'apart' }],
   users: [{ ...STAYS, whose: ['account', 'id'], erase: 'apart', download: ['email', 'displayName', 'createdAt'] }],
 
+  api_keys: [
+    { ...DROPPED, whose: ['person', 'createdBy'], download: ['createdAt', 'name', 'lastUsedAt', 'revokedAt'] },
+  ],
   invites: [{ ...DROPPED, whose: ['membership', 'membershipId'], download: ['membershipId', 'expiresAt'] }],
   calendar_links: [{ ...DROPPED, whose: ['person', 'personId'], download: ['createdAt'] }],
   exports: [
