@@ -103,6 +103,20 @@ describe('policy', () => {
     });
   });
 
+  it('lets a branch follow the company again from a date, and keeps its earlier days', async () => {
+    const { owner, companyId, branchId } = await foundCompany(server);
+    const change = (fields) => owner.api.policies.change({ companyId, ...fields });
+    const inherit = ['dailyOvertimeAfterMin'];
+    expect(await refusal(change({ inherit }))).toBe('400 BAD_INPUT');
+
+    await change({ branchId, dailyOvertimeAfterMin: 600, graceMin: 0, effectiveFrom: '2026-03-01' });
+    for (const day of ['02', '03', '04']) await owner.work(`2026-03-${day}T08:00+01:00`, `2026-03-${day}T17:00+01:00`);
+    await change({ branchId, inherit, effectiveFrom: '2026-03-03' });
+    await change({ dailyOvertimeAfterMin: 450, effectiveFrom: '2026-03-04' });
+    expect(await overtime(owner)).toEqual([0, 60, 90]);
+    expect((await owner.api.policies.get({ companyId, branchId })).policy.graceMin).toBe(0);
+  });
+
   it('reaches a punch that races with the change', async () => {
     const company = await foundCompany(server);
     const crew = await Promise.all([1, 2, 3, 4, 5, 6].map(() => company.hire()));

@@ -137,3 +137,15 @@ describe('moving and removing', () => {
     expect(await workspacesOf(await signUp(server, { inviteToken }))).toMatchObject([{ branchName: 'North' }]);
   });
 });
+
+it('names the branch that someone was moved from, for as long as they work in the company', async () => {
+  const company = await foundCompany(server);
+  const ana = await company.hire();
+  const { members } = company.owner.api;
+  const withdrawn = await company.invite({ email: ana.email, branchId: await company.addBranch() });
+  await members.remove(withdrawn);
+  const moved = await members.update({ ...ana.key, branchId: await company.addBranch({ name: 'South' }) });
+  expect(await ana.api.accounts.me()).toMatchObject({ workspaces: [moved], formerWorkspaces: [ana.key] });
+  await members.remove(moved);
+  expect(await ana.api.accounts.me()).toMatchObject({ workspaces: [], formerWorkspaces: [] });
+});

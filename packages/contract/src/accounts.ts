@@ -100,6 +100,8 @@ export const accounts = {
       user: User,
       canCreateCompany: v.boolean(),
       workspaces: v.array(Workspace),
+      /** Branches that the caller has left, in companies where they still work. Their history stays readable. */
+      formerWorkspaces: v.array(Workspace),
       /** Changes when the server is restored from a backup. Devices then send their recent punches again. */
       dataEpoch: v.string(),
     }),

@@ -21,13 +21,17 @@ export const Policy = v.object({
 
 export const PolicyFields = v.partial(Policy);
 
+const Rules = v.array(v.keyof(Policy, 'Not a policy field'));
+
 /** Strict, because a misspelt field would otherwise leave wages under the old rule without a word. */
 export const PolicyChange = v.strictObject(
   {
     ...InCompany,
     ...PolicyFields.entries,
-    effectiveFrom: v.optional(LocalDate),
+    effectiveFrom: v.nullish(LocalDate),
     branchId: v.nullish(Id),
+    /** The fields in which the branch gives up its own value, and follows the company again. */
+    inherit: v.optional(Rules, []),
   },
   'Not a policy field',
 );
@@ -44,7 +48,7 @@ export const policies = {
     .input(PolicyChange)
     .output(Done),
   preview: route('POST', '/companies/{companyId}/policy/preview', 'What a change would have done to last month')
-    .input(v.omit(PolicyChange, ['effectiveFrom']))
+    .input(v.omit(PolicyChange, ['effectiveFrom', 'inherit']))
     .output(
       v.object({
         from: v.string(),
@@ -70,6 +74,7 @@ export const policies = {
             /** Null for the policy that the company or branch was created with. */
             effectiveFrom: v.nullable(v.string()),
             fields: PolicyFields,
+            inherit: Rules,
           }),
         ),
       }),

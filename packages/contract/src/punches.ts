@@ -15,13 +15,14 @@ import {
   Note,
   OfMembership,
   PunchType,
+  Uuid,
 } from './values.ts';
 
 export const MAX_PUNCHES_PER_UPLOAD = 500;
 
 export const PunchUpload = v.pipe(
   v.object({
-    id: ClientId,
+    id: Uuid,
     membershipId: Id,
     type: PunchType,
     deviceTime: InstantIn,
@@ -36,6 +37,8 @@ export const PunchUpload = v.pipe(
     ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
     'Give both lat and lng, or neither',
   ),
+  // The client looks for its answer under its own spelling of the id.
+  v.transform((punch) => ({ ...punch, id: punch.id.toLowerCase(), sentId: punch.id })),
 );
 
 /** Takes what is not a punch, so that one bad entry gets its own answer and never fails the batch. */

@@ -1,4 +1,4 @@
-import { isLocalDate, isTimeZone, PUNCH_TYPES, ROLES } from '@timekeeping/rules';
+import { DAY, isLocalDate, isTimeZone, PUNCH_TYPES, parseInstant, ROLES } from '@timekeeping/rules';
 import * as v from 'valibot';
 
 // PostgreSQL cannot store NUL, and UTF-8 cannot store half of a surrogate pair.
@@ -17,9 +17,11 @@ export const wholeNumber = (min: number, max: number) => {
   return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
 };
 
-export const Id = v.pipe(text(64), v.nonEmpty('Choose one'));
+/** Ids are UUIDs, which some languages print in upper case. */
+export const Id = v.pipe(text(64), v.nonEmpty('Choose one'), v.toLowerCase());
+export const Uuid = v.pipe(v.string('Use a UUID'), v.uuid('Use a UUID'));
 /** An id that the client makes, so that sending it again changes nothing. */
-export const ClientId = v.pipe(v.string('Use a UUID'), v.uuid('Use a UUID'), v.toLowerCase());
+export const ClientId = v.pipe(Uuid, v.toLowerCase());
 export const Secret = v.pipe(text(200), v.nonEmpty('The link is incomplete'));
 
 export const Name = v.pipe(text(120), v.nonEmpty('Enter a name'));
@@ -42,13 +44,16 @@ export const LocalDate = v.pipe(
 export const LocalTime = v.pipe(v.string('Choose a time'), v.isoTime('Use a time like 09:30'));
 export const TimeZone = v.pipe(text(64), v.check(isTimeZone, 'Use a time zone like Europe/Madrid'));
 
+/** A reset clock starts at local midnight, which east of Greenwich is still 1969 in UTC. */
+const EARLIEST_INSTANT = -DAY;
 const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, like 2026-03-02T08:58:11Z';
 /** ISO 8601 on the wire, milliseconds in the service. */
 export const InstantIn = v.pipe(
   v.string(INSTANT_MESSAGE),
-  v.isoTimestamp(INSTANT_MESSAGE),
-  v.check((time) => isUsableDate(time.slice(0, 10)) && !Number.isNaN(Date.parse(time)), 'That time does not exist'),
-  v.transform(Date.parse),
+  v.metadata({ format: 'date-time' }),
+  v.maxLength(100, INSTANT_MESSAGE),
+  v.transform(parseInstant),
+  v.check((instant) => instant >= EARLIEST_INSTANT && instant < Date.UTC(3000, 0), INSTANT_MESSAGE),
 );
 /** Milliseconds in the service, ISO 8601 on the wire. */
 export const InstantOut = v.pipe(

@@ -15,4 +15,4 @@ export { continueStint, stateOf, workedMs } from './running-stint.ts';
 export { EARLY_IN_MS, shiftSpan } from './schedule.ts';
 export * from './scope.ts';
 export { windowFor } from './window.ts';
-export { instantOf, instantsOf, isTimeZone, localDate, localTime } from './zone.ts';
+export { instantOf, instantsOf, isTimeZone, localDate, localTime, parseInstant } from './zone.ts';

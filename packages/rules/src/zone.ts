@@ -81,3 +81,12 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+/** Reads any spelling of an ISO 8601 time that has an offset. Anything else is NaN. */
+export function parseInstant(text: string): Instant {
+  try {
+    return Temporal.Instant.from(text).epochMilliseconds;
+  } catch {
+    return Number.NaN;
+  }
+}

@@ -11,7 +11,10 @@ import { addApiDocs } from './api-docs.ts';
 import { deviceNameOf } from './device-name.ts';
 import { SERVER_FAULT, sendProblem } from './errors.ts';
 import { tendEventStreams } from './event-streams.ts';
+import { asMeant } from './input.ts';
 import { addProbes } from './probes.ts';
+
+type HttpContext = RequestContext & { urlPath: string };
 
 const COOKIE = 'timekeeping_session';
 
@@ -40,11 +43,12 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
     body ? parseJson(request, body, done) : done(null, {}),
   );
 
-  const handler = new OpenAPIHandler(router, {
+  const handler = new OpenAPIHandler<HttpContext>(router, {
     customErrorResponseBodyEncoder: ({ status, code, message, data }) =>
       status === 500 ? { ...SERVER_FAULT, status, defined: false } : { code, message, data, status, defined: false },
     clientInterceptors: [
       ({ next, path }) => observed(operationRuns, path.join('.'), next),
+      ({ next, ...call }) => next({ ...call, input: asMeant(call.procedure, call.context.urlPath, call.input) }),
       onError((err, { path }) => {
         if (err instanceof ORPCError && err.status < 500) return;
         app.log.error({ err, operation: path.join('.') }, 'An operation failed');
@@ -68,8 +72,9 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
   app.all('/*', async (request, reply) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const apiKey = token?.startsWith(API_KEY_PREFIX) ? token : undefined;
-    const context: RequestContext = {
+    const context: HttpContext = {
       service,
+      urlPath: (request.params as { '*': string })['*'],
       apiKey,
       deviceName: () => deviceNameOf(request.headers['user-agent']),
       sessionId: token && !apiKey ? service.credentials.sessionIdOf(token) : null,

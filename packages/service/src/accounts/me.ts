@@ -1,4 +1,4 @@
-import { standingIn } from '../access/standing.ts';
+import { allStandings, standingIn } from '../access/standing.ts';
 import { mayCreateCompany } from '../companies/create.ts';
 import { mapTilesOf } from '../companies/map-tiles.ts';
 import { signedIn } from '../procedure.ts';
@@ -6,6 +6,10 @@ import { userOf } from './sessions.ts';
 
 export const me = signedIn.accounts.me.handler(async ({ context: { service, db, viewer } }) => {
   const active = viewer.memberships.filter((membership) => membership.active).map(({ membershipId }) => membershipId);
+  const employers = new Set(allStandings(viewer).map(({ companyId }) => companyId));
+  const former = viewer.memberships
+    .filter((own) => !own.active && own.removedAt !== null && employers.has(own.companyId))
+    .map(({ membershipId }) => membershipId);
   const rows = await db
     .selectFrom('memberships as m')
     .innerJoin('companies', 'companies.id', 'm.companyId')
@@ -13,20 +17,22 @@ export const me = signedIn.accounts.me.handler(async ({ context: { service, db, 
     .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId'])
     .select(['companies.name as companyName', 'companies.mapProvider', 'companies.mapboxToken'])
     .select(['branches.name as branchName', 'branches.timeZone'])
-    .where('m.id', 'in', ['', ...active])
+    .where('m.id', 'in', ['', ...active, ...former])
     .orderBy('companies.name')
     .orderBy('branches.name')
     .execute();
+  const workspaces = rows.map((row) => ({
+    ...row,
+    role: viewer.memberships.find(({ membershipId }) => membershipId === row.membershipId)?.role ?? 'employee',
+    heldBack: viewer.memberships.some(({ companyId, heldBack }) => heldBack && companyId === row.companyId),
+    companyRole: standingIn(viewer, row.companyId).role,
+    tiles: mapTilesOf(row),
+  }));
   return {
     user: await userOf(db, viewer.userId),
     canCreateCompany: mayCreateCompany(service, viewer),
-    workspaces: rows.map((row) => ({
-      ...row,
-      role: viewer.memberships.find(({ membershipId }) => membershipId === row.membershipId)?.role ?? 'employee',
-      heldBack: viewer.memberships.some(({ companyId, heldBack }) => heldBack && companyId === row.companyId),
-      companyRole: standingIn(viewer, row.companyId).role,
-      tiles: mapTilesOf(row),
-    })),
+    workspaces: workspaces.filter(({ membershipId }) => active.includes(membershipId)),
+    formerWorkspaces: workspaces.filter(({ membershipId }) => former.includes(membershipId)),
     dataEpoch: service.dataEpoch,
   };
 });

@@ -35,5 +35,6 @@ export interface CompanyTables {
     branchId: string | null;
     effectiveFrom: LocalDate;
     fields: Json<Partial<Policy>>;
+    inherit: Json<(keyof Policy)[]>;
   };
 }

@@ -11,25 +11,33 @@ export interface PolicyChange {
   branchId: string | null;
   effectiveFrom: LocalDate;
   fields: Partial<Policy>;
+  /** The fields in which a branch follows the company again. */
+  inherit?: (keyof Policy)[];
 }
 
 /** By date, and within a date in the order made. */
-export async function policyChangesOf(db: Db, companyId: string): Promise<PolicyChange[]> {
+export async function policyChangesOf(db: Db, companyId: string): Promise<Required<PolicyChange>[]> {
   const rows = await db
     .selectFrom('policy_changes')
-    .select(['branchId', 'effectiveFrom', 'fields'])
+    .select(['branchId', 'effectiveFrom', 'fields', 'inherit'])
     .where('companyId', '=', companyId)
     .orderBy('effectiveFrom')
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, fields: fromJson(row.fields) }));
+  return rows.map((row) => ({ ...row, fields: fromJson(row.fields), inherit: fromJson(row.inherit) }));
 }
 
 export async function addPolicyChange(tx: Tx, by: AuditEntry['by'], change: PolicyChange): Promise<void> {
   const id = tx.newId();
   await tx.db
     .insertInto('policy_changes')
-    .values({ id, companyId: by.companyId, ...change, fields: toJson(change.fields) })
+    .values({
+      id,
+      companyId: by.companyId,
+      ...change,
+      fields: toJson(change.fields),
+      inherit: toJson(change.inherit ?? []),
+    })
     .execute();
   await audit(tx, { by, action: 'policy.changed', subjectId: id, data: change });
 }
@@ -38,11 +46,16 @@ export async function addPolicyChange(tx: Tx, by: AuditEntry['by'], change: Poli
 export function layerPolicies(changes: readonly PolicyChange[], branchId: string | null): BranchRules['policies'] {
   const byDate = new Map<LocalDate, Policy>();
   let company = DEFAULT_POLICY;
-  let branch: Partial<Policy> = {};
+  const branch: Partial<Policy> = {};
   for (const change of changes) {
-    if (change.branchId === null) company = { ...company, ...change.fields };
-    else if (change.branchId === branchId) branch = { ...branch, ...change.fields };
-    else continue;
+    if (change.branchId === null) {
+      company = { ...company, ...change.fields };
+    } else if (change.branchId === branchId) {
+      for (const field of change.inherit ?? []) delete branch[field];
+      Object.assign(branch, change.fields);
+    } else {
+      continue;
+    }
     byDate.set(change.effectiveFrom, { ...company, ...branch });
   }
   return [...byDate].map(([effectiveFrom, policy]) => ({ effectiveFrom, policy }));

@@ -1,3 +1,4 @@
+import { problem } from '@timekeeping/contract';
 import { addDays, instantOf, type LocalDate, localDate, policyOn } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
@@ -19,12 +20,13 @@ const firstOfMonth = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
 
 export const policies = {
   change: signedIn.policies.change.handler(async ({ input, context }) => {
-    const { companyId, branchId = null, effectiveFrom: chosenDate, ...fields } = input;
+    const { companyId, branchId = null, effectiveFrom: chosenDate, inherit, ...fields } = input;
+    if (inherit.length > 0 && !branchId) throw problem('BAD_INPUT', { message: 'Only a branch can inherit a rule.' });
     await writeAsAdmin(context, companyId, async (tx, by) => {
       const timeZone = await timeZoneOf(tx.db, companyId, branchId);
       const effectiveFrom = chosenDate ?? localDate(tx.now, timeZone);
       await refuseIfLocked(tx.db, companyId, { from: effectiveFrom });
-      await addPolicyChange(tx, by, { branchId, effectiveFrom, fields });
+      await addPolicyChange(tx, by, { branchId, effectiveFrom, fields, inherit });
       await rulesChanged(tx, companyId);
       await markDaysOutdated(tx, { companyId, branchId }, instantOf(effectiveFrom, '00:00', timeZone));
     });

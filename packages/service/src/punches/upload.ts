@@ -67,7 +67,7 @@ export const upload = signedIn.punches.upload.handler(async ({ input, context: {
     const batch = member && byPerson.get(member.personId);
     if (batch) batch.push({ upload, member, index });
     else if (member) byPerson.set(member.personId, [{ upload, member, index }]);
-    return { id: upload.id, ...NOT_PERMITTED };
+    return { id: upload.sentId, ...NOT_PERMITTED };
   });
 
   for (const batch of byPerson.values()) {
@@ -75,7 +75,7 @@ export const upload = signedIn.punches.upload.handler(async ({ input, context: {
     for (const { upload, index } of batch) {
       // An id that is another person's is not among this person's punches, and stays refused.
       const state = states.get(upload.id);
-      if (state) results[index] = { id: upload.id, ...ANSWERS[state] };
+      if (state) results[index] = { id: upload.sentId, ...ANSWERS[state] };
     }
   }
   return { results, dataEpoch: service.dataEpoch };

@@ -42,6 +42,7 @@ export async function createCompanyTables(schema: Schema) {
     .addColumn('branchId', 'text', mayReferTo('branches'))
     .addColumn('effectiveFrom', 'text', required)
     .addColumn('fields', 'text', required)
+    .addColumn('inherit', 'text', required)
     .execute();
 
   await index(schema, 'teams', 'departmentId').execute();
