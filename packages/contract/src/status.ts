@@ -20,6 +20,8 @@ const MemberStatus = v.object({
   lastPunchAt: v.nullable(InstantOut),
   /** Still clocked in past the stint's deadline. */
   forgotClockOut: v.boolean(),
+  /** On approved leave right now, of whatever kind. */
+  onLeave: v.boolean(),
 });
 
 /** A snapshot replaces all that came before it. A change holds only the members who changed, joined or left. */

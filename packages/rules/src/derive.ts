@@ -3,6 +3,7 @@ import { countPunches } from './count-punches.ts';
 import { dateOf } from './dates.ts';
 import { dayRecord } from './day-record.ts';
 import { DaySheets } from './day-sheet.ts';
+import { takeLeave } from './leave.ts';
 import type { Derivation, Punch, Status, Timesheet } from './model.ts';
 import { nextChangeAt } from './next-change.ts';
 import { splitPay } from './pay.ts';
@@ -18,9 +19,9 @@ function statusAfter(latest: PlacedStint | undefined): Status {
   return { state: stateOf(stint), open: { branchId: terms.branchId, date: dateOf(terms.day), stint } };
 }
 
-/** One person's days and status: a pure function of their punches, shifts and policies, and of `now`. */
-export function derive({ punches, shifts, rulebook, now }: Timesheet): Derivation {
-  const schedule = planShifts(shifts, rulebook);
+/** One person's days and status: a pure function of their punches, shifts, leave and policies, and of `now`. */
+export function derive({ punches, shifts, leave = [], rulebook, now }: Timesheet): Derivation {
+  const { schedule, spans } = takeLeave(planShifts(shifts, rulebook), leave, rulebook);
   const { stints, verdicts } = countPunches<Punch, Placement>(
     punches.filter(({ voided }) => !voided),
     (clockIn, previous) => placeStint(clockIn, previous, schedule, rulebook),
@@ -48,6 +49,7 @@ export function derive({ punches, shifts, rulebook, now }: Timesheet): Derivatio
   return {
     days: all.map((sheet) => dayRecord(sheet, latest, now)).filter((day) => day !== null),
     status,
-    nextChangeAt: nextChangeAt(all, status.open?.stint ?? null, now),
+    onLeave: spans.some(({ start, end }) => start <= now && now < end),
+    nextChangeAt: nextChangeAt(all, spans, status.open?.stint ?? null, now),
   };
 }

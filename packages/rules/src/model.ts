@@ -50,6 +50,16 @@ export interface Shift {
   breakMin: number;
 }
 
+export const LEAVE_PARTS = ['whole', 'first_half', 'second_half'] as const;
+export type LeavePart = (typeof LEAVE_PARTS)[number];
+
+/** One date of approved leave. Its kind and its minutes are no part of a day, so they never count toward overtime. */
+export interface Leave {
+  branchId: string;
+  date: LocalDate;
+  part: LeavePart;
+}
+
 export const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
@@ -84,6 +94,7 @@ export type Rulebook = ReadonlyMap<string, BranchRules>;
 export interface Timesheet {
   punches: readonly Punch[];
   shifts: readonly Shift[];
+  leave?: readonly Leave[];
   rulebook: Rulebook;
   now: Instant;
 }
@@ -226,6 +237,7 @@ export interface Derivation {
   /** Each date with a stint, a punch or a flag, by date and then branch. */
   days: Day[];
   status: Status;
-  /** The first instant after `now` at which the passing of time alone changes a day. */
+  onLeave: boolean;
+  /** The first instant after `now` at which the passing of time alone changes a day, or `onLeave`. */
   nextChangeAt: Instant | null;
 }

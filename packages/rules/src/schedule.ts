@@ -31,15 +31,18 @@ function spanOn(day: EpochDay, { id, startLocal, endLocal, breakMin }: Shift, zo
 
 export const shiftSpan = (shift: Shift, zone: string): ShiftSpan => spanOn(epochDayOf(shift.date), shift, zone);
 
+export const inOrder = (shifts: PlannedShift[]): Schedule =>
+  shifts.sort((a, b) => a.span.start - b.span.start || a.span.end - b.span.end || compareText(a.span.id, b.span.id));
+
 export function planShifts(shifts: readonly Shift[], rulebook: Rulebook): Schedule {
-  return shifts
-    .map((shift) => {
+  return inOrder(
+    shifts.map((shift) => {
       const rules = rulesOf(rulebook, shift.branchId);
       const day = epochDayOf(shift.date);
       const span = spanOn(day, shift, rules.timeZone);
       return { span, branchId: shift.branchId, day, due: span.start + policyOn(rules, shift.date).graceMin * MINUTE };
-    })
-    .sort((a, b) => a.span.start - b.span.start || a.span.end - b.span.end || compareText(a.span.id, b.span.id));
+    }),
+  );
 }
 
 /** The shifts that an `in` at this instant could match, earliest first. */

@@ -1,6 +1,18 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, DAY, derive, HOUR, instantOf, PRESETS, shiftSpan, windowFor } from '../src/index.ts';
+import {
+  addDays,
+  DAY,
+  datesIn,
+  derive,
+  earliestStartOf,
+  HOUR,
+  instantOf,
+  LEAVE_PARTS,
+  PRESETS,
+  shiftSpan,
+  windowFor,
+} from '../src/index.ts';
 import { anyPunch, anyTimesheet, branchId, policy, runs, shiftAt, upTo, utcDate } from './arbitraries.ts';
 import { at, branch, derived, everyDay, timesheet } from './timesheet.ts';
 
@@ -10,12 +22,16 @@ function refresh(stored, sheet, touchedAt: number) {
   const { fromDate, resumeBy } = windowFor(changedAt, sheet.rulebook);
   const resume = stored.days.findLast(({ date, resumeAt }) => date <= resumeBy && resumeAt !== null);
   const horizon = addDays(utcDate(sheet.now), 2);
-  const dates = sheet.shifts.map(({ date }) => date).sort();
-  const lastDate = dates.find((date) => date > horizon) ?? horizon;
+  function near(dated = []) {
+    const dates = dated.map(({ date }) => date).sort();
+    const lastDate = dates.find((date) => date > horizon) ?? horizon;
+    return dated.filter(({ date }) => date <= lastDate && (!resume || date >= addDays(resume.date, -1)));
+  }
   const fresh = derive({
     ...sheet,
     punches: sheet.punches.filter(({ deviceTime }) => !resume || deviceTime >= resume.resumeAt),
-    shifts: sheet.shifts.filter(({ date }) => date <= lastDate && (!resume || date >= addDays(resume.date, -1))),
+    shifts: near(sheet.shifts),
+    leave: near(sheet.leave),
   });
   const kept = stored.days.filter(({ date }) => date < fromDate);
   return { resumed: !!resume, ...fresh, days: [...kept, ...fresh.days.filter(({ date }) => date >= fromDate)] };
@@ -50,6 +66,17 @@ const anyChange = fc.oneof(
     const [removed] = sheet.shifts.splice(index % sheet.shifts.length, 1);
     return removed ? startOf(removed, sheet) : sheet.now;
   }),
+  fc
+    .tuple(branchId, upTo(20), upTo(4), fc.constantFrom(...LEAVE_PARTS))
+    .map(([branchId, days, more, part]) => (sheet) => {
+      const from = addDays(utcDate(sheet.now), 6 - days);
+      sheet.leave.push(...datesIn(from, addDays(from, more)).map((date) => ({ branchId, date, part })));
+      return earliestStartOf(from);
+    }),
+  upTo(999).map((index) => (sheet) => {
+    const [cancelled] = sheet.leave.splice(index % sheet.leave.length, 1);
+    return cancelled ? earliestStartOf(cancelled.date) : sheet.now;
+  }),
   upTo(5 * 24).map((hours) => (sheet) => {
     sheet.now += hours * HOUR;
     return sheet.now;
@@ -67,7 +94,7 @@ test('deriving only the window after each change equals deriving everything', as
   const tally = { changes: 0, resumed: 0 };
   const changes = fc.array(anyChange, { minLength: 15, maxLength: 15 });
   const property = fc.property(anyTimesheet, changes, (original, steps) => {
-    const sheet = structuredClone(original);
+    const sheet = { ...structuredClone(original), leave: [] };
     let stored = derive(sheet);
     for (const [step, change] of steps.entries()) {
       const { resumed, ...refreshed } = refresh(stored, sheet, change(sheet, `new${step}`));

@@ -1,4 +1,4 @@
-import type { BranchRules, Period } from '@timekeeping/rules';
+import type { BranchRules, LocalDate, Period } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { connectionOf } from '../erp/connection.ts';
@@ -10,6 +10,7 @@ import { partsOfCompany } from './parts.ts';
 export interface Branch extends BranchRules {
   /** The branch's own fence and its sites. */
   fences: { name: string; lat: number; lng: number; radiusM: number }[];
+  holidays: Map<LocalDate, string>;
 }
 
 /** A rulebook that also has the fences and the locked periods. */
@@ -34,9 +35,11 @@ async function readRules(db: Db, companyId: string): Promise<CompanyRules> {
   const rules = new Map<string, Branch>();
   for (const { id, name, timeZone, geofenceLat: lat, geofenceLng: lng, geofenceRadiusM: radiusM } of branches) {
     const fences = lat === null || lng === null || radiusM === null ? [] : [{ name, lat, lng, radiusM }];
-    rules.set(id, { timeZone, policies: layerPolicies(changes, id), fences });
+    rules.set(id, { timeZone, policies: layerPolicies(changes, id), fences, holidays: new Map() });
   }
   for (const site of sites) rules.get(site.branchId)?.fences.push(site);
+  const holidays = await db.selectFrom('holidays').selectAll().where('companyId', '=', companyId).execute();
+  for (const { branchId, date, name } of holidays) rules.get(branchId)?.holidays.set(date, name);
   const locks = (await locksOf(db, companyId)).map(({ from, to }) => ({ from, to }));
   const hasErp = (await connectionOf(db, companyId)) !== undefined;
   return Object.assign(rules, { hasErp, locks }) as CompanyRules;
@@ -55,7 +58,7 @@ export async function companyRules(db: Db, companyId: string): Promise<CompanyRu
 export const branchRulesOf = async (db: Db, { companyId, branchId }: { companyId: string; branchId: string }) =>
   (await companyRules(db, companyId)).get(branchId);
 
-/** Call it after any change to a company's branches, sites, policies, locks or ERP. */
+/** Call it after any change to a company's branches, sites, policies, holidays, locks or ERP. */
 export async function rulesChanged(tx: Tx, companyId: string): Promise<void> {
   await tx.db.updateTable('companies').set({ rulesVersion: tx.newId() }).where('id', '=', companyId).execute();
 }

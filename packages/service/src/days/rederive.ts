@@ -27,7 +27,7 @@ const deleteCheck = prepared((db, { personId }: PersonKey) =>
 export async function rederive(tx: Tx, { companyId, personId }: PersonKey, changedAt: Instant): Promise<Day[]> {
   const person = { companyId, personId };
   const timesheet = await loadTimesheet(tx.db, person, changedAt, tx.now);
-  const { days: derived, status, nextChangeAt } = derive(timesheet);
+  const { days: derived, status, onLeave, nextChangeAt } = derive(timesheet);
   const days = derived.filter(({ date }) => date >= timesheet.fromDate);
 
   const changes = await storeDays(tx, person, timesheet, days);
@@ -36,7 +36,7 @@ export async function rederive(tx: Tx, { companyId, personId }: PersonKey, chang
     await alertOnFlags(tx, change);
   }
   if (timesheet.rulebook.hasErp) await queueForErp(tx, person, changes);
-  await storeStatuses(tx, person, timesheet, days, status);
+  await storeStatuses(tx, person, timesheet, days, { ...status, onLeave });
 
   if (nextChangeAt !== (timesheet.seats[0]?.dueAt ?? null)) {
     await (nextChangeAt === null ? deleteCheck(tx.db, person) : upsertCheck(tx.db, { ...person, dueAt: nextChangeAt }));

@@ -5,7 +5,7 @@ import type { Tx } from '../write.ts';
 import type { DayTables } from './tables.ts';
 import type { LoadedTimesheet, PersonKey, Seat } from './timesheet.ts';
 
-const FIELDS = ['state', 'lastPunchAt', 'lastPunchDate', 'deadline', 'absentUntil'] as const;
+const FIELDS = ['state', 'lastPunchAt', 'lastPunchDate', 'deadline', 'absentUntil', 'onLeave'] as const;
 
 const upsertStatus = prepared((db, row: DayTables['statuses']) =>
   db
@@ -48,7 +48,13 @@ function absentUntil(days: Day[], timeZone: string) {
 }
 
 /** One status for each membership, so that a branch's managers see nothing of the person's other branches. */
-export async function storeStatuses(tx: Tx, person: PersonKey, timesheet: LoadedTimesheet, days: Day[], now: Status) {
+export async function storeStatuses(
+  tx: Tx,
+  person: PersonKey,
+  timesheet: LoadedTimesheet,
+  days: Day[],
+  now: Status & { onLeave: boolean },
+) {
   for (const seat of timesheet.seats) {
     const { membershipId, branchId } = seat;
     const here = days.filter((day) => day.branchId === branchId);
@@ -58,6 +64,7 @@ export async function storeStatuses(tx: Tx, person: PersonKey, timesheet: Loaded
       ...(lastPunchIn(here) ?? (await earlierLastPunch(tx, person.personId, seat, timesheet.fromDate))),
       deadline: open?.stint.deadline ?? null,
       absentUntil: absentUntil(here, timesheet.rulebook.get(branchId).timeZone),
+      onLeave: now.onLeave ? (1 as const) : (0 as const),
     };
     if (FIELDS.every((field) => status[field] === seat[field])) continue;
     await upsertStatus(tx.db, { membershipId, companyId: person.companyId, ...status });

@@ -30,6 +30,7 @@ export interface DayTables {
     /** Of the running stint. */
     deadline: Instant | null;
     absentUntil: Instant | null;
+    onLeave: 0 | 1;
   };
   /** From `dueAt` on, the person's cached days may be wrong. It is in the past after a change of rules. */
   day_checks: { personId: string; companyId: string; dueAt: Instant };

@@ -11,6 +11,7 @@ import type { InferResult } from 'kysely';
 import { type CompanyRules, companyRules } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import { selectLeave } from '../leave/for-timesheet.ts';
 
 export interface PersonKey {
   companyId: string;
@@ -23,7 +24,7 @@ const seatsQuery = (db: Db, { personId }: PersonKey) =>
     .leftJoin('statuses as s', 's.membershipId', 'm.id')
     .leftJoin('day_checks', 'day_checks.personId', 'm.personId')
     .select(['m.id as membershipId', 'm.branchId', 'day_checks.dueAt'])
-    .select(['s.state', 's.lastPunchAt', 's.lastPunchDate', 's.deadline', 's.absentUntil'])
+    .select(['s.state', 's.lastPunchAt', 's.lastPunchDate', 's.deadline', 's.absentUntil', 's.onLeave'])
     .where('m.personId', '=', personId);
 const selectSeats = prepared(seatsQuery);
 
@@ -92,11 +93,9 @@ export async function loadTimesheet(
   const { fromDate, resumeBy } = windowFor(Math.min(changedAt, now, seats[0]?.dueAt ?? now), ownRules);
   const [resume] = await selectResumePoint(db, { personId, resumeBy });
   const punches = await selectPunches(db, { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER });
-  const shifts = await selectShifts(db, {
-    personId,
-    from: resume ? addDays(resume.date, -1) : '',
-    horizon: addDays(localDate(now, 'UTC'), 2),
-  });
+  const dates = { personId, from: resume ? addDays(resume.date, -1) : '', horizon: addDays(localDate(now, 'UTC'), 2) };
+  const shifts = await selectShifts(db, dates);
+  const leave = await selectLeave(db, dates);
 
   return {
     punches: punches.map(
@@ -117,6 +116,7 @@ export async function loadTimesheet(
       }),
     ),
     shifts: shifts.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
+    leave: leave.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
     rulebook,
     now,
     fromDate,

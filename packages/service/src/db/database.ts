@@ -8,6 +8,8 @@ import type { CorrectionTables } from '../corrections/tables.ts';
 import type { DayTables } from '../days/tables.ts';
 import type { ErpTables } from '../erp/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
+import type { HolidayTables } from '../holidays/tables.ts';
+import type { LeaveTables } from '../leave/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
 import type { NotificationTables } from '../notifications/tables.ts';
 import type { OperatorTables } from '../operator/tables.ts';
@@ -28,6 +30,8 @@ export interface Database
     DayTables,
     ErpTables,
     ExportTables,
+    HolidayTables,
+    LeaveTables,
     MemberTables,
     NotificationTables,
     OperatorTables,

@@ -25,6 +25,10 @@ export const INVENTORY: Inventory = {
   teams: NOBODYS,
   policy_changes: NOBODYS,
   pay_schedules: NOBODYS,
+  holiday_calendars: NOBODYS,
+  holidays: NOBODYS,
+  leave_settings: NOBODYS,
+  leave_types: NOBODYS,
   erp_connections: NOBODYS,
   // These are the files of `exports`, and go with them.
   file_pieces: NOBODYS,
@@ -77,6 +81,19 @@ export const INVENTORY: Inventory = {
       json: ['totals'],
     },
     { ...STAYS, whose: ['person', 'signedBy'], erase: { comment: null } },
+  ],
+
+  leave_allowances: [{ ...RETAINED, whose: ['person', 'personId'], download: ['allowanceHalves'] }],
+  leave_days: [{ ...RETAINED, whose: ['person', 'personId'], download: ['date', 'part', 'typeId', 'minutes'] }],
+  leave_requests: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      erase: { note: null, comment: null },
+      download: ['requestedAt', 'typeId', 'from', 'to', 'part', 'note', 'status', 'decidedAt', 'comment'],
+    },
+    { ...STAYS, whose: ['person', 'requestedBy'], erase: { note: null } },
+    { ...STAYS, whose: ['person', 'decidedBy'], erase: { comment: null } },
   ],
 
   day_checks: [{ ...RETAINED, whose: ['person', 'personId'] }],

@@ -12,7 +12,13 @@ export const withStatus = (members: ReturnType<typeof selectMembers>) =>
     .clearSelect()
     .select(['memberships.id as membershipId', 'people.name', 'people.email'])
     .select(['memberships.branchId', 'memberships.teamId'])
-    .select(['statuses.state', 'statuses.lastPunchAt', 'statuses.deadline', 'statuses.absentUntil']);
+    .select([
+      'statuses.state',
+      'statuses.lastPunchAt',
+      'statuses.deadline',
+      'statuses.absentUntil',
+      'statuses.onLeave',
+    ]);
 
 export const activeStatuses = (db: Db, standing: Standing) =>
   withStatus(membersInScope(db, standing)).where('memberships.status', '=', 'active');
@@ -34,7 +40,17 @@ export function statusAt(row: StatusRow, now: Instant) {
   const idle = (absentUntil ?? 0) > now ? ('absent' as const) : ('off' as const);
   const status = state === null || state === 'off' ? idle : state;
   const forgotClockOut = deadline !== null && deadline <= now;
-  return { membershipId, name, email, branchId, teamId, status, lastPunchAt, forgotClockOut };
+  return {
+    membershipId,
+    name,
+    email,
+    branchId,
+    teamId,
+    status,
+    lastPunchAt,
+    forgotClockOut,
+    onLeave: row.onLeave === 1,
+  };
 }
 
 export type MemberStatus = ReturnType<typeof statusAt>;

@@ -37,6 +37,7 @@ export async function createDayTables(schema: Schema) {
     .addColumn('lastPunchDate', 'text')
     .addColumn('deadline', 'bigint')
     .addColumn('absentUntil', 'bigint')
+    .addColumn('onLeave', 'integer', required)
     .execute();
 
   await companyTable(schema, 'day_checks')

@@ -6,6 +6,7 @@ import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
 import { createErpTables } from './erp.ts';
 import { createFileTables } from './files.ts';
+import { createLeaveTables } from './leave.ts';
 import { createMemberTables } from './members.ts';
 import { createNotificationTables } from './notifications.ts';
 import { createOutputTables } from './outputs.ts';
@@ -23,6 +24,7 @@ const STEPS = [
   createFileTables,
   createPeriodTables,
   createCalendarTables,
+  createLeaveTables,
   createBackupTables,
   createSecurityTables,
   createErpTables,
