@@ -1,6 +1,7 @@
 import { cacheNames, clientsClaim, setCacheNameDetails } from 'workbox-core';
 import { createHandlerBoundToURL, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { openTapped, showPush } from './push.ts';
 
 declare const self: ServiceWorkerGlobalScope;
 // Filled in by scripts/build/service-worker.js.
@@ -16,6 +17,9 @@ setCacheNameDetails({ prefix: CACHE_PREFIX, suffix: VERSION });
 self.addEventListener('install', () => self.skipWaiting());
 self.addEventListener('activate', (event) => event.waitUntil(dropOldestVersions()));
 clientsClaim();
+
+self.addEventListener('push', showPush);
+self.addEventListener('notificationclick', openTapped);
 
 precacheAndRoute(FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\//] }));

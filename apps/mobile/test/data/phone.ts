@@ -23,6 +23,26 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 40.41, longitude: -3.7, accuracy: 9 } })),
 }));
+jest.mock('expo-notifications', () => {
+  let scheduled = [];
+  return {
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: {},
+    setNotificationHandler() {},
+    setNotificationChannelAsync() {},
+    getPermissionsAsync: async () => ({ granted: true }),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[test]' }),
+    unregisterForNotificationsAsync() {},
+    dismissAllNotificationsAsync() {},
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+    scheduleNotificationAsync: async (request) => scheduled.push(request),
+    getAllScheduledNotificationsAsync: async () => scheduled,
+    cancelAllScheduledNotificationsAsync: async () => (scheduled = []),
+  };
+});
 
 /** Answers the app's requests from a table such as `{ '/me': (body) => answer }`. Any other finds no network. */
 export function answerWith(routes) {

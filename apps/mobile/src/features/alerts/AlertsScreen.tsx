@@ -1,9 +1,9 @@
+import { alertPath } from '@timekeeping/contract';
 import { router } from 'expo-router';
 import { type Alert, useAlerts, useMarkAlertRead, useMarkAllAlertsRead } from '@/data/alerts';
 import { useWorkspace } from '@/data/me';
 import { errorMessage, useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, EmptyState, QueryView, Screen, useIsWide } from '@/ui';
-import { openRecord } from '../history/open-record';
 import { AlertList } from './AlertList';
 
 export function AlertsScreen() {
@@ -17,10 +17,9 @@ export function AlertsScreen() {
   const [newest] = alerts;
 
   // A record is read by its membership, so one of another workspace opens without changing where punches go.
-  function open({ id, read, kind, membershipId, date }: Alert) {
-    if (!read) markRead.mutate(id);
-    if (kind === 'password_reset') router.push('/settings');
-    else openRecord(membershipId, date);
+  function open(alert: Alert) {
+    if (!alert.read) markRead.mutate(alert.id);
+    router.push(alertPath(alert));
   }
 
   const markAllButton = newest && alerts.some(({ read }) => !read) && (

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useServerOffer } from '@/data/account';
 import { canChooseServer, useSession } from '@/data/session';
 import { DeviceModeOffer } from '@/features/local/DeviceModeOffer';
+import { ForgotPasswordDialog } from '@/features/notifications/ForgotPasswordDialog';
 import { useWantedPage } from '@/features/shell/detour';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Dialog, Row, Text } from '@/ui';
+import { Banner, Button, Row } from '@/ui';
 import { EntryFrame } from './EntryFrame';
 import { LeaveLink } from './LinkGate';
 import { ServerForm } from './ServerForm';
@@ -58,10 +59,7 @@ export function SignInScreen() {
         )}
       </Row>
       {account ? <LeaveLink /> : <DeviceModeOffer />}
-      <Dialog open={step === 'forgot'} title={t('forgot.title')} onClose={toSignIn}>
-        <Text>{t('forgot.member')}</Text>
-        <Text tone="muted">{t('forgot.operator')}</Text>
-      </Dialog>
+      {step === 'forgot' && <ForgotPasswordDialog onClose={toSignIn} />}
     </EntryFrame>
   );
 }

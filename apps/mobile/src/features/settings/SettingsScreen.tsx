@@ -1,6 +1,7 @@
 import { useIsOnDevice } from '@/data/on-device';
 import { useIsOperator } from '@/data/operator';
 import { DeviceSection } from '@/features/local/DeviceSection';
+import { NotificationsSection } from '@/features/notifications/NotificationsSection';
 import { ServerLink } from '@/features/server/ServerLink';
 import { useTranslation } from '@/i18n';
 import { Screen } from '@/ui';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         <>
           <WorkspaceSection />
           <AccountSection />
+          <NotificationsSection />
         </>
       )}
       <LanguageSection />

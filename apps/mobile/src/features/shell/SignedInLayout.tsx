@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useActiveWorkspace, WorkspaceContext } from '@/data/me';
 import { useSession } from '@/data/session';
+import { Notifier } from '@/features/notifications/Notifier';
 import { AppShell } from './AppShell';
 import { Detour } from './detour';
 import { WithMe } from './WithMe';
@@ -18,6 +19,7 @@ export function SignedInLayout() {
         workspace ? (
           <WorkspaceContext key={`${account.owner} ${workspace.membershipId}`} value={workspace}>
             <AppShell />
+            <Notifier />
           </WorkspaceContext>
         ) : (
           <Detour to="/workspaces" />

@@ -9,6 +9,7 @@ export interface IssuedLink {
   name: string;
   url: string;
   expiresAt: string;
+  mailed?: boolean;
 }
 
 const LOOPBACK = /^(localhost|.+\.localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/;
@@ -19,8 +20,8 @@ interface LinkDialogProps {
   onClose: () => void;
 }
 
-export function LinkDialog({ link: { kind, name, url, expiresAt }, onAnother, onClose }: LinkDialogProps) {
-  const { t } = useTranslation(['setup', 'common']);
+export function LinkDialog({ link: { kind, name, url, expiresAt, mailed }, onAnother, onClose }: LinkDialogProps) {
+  const { t } = useTranslation(['setup', 'common', 'notifications']);
   const { timeZone, companyName } = useWorkspace();
   const expiry = useFormat().dateTime(Date.parse(expiresAt), timeZone);
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
@@ -47,7 +48,7 @@ export function LinkDialog({ link: { kind, name, url, expiresAt }, onAnother, on
       {LOOPBACK.test(new URL(url).hostname) && (
         <Banner kind="caution" title={t('link.loopback.title')} message={t('link.loopback.message')} />
       )}
-      <Text>{t(`link.${kind}.how`)}</Text>
+      <Text>{t(mailed ? 'notifications:invitationMailed' : `link.${kind}.how`)}</Text>
       <CopyField label={t(`link.${kind}.label`)} hint={t('link.expiry', { expiry })} value={url} />
       {canShare && <Button icon="share" label={t('common:action.share')} onPress={share} />}
       <QrCode value={url} label={t('link.qr')} size={200} />

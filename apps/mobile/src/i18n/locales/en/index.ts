@@ -9,6 +9,7 @@ import history from './history.json';
 import inbox from './inbox.json';
 import local from './local.json';
 import nav from './nav.json';
+import notifications from './notifications.json';
 import punch from './punch.json';
 import record from './record.json';
 import schedule from './schedule.json';
@@ -32,6 +33,7 @@ export const en = {
   export: payrollExport,
   team,
   alerts,
+  notifications,
   schedule,
   corrections,
   inbox,
