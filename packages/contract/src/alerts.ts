@@ -10,12 +10,15 @@ export const ALERT_KINDS = [
   'correction_decided',
   'timesheet_disputed',
   'password_reset',
+  'deletion_requested',
+  'deletion_refused',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /** The page of the app that an alert leads to. */
 export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) => {
-  if (kind === 'password_reset') return '/settings';
+  if (kind === 'password_reset' || kind === 'deletion_refused') return '/settings';
+  if (kind === 'deletion_requested') return '/workspace/privacy';
   return kind === 'timesheet_disputed' ? `/timesheet/${membershipId}?from=${date}` : `/record/${membershipId}/${date}`;
 };
 

@@ -84,6 +84,8 @@ export const StoredPunch = v.object({
   lat: v.nullable(v.number()),
   lng: v.nullable(v.number()),
   accuracyM: v.nullable(v.number()),
+  /** It had coordinates, which are no longer kept. */
+  locationErased: v.boolean(),
   mocked: v.boolean(),
   geofenceResult: v.picklist(GEOFENCE_RESULTS),
   note: v.nullable(v.string()),

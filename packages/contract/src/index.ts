@@ -12,6 +12,7 @@ import { notifications } from './notifications.ts';
 import { operator } from './operator.ts';
 import { periods } from './periods.ts';
 import { policies } from './policies.ts';
+import { privacy } from './privacy.ts';
 import { punches } from './punches.ts';
 import { review } from './review.ts';
 import { schedules } from './schedules.ts';
@@ -34,6 +35,7 @@ export * from './notifications.ts';
 export * from './operator.ts';
 export * from './periods.ts';
 export * from './policies.ts';
+export * from './privacy.ts';
 export * from './problem.ts';
 export * from './punches.ts';
 export * from './review.ts';
@@ -71,6 +73,7 @@ export const contract = {
   periods,
   exports: exportFiles,
   erp,
+  privacy,
   operator,
 };
 

@@ -5,6 +5,8 @@ import { forgetSentRecords } from './erp/log.ts';
 import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
 import { forgetOldNotifications } from './notifications/jobs.ts';
 import type { Service } from './ports.ts';
+import { eraseOldCoordinates } from './privacy/coordinates.ts';
+import { compactWhenQuiet, finishErasures, purgeErasedPeople } from './privacy/jobs.ts';
 
 export interface Job {
   everyMs: number;
@@ -19,4 +21,8 @@ export const JOBS = {
   oldExports: { everyMs: 10 * MINUTE, run: forgetOldExports },
   expiredCredentials: { everyMs: 10 * MINUTE, run: forgetExpiredCredentials },
   oldNotifications: { everyMs: 10 * MINUTE, run: forgetOldNotifications },
+  erasures: { everyMs: 10_000, run: finishErasures },
+  compaction: { everyMs: 5 * MINUTE, run: compactWhenQuiet },
+  purges: { everyMs: 60 * MINUTE, run: purgeErasedPeople },
+  oldCoordinates: { everyMs: 10 * MINUTE, run: eraseOldCoordinates },
 } satisfies Record<string, Job>;

@@ -20,6 +20,7 @@ import { operator } from './operator/operations.ts';
 import { periods } from './periods/operations.ts';
 import { policies } from './policies/operations.ts';
 import type { RequestContext } from './ports.ts';
+import { privacy } from './privacy/operations.ts';
 import { punches } from './punches/operations.ts';
 import { review } from './review/operations.ts';
 import { schedules } from './schedules/operations.ts';
@@ -54,5 +55,6 @@ export const router = implement(contract).$context<RequestContext>().router({
   periods,
   exports: exportFiles,
   erp,
+  privacy,
   operator,
 });

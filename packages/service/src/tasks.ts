@@ -3,6 +3,9 @@ import { writeExportFile } from './exports/write-file.ts';
 import { readTimesheets } from './periods/timesheets.ts';
 import { previewPolicy } from './policies/preview.ts';
 import type { Files } from './ports.ts';
+import { findOldCoordinates } from './privacy/coordinates.ts';
+import { readOwnData } from './privacy/download.ts';
+import { readBatchKeys } from './privacy/rows.ts';
 
 export interface TaskContext {
   /** Read-only, and one snapshot from start to end. */
@@ -11,7 +14,7 @@ export interface TaskContext {
 }
 
 /** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
-export const TASKS = { previewPolicy, readTimesheets, writeExportFile };
+export const TASKS = { findOldCoordinates, readBatchKeys, readOwnData, previewPolicy, readTimesheets, writeExportFile };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskRunner = <Name extends TaskName>(

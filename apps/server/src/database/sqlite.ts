@@ -12,6 +12,8 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('fullfsync = ON');
     sqlite.pragma('foreign_keys = ON');
+    // Else what has been erased stays readable in the file's free space.
+    sqlite.pragma('secure_delete = ON');
     // Each write in a shared commit has a savepoint, whose undo log would otherwise go to a file.
     sqlite.pragma('temp_store = MEMORY');
   }

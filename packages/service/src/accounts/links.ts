@@ -10,7 +10,7 @@ type Link = AccountTables['account_links'];
 const LIFETIMES = { setup: 7 * DAY, reset: DAY };
 
 /** The secret is in the fragment, which browsers send to no server, proxy or referrer. */
-export const linkTo = (service: Service, page: Link['kind'] | 'invite', secret: string) =>
+export const linkTo = (service: Service, page: Link['kind'] | 'invite' | 'deletion', secret: string) =>
   `${service.settings.publicUrl}/${page}#token=${secret}`;
 
 export async function issueLink(service: Service, tx: Tx, link: Omit<Link, 'tokenHash' | 'expiresAt'>) {

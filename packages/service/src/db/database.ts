@@ -14,6 +14,7 @@ import type { MemberTables } from '../members/tables.ts';
 import type { NotificationTables } from '../notifications/tables.ts';
 import type { OperatorTables } from '../operator/tables.ts';
 import type { PeriodTables } from '../periods/tables.ts';
+import type { PrivacyTables } from '../privacy/tables.ts';
 import type { PunchTables } from '../punches/tables.ts';
 import type { ScheduleTables } from '../schedules/tables.ts';
 import type { ShiftTables } from '../shifts/tables.ts';
@@ -36,6 +37,7 @@ export interface Database
     NotificationTables,
     OperatorTables,
     PeriodTables,
+    PrivacyTables,
     PunchTables,
     ScheduleTables,
     ShiftTables,

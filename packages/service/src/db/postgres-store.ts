@@ -16,6 +16,9 @@ export function createPostgresStore(db: Db): Store {
         }
       }
     },
+    // Autovacuum frees the old rows in its own time.
+    scrub: async () => true,
+    compact: async () => true,
     async lock(tx, what, id) {
       const rows =
         what === 'company'

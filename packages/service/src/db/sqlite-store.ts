@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import type { Db } from './database.ts';
+import { emptyLog, rewriteFile } from './sqlite-scrub.ts';
 import type { Store } from './store.ts';
 
 interface Waiting {
@@ -71,5 +72,7 @@ export function createSqliteStore(writer: Db, reader: Db, defer: (run: () => voi
         draining = true;
       }),
     lock: async () => {},
+    scrub: () => writer.connection().execute(emptyLog),
+    compact: (mayPause) => writer.connection().execute((db) => rewriteFile(db, mayPause)),
   };
 }

@@ -40,14 +40,16 @@ export async function runQueuedExports(service: Service): Promise<void> {
   }
 }
 
+export async function removeExport(service: Service, id: string): Promise<void> {
+  await service.files.remove(id);
+  await write(service, (tx) => tx.db.deleteFrom('exports').where('id', '=', id).execute());
+}
+
 /** A file is a copy of personal data that is easy to make again, so it is not kept. */
 export async function forgetOldExports(service: Service): Promise<void> {
   const old = service.store.db
     .selectFrom('exports')
     .select('id')
     .where('createdAt', '<', service.now() - KEPT_FOR);
-  for (const { id } of await old.execute()) {
-    await service.files.remove(id);
-    await write(service, (tx) => tx.db.deleteFrom('exports').where('id', '=', id).execute());
-  }
+  for (const { id } of await old.execute()) await removeExport(service, id);
 }

@@ -25,6 +25,7 @@ export const INVENTORY: Inventory = {
   teams: NOBODYS,
   policy_changes: NOBODYS,
   pay_schedules: NOBODYS,
+  privacy_settings: NOBODYS,
   holiday_calendars: NOBODYS,
   holidays: NOBODYS,
   leave_settings: NOBODYS,
@@ -68,6 +69,15 @@ export const INVENTORY: Inventory = {
     { ...RETAINED, whose: ['membership', 'membershipId'], download: ['date', 'kind', 'createdAt'] },
   ],
 
+  deletion_requests: [
+    {
+      ...STAYS,
+      whose: ['person', 'personId'],
+      erase: 'apart',
+      download: ['createdAt', 'status', 'decidedAt', 'reason'],
+    },
+    { ...STAYS, whose: ['account', 'userId'], erase: { userId: null } },
+  ],
   period_locks: [{ ...STAYS, whose: ['person', 'reopenedBy'], erase: { reason: ERASED } }],
   paid_adjustments: [
     { ...RETAINED, whose: ['person', 'personId'], download: ['date', 'postedOn', 'minutes'], json: ['minutes'] },
@@ -119,8 +129,10 @@ export const INVENTORY: Inventory = {
   punch_voids: [{ ...RETAINED, whose: ['punch', 'punchId'], download: ['punchId', 'correctionId'] }],
   punch_details: [
     {
-      ...DROPPED,
+      ...RETAINED,
       whose: ['punch', 'punchId'],
+      // Emptied rows stay where they are. Deleting them would make SQLite move their neighbours, which leaves copies.
+      erase: { lat: null, lng: null, accuracyM: null, note: null },
       download: ['punchId', 'lat', 'lng', 'accuracyM', 'note'],
       batchBy: 'punchId',
     },

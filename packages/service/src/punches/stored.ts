@@ -26,6 +26,15 @@ export async function storedPunches(db: Db, shown: Day['punches']) {
     const row = byId.get(id);
     if (!row) return [];
     const madeBy = row.madeBy === row.personId ? null : row.makerName;
-    return { ...row, state, madeBy, voided: state === 'voided', restart: row.restart === 1, mocked: row.mocked === 1 };
+    const locationErased = row.hasFix === 1 && row.lat === null;
+    return {
+      ...row,
+      state,
+      madeBy,
+      locationErased,
+      voided: state === 'voided',
+      restart: row.restart === 1,
+      mocked: row.mocked === 1,
+    };
   });
 }

@@ -23,6 +23,8 @@ const LOOKS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   correction_requested: { icon: 'edit', tone: 'action' },
   correction_decided: { icon: 'check', tone: 'action' },
   timesheet_disputed: { icon: 'flag', tone: 'error' },
+  deletion_requested: { icon: 'shield', tone: 'action' },
+  deletion_refused: { icon: 'shield', tone: 'caution' },
   password_reset: { icon: 'key', tone: 'caution' },
 };
 

@@ -11,6 +11,7 @@ import { createMemberTables } from './members.ts';
 import { createNotificationTables } from './notifications.ts';
 import { createOutputTables } from './outputs.ts';
 import { createPeriodTables } from './periods.ts';
+import { createPrivacyTables } from './privacy.ts';
 import { createRecordTables } from './records.ts';
 import { createSecurityTables } from './security.ts';
 
@@ -29,6 +30,7 @@ const STEPS = [
   createSecurityTables,
   createErpTables,
   createNotificationTables,
+  createPrivacyTables,
 ];
 
 export const initial: Migration = {

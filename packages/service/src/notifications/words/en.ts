@@ -9,6 +9,8 @@ export const en = {
     correction_requested: 'You asked for a correction',
     correction_decided: 'A correction to your record was decided',
     timesheet_disputed: 'You disputed a timesheet',
+    deletion_requested: 'You asked for your data to be deleted',
+    deletion_refused: 'Your request for data deletion was refused',
     password_reset: 'An admin made a link to reset your password',
   } satisfies Record<AlertKind, string>,
   other: {
@@ -18,6 +20,8 @@ export const en = {
     correction_requested: '{name} asks for a correction',
     correction_decided: 'A correction for {name} was decided',
     timesheet_disputed: '{name} disputes a timesheet',
+    deletion_requested: '{name} asks for their data to be deleted',
+    deletion_refused: 'The data deletion that {name} asked for was refused',
     password_reset: 'A link was made to reset the password of {name}',
   } satisfies Record<AlertKind, string>,
   /** `count` is 2 or more. */
