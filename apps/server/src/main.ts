@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { backupCommand } from './cli/backup.ts';
 import { calculateCommand } from './cli/calculate.ts';
 import { demoCommand } from './cli/demo.ts';
+import { importCommand } from './cli/import.ts';
 import { moveToPostgresCommand } from './cli/move-to-postgres.ts';
 import { recoverCommand } from './cli/recover.ts';
 import { restoreCommand } from './cli/restore.ts';
@@ -14,6 +15,7 @@ for (const command of [
   serveCommand,
   demoCommand,
   calculateCommand,
+  importCommand,
   recoverCommand,
   backupCommand,
   restoreCommand,

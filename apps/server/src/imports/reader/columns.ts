@@ -1,0 +1,71 @@
+import { foldForSearch } from '@timekeeping/contract';
+import type { Kind } from './reading.ts';
+
+/** Each field's usual headings, best first, without case, accents, spaces or punctuation. */
+const HEADINGS = {
+  email: `workemail workemailaddress email emailaddress employeeemail useremail memberemail primaryemail mail
+    emailadresse correo correoelectronico courriel adresseemail`,
+  employeeNumber: `employeenumber employeeid employeeno employeenr employeecode empid empno staffnumber staffid
+    personnelnumber employeeexportcode accountnumber badgenumber personalnummer numerodeempleado matricule acno userid number`,
+  member: 'member',
+  name: 'name fullname displayname employeename teammember employee user nombrecompleto',
+  firstName: 'firstname givenname forename vorname prenom nombre',
+  lastName: 'lastname surname familyname nachname nom apellidos apellido',
+  date: 'startdate shiftstartdate timesheetdate shiftdate indate clockindate punchdate date datum fecha day',
+  start: `starttime shiftstarttime timesheetstarttime indatetime intime timein clockintime clockin checkin firstin
+    startlocal startdatetime shiftstart start begin from in beginn von kommen entrada inicio debut`,
+  endDate: 'enddate shiftenddate outdate clockoutdate stopdate',
+  end: `endtime shiftendtime timesheetendtime outdatetime outtime timeout clockouttime clockout checkout lastout endlocal
+    enddatetime shiftend finishtime stoptime end finish stop to out ende bis gehen salida fin`,
+  breakStart: 'breakstart breakstarttime mealbreakstart lunchstart',
+  breakEnd: 'breakend breakendtime mealbreakend lunchend',
+  break: `breakmin breakmins breakminutes unpaidbreak unpaidbreaks unpaidbreakmin unpaidbreakminutes breakh breakhours
+    totalmealbreak mealbreak mealbreaktotal breakduration break pause pausemin descanso`,
+  duration: `durationh duration durationdecimal scheduledhours timesheettotaltime totaltime totalhours worked hours
+    dauer stunden horas duree heures`,
+  time: 'time timestamp datetime punchtime devicetime uhrzeit hora heure',
+  type: 'type punchtype direction inout event action state status',
+};
+
+export type Field = keyof typeof HEADINGS;
+/** Which column, counting from 0, holds each field. */
+export type Columns = Partial<Record<Field, number>>;
+
+const WHO = ['email', 'employeeNumber', 'member'] as const;
+const SPAN = ['date', 'start', 'endDate', 'end', 'break', 'duration'] as const;
+
+export const FIELDS: Record<Kind, readonly Field[]> = {
+  members: ['email', 'employeeNumber', 'name', 'firstName', 'lastName'],
+  shifts: [...WHO, ...SPAN],
+  punches: [...WHO, ...SPAN, 'breakStart', 'breakEnd', 'time', 'type'],
+};
+
+const NAMES = new Map(Object.entries(HEADINGS).map(([field, names]) => [field, names.split(/\s+/)]));
+
+/** Drops remarks in square brackets, as in "Email Address [Required]". */
+export const keyOf = (heading: string) =>
+  foldForSearch(heading.slice(0, 80))
+    .replace(/\[.*?\]/g, '')
+    .replace('#', 'number')
+    .replace(/[^\p{Letter}\d]/gu, '');
+
+export function recognise(kind: Kind, headings: readonly string[]): Columns {
+  const keys = headings.map(keyOf);
+  const found = FIELDS[kind].map((field) => {
+    const name = NAMES.get(field)?.find((candidate) => keys.includes(candidate));
+    return [field, name && keys.indexOf(name)] as const;
+  });
+  return Object.fromEntries(found.filter(([, index]) => index !== undefined));
+}
+
+/** What these columns lack for their kind of file, in a sentence; null if nothing. */
+export function lacking(kind: Kind, columns: Columns): string | null {
+  const has = (...fields: Field[]) => fields.some((field) => columns[field] !== undefined);
+  if (kind === 'punches' && has('duration') && !has('start', 'time')) {
+    return 'The file has hours but no clock times, so it cannot become punches. Export it with start and end times.';
+  }
+  if (!has(...WHO)) return 'No column holds an e-mail address or an employee number.';
+  if (kind === 'members') return has('name', 'firstName', 'lastName', 'email') ? null : 'No column holds a name.';
+  if (kind === 'punches' && !has('start') && has('time', 'date')) return null;
+  return has('start') && has('end') ? null : 'The file needs a column for the start and one for the end.';
+}

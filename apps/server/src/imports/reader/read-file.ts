@@ -1,0 +1,128 @@
+import { hasDirections, readLogEntry, tidyLog } from './clock-log.ts';
+import { type Columns, keyOf, lacking } from './columns.ts';
+import { provenOrder } from './dates.ts';
+import { memberReader } from './members.ts';
+import { splitMoment } from './moments.ts';
+import {
+  type AtLine,
+  type DateOrder,
+  type Kind,
+  MAX_FILE_BYTES,
+  MAX_ROWS,
+  type Problem,
+  problemOf,
+  type Rows,
+  tooManyRows,
+  Unreadable,
+} from './reading.ts';
+import { overlapsIn, readShift } from './shifts.ts';
+import type { Context } from './spans.ts';
+import { readStint } from './stints.ts';
+import { bodyOf, type Cells, cellsOf, findTable, type Line, type Sheet, type Table } from './table.ts';
+import { textSheets } from './text-file.ts';
+
+export interface Choices {
+  timeZone: string;
+  dateOrder?: DateOrder;
+  sheet?: string;
+  /** In place of the recognised ones. */
+  columns?: Columns;
+}
+
+export interface Reading<Row> {
+  /** Those of the lines that have no problem. */
+  rows: AtLine<Row>[];
+  problems: Problem[];
+  /** What a person needs in order to choose otherwise. */
+  layout: { sheets: string[]; headings: string[]; columns: Columns };
+}
+
+async function sheetsOf(bytes: Uint8Array): Promise<Sheet[]> {
+  if (bytes.length > MAX_FILE_BYTES) throw new Unreadable('The file is larger than 50 MB. Split it.');
+  const start = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  if (start === 'd0cf11e0')
+    throw new Unreadable('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV.');
+  return start === '504b0304' ? (await import('./workbook.ts')).workbookSheets(bytes) : textSheets(bytes);
+}
+
+function* datesOf(body: Line[], columns: Columns) {
+  for (const line of body) {
+    const cells = cellsOf(line, columns);
+    for (const field of ['date', 'endDate', 'start', 'end', 'time'] as const) {
+      const cell = cells(field);
+      if (cell.length > 5) yield splitMoment(cell)?.date ?? cell;
+    }
+  }
+}
+
+function readRows(kind: Kind, table: Table, choices: Choices, problems: Problem[]): AtLine<Rows[Kind]>[] {
+  const { header, columns } = table;
+  const { timeZone } = choices;
+  const body = bodyOf(table);
+  if (body.length > MAX_ROWS) throw tooManyRows();
+  if (body.length === 0) throw new Unreadable('The file has headings and no rows.', { line: header.line });
+  const dateOrder = choices.dateOrder ?? provenOrder(new Set(datesOf(body, columns)));
+  const context: Context = { timeZone, dateOrder, breakHeading: keyOf(header.cells[columns.break ?? -1] ?? '') };
+
+  const each = <Row>(read: (cells: Cells, line: number) => Row[]) =>
+    body.flatMap((source) => {
+      const { line, cells } = source;
+      try {
+        if (header.line > 0 && cells.slice(header.cells.length).some(Boolean)) {
+          throw new Unreadable(
+            'The row has more cells than there are headings. Put text with a separator in quotation marks.',
+          );
+        }
+        return read(cellsOf(source, columns), line).map((row) => ({ line, ...row }));
+      } catch (error) {
+        problems.push(problemOf(error, line));
+        return [];
+      }
+    });
+
+  if (kind === 'members') return each(memberReader());
+  if (kind === 'shifts') {
+    const shifts = each((cells) => readShift(cells, context));
+    for (const overlap of overlapsIn(shifts, timeZone)) problems.push(overlap);
+    return shifts;
+  }
+  if (columns.start !== undefined) return each((cells) => readStint(cells, context));
+  const directed = hasDirections(body.map((line) => cellsOf(line, columns)));
+  return tidyLog(
+    each((cells) => readLogEntry(cells, context, directed)),
+    directed,
+    timeZone,
+  );
+}
+
+/** The one reader of every import: CSV, TSV, XLSX and time clocks' logs. It touches no database. */
+export async function readImportFile<K extends Kind>(
+  kind: K,
+  bytes: Uint8Array,
+  choices: Choices,
+): Promise<Reading<Rows[K]>> {
+  const layout: Reading<unknown>['layout'] = { sheets: [], headings: [], columns: {} };
+  const problems: Problem[] = [];
+  try {
+    const sheets = await sheetsOf(bytes);
+    layout.sheets = sheets.flatMap(({ name }) => name ?? []);
+    const chosen = sheets.filter(({ name }) => name === null || name === (choices.sheet ?? name));
+    if (chosen.length === 0)
+      throw new Unreadable(`The workbook has no sheet named ${choices.sheet}.`, { asks: 'sheet' });
+    const found = findTable(kind, chosen);
+    const table = { ...found, columns: choices.columns ?? found.columns };
+    Object.assign(layout, { headings: table.header.cells, columns: table.columns });
+    const lack = lacking(kind, table.columns);
+    if (lack) throw new Unreadable(lack, { line: table.header.line || 1, asks: 'columns' });
+
+    const rows = readRows(kind, table, choices, problems) as unknown as AtLine<Rows[K]>[];
+    const faulty = new Set(problems.map(({ line }) => line));
+    return {
+      rows: rows.filter(({ line }) => !faulty.has(line)),
+      problems: problems.sort((a, b) => a.line - b.line),
+      layout,
+    };
+  } catch (error) {
+    return { rows: [], problems: [problemOf(error, 1)], layout };
+  }
+}
