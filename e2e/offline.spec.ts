@@ -138,3 +138,14 @@ test('the installed app opens offline the next day, punches, and syncs later', a
   await expect(page.getByText('Pending', { exact: true })).toBeHidden();
   expect(await punchesOf(ana, '2026-03-03')).toMatchObject([{ type: 'in', state: 'counted', lat: 40.4168 }]);
 });
+
+test('a screen that was never loaded says so offline, and leaves Punch in reach', async ({ server, deviceOf }) => {
+  const page = await deviceOf(await (await foundCompany(server)).hire());
+  await expectState(page, 'Off');
+  await page.context().setOffline(true);
+  await page.getByRole('link', { name: 'Shifts' }).click();
+  await expect(page.getByText('Try again once you are online.')).toBeVisible();
+  await page.getByRole('link', { name: 'Punch' }).click();
+  await swipe(page, 'Clock in');
+  await expectState(page, 'On shift');
+});

@@ -76,12 +76,16 @@ describe('files as people save them', () => {
   it.each([
     ['windows-1251', ['Иван Петров', 'Мария Соколова', 'Алексей Новиков']],
     ['windows-1252', ['Zoë Lefèvre', 'Søren Åberg', 'Íñigo O’Neil']],
-    ['windows-1250', ['Łukasz Wiśniewski', 'Małgorzata Dąbrowska', 'Paweł Zieliński']],
-  ])('names in %s', async (encoding, names) => {
+    ['windows-1250', ['Łukasz Wiśniewski', 'Małgorzata Dąbrowska', 'Paweł Zieliński'], 'windows-1250'],
+    ['windows-1252', ['José Núñez']],
+    ['windows-1253', ['Νίκος Παπαδόπουλος']],
+  ])('names in %s', async (encoding, names, chosen = undefined) => {
     const text = `Name;Email\r\n${names.map((name, index) => `${name};user${index}@example.test`).join('\r\n')}`;
-    expect((await read('members', createSinglebyteEncoder(encoding)(text))).rows.map(({ name }) => name)).toEqual(
-      names,
-    );
+    expect(
+      (await read('members', createSinglebyteEncoder(encoding)(text), { encoding: chosen })).rows.map(
+        ({ name }) => name,
+      ),
+    ).toEqual(names);
   });
 
   it('counts lines as an editor does, and keeps the good rows', async () => {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 interface TicksProps extends Pick<ViewProps, 'style'> {
@@ -9,7 +10,13 @@ interface TicksProps extends Pick<ViewProps, 'style'> {
 
 /** The engraved scale along an instrument's edge. */
 export function Ticks({ count, color, from, style }: TicksProps) {
-  const marks = Array.from({ length: count + 1 }, (_, mark) => mark);
+  const marks = useMemo(
+    () =>
+      Array.from({ length: count + 1 }, (_, mark) => mark).map((mark) => (
+        <View key={mark} style={{ width: 1, height: mark % 5 === 0 ? 9 : 5, backgroundColor: color }} />
+      )),
+    [count, color],
+  );
   return (
     <View
       aria-hidden
@@ -25,9 +32,7 @@ export function Ticks({ count, color, from, style }: TicksProps) {
         style,
       ]}
     >
-      {marks.map((mark) => (
-        <View key={mark} style={{ width: 1, height: mark % 5 === 0 ? 9 : 5, backgroundColor: color }} />
-      ))}
+      {marks}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { isTimeZone } from '@timekeeping/rules';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
-import { DATE_ORDERS, type DateOrder, type Kind, MAX_FILE_BYTES } from '../imports/reader/reading.ts';
+import type { Choices } from '../imports/reader/read-file.ts';
+import { DATE_ORDERS, ENCODINGS, type Kind, MAX_FILE_BYTES } from '../imports/reader/reading.ts';
 
 function parseZone(name: string): string {
   if (!isTimeZone(name)) throw new InvalidArgumentError('Use a name like Europe/Madrid.');
@@ -16,8 +17,9 @@ export const importCommand = new Command('import')
   .requiredOption('--preview', 'print {rows, problems} as JSON, and touch no database')
   .requiredOption('--time-zone <ZONE>', 'the zone of the file’s times', parseZone)
   .addOption(new Option('--date-order <ORDER>', 'how to read a date like 03/04/2026').choices(DATE_ORDERS))
+  .addOption(new Option('--encoding <NAME>', 'for a text file whose names come out wrong').choices(ENCODINGS))
   .option('--sheet <NAME>', 'the sheet of a workbook')
-  .action(async (kind: Kind, file: string, choices: { timeZone: string; dateOrder?: DateOrder; sheet?: string }) => {
+  .action(async (kind: Kind, file: string, choices: Choices) => {
     const { readImportFile } = await import('../imports/reader/read-file.ts');
     // One byte past the limit is enough to refuse it.
     const bytes = await buffer(createReadStream(file, { end: MAX_FILE_BYTES }));

@@ -6,6 +6,7 @@ import { splitMoment } from './moments.ts';
 import {
   type AtLine,
   type DateOrder,
+  type ENCODINGS,
   type Kind,
   MAX_FILE_BYTES,
   MAX_ROWS,
@@ -25,6 +26,7 @@ export interface Choices {
   timeZone: string;
   dateOrder?: DateOrder;
   sheet?: string;
+  encoding?: (typeof ENCODINGS)[number];
   /** In place of the recognised ones. */
   columns?: Columns;
 }
@@ -37,12 +39,12 @@ export interface Reading<Row> {
   layout: { sheets: string[]; headings: string[]; columns: Columns };
 }
 
-async function sheetsOf(bytes: Uint8Array): Promise<Sheet[]> {
+async function sheetsOf(bytes: Uint8Array, { encoding }: Choices): Promise<Sheet[]> {
   if (bytes.length > MAX_FILE_BYTES) throw new Unreadable('The file is larger than 50 MB. Split it.');
   const start = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (start === 'd0cf11e0')
     throw new Unreadable('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV.');
-  return start === '504b0304' ? (await import('./workbook.ts')).workbookSheets(bytes) : textSheets(bytes);
+  return start === '504b0304' ? (await import('./workbook.ts')).workbookSheets(bytes) : textSheets(bytes, encoding);
 }
 
 function* datesOf(body: Line[], columns: Columns) {
@@ -104,7 +106,7 @@ export async function readImportFile<K extends Kind>(
   const layout: Reading<unknown>['layout'] = { sheets: [], headings: [], columns: {} };
   const problems: Problem[] = [];
   try {
-    const sheets = await sheetsOf(bytes);
+    const sheets = await sheetsOf(bytes, choices);
     layout.sheets = sheets.flatMap(({ name }) => name ?? []);
     const chosen = sheets.filter(({ name }) => name === null || name === (choices.sheet ?? name));
     if (chosen.length === 0)

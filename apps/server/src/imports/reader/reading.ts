@@ -3,6 +3,20 @@ import type { Instant, LocalDate, LocalTime, PunchType } from '@timekeeping/rule
 export const MAX_FILE_BYTES = 50 * 2 ** 20;
 export const MAX_ROWS = 500_000;
 
+/** Code pages that Excel saves in, and that a person can choose where names come out wrong. */
+export const ENCODINGS = [
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1257',
+  'macintosh',
+  'shift_jis',
+  'gb18030',
+  'euc-kr',
+] as const;
+
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

@@ -1,16 +1,19 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
+import { detect } from 'jschardet';
 import { MAX_ROWS, tooManyRows, Unreadable } from './reading.ts';
 import { HEADER_LINES, type Line, type Sheet } from './table.ts';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const DETECTION_SAMPLE = 200_000;
+const TOP_LENGTH = 200_000;
 
-// Detection reads only a sample, and must not take UTF-8 whose first accent comes after it for something else.
-const decode = (bytes: Uint8Array) =>
-  legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : (chardet.detect(bytes.subarray(0, DETECTION_SAMPLE)) ?? undefined));
+// One for each alphabet: a few names are too little to tell the Latin code pages apart, so the others must be chosen.
+const detectEncodings = ['windows-1252', 'windows-1251', 'windows-1253', 'windows-1255', 'windows-1256'];
+
+// Detection reads only a file's start, and must not decide for UTF-8 whose first accent comes later.
+const encodingOf = (bytes: Uint8Array) =>
+  isUtf8(bytes) ? 'utf-8' : (detect(bytes, { detectEncodings }).encoding ?? 'windows-1252');
 
 function linesOf(text: string, delimiter: string, toLine?: number): Line[] {
   const lines: Line[] = [];
@@ -37,9 +40,9 @@ function linesOf(text: string, delimiter: string, toLine?: number): Line[] {
 }
 
 /** One reading for each separator. The right one is the one under which the headings make sense. */
-export function textSheets(bytes: Uint8Array): Sheet[] {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const top = text.slice(0, DETECTION_SAMPLE);
+export function textSheets(bytes: Uint8Array, encoding: string = encodingOf(bytes)): Sheet[] {
+  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const top = text.slice(0, TOP_LENGTH);
   return SEPARATORS.map((separator) => ({
     name: null,
     top: linesOf(top, separator, HEADER_LINES),
