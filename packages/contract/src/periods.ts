@@ -32,6 +32,8 @@ const Signed = {
 
 const Timesheet = v.object({
   ...Member.entries,
+  companyId: v.string(),
+  branchName: v.string(),
   /** The days and the adjustments together, as in the payroll files. */
   totals: Minutes,
   adjustments: v.array(Adjustment),

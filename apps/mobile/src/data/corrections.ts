@@ -23,3 +23,5 @@ export async function correctDirectly(correction: Inputs['corrections']['create'
   await api.corrections.create(correction);
   await refreshRecords();
 }
+
+export const withdrawRequest = (id: string) => api.corrections.withdraw({ id }).finally(refreshRecords);

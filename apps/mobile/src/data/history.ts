@@ -12,8 +12,8 @@ export interface DateRange {
   to: LocalDate;
 }
 
-const withInstants = ({ timeZone, days }: Outputs['history']['days']) => ({
-  timeZone,
+const withInstants = ({ days, ...rest }: Outputs['history']['days']) => ({
+  ...rest,
   days: days.map((day) => ({
     ...day,
     firstIn: instantOrNull(day.firstIn),

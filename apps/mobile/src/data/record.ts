@@ -27,10 +27,10 @@ export function useRecord({ membershipId, date }: DayKey) {
   );
 }
 
-/** Call it after a correction or a review. It resolves once the records and the inbox on screen are up to date. */
+/** Call it after a correction or a review. It resolves once the records, timesheets and inbox on screen are up to date. */
 export async function refreshRecords(): Promise<void> {
   const refresh = (queryKey: readonly unknown[]) => queryClient.invalidateQueries({ queryKey });
   for (const key of [query.status.key(), query.alerts.key(), query.punches.clock.key()]) refresh(key);
-  await Promise.all([refresh(query.history.key()), refresh(query.review.key())]);
+  await Promise.all([refresh(query.history.key()), refresh(query.review.key()), refresh(query.periods.key())]);
   refresh(query.corrections.preview.key());
 }

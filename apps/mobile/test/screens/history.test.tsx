@@ -11,7 +11,14 @@ function answer(timeZone, daysAgo) {
   const date = addDays(localDate(Date.now(), timeZone), -daysAgo);
   const minutes = { workedMin: 570, breakMin: 0, regularMin: 480, overtimeMin: 90, doubleTimeMin: 0 };
   const times = { firstIn: `${date}T07:00:00Z`, lastOut: `${date}T16:30:00Z`, stints: [], shifts: [] };
-  return { timeZone, totals: minutes, days: [{ date, ...times, ...minutes, flags: ['late'] }] };
+  return {
+    timeZone,
+    totals: minutes,
+    adjustments: [],
+    changedSinceLock: [],
+    locks: [],
+    days: [{ date, ...times, ...minutes, flags: ['late'] }],
+  };
 }
 
 test('a longer period brings in an older day', async () => {

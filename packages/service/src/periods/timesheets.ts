@@ -44,6 +44,8 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
   const [blockingOf, lateUploadsOf] = [byMembership(points.blocking), byMembership(points.lateUploads)];
   const signatureOf = await signaturesOn(db, whose, period);
   const lastSeen = await lastSeenTimes(db, whose);
+  const branches = db.selectFrom('branches').select(['id', 'name']).where('companyId', '=', whose.companyId);
+  const branchNames = new Map((await branches.execute()).map(({ id, name }) => [id, name]));
 
   const timesheets = [];
   for await (const { member, days, adjustments } of readSheets(db, whose, members, period)) {
@@ -52,6 +54,7 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
     const endsAt = instantOf(addDays(period.to, 1), '00:00', rules.get(member.branchId).timeZone);
     timesheets.push({
       ...member,
+      branchName: branchNames.get(member.branchId) ?? '',
       hasRecords: days.length + adjustments.length + blockingOf(member).length > 0,
       totals,
       adjustments,

@@ -1,7 +1,7 @@
 import type { DayKey } from '@/data/record';
 import { type ShownDay, useShownDay } from '@/features/record/useShownDay';
 import { useFormat, useTranslation } from '@/i18n';
-import { Button, Dialog, Face, FormDialog, QueryView, Row, Text, TextField } from '@/ui';
+import { Banner, Button, Dialog, Face, FormDialog, QueryView, Row, Text, TextField } from '@/ui';
 import { ADDITIONS, linesFor } from './additions';
 import { ChangePreview } from './ChangePreview';
 import { DraftLine } from './DraftLine';
@@ -41,6 +41,7 @@ function CorrectionForm({ day, punchId, onClose }: Opening & { day: ShownDay }) 
       width={560}
       onClose={onClose}
     >
+      {record?.locked && <Banner icon="lock" message={t('locked')} />}
       {draft.length > 0 && (
         <Face rows>
           {draft.map((line) => (

@@ -1,7 +1,30 @@
-import { daysBetween, type Instant, type LocalDate, localDate, stateOf } from '@timekeeping/rules';
+import {
+  daysBetween,
+  type Instant,
+  type LocalDate,
+  localDate,
+  type Period,
+  periodHolding,
+  stateOf,
+  totalsOf,
+} from '@timekeeping/rules';
 import type { HistoryDay } from '@/data/history';
+import type { Adjustment } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { type Column, DataTable, DayTimeline, FlagBadges, Lamp, Row, Stack, sharedAxis, Text, type Tone } from '@/ui';
+import {
+  Badge,
+  type Column,
+  DataTable,
+  DayTimeline,
+  FlagBadges,
+  Lamp,
+  Row,
+  Stack,
+  sharedAxis,
+  Text,
+  type Tone,
+} from '@/ui';
+import { signedMinutes } from '../explain/figures';
 import { DeliveryBadge } from '../sync/DeliveryBadge';
 
 interface DayListProps {
@@ -10,6 +33,8 @@ interface DayListProps {
   now: Instant;
   /** The dates that have punches still on this device. */
   pendingDates: readonly LocalDate[];
+  locks: readonly Period[];
+  changedSinceLock: readonly Adjustment[];
   activeDate?: LocalDate | null;
   onOpen: (date: LocalDate) => void;
 }
@@ -23,7 +48,16 @@ const BUCKETS = [
 const NO_TIME = '—';
 
 /** A row for each day, the latest first. */
-export function DayList({ days, timeZone, now, pendingDates, activeDate, onOpen }: DayListProps) {
+export function DayList({
+  days,
+  timeZone,
+  now,
+  pendingDates,
+  locks,
+  changedSinceLock,
+  activeDate,
+  onOpen,
+}: DayListProps) {
   const { t } = useTranslation(['history', 'common']);
   const format = useFormat();
   const axis = sharedAxis(days, timeZone, now);
@@ -45,11 +79,21 @@ export function DayList({ days, timeZone, now, pendingDates, activeDate, onOpen 
     const pending = pendingDates.includes(date);
     // A punch that is still on the device may have ended it.
     const running = !pending && last?.end === null && now < last.deadline;
-    if (!running && !pending && flags.length === 0) return null;
+    const locked = periodHolding(locks, date);
+    const changes = changedSinceLock.filter((change) => change.date === date);
+    if (!running && !pending && !locked && flags.length === 0) return null;
     return (
       <Row wrap gap={4}>
         {running && <Lamp state={stateOf(last)} size={12} />}
         {pending && <DeliveryBadge state="pending" />}
+        {locked && changes.length === 0 && <Badge icon="lock" label={t('locked')} />}
+        {changes.length > 0 && (
+          <Badge
+            icon="lock"
+            tone="caution"
+            label={t('changedSinceLock', { minutes: signedMinutes(totalsOf(changes).workedMin) })}
+          />
+        )}
         <FlagBadges flags={flags} />
       </Row>
     );

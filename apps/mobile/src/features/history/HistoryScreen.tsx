@@ -1,10 +1,12 @@
 import type { LocalDate } from '@timekeeping/rules';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { refreshHistory } from '@/data/history';
 import { useWorkspace } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
-import { IconButton, MasterDetail, Row, Screen, Text, useIsSplit } from '@/ui';
+import { Button, IconButton, MasterDetail, Row, Screen, Text, useIsSplit } from '@/ui';
 import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
@@ -14,10 +16,13 @@ export function HistoryScreen() {
   const split = useIsSplit();
   const [date, setDate] = useState<LocalDate | null>(null);
   const close = () => setDate(null);
+  const timesheet = !useIsOnDevice() && (
+    <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
+  );
 
   if (!split) {
     return (
-      <Screen title={t('title')} subtitle={branchName} onRefresh={refreshHistory}>
+      <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
         <HistoryView membershipId={membershipId} />
       </Screen>
     );
@@ -40,7 +45,7 @@ export function HistoryScreen() {
     </>
   );
   return (
-    <Screen title={t('title')} subtitle={branchName} scroll={false}>
+    <Screen title={t('title')} subtitle={branchName} actions={timesheet} scroll={false}>
       <MasterDetail master={list} detail={record} detailWidth="40%" onClose={close} />
     </Screen>
   );

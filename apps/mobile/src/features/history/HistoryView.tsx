@@ -1,4 +1,4 @@
-import { type LocalDate, localDate, MINUTE } from '@timekeeping/rules';
+import { type LocalDate, localDate, MINUTE, periodHolding } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useDays } from '@/data/history';
 import { useWorkspace } from '@/data/me';
@@ -7,6 +7,7 @@ import { useNow } from '@/platform/use-now';
 import { useOutbox } from '@/sync';
 import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
 import { WaitingList } from '../sync/WaitingList';
+import { AdjustmentList } from './AdjustmentList';
 import { DayList } from './DayList';
 import { OpenDayDialog } from './OpenDayDialog';
 import { openRecord } from './open-record';
@@ -49,6 +50,8 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
       <QueryView query={history}>
         {(data) => {
           const days = daysIn(data.days, range);
+          const { locks, changedSinceLock } = data;
+          const adjustments = data.adjustments.filter(({ postedOn }) => periodHolding([range], postedOn));
           return (
             <>
               {history.failureCount > 0 && (
@@ -58,7 +61,7 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
                 />
               )}
               <Readout>
-                <Totals days={days} range={range} />
+                <Totals {...{ membershipId, days, adjustments, range }} />
               </Readout>
               <WaitingList items={unsent} />
               {days.length === 0 && (
@@ -66,7 +69,8 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
                   <EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />
                 </Face>
               )}
-              <DayList {...{ days, timeZone, now, pendingDates, activeDate }} onOpen={open} />
+              <AdjustmentList adjustments={adjustments} onOpen={open} />
+              <DayList {...{ days, timeZone, now, pendingDates, activeDate, locks, changedSinceLock }} onOpen={open} />
               {timeZone !== workspace.timeZone && (
                 <Text variant="small" tone="muted">
                   {t('otherZone', { zone: timeZone.replaceAll('_', ' ') })}

@@ -1,45 +1,62 @@
+import { totalsOf } from '@timekeeping/rules';
+import { useState } from 'react';
 import type { DateRange, HistoryDay } from '@/data/history';
+import type { Adjustment } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { Figure, HoursBars, Row, Stack, Text } from '@/ui';
-import { barsOf, totalsOf } from './period';
+import { HoursBars, Row, Stack, Text } from '@/ui';
+import { ExplainTotal } from '../explain/ExplainDialog';
+import { type FigureKey, totalFiguresOf } from '../explain/figures';
+import { MinuteFigure } from '../explain/MinuteFigure';
+import { barsOf } from './period';
 
 interface TotalsProps {
+  /** With it, each figure opens onto its days. */
+  membershipId?: string;
   days: readonly HistoryDay[];
+  adjustments?: readonly Adjustment[];
   range: DateRange;
   barHeight?: number;
 }
 
 /** A period's sums, with a bar for each of its dates. The bars go beside the sums where there is room. */
-export function Totals({ days, range, barHeight = 72 }: TotalsProps) {
-  const { t } = useTranslation(['history', 'common']);
+export function Totals({ membershipId, days, adjustments = [], range, barHeight = 72 }: TotalsProps) {
+  const { t } = useTranslation('history');
   const format = useFormat();
-  const { workedMin, regularMin, overtimeMin, doubleTimeMin } = totalsOf(days);
-  const worked = days.filter(({ firstIn }) => firstIn !== null).length;
+  const [explained, setExplained] = useState<FigureKey>();
+  const totals = totalsOf([...days, ...adjustments]);
+  const facts = [
+    format.dateRange(range.from, range.to),
+    t('daysWorked', { count: days.filter(({ firstIn }) => firstIn !== null).length }),
+    adjustments.length > 0 && t('adjustments.count', { count: adjustments.length }),
+  ];
   return (
     <Row wrap gap={12} align="flex-start" style={{ columnGap: 48 }}>
       <Stack role="group" aria-label={t('totals')} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 300 }}>
         <Text variant="small" tone="muted">
-          {format.dateRange(range.from, range.to)} · {t('daysWorked', { count: worked })}
+          {facts.filter(Boolean).join(' · ')}
         </Text>
         <Row wrap gap={12} align="flex-start" justify="space-between" style={{ maxWidth: 440 }}>
-          <Figure label={t('common:hours.worked')} value={format.duration(workedMin)} />
-          <Figure
-            label={t('common:hours.regular')}
-            value={format.duration(regularMin)}
-            tone={regularMin ? 'success' : 'muted'}
-          />
-          <Figure
-            label={t('common:hours.overtime')}
-            value={format.duration(overtimeMin)}
-            tone={overtimeMin ? 'overtime' : 'muted'}
-          />
-          {doubleTimeMin > 0 && <Figure label={t('common:hours.doubleTime')} value={format.duration(doubleTimeMin)} />}
+          {totalFiguresOf(totals).map((figure) => (
+            <MinuteFigure
+              key={figure}
+              of={totals}
+              figure={figure}
+              onExplain={membershipId ? setExplained : undefined}
+            />
+          ))}
         </Row>
       </Stack>
-      {workedMin > 0 && (
+      {days.some(({ workedMin }) => workedMin > 0) && (
         <Stack style={{ flexGrow: 3, flexShrink: 1, flexBasis: 360 }}>
           <HoursBars days={barsOf(days, range)} height={barHeight} />
         </Stack>
+      )}
+      {membershipId && explained && (
+        <ExplainTotal
+          {...{ membershipId, range, days, adjustments }}
+          figure={explained}
+          onClose={() => setExplained(undefined)}
+        />
       )}
     </Row>
   );

@@ -1,4 +1,4 @@
-import { addDays, datesIn, type LocalDate, type Minutes } from '@timekeeping/rules';
+import { addDays, datesIn, type LocalDate, NO_MINUTES } from '@timekeeping/rules';
 import type { DateRange, HistoryDay } from '@/data/history';
 
 export const DAY_COUNTS = [7, 14, 30] as const;
@@ -19,17 +19,6 @@ export function rangeOf(period: Period, today: LocalDate): DateRange {
 export const daysIn = (days: readonly HistoryDay[], { from, to }: DateRange) =>
   days.filter(({ date }) => from <= date && date <= to);
 
-export function totalsOf(days: readonly Minutes[]): Minutes {
-  const sum = (field: keyof Minutes) => days.reduce((total, day) => total + day[field], 0);
-  return {
-    workedMin: sum('workedMin'),
-    breakMin: sum('breakMin'),
-    regularMin: sum('regularMin'),
-    overtimeMin: sum('overtimeMin'),
-    doubleTimeMin: sum('doubleTimeMin'),
-  };
-}
-
 /** Every date of the range, with no minutes where there is no record. */
 export const barsOf = (days: readonly HistoryDay[], { from, to }: DateRange) =>
-  datesIn(from, to).map((date) => days.find((day) => day.date === date) ?? { date, ...totalsOf([]) });
+  datesIn(from, to).map((date) => days.find((day) => day.date === date) ?? { date, ...NO_MINUTES });

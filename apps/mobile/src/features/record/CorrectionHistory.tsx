@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import type { PunchChange } from '@/data/corrections';
+import { type PunchChange, withdrawRequest } from '@/data/corrections';
 import type { Correction } from '@/data/record';
 import { useChangeLines } from '@/features/corrections/useChangeLines';
+import { useAttempt } from '@/features/setup/useAttempt';
 import { errorMessage, useFormat, useTranslation } from '@/i18n';
 import { useOutbox } from '@/sync';
-import { Actions, Badge, Button, Face, Section, Stack, Text, type Tone } from '@/ui';
+import { Actions, Badge, Banner, Button, Face, Section, Stack, Text, type Tone } from '@/ui';
 import type { QueuedRequest } from './unheard';
 import type { ShownDay } from './useShownDay';
 
@@ -79,7 +80,21 @@ function Stored({ day, correction }: { day: ShownDay; correction: Correction }) 
       {!direct && <Aside>{t('by.pending', by(correction.requestedByName, correction.requestedAt))}</Aside>}
       {decidedAt && <Aside>{t(`by.${direct ? 'corrected' : status}`, by(correction.decidedByName, decidedAt))}</Aside>}
       {comment && <Text selectable>{t('quoted', { text: comment })}</Text>}
+      {day.own && status === 'pending' && <Withdraw id={correction.id} />}
     </Entry>
+  );
+}
+
+function Withdraw({ id }: { id: string }) {
+  const { t } = useTranslation('record');
+  const { run, busy, failure } = useAttempt();
+  return (
+    <>
+      {failure && <Banner kind="error" message={failure} />}
+      <Actions>
+        <Button icon="undo" label={t('withdraw')} busy={busy} onPress={() => run(() => withdrawRequest(id))} />
+      </Actions>
+    </>
   );
 }
 

@@ -1,7 +1,11 @@
 import { type Instant, MINUTE } from '@timekeeping/rules';
+import { useState } from 'react';
 import type { DayRecord } from '@/data/record';
 import { deviceTimeZone, useFormat, useTranslation } from '@/i18n';
-import { Badge, Columns, DayTimeline, Figure, FlagBadges, Readout, Stack, Text } from '@/ui';
+import { Badge, Columns, DayTimeline, FlagBadges, Readout, Stack, Text } from '@/ui';
+import { ExplainDay } from '../explain/ExplainDialog';
+import { type FigureKey, totalFiguresOf } from '../explain/figures';
+import { MinuteFigure } from '../explain/MinuteFigure';
 import { timelineOf } from './timeline';
 import type { ShownDay } from './useShownDay';
 
@@ -43,29 +47,41 @@ function runningMin({ stints }: ReturnType<typeof timelineOf>, now: Instant): nu
 }
 
 function Figures({ record }: { record: DayRecord }) {
-  const { t } = useTranslation(['common', 'record']);
+  const { t } = useTranslation('record');
   const { duration } = useFormat();
-  const { workedMin, regularMin, overtimeMin, doubleTimeMin, breakMin } = record;
+  const [explained, setExplained] = useState<FigureKey>();
+  const figures = totalFiguresOf(record);
+  figures.splice(1, 0, 'breakMin');
   const now = Date.now();
   const timeline = timelineOf(record);
   const running = runningMin(timeline, now);
   return (
     <>
       <Columns minWidth={100}>
-        <Figure
-          label={t('hours.worked')}
-          value={duration(workedMin)}
-          detail={running === null ? undefined : t('record:running', { duration: duration(running) })}
-        />
-        <Figure label={t('hours.breaks')} value={duration(breakMin)} />
-        <Figure label={t('hours.regular')} value={duration(regularMin)} />
-        <Figure label={t('hours.overtime')} value={duration(overtimeMin)} tone={overtimeMin ? 'overtime' : undefined} />
-        {doubleTimeMin > 0 && <Figure label={t('hours.doubleTime')} value={duration(doubleTimeMin)} tone="overtime" />}
+        {figures.map((figure) => (
+          <MinuteFigure
+            key={figure}
+            of={record}
+            figure={figure}
+            detail={
+              figure === 'workedMin' && running !== null ? t('running', { duration: duration(running) }) : undefined
+            }
+            onExplain={setExplained}
+          />
+        ))}
       </Columns>
       {timeline.stints.length + timeline.shifts.length > 0 && (
         <DayTimeline {...timeline} timeZone={record.timeZone} now={now} legend />
       )}
       <FlagBadges flags={record.flags} />
+      {explained && (
+        <ExplainDay
+          membershipId={record.member.membershipId}
+          date={record.date}
+          figure={explained}
+          onClose={() => setExplained(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, Columns, QueryView, Section, Stack } from '@/ui';
 import { CorrectionHistory } from './CorrectionHistory';
 import { DayReadout } from './DayReadout';
+import { LockNotice } from './LockNotice';
 import { PunchList } from './PunchList';
 import { PunchMap } from './PunchMap';
 import { PunchNotes } from './PunchNotes';
@@ -40,6 +41,7 @@ function Day({ day }: { day: ShownDay }) {
       <Columns minWidth={400} gap={24}>
         <Stack gap={16}>
           <DayReadout day={day} />
+          {record && <LockNotice record={record} />}
           {record && <DayReview record={record} onCorrect={correct} />}
           <Section
             title={t('punches')}

@@ -13,12 +13,21 @@ export interface Place extends Pick<NavItem, 'href' | 'icon' | 'alsoAt'> {
 /** Every place in the signed-in app, in the sidebar's order. The server checks each read again. */
 const PLACES = [
   { key: 'punch', href: '/', icon: 'punch', group: 'mine', role: 'employee', tab: 1 },
-  { key: 'history', href: '/history', icon: 'history', group: 'mine', role: 'employee', tab: 2, alsoAt: ['/record'] },
+  {
+    key: 'history',
+    href: '/history',
+    icon: 'history',
+    group: 'mine',
+    role: 'employee',
+    tab: 2,
+    alsoAt: ['/record', '/timesheet'],
+  },
   { key: 'shifts', href: '/shifts', icon: 'calendar', group: 'mine', role: 'employee', tab: 5 },
   { key: 'alerts', href: '/alerts', icon: 'alerts', group: 'mine', role: 'employee', tab: 6 },
   { key: 'team', href: '/team', icon: 'team', group: 'team', role: 'team_lead', tab: 3 },
   { key: 'schedule', href: '/schedule', icon: 'schedule', group: 'team', role: 'team_lead' },
   { key: 'inbox', href: '/inbox', icon: 'inbox', group: 'team', role: 'team_lead', tab: 4 },
+  { key: 'timesheets', href: '/timesheets', icon: 'file', group: 'team', role: 'team_lead' },
   { key: 'export', href: '/export', icon: 'export', group: 'company', role: 'dept_manager' },
   { key: 'workspace', href: '/workspace', icon: 'setup', group: 'company', role: 'admin' },
   { key: 'settings', href: '/settings', icon: 'settings', group: 'company', role: 'employee', alsoAt: ['/server'] },

@@ -4,6 +4,7 @@ import common from './common.json';
 import corrections from './corrections.json';
 import erp from './erp.json';
 import errors from './errors.json';
+import explain from './explain.json';
 import payrollExport from './export.json';
 import history from './history.json';
 import inbox from './inbox.json';
@@ -18,6 +19,7 @@ import settings from './settings.json';
 import setup from './setup.json';
 import sync from './sync.json';
 import team from './team.json';
+import timesheets from './timesheets.json';
 import workspaces from './workspaces.json';
 
 export const en = {
@@ -29,6 +31,8 @@ export const en = {
   punch,
   history,
   record,
+  explain,
+  timesheets,
   settings,
   export: payrollExport,
   team,

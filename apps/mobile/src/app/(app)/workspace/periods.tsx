@@ -1,0 +1,1 @@
+export { PayPeriodsScreen as default } from '@/features/setup/periods/PayPeriodsScreen';

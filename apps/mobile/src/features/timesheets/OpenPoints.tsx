@@ -1,0 +1,33 @@
+import type { Timesheet } from '@/data/periods';
+import { useFormat, useTranslation } from '@/i18n';
+import { Face, ListRow } from '@/ui';
+import { openRecord } from '../history/open-record';
+
+interface OpenPointsProps {
+  points: readonly (Timesheet['unresolved'][number] & { membershipId: string; name?: string })[];
+  /** Called before a record opens. */
+  onLeave?: () => void;
+}
+
+/** Each point leads to the record on which it is settled. */
+export function OpenPoints({ points, onLeave }: OpenPointsProps) {
+  const { t } = useTranslation(['timesheets', 'common']);
+  const format = useFormat();
+  return (
+    <Face rows>
+      {points.map(({ membershipId, name, date, kind }) => (
+        <ListRow
+          key={membershipId + date + kind}
+          icon={kind === 'late_upload' ? 'upload' : 'warning'}
+          tone={kind === 'late_upload' ? undefined : 'error'}
+          title={kind === 'open_stint' || kind === 'pending_request' ? t(`point.${kind}`) : t(`common:finding.${kind}`)}
+          subtitle={[name, format.date(date)].filter(Boolean).join(' · ')}
+          onPress={() => {
+            onLeave?.();
+            openRecord(membershipId, date);
+          }}
+        />
+      ))}
+    </Face>
+  );
+}

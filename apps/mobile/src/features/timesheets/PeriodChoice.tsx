@@ -1,0 +1,105 @@
+import { LocalDate as DateSchema, MAX_PERIOD_DAYS } from '@timekeeping/contract';
+import { addDays, daysBetween, isLocalDate, type Period, payPeriodOf } from '@timekeeping/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import * as v from 'valibot';
+import type { PayPeriods } from '@/data/periods';
+import { useFormat, useTranslation } from '@/i18n';
+import { DateField, FormDialog, IconButton, Row, Select, Stack, useForm } from '@/ui';
+
+const CUSTOM = 'custom';
+const keyOf = ({ from, to }: Period) => `${from}/${to}`;
+const show = ({ from, to }: Period) => router.setParams({ from, to });
+
+/** The range in the address. With only `from` it is the pay period of that date, and with neither the last that ended. */
+export function useChosenPeriod({ schedule, periods }: PayPeriods): Period {
+  const { from = '', to = '' } = useLocalSearchParams<{ from?: string; to?: string }>();
+  if (isLocalDate(from) && isLocalDate(to)) return { from, to };
+  return payPeriodOf(isLocalDate(from) ? from : (periods[1]?.from ?? schedule.anchor), schedule);
+}
+
+interface PeriodChoiceProps {
+  payPeriods: PayPeriods;
+  period: Period;
+  /** Offers any dates beside the pay periods. */
+  anyRange?: boolean;
+}
+
+export function PeriodChoice({ payPeriods: { schedule, periods, locks }, period, anyRange }: PeriodChoiceProps) {
+  const { t } = useTranslation('timesheets');
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+  const lockedKeys = [...periods.filter(({ locked }) => locked), ...locks].map(keyOf);
+  const ranges = [...new Map([period, ...locks, ...periods].map((range) => [keyOf(range), range])).values()].sort(
+    (a, b) => b.from.localeCompare(a.from),
+  );
+  const options = ranges.map((range) => ({
+    value: keyOf(range),
+    label: format.dateRange(range.from, range.to),
+    detail: lockedKeys.includes(keyOf(range)) ? t('state.locked') : undefined,
+  }));
+
+  function pick(key: string) {
+    const range = ranges.find((each) => keyOf(each) === key);
+    if (range) show(range);
+    else setPicking(true);
+  }
+
+  return (
+    <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 400 }}>
+      <IconButton
+        outlined
+        icon="chevronLeft"
+        label={t('period.previous')}
+        onPress={() => show(payPeriodOf(addDays(period.from, -1), schedule))}
+      />
+      <Stack grow>
+        <Select
+          hideLabel
+          label={t('period.label')}
+          options={anyRange ? [{ value: CUSTOM, label: t('period.custom') }, ...options] : options}
+          value={keyOf(period)}
+          onChange={pick}
+        />
+      </Stack>
+      <IconButton
+        outlined
+        icon="chevronRight"
+        label={t('period.next')}
+        disabled={period.to >= (periods[0]?.to ?? '')}
+        onPress={() => show(payPeriodOf(addDays(period.to, 1), schedule))}
+      />
+      {picking && <RangeDialog period={period} onClose={() => setPicking(false)} />}
+    </Row>
+  );
+}
+
+function RangeDialog({ period, onClose }: { period: Period; onClose: () => void }) {
+  const { t } = useTranslation(['timesheets', 'common']);
+  const schema = v.pipe(
+    v.object({ from: DateSchema, to: DateSchema }),
+    v.forward(
+      v.partialCheck(
+        [['from'], ['to']],
+        ({ from, to }) => from <= to && daysBetween(from, to) < MAX_PERIOD_DAYS,
+        t('period.badRange'),
+      ),
+      ['to'],
+    ),
+  );
+  const form = useForm(schema, period, (range) => {
+    onClose();
+    show(range);
+  });
+  return (
+    <FormDialog
+      title={t('period.customTitle')}
+      form={{ ...form, dirty: false }}
+      submitLabel={t('period.show')}
+      onClose={onClose}
+    >
+      <DateField label={t('common:word.from')} {...form.field('from')} />
+      <DateField label={t('common:word.to')} {...form.field('to')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { type PayPeriods, type Timesheet, usePayPeriods, useTimesheets } from '@/data/periods';
+import { refreshRecords } from '@/data/record';
+import { useTranslation } from '@/i18n';
+import { Avatar, Banner, IconButton, MasterDetail, QueryView, Row, Screen, Text, useIsSplit } from '@/ui';
+import { PAID_FIGURES } from '../explain/figures';
+import { ApprovalBar } from './ApprovalBar';
+import { PeriodActions } from './PeriodActions';
+import { PeriodChoice, useChosenPeriod } from './PeriodChoice';
+import { PeriodReadout } from './PeriodReadout';
+import { TimesheetTable } from './TimesheetTable';
+import { TimesheetView } from './TimesheetView';
+import { useSheetFilter } from './useSheetFilter';
+
+const NOBODY: Timesheet[] = [];
+
+export function TimesheetsScreen() {
+  const { t } = useTranslation('timesheets');
+  const payPeriods = usePayPeriods();
+  if (payPeriods.data) return <Close payPeriods={payPeriods.data} />;
+  return (
+    <Screen title={t('title')}>
+      <QueryView query={payPeriods}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function Close({ payPeriods }: { payPeriods: PayPeriods }) {
+  const { t } = useTranslation(['timesheets', 'common']);
+  const split = useIsSplit();
+  const period = useChosenPeriod(payPeriods);
+  const { locks } = payPeriods;
+  const query = useTimesheets(period);
+  const sheets = query.data?.timesheets ?? NOBODY;
+  const { inBranch, rows, controls } = useSheetFilter(sheets);
+  const [keys, setKeys] = useState<string[]>([]);
+  const [openId, setOpenId] = useState<string>();
+
+  const figures = useMemo(
+    () =>
+      ['workedMin' as const, ...PAID_FIGURES].filter(
+        (figure) => figure !== 'doubleTimeMin' || sheets.some(({ totals }) => totals[figure] !== 0),
+      ),
+    [sheets],
+  );
+  // Only what is in sight is approved.
+  const chosen = new Set(keys);
+  const selected = rows.filter(({ membershipId }) => chosen.has(membershipId));
+  const open = split ? sheets.find(({ membershipId }) => membershipId === openId) : undefined;
+  const show = ({ membershipId }: Timesheet) =>
+    split ? setOpenId(membershipId) : router.push(`/timesheet/${membershipId}?from=${period.from}&to=${period.to}`);
+
+  const table = (
+    <TimesheetTable
+      {...{ figures, sheets: rows, fill: split, openId: open?.membershipId }}
+      onOpen={show}
+      selection={{ keys, onChange: setKeys }}
+    />
+  );
+  const detail = open && (
+    <>
+      <Row gap={12}>
+        <Avatar name={open.name} />
+        <Text variant="heading" role="heading" aria-level={2} grow>
+          {open.name} · {open.branchName}
+        </Text>
+        <IconButton icon="close" label={t('common:action.close')} onPress={() => setOpenId(undefined)} />
+      </Row>
+      <TimesheetView key={open.membershipId} membershipId={open.membershipId} period={period} />
+    </>
+  );
+  const bar = selected.length > 0 && (
+    <ApprovalBar
+      {...{ period, selected }}
+      onSelectAll={selected.length < rows.length ? () => setKeys(rows.map((row) => row.membershipId)) : undefined}
+      onClear={() => setKeys([])}
+    />
+  );
+  const choice = <PeriodChoice anyRange payPeriods={payPeriods} period={period} />;
+  const actions = <PeriodActions period={period} locks={locks} sheets={query.data?.timesheets} />;
+  const unresolved = sheets.reduce((sum, sheet) => sum + sheet.unresolved.length, 0);
+
+  return (
+    <Screen
+      title={t('title')}
+      width="full"
+      scroll={!split}
+      footer={bar}
+      onRefresh={refreshRecords}
+      actions={split && actions}
+    >
+      <Row>{choice}</Row>
+      <QueryView query={query}>
+        {() => (
+          <>
+            {query.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
+            {!open && <PeriodReadout {...{ period, locks, unresolved }} sheets={inBranch} />}
+            {!split && actions}
+            {controls}
+            {split ? <MasterDetail master={table} detail={detail} onClose={() => setOpenId(undefined)} /> : table}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
