@@ -104,6 +104,7 @@ it('makes an account with no password from an invitation, which a reset link unl
   expect(user).toMatchObject({ email, displayName: 'Sol Vega' });
   expect((await api.accounts.me()).workspaces).toMatchObject([{ membershipId }]);
   expect(await refusal(api.sso.unlink())).toBe('409 ONLY_WAY_IN');
+  expect(await refusal(api.sso.link(await proofOf('someone-else')))).toBe('409 ONLY_WAY_IN');
   expect(await refusal(api.accounts.changePassword({ currentPassword: 'any', password: PASSWORD }))).toBe(
     '403 WRONG_PASSWORD',
   );

@@ -9,6 +9,7 @@ export { DayTimeline } from './charts/DayTimeline';
 export { HoursBars } from './charts/HoursBars';
 export { sharedAxis } from './charts/timeline';
 export { confirm } from './confirm';
+export { copyText } from './copyText';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Face } from './Face';

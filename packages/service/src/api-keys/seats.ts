@@ -16,10 +16,15 @@ export async function refuseIfBeyondKey(tx: Tx, by: Actor, wanted: Pick<Member, 
     .selectFrom('memberships')
     .innerJoin('people', 'people.id', 'memberships.personId')
     .select(['role', 'status', 'userId'])
+    .select((eb) =>
+      eb.selectFrom('punches').select('id').whereRef('punches.personId', '=', 'people.id').limit(1).as('aPunch'),
+    )
     .where('personId', '=', wanted.personId)
     .execute();
   const manages = [wanted, ...seats].some(({ role, status }) => role !== 'employee' && status !== 'removed');
-  const handsOver = wanted.status === 'invited' && seats.some(({ status, userId }) => !userId && status !== 'invited');
+  const handsOver =
+    wanted.status === 'invited' &&
+    seats.some(({ status, userId, aPunch }) => !userId && (aPunch || status !== 'invited'));
   if (manages || handsOver) throw keyProblem('KEY_FOR_EMPLOYEES_ONLY');
 }
 

@@ -32,6 +32,12 @@ async function join(tx: Tx, identity: Identity, inviteHash: string | undefined):
   return userId;
 }
 
+/** Without a password, to remove or replace the link is to lose the account. */
+async function refuseIfOnlyWayIn(tx: Tx, userId: string) {
+  const user = await tx.db.selectFrom('users').select('passwordHash').where('id', '=', userId).executeTakeFirst();
+  if (!user?.passwordHash) throw securityProblem('ONLY_WAY_IN');
+}
+
 export const sso = {
   start,
 
@@ -60,6 +66,7 @@ export const sso = {
     const { identity, useUp } = await waitingIdentity(service, input);
     await confirmPassword(context, viewer.userId, input.password);
     await write(service, async (tx) => {
+      await refuseIfOnlyWayIn(tx, viewer.userId);
       await useUp(tx);
       await linkIdentity(tx, viewer.userId, identity);
     });
@@ -69,8 +76,7 @@ export const sso = {
   unlink: signedIn.sso.unlink.handler(({ context: { service, viewer } }) =>
     write(service, async (tx) => {
       const { userId } = viewer;
-      const user = await tx.db.selectFrom('users').select('passwordHash').where('id', '=', userId).executeTakeFirst();
-      if (!user?.passwordHash) throw securityProblem('ONLY_WAY_IN');
+      await refuseIfOnlyWayIn(tx, userId);
       const unlinked = tx.db.deleteFrom('sso_identities').where('userId', '=', userId).returning('userId');
       if (await unlinked.executeTakeFirst()) await auditAccount(tx, userId, 'sso.unlinked', 'self');
       return DONE;

@@ -13,6 +13,7 @@ import { OpenInApp } from './OpenInApp';
 import { ServerLine } from './ServerLine';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
+import { SsoButton } from './SsoButton';
 
 const toPunch = () => router.replace('/');
 
@@ -82,6 +83,7 @@ function JoinForms({ invitation: { email, hasAccount }, inviteToken, onSignedIn 
       ) : (
         <SignUpForm email={email} link={{ inviteToken }} submitLabel={t('invite.signUp')} onSignedUp={toPunch} />
       )}
+      <SsoButton inviteToken={inviteToken} next="/" />
       {!hasAccount && (
         <Button
           variant="quiet"

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { resetPassword, useSession } from '@/data/session';
 import { useTranslation } from '@/i18n';
 import { FormActions, Stack, TextField, toast, useForm } from '@/ui';
+import { useSecondStep } from './CodeDialog';
 import { EntryFrame } from './EntryFrame';
 import { LeaveLink, LinkGate } from './LinkGate';
 import { ServerLine } from './ServerLine';
@@ -16,11 +17,14 @@ export function ResetScreen() {
 
 function ResetForm({ resetToken }: { resetToken: string }) {
   const { t } = useTranslation('auth');
-  const form = useForm(Reset, { password: '' }, async ({ password }) => {
-    const { email } = await resetPassword({ resetToken, password });
-    toast.success(t('passwordChanged'), email);
-    router.replace('/');
-  });
+  const { attempt, dialog } = useSecondStep();
+  const form = useForm(Reset, { password: '' }, ({ password }) =>
+    attempt(async (code) => {
+      const { email } = await resetPassword({ resetToken, password, code });
+      toast.success(t('passwordChanged'), email);
+      router.replace('/');
+    }),
+  );
   return (
     <EntryFrame title={t('reset.title')} subtitle={t('reset.subtitle')}>
       <ServerLine server={useSession().server} />
@@ -29,6 +33,7 @@ function ResetForm({ resetToken }: { resetToken: string }) {
         <FormActions block form={form} submitLabel={t('reset.submit')} />
       </Stack>
       <LeaveLink />
+      {dialog}
     </EntryFrame>
   );
 }

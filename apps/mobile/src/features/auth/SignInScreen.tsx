@@ -13,6 +13,7 @@ import { ServerForm } from './ServerForm';
 import { ServerLine } from './ServerLine';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
+import { SsoButton } from './SsoButton';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
@@ -52,6 +53,7 @@ export function SignInScreen() {
         <Banner title={t('firstRun.title')} message={t('firstRun.message')} />
       )}
       <SignInForm email={account?.user.email} submitLabel={t('signIn.title')} />
+      <SsoButton next={wanted} />
       <Row wrap gap={0} justify="center">
         <Button variant="quiet" label={t('forgot.title')} onPress={() => setStep('forgot')} />
         {offer.data?.signUpOpen && (

@@ -10,6 +10,8 @@ export const SECTIONS = [
   { key: 'company', icon: 'company', group: 'company' },
   { key: 'maps', icon: 'globe', group: 'company' },
   { key: 'erp', icon: 'sync', group: 'company' },
+  { key: 'security', icon: 'shield', group: 'company' },
+  { key: 'api-keys', icon: 'key', group: 'company' },
 ] as const satisfies {
   key: string;
   icon: IconName;

@@ -6,8 +6,8 @@ import { useInboxCount } from '@/data/review';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { useTranslation } from '@/i18n';
 import { NavShell, useIsWide } from '@/ui';
+import { AccountNotice } from './AccountNotice';
 import { DeadEnd } from './DeadEnd';
-import { ExpiryNotice } from './ExpiryNotice';
 import { Pages } from './Pages';
 import { isOpenTo, ON_DEVICE_PLACES, type Place, type PlaceKey, placeAt, places } from './places';
 
@@ -33,9 +33,9 @@ export function AppShell() {
   return (
     <NavShell items={items} workspace={workspace}>
       <SyncNotices />
-      <ExpiryNotice>
+      <AccountNotice>
         {here && !isOpen(here) ? <DeadEnd reason={onDevice ? 'needsServer' : 'notForRole'} /> : <Pages />}
-      </ExpiryNotice>
+      </AccountNotice>
     </NavShell>
   );
 }

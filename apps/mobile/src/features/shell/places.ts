@@ -30,7 +30,14 @@ const PLACES = [
   { key: 'timesheets', href: '/timesheets', icon: 'file', group: 'team', role: 'team_lead' },
   { key: 'export', href: '/export', icon: 'export', group: 'company', role: 'dept_manager' },
   { key: 'workspace', href: '/workspace', icon: 'setup', group: 'company', role: 'admin' },
-  { key: 'settings', href: '/settings', icon: 'settings', group: 'company', role: 'employee', alsoAt: ['/server'] },
+  {
+    key: 'settings',
+    href: '/settings',
+    icon: 'settings',
+    group: 'company',
+    role: 'employee',
+    alsoAt: ['/security', '/server'],
+  },
 ] as const satisfies readonly Place[];
 
 export type PlaceKey = (typeof PLACES)[number]['key'];

@@ -1,18 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from '@/i18n';
+import { copyText } from '../copyText';
 import { IconButton } from '../IconButton';
-import { toast } from '../toast';
 import { Field } from './Field';
 import { Input } from './Input';
 
 export function CopyField({ label, hint, value }: { label: string; hint?: string; value: string }) {
   const { t } = useTranslation();
-
-  async function copy() {
-    if (await setStringAsync(value).catch(() => false)) toast.success(t('form.copied'));
-    else toast.error(t('form.copyFailed'));
-  }
-
   return (
     <Field label={label} hint={hint}>
       {(aria) => (
@@ -22,7 +15,9 @@ export function CopyField({ label, hint, value }: { label: string; hint?: string
           readOnly
           selectTextOnFocus
           value={value}
-          trailing={<IconButton icon="copy" tone="action" label={t('form.copyOf', { label })} onPress={copy} />}
+          trailing={
+            <IconButton icon="copy" tone="action" label={t('form.copyOf', { label })} onPress={() => copyText(value)} />
+          }
         />
       )}
     </Field>

@@ -14,6 +14,7 @@ import notifications from './notifications.json';
 import punch from './punch.json';
 import record from './record.json';
 import schedule from './schedule.json';
+import security from './security.json';
 import server from './server.json';
 import settings from './settings.json';
 import setup from './setup.json';
@@ -46,4 +47,5 @@ export const en = {
   local,
   sync,
   server,
+  security,
 };

@@ -1,0 +1,1 @@
+export { ApiKeysScreen as default } from '@/features/setup/access/ApiKeysScreen';

@@ -1,0 +1,1 @@
+export { TwoStepRuleScreen as default } from '@/features/setup/access/TwoStepRuleScreen';

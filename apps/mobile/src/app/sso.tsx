@@ -1,0 +1,1 @@
+export { SsoScreen as default } from '@/features/auth/SsoScreen';
