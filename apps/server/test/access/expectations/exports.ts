@@ -3,11 +3,15 @@ import { type Expectation, WORKED_DATE, type World } from '../world.ts';
 const range = { from: WORKED_DATE, to: WORKED_DATE };
 const managersExport = async ({ company, manager }: World) => ({ id: (await company.exportFile(range, manager)).id });
 
-let made: Promise<{ id: string }>;
-const anExport = (world: World) => {
-  made ??= managersExport(world);
+let made = { id: 'none yet' };
+/** Made again once it is gone: an erasure removes the company's exports. */
+async function anExport(world: World) {
+  made = await world.admin.api.exports.get(made).then(
+    ({ id }) => ({ id }),
+    () => managersExport(world),
+  );
   return made;
-};
+}
 
 export const expectations: Record<string, Expectation> = {
   'exports.create': {
