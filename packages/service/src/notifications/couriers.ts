@@ -32,7 +32,7 @@ export interface Couriers {
 }
 
 /** A claimed row comes back after this, should its server have died. */
-export const LEASE = 2 * MINUTE;
+export const LEASE = 2.5 * MINUTE;
 
 /** 1, 2, 4, 8 and 16 minutes, then every 30. */
 export const retryDelay = (tries: number) => Math.min(2 ** (tries - 1), 30) * MINUTE;

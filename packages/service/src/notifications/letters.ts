@@ -90,7 +90,8 @@ export async function mailLetters(service: Service): Promise<void> {
     db
       .updateTable('letters')
       .set((eb) => ({ dueAt: now + LEASE, tries: eb('tries', '+', 1) }))
-      .where('id', 'in', due(db).orderBy('dueAt').limit(courier.batch))
+      // A reset, which somebody is waiting for, expires first and so passes a long line of invitations.
+      .where('id', 'in', due(db).orderBy('expiresAt').limit(courier.batch))
       .where('dueAt', '<=', now)
       .returningAll()
       .execute(),
