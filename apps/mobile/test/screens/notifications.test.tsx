@@ -61,6 +61,7 @@ test('the phone registers its token, offers the server’s channels, and opens o
   const device = { channel: 'phone', address: 'ExponentPushToken[test]' };
   await waitFor(() => expect(server['/notifications/device']).toHaveBeenCalledWith(device));
 
+  await fireEvent.press(screen.getByText('How alerts reach you'));
   await fireEvent.press(await screen.findByRole('checkbox', { name: 'Phone' }));
   await waitFor(() => expect(server['/notifications/choices/late']).toHaveBeenCalledWith({ channels: ['email'] }));
   expect(screen.queryByRole('checkbox', { name: 'E-mail' })).toBeNull();

@@ -2,11 +2,11 @@ import type { AlertKind, Channel } from '@timekeeping/contract';
 import { useMe } from '@/data/me';
 import { useAlertChoices } from '@/data/notifications';
 import { errorMessage, useTranslation } from '@/i18n';
-import { Banner, Face, MultiChips, QueryView, Row, Stack, Text, useIsWide } from '@/ui';
+import { Banner, Dialog, Face, MultiChips, QueryView, Row, Stack, Text, useIsWide } from '@/ui';
 
 const FOR_MANAGERS: AlertKind[] = ['correction_requested', 'timesheet_disputed'];
 
-export function AlertChoices({ channels }: { channels: Channel[] }) {
+export function AlertChoices({ channels, onClose }: { channels: Channel[]; onClose: () => void }) {
   const { t } = useTranslation('notifications');
   const { saved, shown, save } = useAlertChoices();
   const manages = useMe().data?.workspaces.some(({ companyRole }) => companyRole !== 'employee');
@@ -14,7 +14,8 @@ export function AlertChoices({ channels }: { channels: Channel[] }) {
   const Line = isWide ? Row : Stack;
   const options = channels.map((value) => ({ value, label: t(`channel.${value}`) }));
   return (
-    <>
+    <Dialog title={t('choices.title')} onClose={onClose}>
+      <Text tone="muted">{t('choices.description')}</Text>
       {save.error && <Banner kind="error" title={t('notSaved')} message={errorMessage(save.error)} />}
       <QueryView query={saved}>
         {({ choices }) => (
@@ -23,7 +24,7 @@ export function AlertChoices({ channels }: { channels: Channel[] }) {
               .filter(({ kind }) => manages || !FOR_MANAGERS.includes(kind))
               .map(shown)
               .map(({ kind, channels: chosen }) => (
-                <Line key={kind} gap={8} style={{ paddingHorizontal: 16, paddingVertical: isWide ? 8 : 12 }}>
+                <Line key={kind} gap={8} style={{ paddingHorizontal: 12, paddingVertical: isWide ? 8 : 12 }}>
                   <Stack grow={isWide}>
                     <Text>{t(`kind.${kind}`)}</Text>
                   </Stack>
@@ -38,6 +39,6 @@ export function AlertChoices({ channels }: { channels: Channel[] }) {
           </Face>
         )}
       </QueryView>
-    </>
+    </Dialog>
   );
 }
