@@ -4,7 +4,7 @@ import { useAlertChoices } from '@/data/notifications';
 import { errorMessage, useTranslation } from '@/i18n';
 import { Banner, Dialog, Face, MultiChips, QueryView, Row, Stack, Text, useIsWide } from '@/ui';
 
-const FOR_MANAGERS: AlertKind[] = ['correction_requested', 'timesheet_disputed'];
+const FOR_MANAGERS: AlertKind[] = ['correction_requested', 'timesheet_disputed', 'deletion_requested'];
 
 export function AlertChoices({ channels, onClose }: { channels: Channel[]; onClose: () => void }) {
   const { t } = useTranslation('notifications');
