@@ -55,6 +55,7 @@ export async function openInstallation({
     events: sharedEvents ?? events,
     files: filesOf(location, store.db),
     sso: settings.sso && (await import('./sso/provider.ts')).createIdentityProvider(settings.sso),
+    holidayCalendars: async () => (await import('./platform/holiday-calendars.ts')).holidayCalendars,
     runTask: tasks.runTask,
     backups,
     host: backups.host,

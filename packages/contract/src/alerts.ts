@@ -8,6 +8,9 @@ export const ALERT_KINDS = [
   'no_show',
   'correction_requested',
   'correction_decided',
+  'leave_requested',
+  'leave_decided',
+  'leave_cancelled',
   'timesheet_disputed',
   'password_reset',
   'deletion_requested',
@@ -19,6 +22,8 @@ export type AlertKind = (typeof ALERT_KINDS)[number];
 export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) => {
   if (kind === 'password_reset' || kind === 'deletion_refused') return '/settings';
   if (kind === 'deletion_requested') return '/workspace/privacy';
+  if (kind === 'leave_requested') return '/inbox?show=leave';
+  if (kind.startsWith('leave_')) return `/leave?member=${membershipId}&year=${date.slice(0, 4)}`;
   return kind === 'timesheet_disputed' ? `/timesheet/${membershipId}?from=${date}` : `/record/${membershipId}/${date}`;
 };
 

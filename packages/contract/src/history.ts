@@ -2,6 +2,7 @@ import { WEEKDAYS } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { Correction } from './corrections.ts';
 import { Adjustment, DaySummary, Fence, FindingKindName, Minutes, StoredPunch, Workings } from './days.ts';
+import { LeaveDay } from './leave.ts';
 import { Member } from './members.ts';
 import { route } from './route.ts';
 import { InstantOut, LocalDate, OfMembership } from './values.ts';
@@ -22,6 +23,8 @@ const DayDetail = v.object({
   }),
   punches: v.array(StoredPunch),
   corrections: v.array(Correction),
+  /** Beside the worked minutes, and in none of the day's figures. */
+  leave: v.array(LeaveDay),
   findings: v.array(
     v.object({
       kind: FindingKindName,
@@ -48,6 +51,7 @@ export const history = {
       v.object({
         timeZone: v.string(),
         days: v.array(DaySummary),
+        leave: v.array(LeaveDay),
         /** Those that are paid with this range. */
         adjustments: v.array(Adjustment),
         /** Those that come from this range's days, wherever they are paid. */

@@ -7,6 +7,8 @@ import { corrections } from './corrections.ts';
 import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
+import { holidays } from './holidays.ts';
+import { leave } from './leave.ts';
 import { invites, members } from './members.ts';
 import { notifications } from './notifications.ts';
 import { operator } from './operator.ts';
@@ -30,6 +32,8 @@ export * from './days.ts';
 export * from './erp.ts';
 export * from './exports.ts';
 export * from './history.ts';
+export * from './holidays.ts';
+export * from './leave.ts';
 export * from './members.ts';
 export * from './notifications.ts';
 export * from './operator.ts';
@@ -67,6 +71,8 @@ export const contract = {
   review,
   shifts,
   schedules,
+  leave,
+  holidays,
   status,
   alerts,
   notifications,

@@ -39,7 +39,10 @@ const Timesheet = v.object({
   adjustments: v.array(Adjustment),
   /** What keeps the period from being locked. */
   unresolved: v.array(
-    v.object({ date: v.string(), kind: v.picklist([...FindingKindName.options, 'open_stint', 'pending_request']) }),
+    v.object({
+      date: v.string(),
+      kind: v.picklist([...FindingKindName.options, 'open_stint', 'pending_request', 'pending_leave']),
+    }),
   ),
   /** Dates with punches that were only uploaded late. They block nothing. */
   lateUploads: v.array(v.string()),

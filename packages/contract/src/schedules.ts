@@ -1,5 +1,6 @@
 import { datesIn, daysBetween, startOfWeek, WEEKDAYS, type Weekday, weekdayOf } from '@timekeeping/rules';
 import * as v from 'valibot';
+import { Away } from './leave.ts';
 import { problems } from './problem.ts';
 import { openRoute, route } from './route.ts';
 import { Shift, ShiftFields } from './shifts.ts';
@@ -66,6 +67,8 @@ const PlannedMember = v.object({
   ...Forecast,
   /** Only the dates that have shifts. */
   days: v.array(PlannedDay),
+  /** Approved leave. The shifts that it covers stay listed, and are left out of the planned hours. */
+  away: v.array(Away),
 });
 
 const Placed = v.pick(Shift, ['membershipId', 'date', 'startLocal', 'endLocal']).entries;
@@ -81,7 +84,14 @@ const LINK_PATH = '/companies/{companyId}/calendar-link';
 export const schedules = {
   week: route('GET', '/companies/{companyId}/schedule', 'The week around a date, with its planned hours and overtime')
     .input(v.object({ ...Crew, date: LocalDate }))
-    .output(v.object({ from: v.string(), to: v.string(), members: v.array(PlannedMember) })),
+    .output(
+      v.object({
+        from: v.string(),
+        to: v.string(),
+        members: v.array(PlannedMember),
+        holidays: v.array(v.object({ branchId: v.string(), date: v.string(), name: v.string() })),
+      }),
+    ),
   fill: route('POST', '/companies/{companyId}/schedule/fill', 'Give people a repeating shift, skipping overlaps')
     .input(v.object({ ...InCompany, ...ShiftPattern.entries }))
     .output(Outcome),

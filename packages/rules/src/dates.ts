@@ -26,6 +26,8 @@ export const addDays = (date: LocalDate, days: number): LocalDate => dateOf(epoc
 
 export const daysBetween = (from: LocalDate, to: LocalDate): number => epochDayOf(to) - epochDayOf(from);
 
+export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (daysBetween(a, b) > 0 ? b : a);
+
 /** Both ends included. */
 export function datesIn(from: LocalDate, to: LocalDate): LocalDate[] {
   const first = epochDayOf(from);

@@ -1,10 +1,11 @@
 export { type CountingPolicy, MAX_STINT_MS } from './count-punches.ts';
-export { addDays, datesIn, daysBetween, isLocalDate, startOfWeek, weekdayOf } from './dates.ts';
+export { addDays, datesIn, daysBetween, isLocalDate, laterOf, startOfWeek, weekdayOf } from './dates.ts';
 export { deadlineOf } from './deadline.ts';
 export { derive } from './derive.ts';
 export { DAY, formatMinutes, HOUR, MINUTE } from './durations.ts';
 export * from './geofence.ts';
 export { isHoliday } from './holidays.ts';
+export { shiftsToWork } from './leave.ts';
 export * from './leave-days.ts';
 export * from './minutes.ts';
 export * from './model.ts';

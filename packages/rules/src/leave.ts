@@ -1,8 +1,8 @@
 import { type EpochDay, epochDayOf } from './dates.ts';
 import { HOUR, MINUTE } from './durations.ts';
-import type { Instant, Leave, Rulebook, ShiftSpan } from './model.ts';
+import type { Instant, Leave, Rulebook, Shift, ShiftSpan } from './model.ts';
 import { rulesOf } from './policy.ts';
-import { inOrder, type PlannedShift, type Schedule } from './schedule.ts';
+import { inOrder, type PlannedShift, planShifts, type Schedule } from './schedule.ts';
 import { instantOnDay } from './zone.ts';
 
 /** While someone counts as on leave. */
@@ -60,3 +60,6 @@ export function takeLeave(planned: Schedule, leave: readonly Leave[], rulebook: 
   }
   return { schedule: leave.length === 0 ? planned : inOrder([...schedule]), spans };
 }
+
+export const shiftsToWork = (shifts: readonly Shift[], leave: readonly Leave[], rulebook: Rulebook): Schedule =>
+  takeLeave(planShifts(shifts, rulebook), leave, rulebook).schedule;

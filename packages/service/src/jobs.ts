@@ -3,6 +3,7 @@ import { forgetExpiredCredentials } from './accounts/housekeeping.ts';
 import { catchUpDays } from './days/catch-up.ts';
 import { forgetSentRecords } from './erp/log.ts';
 import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
+import { extendHolidays } from './holidays/change.ts';
 import { forgetOldNotifications } from './notifications/jobs.ts';
 import type { Service } from './ports.ts';
 import { eraseOldCoordinates } from './privacy/coordinates.ts';
@@ -25,4 +26,5 @@ export const JOBS = {
   compaction: { everyMs: 5 * MINUTE, run: compactWhenQuiet },
   purges: { everyMs: 60 * MINUTE, run: purgeErasedPeople },
   oldCoordinates: { everyMs: 10 * MINUTE, run: eraseOldCoordinates },
+  holidays: { everyMs: 60 * MINUTE, run: extendHolidays },
 } satisfies Record<string, Job>;

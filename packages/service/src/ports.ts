@@ -3,6 +3,7 @@ import type { Instant } from '@timekeeping/rules';
 import type { Store } from './db/store.ts';
 import type { Webhooks } from './erp/port.ts';
 import type { EventBus } from './events.ts';
+import type { HolidayCalendars } from './holidays/port.ts';
 import type { Couriers } from './notifications/couriers.ts';
 import type { Host } from './operator/host.ts';
 import type { IdentityProvider } from './sso/provider.ts';
@@ -42,6 +43,7 @@ export interface Service {
   vault?: Vault;
   sso?: IdentityProvider;
   webhooks?: Webhooks;
+  holidayCalendars?(): Promise<HolidayCalendars>;
   runTask: TaskRunner;
   host?: Host;
   couriers?: Couriers;

@@ -13,6 +13,8 @@ import { corrections } from './corrections/operations.ts';
 import { erp } from './erp/operations.ts';
 import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
+import { holidays } from './holidays/operations.ts';
+import { leave } from './leave/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
 import { notifications } from './notifications/operations.ts';
@@ -49,6 +51,8 @@ export const router = implement(contract).$context<RequestContext>().router({
   review,
   shifts,
   schedules,
+  leave,
+  holidays,
   status,
   alerts,
   notifications,

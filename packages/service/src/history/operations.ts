@@ -15,6 +15,7 @@ import { correctionsOfDay } from '../corrections/list.ts';
 import { mayCorrect, mayReview } from '../corrections/permission.ts';
 import { checkRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
+import { leaveOfMember } from '../leave/read.ts';
 import type { MemberKeys } from '../members/tables.ts';
 import { adjustmentsIn } from '../periods/adjustments.ts';
 import { signedIn } from '../procedure.ts';
@@ -53,6 +54,7 @@ export const history = {
     return {
       timeZone,
       days,
+      leave: await leaveOfMember(db, member, { from, to }),
       adjustments,
       changedSinceLock: all.filter(({ date }) => from <= date && date <= to),
       locks: rules.locks.filter((lock) => lock.from <= to && from <= lock.to),
@@ -79,6 +81,7 @@ export const history = {
       policy: policyOn(branch, date),
       punches,
       corrections: await correctionsOfDay(db, membershipId, date, punches),
+      leave: await leaveOfMember(db, member, { from: date, to: date }),
       findings: await withAcceptances(db, live?.findings ?? []),
       locked: periodHolding(rules.locks, date) !== undefined,
       sinceLock: totalsOf([live ?? NO_MINUTES], [day]),

@@ -1,4 +1,6 @@
+import type { LEAVE_STATUSES } from '@timekeeping/contract';
 import type { Instant, LeaveDay, LeavePart, LocalDate } from '@timekeeping/rules';
+import type { Bit } from '../db/columns.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
 export interface LeaveTables {
@@ -9,9 +11,9 @@ export interface LeaveTables {
     id: string;
     name: string;
     payCode: string;
-    paid: 0 | 1;
-    usesAllowance: 0 | 1;
-    retired: 0 | 1;
+    paid: Bit;
+    usesAllowance: Bit;
+    retired: Bit;
   };
   /** Where a person's allowance differs from the company's. */
   leave_allowances: { companyId: string; personId: string; allowanceHalves: number };
@@ -23,7 +25,7 @@ export interface LeaveTables {
     to: LocalDate;
     part: LeavePart;
     note: string | null;
-    status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'cancelled';
+    status: (typeof LEAVE_STATUSES)[number];
     requestedBy: string;
     requestedAt: Instant;
     decidedBy: string | null;
@@ -34,5 +36,7 @@ export interface LeaveTables {
    * Every date of approved leave, fixed at approval, so that no later change of the schedule, the holidays or the type
    * moves paid minutes or the allowance. Rows of a locked date are never added or removed.
    */
-  leave_days: MemberKeys & LeaveDay & { requestId: string; typeId: string; usesAllowance: 0 | 1 };
+  leave_days: MemberKeys & LeaveDay & { requestId: string; typeId: string; usesAllowance: Bit };
 }
+
+export type LeaveRequest = LeaveTables['leave_requests'];

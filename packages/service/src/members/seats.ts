@@ -4,6 +4,7 @@ import type { Standing } from '../access/standing.ts';
 import { refuseIfBeyondKey, revokeKeysOfFormerAdmin } from '../api-keys/seats.ts';
 import { audit } from '../audit/audit.ts';
 import { partOfCompany } from '../companies/parts.ts';
+import { endLeaveOf } from '../leave/decide.ts';
 import { changeShifts } from '../shifts/change.ts';
 import { shiftsOf } from '../shifts/list.ts';
 import type { Tx } from '../write.ts';
@@ -41,6 +42,7 @@ export async function unseat(tx: Tx, by: Actor, member: Member): Promise<void> {
   const shifts = await shiftsOf(tx.db, member, { from: addDays(localDate(tx.now, 'UTC'), -1), to: '9999-12-31' });
   const coming = shifts.filter(({ start }) => start > tx.now);
   await changeShifts(tx, by, member, { remove: coming.map(({ id }) => id) });
+  await endLeaveOf(tx, by, member);
 
   await tx.db.deleteFrom('invites').where('membershipId', '=', membershipId).execute();
   await tx.db

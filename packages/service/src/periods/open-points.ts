@@ -1,5 +1,6 @@
 import type { FindingKind, LocalDate, Period } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
+import { pendingLeaveIn } from '../leave/pending.ts';
 import type { Whose } from './adjustments.ts';
 
 /** Findings that put the hours themselves in doubt. Where someone stood, or when their phone had signal, does not. */
@@ -8,7 +9,7 @@ const BLOCKING: FindingKind[] = ['missing_punch', 'held_punch', 'long_break', 's
 export interface OpenPoint {
   membershipId: string;
   date: LocalDate;
-  kind: FindingKind | 'open_stint' | 'pending_request';
+  kind: FindingKind | 'open_stint' | 'pending_request' | 'pending_leave';
 }
 
 /** What an approver should look at in a range, by date. */
@@ -32,6 +33,7 @@ export async function openPointsIn(db: Db, { companyId, personId }: Whose, { fro
     .where('kind', 'in', [...BLOCKING, 'late_upload'])
     .execute();
   const requests = await rowsOf('corrections', 'date').where('status', '=', 'pending').execute();
+  const leave = await pendingLeaveIn(db, { companyId, personId }, { from, to });
   const running = await rowsOf('statuses', 'lastPunchDate').where('state', '!=', 'off').execute();
 
   const missing = new Set(
@@ -40,6 +42,7 @@ export async function openPointsIn(db: Db, { companyId, personId }: Whose, { fro
   const points: OpenPoint[] = [
     ...findings,
     ...requests.map((row) => ({ ...row, kind: 'pending_request' as const })),
+    ...leave.map((row) => ({ ...row, kind: 'pending_leave' as const })),
     ...running
       .filter((row) => !missing.has(row.date + row.membershipId))
       .map((row) => ({ ...row, kind: 'open_stint' as const })),

@@ -18,8 +18,12 @@ export async function countByKind(db: Db, { requests, allFindings }: Waiting) {
 }
 
 /** Every manager's app asks for this all day, so it stops counting where a badge stops showing. */
-export async function countForBadge({ requests, findings }: Waiting): Promise<number> {
+export async function countForBadge({ requests, leave, findings }: Waiting): Promise<number> {
   const pending = await requests.clearSelect().select('corrections.id').limit(REVIEW_BADGE_LIMIT).execute();
   const open = await findings.limit(REVIEW_BADGE_LIMIT - pending.length).execute();
-  return pending.length + open.length;
+  const asked = await leave
+    .select('id')
+    .limit(REVIEW_BADGE_LIMIT - pending.length - open.length)
+    .execute();
+  return pending.length + open.length + asked.length;
 }

@@ -5,6 +5,7 @@ import type { Viewer } from '../access/viewer.ts';
 import { selectCorrections } from '../corrections/list.ts';
 import { mayReview } from '../corrections/permission.ts';
 import type { Db } from '../db/database.ts';
+import { pendingLeave } from '../leave/pending.ts';
 
 export const pendingRequests = (db: Db) => selectCorrections(db).where('corrections.status', '=', 'pending');
 
@@ -51,6 +52,7 @@ export async function waitingFor(db: Db, viewer: Viewer, companyId: string) {
     requests: pendingRequests(db)
       .where('corrections.companyId', '=', companyId)
       .where('corrections.membershipId', 'in', reviewed),
+    leave: pendingLeave(db, { companyId }).where('membershipId', 'in', reviewed),
     /** For reading a few. In a whole company, the index by date finds them without reading the rest. */
     findings: scopeOf(standing.seats).everyone
       ? openFindings(db).where('f.companyId', '=', companyId).where('f.membershipId', 'not in', leftToOthers)

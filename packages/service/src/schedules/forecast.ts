@@ -1,13 +1,21 @@
-import { derive, MINUTE, type Punch, type PunchType, type Shift, shiftSpan } from '@timekeeping/rules';
+import {
+  derive,
+  type Leave,
+  MINUTE,
+  type Punch,
+  type PunchType,
+  type Shift,
+  type ShiftSpan,
+  shiftsToWork,
+} from '@timekeeping/rules';
 import type { CompanyRules } from '../companies/rules.ts';
 
 /** The punches of someone who works a shift to the minute and takes its break halfway. */
-function punchesFor(shift: Shift, timeZone: string): Punch[] {
-  const { start, end, breakMin } = shiftSpan(shift, timeZone);
+function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string): Punch[] {
   const breakStart = start + Math.ceil(((end - start) / MINUTE - breakMin) / 2) * MINUTE;
   const at = (type: PunchType, deviceTime: number): Punch => ({
-    id: shift.id + type,
-    branchId: shift.branchId,
+    id: id + type,
+    branchId,
     type,
     deviceTime,
     serverTime: deviceTime,
@@ -25,7 +33,7 @@ function punchesFor(shift: Shift, timeZone: string): Punch[] {
 }
 
 /** One person's days if they work as planned. They come from `derive`, so the plan and the payroll cannot disagree. */
-export function forecastDays(shifts: readonly Shift[], rulebook: CompanyRules) {
-  const punches = shifts.flatMap((shift) => punchesFor(shift, rulebook.get(shift.branchId).timeZone));
-  return derive({ punches, shifts, rulebook, now: 0 }).days;
+export function forecastDays(shifts: readonly Shift[], rulebook: CompanyRules, leave: readonly Leave[]) {
+  const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) => punchesFor(span, branchId));
+  return derive({ punches, shifts, leave, rulebook, now: 0 }).days;
 }

@@ -10,6 +10,8 @@ import {
 } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
+import { holidaysAt } from '../holidays/read.ts';
+import { awayIn } from '../leave/read.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 import { signedIn } from '../procedure.ts';
 import { crewOf, shiftsOfCrew } from './crew.ts';
@@ -49,14 +51,16 @@ export const week = signedIn.schedules.week.handler(async ({ input, context: { d
   const { resumeBy } = windowFor(instantOf(from, '00:00', 'UTC'), rules);
   const counted = { from: addDays(resumeBy, 1), to: addDays(to, LATER_DAYS) };
 
+  const awayOf = await awayIn(db, crew, counted);
   const members = [];
   for await (const { member, everywhere, shifts } of shiftsOfCrew(db, crew, counted)) {
     const shown = shifts.filter(inWeek);
     const removed = member.status === 'removed';
     if (removed && shown.length === 0) continue;
-    const days = shown.length > 0 ? forecastDays(everywhere, rules) : [];
+    const away = awayOf(member);
+    const days = shown.length > 0 ? forecastDays(everywhere, rules, away) : [];
     const here = days.filter((day) => day.branchId === member.branchId && inWeek(day));
-    members.push({ ...member, removed, ...planOf(shown, here) });
+    members.push({ ...member, removed, away: away.filter(inWeek), ...planOf(shown, here) });
   }
-  return { from, to, members };
+  return { from, to, members, holidays: holidaysAt(rules, branchIds, { from, to }) };
 });

@@ -20,7 +20,11 @@ export function OpenPoints({ points, onLeave }: OpenPointsProps) {
           key={membershipId + date + kind}
           icon={kind === 'late_upload' ? 'upload' : 'warning'}
           tone={kind === 'late_upload' ? undefined : 'error'}
-          title={kind === 'open_stint' || kind === 'pending_request' ? t(`point.${kind}`) : t(`common:finding.${kind}`)}
+          title={
+            kind === 'open_stint' || kind === 'pending_request' || kind === 'pending_leave'
+              ? t(`point.${kind}`)
+              : t(`common:finding.${kind}`)
+          }
           subtitle={[name, format.date(date)].filter(Boolean).join(' · ')}
           onPress={() => {
             onLeave?.();

@@ -1,0 +1,83 @@
+import { earliestStartOf, type Instant, type LocalDate, localDate, periodHolding } from '@timekeeping/rules';
+import { companyRules, rulesChanged } from '../companies/rules.ts';
+import { markDaysOutdated } from '../days/catch-up.ts';
+import { wholeYear, yearOf } from '../leave/balance.ts';
+import { needed, type Service } from '../ports.ts';
+import { type Tx, write } from '../write.ts';
+import type { CalendarKey, HolidayCalendars } from './port.ts';
+
+export interface BranchKey {
+  companyId: string;
+  branchId: string;
+}
+
+/** Leave can be asked for this far ahead, and must find the holidays there. */
+const YEARS_AHEAD = 2;
+export const lastYearAt = (now: Instant) => yearOf(localDate(now, 'UTC')) + YEARS_AHEAD;
+
+/** Call it with the dates that became or stopped being holidays. */
+export async function holidaysChanged(tx: Tx, branch: BranchKey, dates: LocalDate[]): Promise<void> {
+  await rulesChanged(tx, branch.companyId);
+  const [first] = [...dates].sort();
+  if (first && earliestStartOf(first) <= tx.now) await markDaysOutdated(tx, branch, earliestStartOf(first));
+}
+
+export function calendarHolidays(library: HolidayCalendars, calendar: CalendarKey, fromYear: number, toYear: number) {
+  const years = Array.from({ length: toYear - fromYear + 1 }, (_, index) => fromYear + index);
+  return years.flatMap((year) => library.holidaysIn(calendar, year));
+}
+
+/** Replaces a branch's holidays from a year on, but for locked dates and those that an admin added. */
+export async function replaceHolidays(
+  tx: Tx,
+  { companyId, branchId }: BranchKey,
+  fromYear: number,
+  holidays: { date: LocalDate; name: string }[],
+) {
+  const { locks } = await companyRules(tx.db, companyId);
+  const isOpen = ({ date }: { date: LocalDate }) => date >= wholeYear(fromYear).from && !periodHolding(locks, date);
+  const key = { companyId, branchId, source: 'calendar' as const };
+  const stored = await tx.db
+    .selectFrom('holidays')
+    .select('date')
+    .where((eb) => eb.and(key))
+    .execute();
+  const before = stored.filter(isOpen).map(({ date }) => date);
+  await tx.db
+    .deleteFrom('holidays')
+    .where((eb) => eb.and(key))
+    .where('date', 'in', ['', ...before])
+    .execute();
+
+  const rows = holidays.filter(isOpen).map((holiday) => ({ ...key, ...holiday }));
+  if (rows.length > 0) {
+    await tx.db
+      .insertInto('holidays')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  const after = rows.map(({ date }) => date);
+  const changed = [...before, ...after].filter((date) => before.includes(date) !== after.includes(date));
+  await holidaysChanged(tx, { companyId, branchId }, changed);
+}
+
+/** Each new year brings one more year of each branch's calendar. */
+export async function extendHolidays(service: Service): Promise<void> {
+  const throughYear = lastYearAt(service.now());
+  const behind = service.store.db.selectFrom('holiday_calendars').selectAll().where('throughYear', '<', throughYear);
+  for (const calendar of await behind.execute()) {
+    const fromYear = calendar.throughYear + 1;
+    const holidays = calendarHolidays(await needed(service.holidayCalendars)(), calendar, fromYear, throughYear);
+    await write(service, async (tx) => {
+      await tx.lock('company', calendar.companyId);
+      const unchanged = await tx.db
+        .updateTable('holiday_calendars')
+        .set({ throughYear })
+        .where((eb) => eb.and(calendar))
+        .returning('branchId')
+        .executeTakeFirst();
+      if (unchanged) await replaceHolidays(tx, calendar, fromYear, holidays);
+    });
+  }
+}
