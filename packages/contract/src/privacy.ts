@@ -33,6 +33,7 @@ export const DELETION_STATUSES = ['open', 'withdrawn', 'refused', 'erasing', 'do
 
 const Outcome = v.object({
   companyName: v.string(),
+  timeZone: v.string(),
   status: v.picklist(DELETION_STATUSES),
   reason: v.nullable(v.string()),
   createdAt: InstantOut,

@@ -4,6 +4,7 @@ import { useServerOffer } from '@/data/account';
 import { canChooseServer, useSession } from '@/data/session';
 import { DeviceModeOffer } from '@/features/local/DeviceModeOffer';
 import { ForgotPasswordDialog } from '@/features/notifications/ForgotPasswordDialog';
+import { KeptStatusLink } from '@/features/privacy/KeptStatusLink';
 import { useWantedPage } from '@/features/shell/detour';
 import { useTranslation } from '@/i18n';
 import { Banner, Button, Row } from '@/ui';
@@ -60,6 +61,7 @@ export function SignInScreen() {
           <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />
         )}
       </Row>
+      <KeptStatusLink />
       {account ? <LeaveLink /> : <DeviceModeOffer />}
       {step === 'forgot' && <ForgotPasswordDialog onClose={toSignIn} />}
     </EntryFrame>

@@ -35,7 +35,7 @@ export function PunchList({ day, onPress }: PunchListProps) {
 }
 
 function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch }) {
-  const { t } = useTranslation(['record', 'common']);
+  const { t } = useTranslation(['record', 'common', 'privacy']);
   const format = useFormat();
   const { record, timeZone } = day;
   const { id, type, at, state, fix } = punch;
@@ -68,6 +68,11 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
         <Text variant="caption" mono tone="muted">
           {`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}
           {fix.accuracyM !== null && ` ${t('common:map.accuracy', { distance: format.distance(fix.accuracyM) })}`}
+        </Text>
+      )}
+      {punch.locationErased && (
+        <Text variant="caption" tone="muted">
+          {t('privacy:locationErased')}
         </Text>
       )}
       <Row wrap gap={4}>

@@ -12,6 +12,7 @@ export interface ShownPunch {
   state: PunchState | OutboxItem['delivery']['state'];
   restart: boolean;
   fix: { lat: number; lng: number; accuracyM: number | null } | null;
+  locationErased?: boolean;
   note: string | null;
   /** The correction that added it. */
   correctionId?: string | null;

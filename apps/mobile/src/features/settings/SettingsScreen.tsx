@@ -2,6 +2,7 @@ import { useIsOnDevice } from '@/data/on-device';
 import { useIsOperator } from '@/data/operator';
 import { DeviceSection } from '@/features/local/DeviceSection';
 import { NotificationsSection } from '@/features/notifications/NotificationsSection';
+import { YourDataSection } from '@/features/privacy/YourDataSection';
 import { ServerLink } from '@/features/server/ServerLink';
 import { useTranslation } from '@/i18n';
 import { Screen } from '@/ui';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
           <WorkspaceSection />
           <AccountSection />
           <NotificationsSection />
+          <YourDataSection />
         </>
       )}
       <LanguageSection />

@@ -12,6 +12,7 @@ export const SECTIONS = [
   { key: 'erp', icon: 'sync', group: 'company' },
   { key: 'security', icon: 'shield', group: 'company' },
   { key: 'api-keys', icon: 'key', group: 'company' },
+  { key: 'privacy', icon: 'hide', group: 'company' },
 ] as const satisfies {
   key: string;
   icon: IconName;

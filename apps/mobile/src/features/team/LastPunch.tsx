@@ -20,7 +20,7 @@ function flagsOf({ geofenceResult, mocked }: NonNullable<MemberStatus['lastPunch
 
 /** A member's status, and the punch that it comes from. */
 export function LastPunch({ member, now, tiles }: LastPunchProps) {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'common', 'privacy']);
   const format = useFormat();
   const { lastPunch: punch, status, timeZone } = member;
   const state = member.active ? (
@@ -62,7 +62,9 @@ export function LastPunch({ member, now, tiles }: LastPunchProps) {
         />
       ) : (
         <Text variant="small" tone="muted">
-          {t(punch.source === 'correction' ? 'member.byCorrection' : 'member.noFix')}
+          {punch.locationErased
+            ? t('privacy:locationErased')
+            : t(punch.source === 'correction' ? 'member.byCorrection' : 'member.noFix')}
         </Text>
       )}
     </Face>

@@ -7,6 +7,7 @@ import { useSession } from '@/data/session';
 import { askToSignOut } from '@/features/auth/askToSignOut';
 import { EntryFrame } from '@/features/auth/EntryFrame';
 import { DeviceSetup } from '@/features/local/DeviceSetup';
+import { DownloadRow } from '@/features/privacy/DownloadRow';
 import { useWantedPage } from '@/features/shell/detour';
 import { WithMe } from '@/features/shell/WithMe';
 import { useTranslation } from '@/i18n';
@@ -29,6 +30,11 @@ function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) 
 
   const signedInAs = (
     <>
+      {workspaces.length === 0 && (
+        <Face rows>
+          <DownloadRow />
+        </Face>
+      )}
       <Divider />
       <Row>
         <Text grow variant="small" tone="muted">

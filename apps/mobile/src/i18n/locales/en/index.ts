@@ -11,6 +11,7 @@ import inbox from './inbox.json';
 import local from './local.json';
 import nav from './nav.json';
 import notifications from './notifications.json';
+import privacy from './privacy.json';
 import punch from './punch.json';
 import record from './record.json';
 import schedule from './schedule.json';
@@ -48,4 +49,5 @@ export const en = {
   sync,
   server,
   security,
+  privacy,
 };
