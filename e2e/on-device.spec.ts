@@ -22,14 +22,15 @@ test('one person keeps their hours in the browser alone', async ({ device, trave
   await travelTo('2026-03-02T09:00:00+01:00');
   await swipe(page, 'Clock in');
   await expect(button(page, 'Clock out')).toBeVisible();
-  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await travelTo('2026-03-02T18:30:00+01:00');
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
   await page.reload();
   await swipe(page, 'Clock out');
   await expect(button(page, 'Clock in')).toBeVisible();
-  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
 
   const secondTab = await page.context().newPage();
   await secondTab.goto('/');

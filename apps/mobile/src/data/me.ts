@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '@timekeeping/rules';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { activeWorkspace, type Workspace } from './active-workspace';
 import { query } from './api';
 import { alwaysKeptOffline } from './offline-cache';
@@ -23,6 +23,14 @@ export const { chooseWorkspace } = session;
 /** Null until `useMe` has data, and while the user has a workspace to choose. */
 export function useActiveWorkspace(): Workspace | null {
   return activeWorkspace(useMe().data?.workspaces ?? [], useSession().workspaceId);
+}
+
+/** Stores a sole workspace as the chosen one, so that gaining a second does not send the user to the picker. */
+export function useKeptChosen(workspace: Workspace | null): void {
+  const id = workspace?.membershipId;
+  useEffect(() => {
+    if (id && id !== session.store.getState().workspaceId) chooseWorkspace(id);
+  }, [id]);
 }
 
 /** The layout of the signed-in screens provides the active workspace, so that none of them handles its absence. */

@@ -15,9 +15,11 @@ export interface DayKey {
 
 const REFRESH_MS = 30_000;
 
-/** The user's workspace, where the membership is one of their own. */
-export const useOwnWorkspace = (membershipId: string) =>
-  useMe().data?.workspaces.find((workspace) => workspace.membershipId === membershipId);
+/** The user's present or former workspace, where the membership is one of their own. */
+export function useOwnWorkspace(membershipId: string) {
+  const { workspaces = [], formerWorkspaces = [] } = useMe().data ?? {};
+  return [...workspaces, ...formerWorkspaces].find((workspace) => workspace.membershipId === membershipId);
+}
 
 /** Only one's own days stay on the device. */
 export function useRecord({ membershipId, date }: DayKey) {

@@ -39,6 +39,17 @@ test('a map with no tiles gives its coordinates as text', async () => {
   expect(screen.getByText('±12 m')).toBeOnTheScreen();
 });
 
+test('a map of a punch keeps to the fence that the punch is nearest to', async () => {
+  const pins = [{ lat: 40.4168, lng: -3.7038, label: 'Clock in' }];
+  const fences = [
+    { lat: 40.3, lng: -3.7, radiusM: 150, label: 'Cold store' },
+    { lat: 40.417, lng: -3.704, radiusM: 200, label: 'Depot' },
+  ];
+  await render(<MapView tiles={null} pins={pins} fences={fences} />, { wrapper: GestureHandlerRootView });
+  expect(screen.getByText(/Depot/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Cold store/)).toBeNull();
+});
+
 test("times are the branch's, on the device's kind of clock", () => {
   const at = Date.parse('2026-03-01T23:05:00Z');
   const [twelve, twentyFour] = [false, true].map((uses24Hours) => createFormat(i18n.t, 'en-US', uses24Hours));

@@ -3,16 +3,19 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { refreshHistory } from '@/data/history';
-import { useWorkspace } from '@/data/me';
+import { useMe, useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
-import { Button, IconButton, MasterDetail, Row, Screen, Text, useIsSplit } from '@/ui';
+import { Button, IconButton, MasterDetail, Row, Screen, Select, Stack, Text, useIsSplit } from '@/ui';
 import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
 export function HistoryScreen() {
   const { t } = useTranslation(['history', 'common']);
-  const { membershipId, branchName } = useWorkspace();
+  const active = useWorkspace();
+  const former = useMe().data?.formerWorkspaces?.filter(({ companyId }) => companyId === active.companyId) ?? [];
+  const [chosenId, setChosenId] = useState<string>();
+  const { membershipId, branchName } = former.find((workspace) => workspace.membershipId === chosenId) ?? active;
   const split = useIsSplit();
   const [date, setDate] = useState<LocalDate | null>(null);
   const close = () => setDate(null);
@@ -20,9 +23,26 @@ export function HistoryScreen() {
     <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
   );
 
+  // A branch that the user has left is not among their workspaces, so this is the only way to its days.
+  const branchPicker = former.length > 0 && (
+    <Select
+      label={t('branch')}
+      options={[active, ...former].map((workspace) => ({
+        value: workspace.membershipId,
+        label: workspace === active ? workspace.branchName : t('formerBranch', { name: workspace.branchName }),
+      }))}
+      value={membershipId}
+      onChange={(id: string) => {
+        setChosenId(id);
+        close();
+      }}
+    />
+  );
+
   if (!split) {
     return (
       <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
+        {branchPicker}
         <HistoryView membershipId={membershipId} />
       </Screen>
     );
@@ -30,7 +50,10 @@ export function HistoryScreen() {
 
   const list = (
     <ScrollView>
-      <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
+      <Stack gap={16}>
+        {branchPicker}
+        <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
+      </Stack>
     </ScrollView>
   );
   const record = date && (

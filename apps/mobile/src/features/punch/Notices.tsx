@@ -2,6 +2,7 @@ import { MINUTE } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
+import { SetupPointer } from '../setup/SetupChecklist';
 import { Refusals } from '../sync/Refusals';
 import { LocationNotice } from './LocationNotice';
 import type { Standing } from './use-standing';
@@ -43,6 +44,7 @@ export function Notices({ standing: { clock, running, requestedOut, lastPunch } 
       {requestedOut?.refused === false && (
         <Banner message={t('forgot.requested', { when: format.dateTime(requestedOut.at, timeZone) })} />
       )}
+      <SetupPointer />
     </>
   );
 }

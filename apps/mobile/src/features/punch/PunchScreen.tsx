@@ -1,5 +1,6 @@
 import { refreshHistory } from '@/data/history';
 import { useWorkspace } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
 import { useFormat, useTranslation } from '@/i18n';
 import { useOnline } from '@/platform/signals';
 import { syncNow, useOutbox } from '@/sync';
@@ -33,6 +34,7 @@ export function PunchScreen() {
   const wide = useIsWide();
   const split = useIsSplit();
   const online = useOnline();
+  const onDevice = useIsOnDevice();
   const { pending, problem } = useOutbox();
   const standing = useStanding();
   const note = useNote(standing);
@@ -46,7 +48,7 @@ export function PunchScreen() {
     );
   }
 
-  const offline = (!online || clock.unreachable) && <Badge icon="offline" label={t('sync:offline')} />;
+  const offline = !onDevice && (!online || clock.unreachable) && <Badge icon="offline" label={t('sync:offline')} />;
   const waiting = pending.length > 0 && problem !== null && (
     <Banner icon="offline" message={t('sync:waiting', { count: pending.length })} />
   );

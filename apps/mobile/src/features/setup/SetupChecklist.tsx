@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useCompany, useSetupProgress } from '@/data/company';
 import { useWorkspace } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
 import { keyValue } from '@/platform/key-value';
 import { Face, Icon, IconButton, ListRow, ProgressBar, Row, Stack, Text } from '@/ui';
@@ -17,12 +18,39 @@ export function SetupChecklist() {
   return companyRole === 'admin' ? <AdminChecklist key={companyId} /> : null;
 }
 
+const hiddenKeyOf = (companyId: string) => `setup.checklistHidden ${companyId}`;
+
+/** A row for Punch that leads an admin back to the checklist, until only the punch itself is left. */
+export function SetupPointer() {
+  const { companyRole } = useWorkspace();
+  const onDevice = useIsOnDevice();
+  return companyRole === 'admin' && !onDevice ? <AdminPointer /> : null;
+}
+
+function AdminPointer() {
+  const { t } = useTranslation('setup');
+  const { companyId } = useWorkspace();
+  const progress = useSetupProgress().data;
+  const hidden = useSyncExternalStore(keyValue.watch, () => keyValue.get(hiddenKeyOf(companyId)) !== null);
+  if (!progress || hidden || STEPS.every((step) => progress[step] || step === 'punched')) return null;
+  const done = STEPS.filter((step) => progress[step]).length;
+  return (
+    <Face rows>
+      <ListRow
+        title={t('checklist.resume')}
+        trailing={t('checklist.progress', { done, total: STEPS.length })}
+        onPress={() => router.push('/workspace')}
+      />
+    </Face>
+  );
+}
+
 function AdminChecklist() {
   const { t } = useTranslation('setup');
   const { companyId, branchId } = useWorkspace();
   const progress = useSetupProgress().data;
   const company = useCompany().data;
-  const hiddenKey = `setup.checklistHidden ${companyId}`;
+  const hiddenKey = hiddenKeyOf(companyId);
   const [hidden, setHidden] = useState(() => keyValue.get(hiddenKey) !== null);
   const [open, setOpen] = useState<Step>();
   if (!progress || !company || hidden) return null;

@@ -1,3 +1,4 @@
+import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
 import { Badge } from '@/ui';
 
@@ -9,5 +10,7 @@ const LOOKS = {
 
 export function DeliveryBadge({ state }: { state: keyof typeof LOOKS }) {
   const { t } = useTranslation('sync');
-  return <Badge label={t(`state.${state}`)} {...LOOKS[state]} />;
+  // With no server, "Synced" would promise a copy that does not exist.
+  const word = useIsOnDevice() && state === 'synced' ? 'saved' : state;
+  return <Badge label={t(`state.${word}`)} {...LOOKS[state]} />;
 }

@@ -33,6 +33,38 @@ function gridPath({ width, height }: Size, pitch: number): string {
   return path;
 }
 
+const MAX_NAME_LENGTH = 24;
+/** Roughly, at the names' size. SVG text cannot be measured before it is drawn. */
+const LETTER_WIDTH = 7;
+const SCALE_CORNER = { width: 112, height: 38 };
+
+/** Under its fence, and moved inside the frame where it would be cut off. A pale outline sets it off from streets. */
+function FenceName({ x, y, view, name }: { x: number; y: number; view: Size; name: string | undefined }) {
+  const { colors } = useTheme();
+  if (!name || x < 0 || x > view.width || y > view.height + 15) return null;
+  const letters = [...name];
+  const shown = letters.length > MAX_NAME_LENGTH ? `${letters.slice(0, MAX_NAME_LENGTH - 1).join('')}…` : name;
+  const margin = (shown.length * LETTER_WIDTH) / 2 + 4;
+  const left = y > view.height - SCALE_CORNER.height ? SCALE_CORNER.width : 0;
+  const text = {
+    x: Math.min(Math.max(x, left + margin), view.width - margin),
+    y: Math.min(y, view.height - 6),
+    textAnchor: 'middle',
+    fontFamily: fonts.bold,
+    fontSize: 12,
+  } as const;
+  return (
+    <G>
+      <SvgText {...text} stroke={colors.face} strokeWidth={3} strokeLinejoin="round">
+        {shown}
+      </SvgText>
+      <SvgText {...text} fill={colors.text}>
+        {shown}
+      </SvgText>
+    </G>
+  );
+}
+
 export function MapDrawing({ pins, fences, camera, view, grid, crosshair }: MapDrawingProps) {
   const { colors } = useTheme();
   const format = useFormat();
@@ -67,6 +99,18 @@ export function MapDrawing({ pins, fences, camera, view, grid, crosshair }: MapD
       {drawn.map(({ number, color, at }) => (
         <Circle key={number} {...at} fill={tint(color, 0.18)} stroke={color} />
       ))}
+      {fences.map((fence) => {
+        const { cx, cy, r } = circle(fence, fence.radiusM);
+        return (
+          <FenceName
+            key={`${fence.lat},${fence.lng},${fence.radiusM}`}
+            x={cx}
+            y={cy + r + 15}
+            view={view}
+            name={fence.label}
+          />
+        );
+      })}
       {drawn.map(({ number, color, at }) => (
         <G key={number} transform={`translate(${at.cx} ${at.cy})`}>
           <Path d={PIN} fill={color} stroke={colors.face} strokeWidth={1.5} />

@@ -1,3 +1,4 @@
+import { distanceM } from '@timekeeping/rules';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -22,13 +23,21 @@ interface MapViewProps {
   height?: number;
 }
 
+/** The fence that each pin is deepest in or closest to. Framing a branch's far sites too would shrink all to dots. */
+function fencesNear(pins: readonly MapPin[], fences: readonly MapFence[]): readonly MapFence[] {
+  if (pins.length === 0 || fences.length === 0) return fences;
+  const gap = (pin: MapPin, fence: MapFence) => distanceM(pin, fence) - fence.radiusM;
+  return [...new Set(pins.map((pin) => fences.reduce((a, b) => (gap(pin, b) < gap(pin, a) ? b : a))))];
+}
+
 export function MapView({ pins = [], fences = [], tiles, onPick, height = 260 }: MapViewProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
   const [failed, setFailed] = useState<ReadonlySet<string>>(new Set());
   const view = { width, height };
-  const circles = [...fences, ...pins.map((pin) => ({ ...pin, radiusM: pin.accuracyM ?? 0 }))];
+  const framed = fencesNear(pins, fences);
+  const circles = [...framed, ...pins.map((pin) => ({ ...pin, radiusM: pin.accuracyM ?? 0 }))];
   const { camera, gesture, zoom, refit, pickCentre } = useCamera(circles, view, onPick);
 
   const wanted = tiles && width > 0 ? tilesInView(tiles, camera, view) : [];
@@ -83,7 +92,7 @@ export function MapView({ pins = [], fences = [], tiles, onPick, height = 260 }:
           {t('map.tilesFailed')}
         </Text>
       )}
-      <MapKey pins={pins} fences={fences} />
+      <MapKey pins={pins} fences={framed} />
     </Stack>
   );
 }

@@ -98,7 +98,10 @@ function Tab({ item, active, ...props }: TabProps) {
       <Text variant="caption" strong tone={active ? 'text' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {item.label}
       </Text>
-      <Count count={item.badge} style={{ position: 'absolute', top: 4, left: '50%', marginLeft: 9 }} />
+      {/* It grows both ways from the icon's corner, so that three characters stay inside the last tab. */}
+      <View style={{ position: 'absolute', top: 4, left: '50%', width: 32, alignItems: 'center' }}>
+        <Count count={item.badge} />
+      </View>
     </Touchable>
   );
 }

@@ -20,10 +20,11 @@ export function PolicyHistory({
   const format = useFormat();
   const { sentence } = useRuleWords();
 
-  function inWords({ fields, effectiveFrom }: PolicyChange) {
+  function inWords({ fields, inherit, effectiveFrom }: PolicyChange) {
     // A starting policy names every rule, and those that are off would bury the others.
     const rules = rulesIn(fields).filter((rule) => effectiveFrom || fields[rule]);
-    return rules.map((rule) => sentence(rule, fields)).join(' ') || t('policy.history.confirmed');
+    const inherited = inherit.map((rule) => t('policy.inherited', { rule: t(`policy.field.${rule}.label`) }));
+    return [...inherited, ...rules.map((rule) => sentence(rule, fields))].join(' ') || t('policy.history.confirmed');
   }
 
   return (

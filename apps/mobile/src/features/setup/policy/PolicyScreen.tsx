@@ -12,14 +12,18 @@ import { WithCompany } from '../WithCompany';
 import { PolicyDialog } from './PolicyDialog';
 import { PolicyHistory } from './PolicyHistory';
 import { PolicySummary } from './PolicySummary';
-import { ownRules } from './rules';
+import { PreviewDialog } from './PreviewDialog';
+import { only, ownRules, type Rule } from './rules';
 
 export function PolicyScreen() {
   const { t } = useTranslation('setup');
   const { companyId } = useWorkspace();
   const [branchId, setBranchId] = useState<string>();
   const [editing, setEditing] = useState(false);
+  const [inheriting, setInheriting] = useState<Rule>();
   const policyQuery = usePolicy({ companyId, branchId });
+  const companyPolicy = usePolicy({ companyId }).data?.policy;
+  const stopInheriting = () => setInheriting(undefined);
 
   return (
     <SectionScreen
@@ -53,7 +57,11 @@ export function PolicyScreen() {
               <QueryView query={policyQuery}>
                 {({ policy, changes }) => (
                   <>
-                    <PolicySummary policy={policy} own={branchId ? ownRules(changes, branchId, today) : []} />
+                    <PolicySummary
+                      policy={policy}
+                      own={branchId ? ownRules(changes, branchId, today) : []}
+                      onInherit={setInheriting}
+                    />
                     <PolicyHistory
                       company={company}
                       changes={changes.filter(
@@ -61,6 +69,20 @@ export function PolicyScreen() {
                       )}
                       today={today}
                     />
+                    {inheriting && companyPolicy && (
+                      <PreviewDialog
+                        owner={{ companyId, branchId, name, timeZone }}
+                        draft={{
+                          effectiveFrom: today,
+                          fields: only(companyPolicy, [inheriting]),
+                          inherits: true,
+                          before: policy,
+                          keptAt: [],
+                        }}
+                        onBack={stopInheriting}
+                        onClose={stopInheriting}
+                      />
+                    )}
                     {editing && (
                       <PolicyDialog
                         company={company}

@@ -1,13 +1,19 @@
 import type { Policy } from '@timekeeping/rules';
 import { useFormat, useTranslation } from '@/i18n';
-import { Badge, Columns, Face, Figure, Readout, Row, Section, Text } from '@/ui';
+import { Badge, Button, Columns, Face, Figure, Readout, Row, Section, Text } from '@/ui';
 import { RULE_GROUPS, type Rule } from './rules';
 import { useRuleWords } from './useRuleWords';
 
 const FIGURES = ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeAfterMin', 'graceMin'] as const;
 
-/** `own` marks the rules in which a branch does not follow the company. */
-export function PolicySummary({ policy, own }: { policy: Policy; own: readonly Rule[] }) {
+interface PolicySummaryProps {
+  policy: Policy;
+  /** The rules in which a branch does not follow the company. */
+  own: readonly Rule[];
+  onInherit: (rule: Rule) => void;
+}
+
+export function PolicySummary({ policy, own, onInherit }: PolicySummaryProps) {
   const { t } = useTranslation('setup');
   const format = useFormat();
   const { sentence } = useRuleWords();
@@ -29,9 +35,19 @@ export function PolicySummary({ policy, own }: { policy: Policy; own: readonly R
         <Section key={group} title={t(`policy.group.${group}`)}>
           <Face rows>
             {rules.map((rule) => (
-              <Row key={rule} style={{ paddingHorizontal: 16, paddingVertical: 11 }}>
-                <Text grow>{sentence(rule, policy)}</Text>
-                {own.includes(rule) && <Badge label={t('policy.own')} />}
+              <Row key={rule} wrap style={{ paddingHorizontal: 16, paddingVertical: 11 }}>
+                <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>{sentence(rule, policy)}</Text>
+                {own.includes(rule) && (
+                  <Row>
+                    <Badge label={t('policy.own')} />
+                    <Button
+                      variant="quiet"
+                      label={t('policy.inherit')}
+                      aria-label={t('policy.inheritRule', { sentence: sentence(rule, policy) })}
+                      onPress={() => onInherit(rule)}
+                    />
+                  </Row>
+                )}
               </Row>
             ))}
           </Face>

@@ -10,6 +10,8 @@ import { useRuleWords } from './useRuleWords';
 export interface Draft {
   effectiveFrom: LocalDate;
   fields: Partial<Policy>;
+  /** The branch gives up its own values, and `fields` holds the company's. */
+  inherits?: boolean;
   before: Policy;
   /** The names of the branches that have their own value for a changed rule. */
   keptAt: string[];
@@ -27,12 +29,12 @@ export function PreviewDialog({ owner, draft, onBack, onClose }: PreviewDialogPr
   const format = useFormat();
   const { sentence } = useRuleWords();
   const { effectiveFrom, fields, before, keptAt } = draft;
-  const change = { companyId: owner.companyId, branchId: owner.branchId, ...fields };
-  const preview = usePolicyPreview(change);
+  const whose = { companyId: owner.companyId, branchId: owner.branchId };
+  const preview = usePolicyPreview({ ...whose, ...fields });
   const { run, busy, failure } = useAttempt();
 
   async function save() {
-    await changePolicy({ ...change, effectiveFrom });
+    await changePolicy({ ...whose, effectiveFrom, ...(draft.inherits ? { inherit: rulesIn(fields) } : fields) });
     toast.success(t('policy.preview.saved'));
     onClose();
   }

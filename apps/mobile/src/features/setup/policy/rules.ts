@@ -36,7 +36,10 @@ export const changedFrom = (base: Policy, edits: Partial<Policy>) =>
 export const ownRules = (changes: readonly PolicyChange[], branchId: string, date: LocalDate) =>
   changes
     .filter((change) => change.branchId === branchId && (change.effectiveFrom ?? '') <= date)
-    .flatMap(({ fields }) => rulesIn(fields));
+    .reduce<Rule[]>(
+      (own, { fields, inherit }) => [...own.filter((rule) => !inherit.includes(rule)), ...rulesIn(fields)],
+      [],
+    );
 
 /** The branches at which some of a company's change has no effect. */
 export const branchesKeeping = (
