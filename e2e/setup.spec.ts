@@ -160,5 +160,6 @@ test('an admin sees what a policy would have done to last month, then saves it',
     branchId: null,
     effectiveFrom: '2026-04-01',
     fields: { dailyOvertimeAfterMin: 450, weeklyOvertimeAfterMin: 2400 },
+    inherit: [],
   });
 });
