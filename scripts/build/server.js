@@ -1,5 +1,6 @@
 // Usage: node scripts/build/server.js OUTPUT_FOLDER
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, cpSync } from 'node:fs';
+import { basename, resolve } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { root } from '../checkout/project.js';
@@ -25,3 +26,10 @@ await build({
 });
 
 copyFileSync(new URL(import.meta.resolve('rapidoc')), `${process.argv[2]}/docs-viewer.js`);
+
+for (const file of ['400Regular/NotoSans_400Regular.ttf', '600SemiBold/NotoSans_600SemiBold.ttf', 'LICENSE_FONT']) {
+  cpSync(
+    resolve(root, 'node_modules/@expo-google-fonts/noto-sans', file),
+    resolve(root, process.argv[2], basename(file)),
+  );
+}

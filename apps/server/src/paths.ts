@@ -15,4 +15,12 @@ export const docsViewerUrl: URL = new URL(
   import.meta.url,
 );
 
+/** The build copies the two weights that are used, so that the package need not depend on the whole family. */
+export const fontFile = (weight: '400Regular' | '600SemiBold'): string =>
+  fileURLToPath(
+    isSource
+      ? import.meta.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`)
+      : new URL(`./NotoSans_${weight}.ttf`, import.meta.url),
+  );
+
 export const version: string = manifest.version;

@@ -1,6 +1,21 @@
+import type { MessagePort } from 'node:worker_threads';
 import { TASKS } from '@timekeeping/service';
 import { readSnapshot } from './database/open.ts';
+import { writers } from './exports/writers.ts';
 import type { TaskOrder } from './platform/task-runner.ts';
 
-export default ({ location, name, input }: TaskOrder) =>
-  readSnapshot<unknown>(location, (db, files) => TASKS[name]({ db, files }, input as never));
+const REPORT_EVERY_MS = 500;
+
+function reporterTo(port: MessagePort) {
+  let reportedAt = Number.NEGATIVE_INFINITY;
+  return (share: number) => {
+    if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
+    reportedAt = performance.now();
+    port.postMessage(share);
+  };
+}
+
+export default ({ location, name, input, progress }: TaskOrder) =>
+  readSnapshot<unknown>(location, (db, files) =>
+    TASKS[name]({ db, files, writers, report: reporterTo(progress) }, input as never),
+  );

@@ -1,15 +1,41 @@
 import * as v from 'valibot';
+import { PayrollSettings } from './payroll.ts';
 import { problems } from './problem.ts';
 import { route } from './route.ts';
-import { Id, InCompany, InstantOut, LocalDate } from './values.ts';
+import { Done, Id, InCompany, InstantOut, LocalDate, OfMembership, text } from './values.ts';
+
+export * from './payroll.ts';
 
 export const exportProblem = problems({
   EXPORT_NOT_READY: [409, 'This export has no file. Wait until it is ready, or generate it again.'],
 });
 
 export const MAX_EXPORT_DAYS = 93;
-export const EXPORT_FORMATS = ['csv'] as const;
+export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'gusto', 'adp', 'paychex'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export const EXPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
+
+/** Each stops a file that would pay the wrong person, or nobody. */
+export const EXPORT_REFUSALS = [
+  'no_company_code',
+  'no_pay_code',
+  'no_payroll_id',
+  'shared_payroll_id',
+  'unusable_payroll_id',
+  'no_employee_number',
+] as const;
+const EXPORT_WARNINGS = ['negative_hours', 'name_not_split'] as const;
+
+const ExportNotice = v.object({
+  reason: v.picklist([...EXPORT_REFUSALS, ...EXPORT_WARNINGS]),
+  count: v.number(),
+  /** The first of the people, or of the kinds of hours, that it is about. */
+  names: v.array(v.string()),
+});
+export type ExportNotice = v.InferOutput<typeof ExportNotice>;
+
+/** Of a PDF's words. One that the server does not have gives English. */
+const Language = v.optional(text(35), 'en');
 
 export const NewExport = v.object({
   from: LocalDate,
@@ -17,11 +43,13 @@ export const NewExport = v.object({
   branchId: v.nullish(Id),
   teamId: v.nullish(Id),
   format: v.optional(v.picklist(EXPORT_FORMATS, `Use one of ${EXPORT_FORMATS.join(', ')}`), 'csv'),
+  language: Language,
 });
 
 const Export = v.object({
   id: v.string(),
   status: v.picklist(EXPORT_STATUSES),
+  percentDone: v.number(),
   format: v.picklist(EXPORT_FORMATS),
   from: v.string(),
   to: v.string(),
@@ -32,6 +60,8 @@ const Export = v.object({
   /** Once ready: the member-days in the file, and how many of them still await a manager. */
   dayCount: v.nullable(v.number()),
   unresolvedDayCount: v.nullable(v.number()),
+  /** Why the file was refused, or what to check in one that is ready. */
+  notices: v.array(ExportNotice),
 });
 
 const ById = v.object({ id: Id });
@@ -45,4 +75,13 @@ export const exportFiles = {
     .output(v.object({ exports: v.array(Export) })),
   get: route('GET', '/exports/{id}', 'An export’s status').input(ById).output(Export),
   file: route('GET', '/exports/{id}/file', 'An export’s file').input(ById).output(v.file()),
+  timesheet: route('GET', '/memberships/{membershipId}/timesheet-file', 'One member’s timesheet as a PDF to sign')
+    .input(v.object({ ...OfMembership, from: LocalDate, to: LocalDate, language: Language }))
+    .output(v.file()),
+  settings: route('GET', '/companies/{companyId}/payroll-settings', 'The summary’s columns, and the payroll codes')
+    .input(v.object(InCompany))
+    .output(PayrollSettings),
+  saveSettings: route('POST', '/companies/{companyId}/payroll-settings', 'Replace those columns and codes')
+    .input(v.object({ ...InCompany, ...PayrollSettings.entries }))
+    .output(Done),
 };

@@ -14,6 +14,7 @@ export type { Store } from './db/store.ts';
 export type { Attempt, Webhooks } from './erp/port.ts';
 export { createErpSender } from './erp/sender.ts';
 export { createEventBus, type EventBus, type ServiceEvent } from './events.ts';
+export * from './exports/index.ts';
 export type { HolidayCalendars } from './holidays/port.ts';
 export { JOBS, type Job } from './jobs.ts';
 export { type Member, selectMembers } from './members/member.ts';

@@ -1,4 +1,6 @@
 import type { Db } from './db/database.ts';
+import type { ServerWriters } from './exports/source.ts';
+import { readTimesheetFile } from './exports/timesheet-file.ts';
 import { writeExportFile } from './exports/write-file.ts';
 import { readTimesheets } from './periods/timesheets.ts';
 import { previewPolicy } from './policies/preview.ts';
@@ -11,13 +13,25 @@ export interface TaskContext {
   /** Read-only, and one snapshot from start to end. */
   db: Db;
   files: Files;
+  writers?: ServerWriters;
+  /** Says how far the task is, from 0 to 1. It may be called as often as is convenient. */
+  report?: (share: number) => void;
 }
 
 /** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
-export const TASKS = { findOldCoordinates, readBatchKeys, readOwnData, previewPolicy, readTimesheets, writeExportFile };
+export const TASKS = {
+  findOldCoordinates,
+  readBatchKeys,
+  readOwnData,
+  previewPolicy,
+  readTimesheetFile,
+  readTimesheets,
+  writeExportFile,
+};
 
 export type TaskName = keyof typeof TASKS;
 export type TaskRunner = <Name extends TaskName>(
   name: Name,
   input: Parameters<(typeof TASKS)[Name]>[1],
+  onProgress?: (share: number) => void,
 ) => ReturnType<(typeof TASKS)[Name]>;

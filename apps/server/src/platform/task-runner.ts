@@ -1,4 +1,5 @@
-import type { TaskName, TaskRunner } from '@timekeeping/service';
+import { MessageChannel, type MessagePort } from 'node:worker_threads';
+import { EXPORTS_AT_ONCE, type TaskName, type TaskRunner } from '@timekeeping/service';
 import { Piscina } from 'piscina';
 import type { DataLocation } from '../database/open.ts';
 import { workerUrl } from '../paths.ts';
@@ -7,11 +8,20 @@ export interface TaskOrder {
   location: DataLocation;
   name: TaskName;
   input: unknown;
+  progress: MessagePort;
 }
 
 /** Tasks run in threads of their own, so they stall no punch. An idle thread ends, and its memory goes back. */
 export function startTaskRunner(location: DataLocation) {
-  const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads: 2, idleTimeout: 20_000 });
-  const runTask = (name: TaskName, input: unknown) => pool.run({ location, name, input } satisfies TaskOrder);
+  // Exports can never take every thread, so a screen does not wait behind them.
+  const maxThreads = EXPORTS_AT_ONCE + 1;
+  const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads, idleTimeout: 20_000 });
+
+  function runTask(name: TaskName, input: unknown, onProgress = (_share: number) => {}) {
+    const { port1: reports, port2: progress } = new MessageChannel();
+    reports.on('message', onProgress);
+    const order: TaskOrder = { location, name, input, progress };
+    return pool.run(order, { transferList: [progress] }).finally(() => reports.close());
+  }
   return { runTask: runTask as TaskRunner, close: () => pool.destroy() };
 }

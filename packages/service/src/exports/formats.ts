@@ -1,22 +1,32 @@
-import type { CompanyRules } from '../companies/rules.ts';
-import type { Member } from '../members/member.ts';
-import type { Sheet } from './sheets.ts';
+import type { ExportFormat, PayrollSettings } from '@timekeeping/contract';
+import type { Period } from '@timekeeping/rules';
+import { needed } from '../ports.ts';
+import { adp, adpFileName, gusto, paychex } from './payroll/providers.ts';
+import { summary } from './payroll/summary.ts';
+import type { Writer } from './source.ts';
 import { standardCsv } from './standard-csv.ts';
-import type { ExportRow } from './tables.ts';
-
-export interface ExportSource {
-  request: ExportRow;
-  rules: CompanyRules;
-  members: Member[];
-  sheets: AsyncIterable<Sheet>;
-}
 
 interface Format {
-  extension: string;
   type: string;
-  write(source: ExportSource): AsyncIterable<string | Uint8Array>;
+  fileName(range: Period, settings: PayrollSettings): string;
+  write: Writer;
 }
 
-export const FORMATS: Record<ExportRow['format'], Format> = {
-  csv: { extension: 'csv', type: 'text/csv; charset=utf-8', write: standardCsv },
-};
+const CSV = 'text/csv; charset=utf-8';
+const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const named = (stem: string, extension: string) => (range: Period) => `${stem}_${range.from}_${range.to}.${extension}`;
+
+export const FORMATS = {
+  csv: { type: CSV, fileName: named('timesheet', 'csv'), write: standardCsv },
+  xlsx: { type: XLSX, fileName: named('timesheet', 'xlsx'), write: (source) => needed(source.writers).xlsx(source) },
+  pdf: {
+    type: 'application/pdf',
+    fileName: named('timesheet', 'pdf'),
+    write: (source) => needed(source.writers).pdf(source),
+  },
+  summary: { type: CSV, fileName: named('summary', 'csv'), write: summary },
+  gusto: { type: CSV, fileName: named('gusto', 'csv'), write: gusto },
+  adp: { type: CSV, fileName: (_, settings) => adpFileName(settings), write: adp },
+  paychex: { type: CSV, fileName: named('paychex', 'csv'), write: paychex },
+} satisfies Record<ExportFormat, Format>;

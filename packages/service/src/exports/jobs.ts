@@ -4,13 +4,17 @@ import type { Service } from '../ports.ts';
 import { write } from '../write.ts';
 import type { ExportRow } from './tables.ts';
 
-/** After this long, an export whose server died is taken up again. Writing one twice does no harm. */
+/** After this long with no progress, an export whose server died is taken up again. Writing one twice does no harm. */
 const CLAIM = 2 * MINUTE;
+export const EXPORTS_AT_ONCE = 4;
 const MAX_TRIES = 3;
 const KEPT_FOR = 7 * DAY;
 
+/** A report of progress that comes after the end changes nothing. */
 const update = (service: Service, id: string, fields: Partial<ExportRow>) =>
-  write(service, (tx) => tx.db.updateTable('exports').set(fields).where('id', '=', id).execute());
+  write(service, (tx) =>
+    tx.db.updateTable('exports').set(fields).where('id', '=', id).where('status', '=', 'queued').execute(),
+  );
 
 const claim = (service: Service, id: string) =>
   write(service, (tx) =>
@@ -23,21 +27,56 @@ const claim = (service: Service, id: string) =>
       .executeTakeFirst(),
   );
 
-export async function runQueuedExports(service: Service): Promise<void> {
-  const due = service.store.db.selectFrom('exports').select('id').where('dueAt', '<=', service.now()).orderBy('dueAt');
-  for (const { id } of await due.execute()) {
-    const request = await claim(service, id);
-    if (!request) continue;
-    try {
-      if (request.tries > MAX_TRIES) throw new Error(`Export ${id} was cut off ${MAX_TRIES} times`);
-      await catchUpDays(service, request.companyId);
-      const counts = await service.runTask('writeExportFile', request);
-      await update(service, id, { status: 'ready', dueAt: null, ...counts });
-    } catch (error) {
-      await update(service, id, { status: 'failed', dueAt: null });
-      throw error;
-    }
+async function runExport(service: Service, id: string): Promise<void> {
+  const request = await claim(service, id);
+  if (!request) return;
+  const progress = (share: number) =>
+    // The next report makes up for one that fails.
+    void update(service, id, { percentDone: Math.floor(share * 100), dueAt: service.now() + CLAIM }).catch(() => {});
+  try {
+    if (request.tries > MAX_TRIES) throw new Error(`Export ${id} was cut off ${MAX_TRIES} times`);
+    await catchUpDays(service, request.companyId);
+    await update(service, id, { ...(await service.runTask('writeExportFile', request, progress)), dueAt: null });
+  } catch (error) {
+    await update(service, id, { status: 'failed', dueAt: null });
+    throw error;
   }
+}
+
+/** Each company's exports run in turn, beside those of other companies, so that a huge one holds up only its own. */
+export async function runQueuedExports(service: Service): Promise<void> {
+  const running = new Map<string, Promise<unknown>>();
+  const failures: unknown[] = [];
+  let wake = () => {};
+  const unsubscribe = service.events.subscribe(() => wake(), 'exports');
+  try {
+    do {
+      const woken = new Promise<void>((resolve) => {
+        wake = resolve;
+      });
+      const due = service.store.db
+        .selectFrom('exports')
+        .select(['id', 'companyId'])
+        .where('dueAt', '<=', service.now());
+      for (const { id, companyId } of await due.orderBy('dueAt').orderBy('id').execute()) {
+        if (running.has(companyId) || running.size >= EXPORTS_AT_ONCE) continue;
+        const run = runExport(service, id).catch((error) => failures.push(error));
+        running.set(
+          companyId,
+          run.then(() => {
+            running.delete(companyId);
+            wake();
+          }),
+        );
+      }
+      if (running.size === 0) break;
+      await woken;
+    } while (running.size > 0 || failures.length === 0);
+  } finally {
+    unsubscribe();
+    await Promise.all(running.values());
+  }
+  if (failures.length > 0) throw new AggregateError(failures, `${failures.length} exports failed`);
 }
 
 export async function removeExport(service: Service, id: string): Promise<void> {

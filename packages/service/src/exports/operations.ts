@@ -11,11 +11,14 @@ import { signedIn } from '../procedure.ts';
 import { write } from '../write.ts';
 import { exportableIds } from './coverage.ts';
 import { FORMATS } from './formats.ts';
+import { payrollSettingsOf, saveSettings, settings } from './settings.ts';
 import type { ExportRow } from './tables.ts';
+import { timesheet } from './timesheet-file.ts';
 
 const present = (row: ExportRow) => ({
   ...row,
-  fileName: `timesheet_${row.from}_${row.to}.${FORMATS[row.format].extension}`,
+  notices: fromJson(row.notices),
+  fileName: FORMATS[row.format].fileName(row, fromJson(row.settings)),
 });
 
 /** A file is for admins, and for whoever asked for it while they may still export everyone in it. */
@@ -37,20 +40,36 @@ async function reachExport(db: Db, viewer: Viewer, id: string): Promise<ExportRo
 
 export const exportFiles = {
   create: signedIn.exports.create.handler(async ({ input, context: { service, db, viewer } }) => {
-    const { companyId, from, to, format, branchId = null, teamId = null } = input;
+    const { companyId, from, to, format, language, branchId = null, teamId = null } = input;
     const by = standingIn(viewer, companyId, 'dept_manager');
     checkRange(input, MAX_EXPORT_DAYS);
     if (branchId) await partOfCompany(db, 'branches', { companyId, id: branchId });
     const team = teamId && (await partOfCompany(db, 'teams', { companyId, id: teamId }));
     if (team && !covers(scopeOf(by.seats, 'dept_manager'), { ...team, teamId })) throw problem('NOT_PERMITTED');
     const request = { format, from, to, branchId, teamId };
+    const layout = { language, settings: toJson(await payrollSettingsOf(db, companyId)) };
     const membershipIds = by.role === 'admin' ? null : toJson(await exportableIds(db, by, request));
 
     return write(service, async (tx) => {
-      const queued = { status: 'queued', tries: 0, dueAt: tx.now, createdAt: tx.now } as const;
+      const queued = {
+        status: 'queued',
+        percentDone: 0,
+        notices: toJson<never[]>([]),
+        tries: 0,
+        dueAt: tx.now,
+        createdAt: tx.now,
+      } as const;
       const row = await tx.db
         .insertInto('exports')
-        .values({ id: tx.newId(), companyId, requestedBy: by.personId, membershipIds, ...request, ...queued })
+        .values({
+          id: tx.newId(),
+          companyId,
+          requestedBy: by.personId,
+          membershipIds,
+          ...request,
+          ...layout,
+          ...queued,
+        })
         .returningAll()
         .executeTakeFirstOrThrow();
       await audit(tx, { by, action: 'export.requested', subjectId: row.id, data: request });
@@ -76,4 +95,8 @@ export const exportFiles = {
     if (!file) throw exportProblem('EXPORT_NOT_READY');
     return file;
   }),
+
+  timesheet,
+  settings,
+  saveSettings,
 };

@@ -12,20 +12,28 @@ const FIGURES = ['date', 'firstIn', 'lastOut', 'flags', ...MINUTE_FIELDS] as con
 const MEMBERS_PER_READ = 100;
 
 /** One member's days in a range. */
-export interface Sheet {
-  member: Member;
+export interface Sheet<Who extends Member = Member> {
+  member: Who;
   days: Pick<DayTables['days'], (typeof FIGURES)[number]>[];
   /** Changes to locked days that are paid with this range. */
   adjustments: Adjustment[];
 }
 
+export const hasRecords = ({ days, adjustments }: Sheet): boolean => days.length + adjustments.length > 0;
+
+/** The lines of a file that has one for each day: first the adjustments, then the days. */
+export const linesOf = ({ days, adjustments }: Sheet): Sheet['days'] => [
+  ...adjustments.map((minutes) => ({ ...minutes, firstIn: null, lastOut: null, flags: 'adjustment' })),
+  ...days,
+];
+
 /** Reads a few members at a time, so that memory does not grow with the company. */
-export async function* readSheets(
+export async function* readSheets<Who extends Member>(
   db: Db,
   whose: Whose,
-  members: Member[],
+  members: Who[],
   { from, to }: DateRange,
-): AsyncGenerator<Sheet> {
+): AsyncGenerator<Sheet<Who>> {
   const adjustmentsOf = byMembership(await adjustmentsIn(db, whose, { from, to }));
   for (const some of chunksOf(members, MEMBERS_PER_READ)) {
     const days = await db

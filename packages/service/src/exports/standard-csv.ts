@@ -1,6 +1,7 @@
 import { datesIn, formatMinutes, type Instant, localTime, policyOn } from '@timekeeping/rules';
 import { BYTE_ORDER_MARK, csvLines } from './csv.ts';
-import type { ExportSource } from './formats.ts';
+import { linesOf } from './sheets.ts';
+import type { ExportSource } from './source.ts';
 
 const HEADER = ['employee email', 'name', 'date', 'first in', 'last out', 'worked', 'regular', 'overtime', 'flags'];
 
@@ -18,12 +19,12 @@ export async function* standardCsv(source: ExportSource): AsyncGenerator<string>
   const doubleTime = hasDoubleTime(source);
   yield BYTE_ORDER_MARK + csvLines([doubleTime ? [...HEADER, 'double time'] : HEADER]);
 
-  for await (const { member, days, adjustments } of source.sheets) {
+  for await (const sheet of source.sheets) {
+    const { member } = sheet;
     const { timeZone } = source.rules.get(member.branchId);
     const clock = (instant: Instant | null) => (instant === null ? '' : localTime(instant, timeZone));
-    const adjusted = adjustments.map((minutes) => ({ ...minutes, firstIn: null, lastOut: null, flags: 'adjustment' }));
     yield csvLines(
-      [...adjusted, ...days].map((day) => [
+      linesOf(sheet).map((day) => [
         member.email ?? '',
         member.name,
         day.date,

@@ -1,10 +1,11 @@
-import { companyRules } from '../companies/rules.ts';
+import { fromJson, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
 import type { TaskContext } from '../tasks.ts';
 import { membersOfExport } from './coverage.ts';
 import { FORMATS } from './formats.ts';
-import { readSheets } from './sheets.ts';
+import { ExportRefused } from './notices.ts';
+import { openSource } from './source.ts';
 import type { ExportRow } from './tables.ts';
 
 /** The days that have a finding which nobody has accepted, or a request which nobody has decided. */
@@ -23,16 +24,31 @@ async function countUnresolvedDays(db: Db, { companyId, from, to }: ExportRow, m
   return days.filter(({ membershipId }) => covered.has(membershipId)).length;
 }
 
-export async function writeExportFile({ db, files }: TaskContext, request: ExportRow) {
-  const members = await membersOfExport(db, request);
-  const rules = await companyRules(db, request.companyId);
-  let dayCount = 0;
-  async function* sheets() {
-    for await (const sheet of readSheets(db, { companyId: request.companyId }, members, request)) {
+export async function writeExportFile(task: TaskContext, row: ExportRow) {
+  const { db, files, report } = task;
+  const members = await membersOfExport(db, row);
+  const source = await openSource(task, { ...row, settings: fromJson(row.settings) }, members);
+  let [sheetCount, dayCount] = [0, 0];
+  async function* counted() {
+    for await (const sheet of source.sheets) {
       dayCount += sheet.days.length;
+      report?.(sheetCount++ / members.length);
       yield sheet;
     }
   }
-  await files.write(request.id, FORMATS[request.format].write({ request, rules, members, sheets: sheets() }));
-  return { dayCount, unresolvedDayCount: await countUnresolvedDays(db, request, members) };
+
+  try {
+    await files.write(row.id, FORMATS[row.format].write({ ...source, sheets: counted() }));
+  } catch (error) {
+    if (error instanceof ExportRefused) return { status: 'failed' as const, notices: toJson(source.notices.found) };
+    throw error;
+  }
+  const unresolvedDayCount = await countUnresolvedDays(db, row, members);
+  return {
+    status: 'ready' as const,
+    percentDone: 100,
+    dayCount,
+    unresolvedDayCount,
+    notices: toJson(source.notices.found),
+  };
 }

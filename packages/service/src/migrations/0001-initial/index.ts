@@ -5,6 +5,7 @@ import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
 import { createDayTables } from './days.ts';
 import { createErpTables } from './erp.ts';
+import { createExportTables } from './exports.ts';
 import { createFileTables } from './files.ts';
 import { createLeaveTables } from './leave.ts';
 import { createMemberTables } from './members.ts';
@@ -22,6 +23,7 @@ const STEPS = [
   createRecordTables,
   createDayTables,
   createOutputTables,
+  createExportTables,
   createFileTables,
   createPeriodTables,
   createCalendarTables,

@@ -1,0 +1,76 @@
+import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
+import { type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
+import { addToPerson, type ExportSource, linesOf, type PayeeSheet, type PersonTotal } from '@timekeeping/service';
+import { type Cell, date, duration, text, time } from './cells.ts';
+import { type Worksheet, workbook } from './workbook.ts';
+
+/** Excel's limit is 1,048,576, which leaves room for the person who crosses this line. */
+const ROWS_PER_SHEET = 1_000_000;
+
+const HOURS = ALL_KINDS.map((kind) => ({ heading: HOUR_KINDS[kind].heading, width: 13, figure: true }));
+const WHO = [
+  { heading: 'Name', width: 28 },
+  { heading: 'Employee number', width: 18 },
+  { heading: 'Payroll id', width: 14 },
+];
+const DAY_COLUMNS = [
+  ...WHO,
+  { heading: 'Branch', width: 20 },
+  { heading: 'Date', width: 12 },
+  { heading: 'First in', width: 9, figure: true },
+  { heading: 'Last out', width: 9, figure: true },
+  ...HOURS,
+  { heading: 'Flags', width: 28 },
+];
+const PEOPLE_COLUMNS = [...WHO, { heading: 'E-mail', width: 34 }, { heading: 'Branches', width: 28 }, ...HOURS];
+
+const who = (person: Pick<PersonTotal, 'name' | 'employeeNumber' | 'payrollId'>) =>
+  [person.name, person.employeeNumber, person.payrollId].map((value) => text(value));
+const hours = (minutes: Minutes, style?: 'total') => ALL_KINDS.map((kind) => duration(minutes[kind], style));
+
+function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[][] {
+  const { branchId } = sheet.member;
+  const { timeZone } = rules.get(branchId);
+  const clock = (at: Instant | null) => (at === null ? null : time(localDate(at, timeZone), localTime(at, timeZone)));
+  const member = [...who(sheet.member), text(branchName(branchId))];
+  return linesOf(sheet).map((day) => [
+    ...member,
+    date(day.date),
+    clock(day.firstIn),
+    clock(day.lastOut),
+    ...hours(day),
+    text(day.flags),
+  ]);
+}
+
+function peopleRows({ branchName }: ExportSource, people: PersonTotal[]): Cell[][] {
+  const total = totalsOf(people.map(({ minutes }) => minutes));
+  return [
+    ...people.map((person) => [
+      ...who(person),
+      text(person.email),
+      text(person.branchIds.map(branchName).join('; ')),
+      ...hours(person.minutes),
+    ]),
+    [text('Total', 'heading'), null, null, null, null, ...hours(total, 'total')],
+  ];
+}
+
+async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
+  const people = new Map<string, PersonTotal>();
+  const sheets = source.sheets[Symbol.asyncIterator]();
+  let next = await sheets.next();
+  async function* untilFull() {
+    for (let count = 0; !next.done && count < ROWS_PER_SHEET; next = await sheets.next()) {
+      addToPerson(people, next.value);
+      const rows = dayRows(source, next.value);
+      count += rows.length;
+      yield rows;
+    }
+  }
+  yield { name: 'Days', columns: DAY_COLUMNS, rows: untilFull() };
+  for (let part = 2; !next.done; part++) yield { name: `Days ${part}`, columns: DAY_COLUMNS, rows: untilFull() };
+  yield { name: 'People', columns: PEOPLE_COLUMNS, rows: [peopleRows(source, [...people.values()])] };
+}
+
+export const xlsxTimesheet = (source: ExportSource) => workbook(worksheets(source));

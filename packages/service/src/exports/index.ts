@@ -1,0 +1,5 @@
+export { EXPORTS_AT_ONCE } from './jobs.ts';
+export { addToPerson, type PersonTotal } from './person-totals.ts';
+export { hasRecords, linesOf } from './sheets.ts';
+export { type SignableSheet, signableDetails } from './signable.ts';
+export type { ExportSource, PayeeSheet, ServerWriters } from './source.ts';

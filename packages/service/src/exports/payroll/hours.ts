@@ -1,0 +1,50 @@
+import { HOUR_KINDS, isPlainCode, PAID_KINDS, type PaidKind } from '@timekeeping/contract';
+import { addToPerson, type PersonTotal } from '../person-totals.ts';
+import type { ExportSource } from '../source.ts';
+
+/** Call it once, on the summed minutes: three days of 20 minutes are 1.00, not 0.99. */
+export const hundredthsOf = (minutes: number): number => Math.round((minutes * 100) / 60);
+export const formatHundredths = (hundredths: number): string => (hundredths / 100).toFixed(2);
+export const decimalHours = (minutes: number): string => formatHundredths(hundredthsOf(minutes));
+
+export const paidKindsOf = ({ minutes }: PersonTotal): PaidKind[] => PAID_KINDS.filter((kind) => minutes[kind] !== 0);
+
+/** Someone with nothing to be paid is left out: a line of zeros could wipe a salaried person's usual hours. */
+export async function peopleToPay({ sheets, notices }: ExportSource): Promise<PersonTotal[]> {
+  const totals = new Map<string, PersonTotal>();
+  for await (const sheet of sheets) addToPerson(totals, sheet);
+  const people = [...totals.values()].filter((person) => paidKindsOf(person).length > 0);
+  notices.add(
+    'negative_hours',
+    people.filter(({ minutes }) => PAID_KINDS.some((kind) => minutes[kind] < 0)),
+  );
+  return people;
+}
+
+export function requirePayrollIds({ notices }: ExportSource, people: PersonTotal[]): void {
+  const uses = new Map<string | null, number>();
+  for (const { payrollId } of people) uses.set(payrollId, (uses.get(payrollId) ?? 0) + 1);
+  notices.add(
+    'no_payroll_id',
+    people.filter(({ payrollId }) => !payrollId),
+  );
+  notices.add(
+    'shared_payroll_id',
+    people.filter(({ payrollId }) => payrollId && uses.get(payrollId) !== 1),
+  );
+  notices.add(
+    'unusable_payroll_id',
+    people.filter(({ payrollId }) => payrollId && !isPlainCode(payrollId)),
+  );
+}
+
+/** Codes are the customer's own, so none is guessed. Only a kind of which someone has hours needs one. */
+export function requirePayCodes({ notices, request }: ExportSource, people: PersonTotal[], kinds: PaidKind[]): void {
+  const uncoded = kinds.filter(
+    (kind) => !request.settings.payCodes[kind] && people.some(({ minutes }) => minutes[kind]),
+  );
+  notices.add(
+    'no_pay_code',
+    uncoded.map((kind) => ({ name: HOUR_KINDS[kind].heading })),
+  );
+}
