@@ -5,10 +5,12 @@ import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { root } from '../checkout/project.js';
 
+const [outdir = ''] = process.argv.slice(2);
+
 await build({
   absWorkingDir: root,
   entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts', 'apps/server/src/backup-process.ts'],
-  outdir: process.argv[2],
+  outdir,
   bundle: true,
   splitting: true,
   // apps/server/src/paths.ts relies on every chunk lying beside the entry points.
@@ -28,8 +30,5 @@ await build({
 copyFileSync(new URL(import.meta.resolve('rapidoc')), `${process.argv[2]}/docs-viewer.js`);
 
 for (const file of ['400Regular/NotoSans_400Regular.ttf', '600SemiBold/NotoSans_600SemiBold.ttf', 'LICENSE_FONT']) {
-  cpSync(
-    resolve(root, 'node_modules/@expo-google-fonts/noto-sans', file),
-    resolve(root, process.argv[2], basename(file)),
-  );
+  cpSync(resolve(root, 'node_modules/@expo-google-fonts/noto-sans', file), resolve(root, outdir, basename(file)));
 }

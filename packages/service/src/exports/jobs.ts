@@ -46,11 +46,12 @@ async function runExport(service: Service, id: string): Promise<void> {
 /** Each company's exports run in turn, beside those of other companies, so that a huge one holds up only its own. */
 export async function runQueuedExports(service: Service): Promise<void> {
   const running = new Map<string, Promise<unknown>>();
+  const tried = new Set<string>();
   const failures: unknown[] = [];
   let wake = () => {};
   const unsubscribe = service.events.subscribe(() => wake(), 'exports');
   try {
-    do {
+    for (;;) {
       const woken = new Promise<void>((resolve) => {
         wake = resolve;
       });
@@ -59,7 +60,8 @@ export async function runQueuedExports(service: Service): Promise<void> {
         .select(['id', 'companyId'])
         .where('dueAt', '<=', service.now());
       for (const { id, companyId } of await due.orderBy('dueAt').orderBy('id').execute()) {
-        if (running.has(companyId) || running.size >= EXPORTS_AT_ONCE) continue;
+        if (tried.has(id) || running.has(companyId) || running.size >= EXPORTS_AT_ONCE) continue;
+        tried.add(id);
         const run = runExport(service, id).catch((error) => failures.push(error));
         running.set(
           companyId,
@@ -71,7 +73,7 @@ export async function runQueuedExports(service: Service): Promise<void> {
       }
       if (running.size === 0) break;
       await woken;
-    } while (running.size > 0 || failures.length === 0);
+    }
   } finally {
     unsubscribe();
     await Promise.all(running.values());

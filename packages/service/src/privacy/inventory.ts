@@ -30,6 +30,7 @@ export const INVENTORY: Inventory = {
   holidays: NOBODYS,
   leave_settings: NOBODYS,
   leave_types: NOBODYS,
+  payroll_settings: NOBODYS,
   erp_connections: NOBODYS,
   // These are the files of `exports`, and go with them.
   file_pieces: NOBODYS,

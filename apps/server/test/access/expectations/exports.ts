@@ -1,4 +1,5 @@
-import { type Expectation, WORKED_DATE, type World } from '../world.ts';
+import { DEFAULT_PAYROLL_SETTINGS } from '@timekeeping/contract';
+import { ADMINS, type Expectation, SELF_AND_MANAGERS, WORKED_DATE, type World } from '../world.ts';
 
 const range = { from: WORKED_DATE, to: WORKED_DATE };
 const managersExport = async ({ company, manager }: World) => ({ id: (await company.exportFile(range, manager)).id });
@@ -24,4 +25,7 @@ export const expectations: Record<string, Expectation> = {
   },
   'exports.get': { allowed: ['manager', 'admin'], input: anExport },
   'exports.file': { allowed: ['manager', 'admin'], input: anExport },
+  'exports.timesheet': { allowed: SELF_AND_MANAGERS, input: ({ self }) => ({ ...self.key, ...range }) },
+  'exports.settings': { allowed: ADMINS, input: ({ companyId }) => ({ companyId }) },
+  'exports.saveSettings': { allowed: ADMINS, input: ({ companyId }) => ({ companyId, ...DEFAULT_PAYROLL_SETTINGS }) },
 };
