@@ -38,9 +38,9 @@ function addCorrections(pages: Pages, words: Words, lines: Lines, { corrections 
   pages.table(
     [
       { heading: words.date, width: DATE_WIDTH },
-      { heading: words.change, width: 125 },
-      { heading: words.reason, width: 130 },
-      { heading: words.whoAndWhen, width: WIDTH - DATE_WIDTH - 255 },
+      { heading: words.change, width: 115 },
+      { heading: words.reason, width: 125 },
+      { heading: words.whoAndWhen, width: WIDTH - DATE_WIDTH - 240 },
     ],
     corrections.map((correction) => ({ cells: lines.correction(correction) })),
   );

@@ -4,6 +4,8 @@ import { DAY, type LocalDate, type LocalTime, MINUTE } from '@timekeeping/rules'
 export const STYLES = {
   plain: { format: 0 },
   text: { format: 49 },
+  indented: { format: 49, align: 'left', indent: 1 },
+  indentedHeading: { format: 0, bold: true, align: 'left', indent: 1 },
   heading: { format: 0, bold: true },
   figureHeading: { format: 0, bold: true, align: 'right' },
   date: { format: 164, code: 'yyyy\\-mm\\-dd', align: 'left' },
@@ -17,8 +19,9 @@ export interface CellStyle {
   code?: string;
   bold?: boolean;
   align?: string;
+  indent?: number;
 }
-type Style = keyof typeof STYLES;
+export type Style = keyof typeof STYLES;
 
 /** A cell's XML from just after its reference, or null for an empty one. */
 export type Cell = string | null;

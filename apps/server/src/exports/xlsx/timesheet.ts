@@ -7,7 +7,11 @@ import { type Worksheet, workbook } from './workbook.ts';
 /** Excel's limit is 1,048,576, which leaves room for the person who crosses this line. */
 const ROWS_PER_SHEET = 1_000_000;
 
-const HOURS = ALL_KINDS.map((kind) => ({ heading: HOUR_KINDS[kind].heading, width: 13, figure: true }));
+const HOURS = ALL_KINDS.map((kind) => ({
+  heading: HOUR_KINDS[kind].heading,
+  width: 13,
+  style: 'figureHeading' as const,
+}));
 const WHO = [
   { heading: 'Name', width: 28 },
   { heading: 'Employee number', width: 18 },
@@ -17,10 +21,10 @@ const DAY_COLUMNS = [
   ...WHO,
   { heading: 'Branch', width: 20 },
   { heading: 'Date', width: 12 },
-  { heading: 'First in', width: 9, figure: true },
-  { heading: 'Last out', width: 9, figure: true },
+  { heading: 'First in', width: 9, style: 'figureHeading' as const },
+  { heading: 'Last out', width: 9, style: 'figureHeading' as const },
   ...HOURS,
-  { heading: 'Flags', width: 28 },
+  { heading: 'Flags', width: 28, style: 'indentedHeading' as const },
 ];
 const PEOPLE_COLUMNS = [...WHO, { heading: 'E-mail', width: 34 }, { heading: 'Branches', width: 28 }, ...HOURS];
 
@@ -39,7 +43,7 @@ function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[]
     clock(day.firstIn),
     clock(day.lastOut),
     ...hours(day),
-    text(day.flags),
+    text(day.flags, 'indented'),
   ]);
 }
 

@@ -1,11 +1,11 @@
 // The XLSX libraries either hold the whole workbook in memory or write without waiting for the disk.
 import { type ZipEntry, zip } from '../zip.ts';
-import { type Cell, type CellStyle, STYLES, text } from './cells.ts';
+import { type Cell, type CellStyle, STYLES, type Style, text } from './cells.ts';
 
 export interface Worksheet {
   /** With no character that XML or Excel reserves. */
   name: string;
-  columns: { heading: string; width: number; figure?: boolean }[];
+  columns: { heading: string; width: number; style?: Style }[];
   /** In batches. A sheet's rows are read to the end before the next sheet is asked for. */
   rows: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
 }
@@ -31,7 +31,7 @@ async function* sheetXml({ columns, rows }: Worksheet) {
   yield '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
   yield `<cols>${widths.join('')}</cols><sheetData>`;
   yield rowXml(
-    columns.map(({ heading, figure }) => text(heading, figure ? 'figureHeading' : 'heading')),
+    columns.map(({ heading, style = 'heading' }) => text(heading, style)),
     1,
   );
   let row = 1;
@@ -42,8 +42,8 @@ async function* sheetXml({ columns, rows }: Worksheet) {
 function stylesXml() {
   const styles: CellStyle[] = Object.values(STYLES);
   const list = (tag: string, items: string[]) => `<${tag} count="${items.length}">${items.join('')}</${tag}>`;
-  const styleXml = ({ format, bold, align = 'general' }: CellStyle) =>
-    `<xf numFmtId="${format}" fontId="${bold ? 1 : 0}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment horizontal="${align}"/></xf>`;
+  const styleXml = ({ format, bold, align = 'general', indent = 0 }: CellStyle) =>
+    `<xf numFmtId="${format}" fontId="${bold ? 1 : 0}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment horizontal="${align}" indent="${indent}"/></xf>`;
   return [
     `${XML}<styleSheet ${MAIN}>`,
     list(
