@@ -66,7 +66,9 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
       {period.to >= localDate(Date.now(), timeZone) && <Banner kind="caution" message={t('lock.notOver')} />}
       {WARNINGS.map((key) => {
         const some = having(sheets, key, ownIds);
-        const title = t(`lock.warning.${key}`, { count: some.length });
+        // Someone at two branches has two timesheets, and one device.
+        const count = key === 'silent' ? new Set(some.map(({ personId }) => personId)).size : some.length;
+        const title = t(`lock.warning.${key}`, { count });
         return some.length > 0 && <Banner key={key} kind="caution" title={title} message={namesOf(some)} />;
       })}
     </FormDialog>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWorkspace } from '@/data/me';
 import type { Lock, Timesheet } from '@/data/periods';
+import { refreshRecords } from '@/data/record';
 import { useFormat, useTranslation } from '@/i18n';
 import { Actions, Button } from '@/ui';
 import { LockDialog, ReopenDialog } from './LockDialogs';
@@ -28,6 +29,13 @@ export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
       ? t('reopen.action')
       : t('reopen.range', { range: format.dateRange(from, to) });
   if (rankOf(companyRole) < rankOf('dept_manager')) return null;
+
+  function offerLock() {
+    // Others may have settled points, or raised some, since the list was read.
+    refreshRecords();
+    setLocking(true);
+  }
+
   return (
     <>
       <Actions>
@@ -42,13 +50,7 @@ export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
           onPress={() => router.push(`/export?from=${period.from}&to=${period.to}`)}
         />
         {admin && touching.length === 0 && (
-          <Button
-            icon="lock"
-            variant="primary"
-            label={t('lock.action')}
-            disabled={!sheets}
-            onPress={() => setLocking(true)}
-          />
+          <Button icon="lock" variant="primary" label={t('lock.action')} disabled={!sheets} onPress={offerLock} />
         )}
       </Actions>
       {locking && sheets && <LockDialog period={period} sheets={sheets} onClose={() => setLocking(false)} />}
