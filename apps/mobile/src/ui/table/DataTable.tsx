@@ -109,6 +109,8 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
   );
   return (
     <Face
+      // In browsers the role picks the element, and `onLayout` would go on watching the one that was replaced.
+      key={columns ? 'table' : 'list'}
       role={columns ? 'table' : 'list'}
       aria-label={label}
       padding={0}
