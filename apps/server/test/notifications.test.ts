@@ -25,6 +25,9 @@ const devicesLeft = async ({ device }) => {
   return (await store.db.selectFrom('push_devices').select('id').where('addressDigest', '=', digest).execute()).length;
 };
 
+const requireTwoStep = ({ companyId }) =>
+  server.service.store.transact((db) => db.insertInto('two_step_rules').values({ companyId }).execute());
+
 async function deliverAt(time: string, date = DATE) {
   server.setClock(at(time, date));
   await deliverAll(server);
@@ -57,6 +60,7 @@ describe('what is not sent', () => {
     ['has resolved', ({ company, shiftId }) => company.owner.api.shifts.remove({ id: shiftId })],
     ['is out of scope now', ({ company, ana }) => company.owner.api.members.update({ ...ana.key, teamId: null })],
     ['is for a removed member', ({ company, lead }) => company.owner.api.members.remove(lead.key)],
+    ['is for a manager who owes two-step sign-in', ({ company }) => requireTwoStep(company)],
     ['is no longer wanted', ({ lead }) => lead.api.notifications.choose({ kind: 'late', channels: [] })],
     ['is too old', () => server.setClock(at('21:30'))],
   ])('a waiting alert that %s', async (_name, change) => {
@@ -189,9 +193,10 @@ describe('a service that fails', () => {
     await deliverAll(server);
     [browser.status, expo.state.answer, expo.state.batches] = ['silence', 'silence', []];
     mail.refusals.set(lead.email, 'silence');
+    const invited = mail.triesOf(lead.email);
     await ana.punch('in', at('09:07'));
     const tries = () => [browser.requests.length, expo.state.batches.length, mail.triesOf(lead.email)];
-    await expect.poll(tries, { timeout: 8000 }).toEqual([1, 1, 1]);
+    await expect.poll(tries, { timeout: 8000 }).toEqual([1, 1, invited + 1]);
     expect(await ana.upload('break_start', server.now() + 1000)).toMatchObject({ state: 'counted' });
 
     await server.restart();

@@ -67,10 +67,10 @@ test('the phone registers its token, offers the server’s channels, and opens o
   expect(screen.queryByRole('checkbox', { name: 'E-mail' })).toBeNull();
 
   const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  for (const path of ['https://example.test', '//example.test', '/record/ana/2026-03-02']) {
+  for (const path of ['https://example.test', '//example.test', '/timesheet/ana?from=2026-03-02']) {
     tap({ notification: { request: { content: { data: { path } } } } });
   }
-  expect(router.navigate.mock.calls).toEqual([['/record/ana/2026-03-02']]);
+  expect(router.navigate.mock.calls).toEqual([['/timesheet/ana?from=2026-03-02']]);
 });
 
 test('reminders follow a clock-in made offline, and end at sign-out', async () => {

@@ -16,7 +16,7 @@ export type Outcome =
   /** `reason` is logged, so it holds no address and none of the service's words. Unless `final`, it is tried again. */
   | { status: 'failed'; reason: string; final?: boolean };
 
-export interface Courier {
+interface Courier {
   /** How many messages it takes at a time. */
   batch: number;
   /** An outcome for each message, well within `LEASE`. It never rejects. */

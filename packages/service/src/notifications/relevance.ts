@@ -1,5 +1,6 @@
 import type { AlertKind } from '@timekeeping/contract';
 import { addDays, HOUR, type Instant, localDate, roleOver } from '@timekeeping/rules';
+import { ownMemberships, selectAccounts } from '../access/viewer.ts';
 import type { Db } from '../db/database.ts';
 import { groupBy } from '../db/group.ts';
 import { selectMembers } from '../members/member.ts';
@@ -32,11 +33,13 @@ export async function alertsThatMatter(db: Db, ids: string[], now: Instant) {
     .execute();
   if (alerts.length === 0) return [];
 
-  const readers = await selectMembers(db)
-    .where('memberships.personId', 'in', [...new Set(alerts.map(({ recipientId }) => recipientId))])
-    .where('memberships.status', '=', 'active')
-    .execute();
-  const seatsOf = groupBy(readers, ({ personId }) => personId);
+  // Seats as a request would find them, so a manager who still owes two-step sign-in hears only of themselves.
+  const readerIds = [...new Set(alerts.map(({ readerId }) => readerId))];
+  const readers = ownMemberships(await selectAccounts(db).where('users.id', 'in', readerIds).execute());
+  const seatsOf = groupBy(
+    readers.filter(({ active }) => active),
+    ({ personId }) => personId,
+  );
   return alerts.filter((alert) => {
     const seats = seatsOf.get(alert.recipientId);
     return seats && (alert.personId === alert.recipientId || roleOver(seats, alert));

@@ -11,7 +11,7 @@ import { registerDevice } from './register-device';
 import { ShiftReminders } from './ShiftReminders';
 import { useDeviceSwitch } from './switches';
 
-const PAGE_OF_THE_APP = /^(\/[\w-]+)+$|^\/$/;
+const PAGE_OF_THE_APP = /^\/(\w|$)/;
 
 /** Tells the server how to reach the user. As a query, it is tried again, and repeated since addresses change. */
 function KeepInTouch({ canPush, webPushKey }: { canPush: boolean; webPushKey: string | null }) {
