@@ -11,6 +11,7 @@ import {
 } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { InstantOut, PunchType } from './values.ts';
+import { PremiumPiece, Warning, WarningKindName } from './working-time.ts';
 
 export const Stint = v.object({
   inId: v.string(),
@@ -28,6 +29,10 @@ export const Minutes = v.object({
   regularMin: v.number(),
   overtimeMin: v.number(),
   doubleTimeMin: v.number(),
+  /** These three are part of `workedMin` already, and may overlap. */
+  nightMin: v.number(),
+  sundayMin: v.number(),
+  holidayMin: v.number(),
 });
 
 export const DayFigures = v.object({
@@ -36,6 +41,10 @@ export const DayFigures = v.object({
   lastOut: v.nullable(InstantOut),
   ...Minutes.entries,
   flags: v.array(v.picklist(FLAGS)),
+  /** Working-time limits that the day passed. They never change its hours. */
+  warnings: v.array(WarningKindName),
+  /** Their figures, on a day that has any. */
+  warningDetails: v.optional(v.array(Warning)),
 });
 
 export const DaySummary = v.object({ ...DayFigures.entries, stints: v.array(Stint), shifts: v.array(ShiftSpan) });
@@ -55,6 +64,7 @@ const PayPiece = v.object({
 export const Workings = v.object({
   ...DaySummary.entries,
   pay: v.array(PayPiece),
+  premiums: v.optional(v.array(PremiumPiece)),
   /** One for each of `stints`: the rule that gave it this date, and its ends where rounding moved them. */
   bases: v.array(
     v.object({

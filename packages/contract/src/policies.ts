@@ -2,6 +2,7 @@ import { PRESET_NAMES, ROUNDING_STEPS, WEEKDAYS } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { route } from './route.ts';
 import { Done, Id, InCompany, LocalDate, LocalTime, wholeNumber } from './values.ts';
+import { Limits } from './working-time.ts';
 
 export const Preset = v.picklist(PRESET_NAMES, `Use one of ${PRESET_NAMES.join(', ')}`);
 
@@ -17,6 +18,9 @@ export const Policy = v.object({
   paidBreakUpToMin: wholeNumber(0, 240),
   roundToMin: v.picklist(ROUNDING_STEPS, `Use one of ${ROUNDING_STEPS.join(', ')}`),
   longStintMin: wholeNumber(60, 2880),
+  ...Limits.entries,
+  nightStart: v.nullable(LocalTime),
+  nightEnd: LocalTime,
 });
 
 export const PolicyFields = v.partial(Policy);

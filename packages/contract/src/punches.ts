@@ -1,4 +1,4 @@
-import { WORK_STATES } from '@timekeeping/rules';
+import { WEEKDAYS, WORK_STATES } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { ShiftSpan, Stint } from './days.ts';
 import { describeIssue } from './problem.ts';
@@ -17,6 +17,7 @@ import {
   PunchType,
   Uuid,
 } from './values.ts';
+import { Limits } from './working-time.ts';
 
 export const MAX_PUNCHES_PER_UPLOAD = 500;
 
@@ -86,6 +87,13 @@ const Clock = v.object({
   /** This branch's shifts from yesterday to a week ahead, so that Punch has them offline. */
   shifts: v.array(v.object({ ...ShiftSpan.entries, date: v.string() })),
   missingPunchHour: v.number(),
+  /** The limits and the person's recent stints at every branch, so that Punch can warn offline. Null with no limits. */
+  recentWork: v.nullable(
+    v.object({
+      limits: v.object({ ...Limits.entries, weekStart: v.picklist(WEEKDAYS) }),
+      ended: v.array(v.object({ ...Stint.entries, date: v.string() })),
+    }),
+  ),
 });
 
 export const punches = {

@@ -5,6 +5,7 @@ import { FindingKindName, StoredPunch } from './days.ts';
 import { problems } from './problem.ts';
 import { route } from './route.ts';
 import { ClientId, Id, InCompany, LocalDate, OfMembership, text } from './values.ts';
+import { Warning } from './working-time.ts';
 
 export const reviewProblem = problems({
   NEEDS_FIXING: [400, 'A missing or held punch needs a correction, and cannot be accepted.'],
@@ -42,6 +43,8 @@ const ReviewItem = v.object({
   timeZone: v.string(),
   request: v.nullable(Correction),
   punches: v.array(Evidence),
+  /** The figures, where the kind is a working-time warning. */
+  warning: v.optional(Warning),
   /** A correction that the evidence points to, and that the caller may make. */
   fix: v.nullable(PunchChange),
 });

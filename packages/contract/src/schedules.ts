@@ -5,6 +5,7 @@ import { problems } from './problem.ts';
 import { openRoute, route } from './route.ts';
 import { Shift, ShiftFields } from './shifts.ts';
 import { Done, Id, InCompany, InstantOut, LocalDate, Secret, wholeNumber } from './values.ts';
+import { Warning } from './working-time.ts';
 
 /** What one request may add or remove, and how many days it may span. */
 export const MAX_BULK_SHIFTS = 10_000;
@@ -54,6 +55,8 @@ const Forecast = { plannedMin: v.number(), overtimeMin: v.number(), doubleTimeMi
 const PlannedDay = v.object({
   date: v.string(),
   ...Forecast,
+  /** The limits that the plan would pass. */
+  warnings: v.array(Warning),
   shifts: v.array(v.pick(Shift, ['id', 'startLocal', 'endLocal', 'breakMin'])),
 });
 

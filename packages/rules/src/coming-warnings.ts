@@ -59,7 +59,8 @@ export function comingWarnings(recent: RecentWork, now: Instant): ComingWarning[
   const ended = recent.ended.filter(isClosed);
   const on = (date: LocalDate) => ended.filter((stint) => stint.date === date);
   const pause = running.breaks.at(-1);
-  if (pause?.end === null) return whileOnBreak(on(running.date), running, pause.start, limits).filter(({ at }) => at > now);
+  if (pause?.end === null)
+    return whileOnBreak(on(running.date), running, pause.start, limits).filter(({ at }) => at > now);
 
   const weekFrom = startOfWeek(running.date, limits.weekStart);
   let weekBeforeMin = 0;

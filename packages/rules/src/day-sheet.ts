@@ -3,6 +3,7 @@ import type { Instant, Lateness, PayPiece, StintBasis } from './model.ts';
 import type { PlannedShift } from './schedule.ts';
 import { compareText } from './sorted.ts';
 import type { JudgedPunch, Place, PlacedStint } from './stint-day.ts';
+import type { Warning } from './working-time.ts';
 
 /** One date at one branch while it is being worked out. Each rule fills in its part. */
 export interface DaySheet extends Place {
@@ -15,6 +16,7 @@ export interface DaySheet extends Place {
   pay: PayPiece[];
   bases: StintBasis[];
   lateness: Lateness[];
+  warnings: { punchId: string; warning: Warning }[];
   /** From when the person is absent, unless a stint turns up. */
   absentAt: Instant | null;
   /** The latest day whose figures or flags can depend on this day's punches, weekly rules aside. */
@@ -40,6 +42,7 @@ export class DaySheets {
       pay: [],
       bases: [],
       lateness: [],
+      warnings: [],
       absentAt: null,
       reach: day,
       resumeAt: null,

@@ -7,11 +7,13 @@ import { takeLeave } from './leave.ts';
 import type { Derivation, Punch, Status, Timesheet } from './model.ts';
 import { nextChangeAt } from './next-change.ts';
 import { splitPay } from './pay.ts';
+import { rulesOf } from './policy.ts';
 import { markResumePoints } from './resume.ts';
 import { stateOf } from './running-stint.ts';
 import { planShifts } from './schedule.ts';
 import { ownPlace, type PlacedStint, type Placement, placeStint } from './stint-day.ts';
 import { placeVoided } from './voided-day.ts';
+import { judgeWorkingTime } from './warnings.ts';
 
 function statusAfter(latest: PlacedStint | undefined): Status {
   if (!latest || latest.out) return { state: 'off', open: null };
@@ -42,12 +44,15 @@ export function derive({ punches, shifts, leave = [], rulebook, now }: Timesheet
 
   judgeAttendance(stints, sheets);
   splitPay(stints, sheets);
+  judgeWorkingTime(stints, sheets);
   markResumePoints(all, schedule);
 
   const latest = stints.at(-1);
   const status = statusAfter(latest);
   return {
-    days: all.map((sheet) => dayRecord(sheet, latest, now)).filter((day) => day !== null),
+    days: all
+      .map((sheet) => dayRecord(sheet, rulesOf(rulebook, sheet.branchId), latest, now))
+      .filter((day) => day !== null),
     status,
     onLeave: spans.some(({ start, end }) => start <= now && now < end),
     nextChangeAt: nextChangeAt(all, spans, status.open?.stint ?? null, now),

@@ -1,3 +1,4 @@
+export * from './coming-warnings.ts';
 export { type CountingPolicy, MAX_STINT_MS } from './count-punches.ts';
 export { addDays, datesIn, daysBetween, isLocalDate, laterOf, startOfWeek, weekdayOf } from './dates.ts';
 export { deadlineOf } from './deadline.ts';
@@ -18,4 +19,5 @@ export { continueStint, stateOf, workedMs } from './running-stint.ts';
 export { EARLY_IN_MS, shiftSpan } from './schedule.ts';
 export * from './scope.ts';
 export { windowFor } from './window.ts';
+export * from './working-time.ts';
 export { instantOf, instantsOf, isTimeZone, localDate, localTime, parseInstant } from './zone.ts';

@@ -1,6 +1,15 @@
 import type { Day, LocalDate, Minutes } from './model.ts';
 
-export const NO_MINUTES: Minutes = { workedMin: 0, breakMin: 0, regularMin: 0, overtimeMin: 0, doubleTimeMin: 0 };
+export const NO_MINUTES: Minutes = {
+  workedMin: 0,
+  breakMin: 0,
+  regularMin: 0,
+  overtimeMin: 0,
+  doubleTimeMin: 0,
+  nightMin: 0,
+  sundayMin: 0,
+  holidayMin: 0,
+};
 
 export const MINUTE_FIELDS = Object.keys(NO_MINUTES) as (keyof Minutes)[];
 
@@ -23,6 +32,7 @@ export const emptyDay = (branchId: string, date: LocalDate): Day => ({
   lastOut: null,
   ...NO_MINUTES,
   flags: [],
+  warnings: [],
   stints: [],
   shifts: [],
   pay: [],

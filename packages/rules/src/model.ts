@@ -1,9 +1,7 @@
-/** Milliseconds since the epoch. Durations are always differences of instants. */
-export type Instant = number;
-/** `YYYY-MM-DD` */
-export type LocalDate = string;
-/** `HH:mm` */
-export type LocalTime = string;
+import type { Instant, LocalDate, LocalTime } from './time.ts';
+import type { Limits, NightHours, PremiumPiece, Warning, WarningKind } from './working-time.ts';
+
+export type { Instant, LocalDate, LocalTime };
 
 export const PUNCH_TYPES = ['in', 'break_start', 'break_end', 'out'] as const;
 export type PunchType = (typeof PUNCH_TYPES)[number];
@@ -65,7 +63,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 export const ROUNDING_STEPS = [0, 5, 6, 10, 15] as const;
 
-export interface Policy {
+export interface Policy extends Limits, NightHours {
   graceMin: number;
   missingPunchHour: number;
   dailyOvertimeAfterMin: number | null;
@@ -127,6 +125,11 @@ export const FINDING_FLAGS = {
   mock_location: 'mock_location',
   after_correction: null,
   after_removal: null,
+  short_rest: null,
+  short_break: null,
+  late_break: null,
+  long_day: null,
+  long_week: null,
 } as const satisfies Record<string, Flag | null>;
 export type FindingKind = keyof typeof FINDING_FLAGS;
 
@@ -205,6 +208,10 @@ export interface Minutes {
   regularMin: number;
   overtimeMin: number;
   doubleTimeMin: number;
+  /** These three are part of `workedMin` already, and may overlap. */
+  nightMin: number;
+  sundayMin: number;
+  holidayMin: number;
 }
 
 /** One date at one branch. Plain data with a fixed key order, so equal days have equal JSON. */
@@ -214,6 +221,7 @@ export interface Day extends Minutes {
   firstIn: Instant | null;
   lastOut: Instant | null;
   flags: Flag[];
+  warnings: WarningKind[];
   stints: Stint[];
   shifts: ShiftSpan[];
   pay: PayPiece[];
@@ -225,6 +233,9 @@ export interface Day extends Minutes {
   findings: Finding[];
   /** An instant from which deriving can start with no earlier punches, and give every later day as before. */
   resumeAt: Instant | null;
+  /** Most days have neither of these, and leave them out. */
+  warningDetails?: Warning[];
+  premiums?: PremiumPiece[];
 }
 
 export interface Status {

@@ -1,4 +1,5 @@
 import type { BranchRules, LocalDate, Policy, Rulebook } from './model.ts';
+import { NO_LIMITS } from './working-time.ts';
 
 export const DEFAULT_POLICY: Policy = {
   graceMin: 5,
@@ -12,6 +13,9 @@ export const DEFAULT_POLICY: Policy = {
   paidBreakUpToMin: 0,
   roundToMin: 0,
   longStintMin: 960,
+  ...NO_LIMITS,
+  nightStart: '22:00',
+  nightEnd: '06:00',
 };
 
 export function policyOn({ policies }: BranchRules, date: LocalDate): Policy {

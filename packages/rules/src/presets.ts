@@ -23,11 +23,32 @@ const US_FEDERAL: Policy = {
   paidBreakUpToMin: 20,
 };
 
+const CALIFORNIA: Policy = {
+  ...US_FEDERAL,
+  dailyOvertimeAfterMin: 8 * 60,
+  doubleTimeAfterMin: 12 * 60,
+  seventhDay: true,
+  breakAfterMin: 5 * 60,
+  secondBreakAfterMin: 10 * 60,
+  secondBreakOwedMin: 30,
+  breakPieceMin: 30,
+  mealBreaks: true,
+};
+
+// Overtime is a matter of contract here, so it starts from the standard eight hours. Each state sets the break's length.
+const EU: Policy = {
+  ...DEFAULT_POLICY,
+  minRestMin: 11 * 60,
+  breakAfterMin: 6 * 60,
+  breakOwedMin: 15,
+  maxWeekMin: 48 * 60,
+};
+
 /** Starting points that an admin confirms and edits, not legal advice. */
 export const PRESETS: Record<PresetName, Policy> = {
   standard: DEFAULT_POLICY,
   'us-federal': US_FEDERAL,
-  'us-california': { ...US_FEDERAL, dailyOvertimeAfterMin: 8 * 60, doubleTimeAfterMin: 12 * 60, seventhDay: true },
+  'us-california': CALIFORNIA,
   'ca-ontario': { ...DEFAULT_POLICY, dailyOvertimeAfterMin: null, weeklyOvertimeAfterMin: 44 * 60 },
   'ca-british-columbia': {
     ...DEFAULT_POLICY,
@@ -37,10 +58,9 @@ export const PRESETS: Record<PresetName, Policy> = {
   },
   // Daily overtime does not advance the weekly count, which comes to "whichever gives more".
   'ca-alberta': { ...DEFAULT_POLICY, weeklyOvertimeAfterMin: 44 * 60 },
-  // Overtime is a matter of contract in these, so they start from the standard eight hours.
-  eu: DEFAULT_POLICY,
-  de: DEFAULT_POLICY,
-  es: DEFAULT_POLICY,
+  eu: EU,
+  de: { ...EU, breakOwedMin: 30, secondBreakAfterMin: 9 * 60, maxDayMin: 10 * 60, nightStart: '23:00' },
+  es: EU,
 };
 
 const ZONES_OF_PRESETS: [PresetName, RegExp][] = [

@@ -16,7 +16,8 @@ function survey(rulebook: Rulebook) {
   for (const { timeZone, policies } of rulebook.values()) {
     zones.add(timeZone);
     for (const { policy } of policies) {
-      if (policy.weeklyOvertimeAfterMin !== null || policy.seventhDay) weekStarts.add(policy.weekStart);
+      if ((policy.weeklyOvertimeAfterMin ?? policy.maxWeekMin) !== null || policy.seventhDay)
+        weekStarts.add(policy.weekStart);
       fixedWorkdays ||= policy.workdayStart !== null;
     }
   }

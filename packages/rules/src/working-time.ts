@@ -1,4 +1,4 @@
-import type { Instant, LocalTime } from './model.ts';
+import type { Instant, LocalTime } from './time.ts';
 
 /** The part of a policy that raises warnings. Null switches a rule off. */
 export interface Limits {

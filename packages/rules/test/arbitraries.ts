@@ -24,6 +24,17 @@ export const policy = fc.record({
   paidBreakUpToMin: pick(0, 20),
   roundToMin: pick(0, 0, 6, 15),
   longStintMin: pick(600, 960, 2880),
+  minRestMin: pick(null, 660, 1440),
+  breakAfterMin: pick(null, 180, 360),
+  breakOwedMin: pick(15, 30),
+  secondBreakAfterMin: pick(null, 540),
+  secondBreakOwedMin: pick(15, 30),
+  breakPieceMin: pick(15, 30),
+  mealBreaks: pick(false, true),
+  maxDayMin: pick(null, 600),
+  maxWeekMin: pick(null, null, 900),
+  nightStart: pick(null, '22:00', '02:30'),
+  nightEnd: pick('06:00', '02:15'),
 });
 
 // 25 hours apart at most, with changes of half an hour and changes at midnight among them.

@@ -1,4 +1,4 @@
-import { type Day, emptyDay, type LocalDate, periodHolding } from '@timekeeping/rules';
+import { type Day, emptyDay, type LocalDate, MINUTE_FIELDS, periodHolding } from '@timekeeping/rules';
 import { fromJson, toJson } from '../db/columns.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
@@ -24,7 +24,7 @@ const selectStored = prepared((db, p: { personId: string; from: LocalDate }) =>
 
 const upsertDay = prepared((db, row: DayTables['days']) => {
   const figures = {
-    ...columnsOf(row, 'workedMin', 'breakMin', 'regularMin', 'overtimeMin', 'doubleTimeMin'),
+    ...columnsOf(row, ...MINUTE_FIELDS),
     ...columnsOf(row, 'firstIn', 'lastOut', 'flags', 'resumeAt', 'record', 'liveRecord'),
   };
   return db

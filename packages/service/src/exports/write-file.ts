@@ -1,3 +1,4 @@
+import { WARNING_KINDS } from '@timekeeping/rules';
 import { fromJson, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
@@ -18,6 +19,7 @@ async function countUnresolvedDays(db: Db, { companyId, from, to }: ExportRow, m
       .where('date', '>=', from)
       .where('date', '<=', to);
   const days = await inRange('open_findings')
+    .where('kind', 'not in', WARNING_KINDS)
     .union(inRange('corrections').where('status', '=', 'pending'))
     .execute();
   const covered = new Set(members.map(({ membershipId }) => membershipId));

@@ -1,7 +1,7 @@
+import { MINUTE_FIELDS } from '@timekeeping/rules';
 import type { Handling, Inventory } from './handling.ts';
 
 const ERASED = '[erased]';
-const MINUTES = ['workedMin', 'breakMin', 'regularMin', 'overtimeMin', 'doubleTimeMin'] as const;
 
 const NOBODYS: [] = [];
 /** Goes at once. */
@@ -122,7 +122,7 @@ export const INVENTORY: Inventory = {
     {
       ...RETAINED,
       whose: ['person', 'personId'],
-      download: ['date', 'membershipId', 'firstIn', 'lastOut', ...MINUTES, 'flags'],
+      download: ['date', 'membershipId', 'firstIn', 'lastOut', ...MINUTE_FIELDS, 'flags'],
       batchBy: 'date',
     },
   ],

@@ -4,6 +4,7 @@ import { loadTimesheet } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
 import { signedIn } from '../procedure.ts';
 import { shiftsOf } from '../shifts/list.ts';
+import { recentWork } from './recent-work.ts';
 
 /** When the scheduled work that began at `start` ends, counting back-to-back shifts as one. */
 function scheduledEnd(day: Day | undefined, start: Instant): Instant | null {
@@ -35,6 +36,7 @@ export const clock = signedIn.punches.clock.handler(async ({ input, context: { s
   const counted = days.flatMap((day) => day.punches).filter(({ state }) => state === 'counted');
   const branch = timesheet.rulebook.get(member.branchId);
   const today = localDate(now, branch.timeZone);
+  const policy = policyOn(branch, today);
 
   return {
     serverTime: now,
@@ -46,6 +48,7 @@ export const clock = signedIn.punches.clock.handler(async ({ input, context: { s
     lastPunchAt: counted.reduce<Instant | null>((last, { at }) => Math.max(last ?? at, at), null),
     recentPunchIds: timesheet.punches.map(({ id }) => id),
     shifts: await shiftsOf(db, member, { from: addDays(today, -1), to: addDays(today, 7) }),
-    missingPunchHour: policyOn(branch, today).missingPunchHour,
+    missingPunchHour: policy.missingPunchHour,
+    recentWork: recentWork(days, policy),
   };
 });

@@ -81,6 +81,7 @@ export async function itemsOf(db: Db, standing: Standing, { requests, findings }
       date,
       request: null,
       punches: punches.map((punch) => evidenceOf(kind, day, punch, rules.get(member.branchId).fences)),
+      warning: day.warningDetails?.find((warning) => warning.kind === kind),
       fix: allowed ? fix : null,
     });
   }

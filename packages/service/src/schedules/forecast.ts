@@ -1,5 +1,5 @@
 import {
-  derive,
+  derive, type BranchRules, type Policy, policyOn, localDate,
   type Leave,
   MINUTE,
   type Punch,
@@ -10,11 +10,18 @@ import {
 } from '@timekeeping/rules';
 import type { CompanyRules } from '../companies/rules.ts';
 
-/** The punches of someone who works a shift to the minute and takes its break halfway. */
-function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string): Punch[] {
-  const breakStart = start + Math.ceil(((end - start) / MINUTE - breakMin) / 2) * MINUTE;
+/** A planned break is taken in one piece, unless it is there to cover two meals. */
+function piecesOf(breakMin: number, workMin: number, policy: Policy): number[] {
+  const { mealBreaks, breakOwedMin, secondBreakAfterMin } = policy;
+  const twoMeals = mealBreaks && workMin > (secondBreakAfterMin ?? workMin) && breakMin > breakOwedMin;
+  return twoMeals ? [breakOwedMin, breakMin - breakOwedMin] : [breakMin].filter((minutes) => minutes > 0);
+}
+
+/** The punches of someone who works a shift to the minute and spreads its breaks evenly. */
+function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string, branch: BranchRules): Punch[] {
+  const workMin = (end - start) / MINUTE - breakMin;
   const at = (type: PunchType, deviceTime: number): Punch => ({
-    id: id + type,
+    id: id + type + deviceTime,
     branchId,
     type,
     deviceTime,
@@ -28,12 +35,19 @@ function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string): 
     geofenceResult: 'none',
     afterRemoval: false,
   });
-  const pause = breakMin > 0 ? [at('break_start', breakStart), at('break_end', breakStart + breakMin * MINUTE)] : [];
-  return [at('in', start), ...pause, at('out', end)];
+  const punches = [at('in', start)];
+  const pieces = piecesOf(breakMin, workMin, policyOn(branch, localDate(start, branch.timeZone)));
+  let time = start;
+  for (const minutes of pieces) {
+    time += Math.ceil(workMin / (pieces.length + 1)) * MINUTE;
+    punches.push(at('break_start', time), at('break_end', time + minutes * MINUTE));
+    time += minutes * MINUTE;
+  }
+  return [...punches, at('out', end)];
 }
 
 /** One person's days if they work as planned. They come from `derive`, so the plan and the payroll cannot disagree. */
 export function forecastDays(shifts: readonly Shift[], rulebook: CompanyRules, leave: readonly Leave[]) {
-  const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) => punchesFor(span, branchId));
+  const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) => punchesFor(span, branchId, rulebook.get(branchId)));
   return derive({ punches, shifts, leave, rulebook, now: 0 }).days;
 }

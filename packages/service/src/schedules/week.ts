@@ -25,12 +25,21 @@ function forecastOf(days: Day[]) {
   return { plannedMin: workedMin, overtimeMin, doubleTimeMin };
 }
 
+/** A plan says how long a break is but not when, so it cannot make one late. */
+const warningsOf = (days: Day[]) =>
+  days.flatMap(({ warningDetails = [] }) => warningDetails.filter(({ kind }) => kind !== 'late_break'));
+
 function planOf(shifts: Shift[], days: Day[]) {
   const dates = [...new Set(shifts.map(({ date }) => date))];
   const on = (date: string) => (item: { date: string }) => item.date === date;
   return {
     ...forecastOf(days),
-    days: dates.map((date) => ({ date, shifts: shifts.filter(on(date)), ...forecastOf(days.filter(on(date))) })),
+    days: dates.map((date) => ({
+      date,
+      shifts: shifts.filter(on(date)),
+      ...forecastOf(days.filter(on(date))),
+      warnings: warningsOf(days.filter(on(date))),
+    })),
   };
 }
 

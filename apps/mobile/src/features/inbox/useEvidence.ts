@@ -1,7 +1,8 @@
-import { DAY, MINUTE } from '@timekeeping/rules';
+import { DAY, isWarning, MINUTE } from '@timekeeping/rules';
 import type { ReviewItem } from '@/data/review';
 import { useChangeLines } from '@/features/corrections/useChangeLines';
 import { useDayTime } from '@/features/record/useDayTime';
+import { useWarningWords } from '@/features/warnings/useWarningWords';
 import { useFormat, useTranslation } from '@/i18n';
 
 /** A measured error below this is the network's delay, not the clock's. */
@@ -13,6 +14,7 @@ export function useEvidence(item: ReviewItem): { lines: string[]; fix: string | 
   const format = useFormat();
   const timeOf = useDayTime(item);
   const linesOf = useChangeLines(item);
+  const warningWords = useWarningWords();
   const { kind, request, punches, fix } = item;
 
   function length(ms: number): string {
@@ -58,10 +60,12 @@ export function useEvidence(item: ReviewItem): { lines: string[]; fix: string | 
         );
       }
       default:
+        if (isWarning(kind)) return '';
         return t(`evidence.${kind}`, { arrived, length: length((lengthMin ?? 0) * MINUTE) });
     }
   }
 
+  if (item.warning) return { lines: [warningWords(item.warning)], fix: null };
   const lines = punches.map((punch) =>
     t('evidence.line', {
       type: t(`common:punchType.${punch.type}`),

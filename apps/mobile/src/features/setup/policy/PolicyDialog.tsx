@@ -9,7 +9,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, DateField, Divider, FormDialog, Section, useForm } from '@/ui';
 import { type Draft, PreviewDialog } from './PreviewDialog';
 import { RuleField } from './RuleField';
-import { branchesKeeping, changedFrom, type Owner, RULE_GROUPS, rulesIn } from './rules';
+import { branchesKeeping, changedFrom, inEffect, type Owner, RULE_GROUPS, rulesIn } from './rules';
 
 /** Holds only what was edited. The other rules show as they stand on the chosen date. */
 const Edits = v.object({ ...PolicyFields.entries, effectiveFrom: LocalDate });
@@ -69,7 +69,7 @@ export function PolicyDialog({ company, owner, current, onClose }: PolicyDialogP
       {RULE_GROUPS.map(({ group, rules }) => [
         <Divider key={`above ${group}`} />,
         <Section key={group} title={t(`policy.group.${group}`)}>
-          {rules.map((rule) => (
+          {inEffect(rules, { ...base, ...changed }).map((rule) => (
             <RuleField
               key={rule}
               rule={rule}

@@ -4,7 +4,7 @@ import type { PolicyChange } from '@/data/policy';
 import { useFormat, useTranslation } from '@/i18n';
 import { Badge, Face, Row, Section, Stack, Text } from '@/ui';
 import { nameOf } from '../parts';
-import { rulesIn } from './rules';
+import { inEffect, rulesIn } from './rules';
 import { useRuleWords } from './useRuleWords';
 
 export function PolicyHistory({
@@ -22,7 +22,7 @@ export function PolicyHistory({
 
   function inWords({ fields, inherit, effectiveFrom }: PolicyChange) {
     // A starting policy names every rule, and those that are off would bury the others.
-    const rules = rulesIn(fields).filter((rule) => effectiveFrom || fields[rule]);
+    const rules = inEffect(rulesIn(fields), fields).filter((rule) => effectiveFrom || fields[rule]);
     const inherited = inherit.map((rule) => t('policy.inherited', { rule: t(`policy.field.${rule}.label`) }));
     return [...inherited, ...rules.map((rule) => sentence(rule, fields))].join(' ') || t('policy.history.confirmed');
   }

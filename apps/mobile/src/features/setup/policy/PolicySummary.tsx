@@ -1,7 +1,7 @@
 import type { Policy } from '@timekeeping/rules';
 import { useFormat, useTranslation } from '@/i18n';
 import { Badge, Button, Columns, Face, Figure, Readout, Row, Section, Text } from '@/ui';
-import { RULE_GROUPS, type Rule } from './rules';
+import { inEffect, RULE_GROUPS, type Rule } from './rules';
 import { useRuleWords } from './useRuleWords';
 
 const FIGURES = ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeAfterMin', 'graceMin'] as const;
@@ -34,7 +34,7 @@ export function PolicySummary({ policy, own, onInherit }: PolicySummaryProps) {
       {RULE_GROUPS.map(({ group, rules }) => (
         <Section key={group} title={t(`policy.group.${group}`)}>
           <Face rows>
-            {rules.map((rule) => (
+            {inEffect(rules, policy).map((rule) => (
               <Row key={rule} wrap style={{ paddingHorizontal: 16, paddingVertical: 11 }}>
                 <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>{sentence(rule, policy)}</Text>
                 {own.includes(rule) && (

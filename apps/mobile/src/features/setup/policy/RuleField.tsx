@@ -19,7 +19,15 @@ const SWITCHES = {
   doubleTimeAfterMin: { on: 12 * 60, off: null },
   paidBreakUpToMin: { on: 20, off: 0 },
   workdayStart: { on: '00:00', off: null },
+  minRestMin: { on: 11 * 60, off: null },
+  breakAfterMin: { on: 6 * 60, off: null },
+  secondBreakAfterMin: { on: 9 * 60, off: null },
+  maxDayMin: { on: 10 * 60, off: null },
+  maxWeekMin: { on: 48 * 60, off: null },
+  nightStart: { on: '22:00', off: null },
 } as const;
+
+type DurationRule = Exclude<Extract<Rule, `${string}Min`>, 'graceMin' | 'roundToMin'>;
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
@@ -32,7 +40,7 @@ export function RuleField({ rule, policy, error, onChange }: RuleFieldProps) {
   const words = useRuleWords();
   const label = t(`policy.field.${rule}.label`);
 
-  function duration(name: Exclude<keyof typeof SWITCHES, 'workdayStart'> | 'longStintMin', title: string) {
+  function duration(name: DurationRule, title: string) {
     const schema = PolicySchema.entries[name];
     const [, , min, max] = ('wrapped' in schema ? schema.wrapped : schema).pipe;
     return (
@@ -48,6 +56,7 @@ export function RuleField({ rule, policy, error, onChange }: RuleFieldProps) {
 
   switch (rule) {
     case 'seventhDay':
+    case 'mealBreaks':
       return <Switch label={label} hint={words.sentence(rule, policy)} value={policy[rule]} onChange={onChange} />;
     case 'weekStart': {
       const options = WEEKDAYS.map((value) => ({ value, label: t(`common:weekday.${value}`) }));
@@ -73,7 +82,12 @@ export function RuleField({ rule, policy, error, onChange }: RuleFieldProps) {
           onChange={(minutes) => onChange(minutes ?? EMPTY)}
         />
       );
+    case 'nightEnd':
+      return <TimeField label={label} error={error} value={policy[rule]} onChange={onChange} />;
     case 'longStintMin':
+    case 'breakOwedMin':
+    case 'secondBreakOwedMin':
+    case 'breakPieceMin':
       return duration(rule, label);
     default: {
       const { on, off } = SWITCHES[rule];
@@ -88,7 +102,7 @@ export function RuleField({ rule, policy, error, onChange }: RuleFieldProps) {
             onChange={(next) => onChange(next ? on : off)}
           />
           {isOn &&
-            (rule === 'workdayStart' ? (
+            (rule === 'workdayStart' || rule === 'nightStart' ? (
               <TimeField label={amount} error={error} value={policy[rule]} onChange={onChange} />
             ) : (
               duration(rule, amount)

@@ -7,10 +7,37 @@ export type Rule = keyof Policy;
 export const RULE_GROUPS = [
   { group: 'overtime', rules: ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeAfterMin', 'seventhDay'] },
   { group: 'counting', rules: ['weekStart', 'workdayStart', 'paidBreakUpToMin', 'roundToMin'] },
+  {
+    group: 'limits',
+    rules: [
+      'minRestMin',
+      'breakAfterMin',
+      'breakOwedMin',
+      'secondBreakAfterMin',
+      'secondBreakOwedMin',
+      'breakPieceMin',
+      'mealBreaks',
+      'maxDayMin',
+      'maxWeekMin',
+    ],
+  },
+  { group: 'premiums', rules: ['nightStart', 'nightEnd'] },
   { group: 'attendance', rules: ['graceMin', 'missingPunchHour', 'longStintMin'] },
 ] as const satisfies { group: string; rules: Rule[] }[];
 
 const RULES: Rule[] = RULE_GROUPS.flatMap(({ rules }) => rules);
+
+/** The rules that mean nothing while all of those beside them are off. */
+const DETAILS_OF: Partial<Record<Rule, Rule[]>> = {
+  breakOwedMin: ['breakAfterMin'],
+  secondBreakOwedMin: ['secondBreakAfterMin'],
+  breakPieceMin: ['breakAfterMin', 'secondBreakAfterMin'],
+  mealBreaks: ['breakAfterMin', 'secondBreakAfterMin'],
+  nightEnd: ['nightStart'],
+};
+
+export const inEffect = (rules: readonly Rule[], policy: Partial<Policy>) =>
+  rules.filter((rule) => DETAILS_OF[rule]?.some((main) => policy[main] !== null) ?? true);
 
 /** Whose policy: one branch's, or with no `branchId` the company's. */
 export interface Owner {

@@ -28,10 +28,17 @@ export function useRuleWords() {
         return on(hour(fields[rule] ?? 0));
       case 'graceMin':
       case 'longStintMin':
+      case 'breakOwedMin':
+      case 'secondBreakOwedMin':
+      case 'breakPieceMin':
         return on(length(fields[rule] ?? 0));
+      case 'nightEnd':
+        return on(format.clock(fields[rule] ?? '00:00'));
       case 'seventhDay':
+      case 'mealBreaks':
         return fields[rule] ? on() : t(`policy.field.${rule}.off`);
       case 'workdayStart':
+      case 'nightStart':
         return fields[rule] ? on(format.clock(fields[rule])) : t(`policy.field.${rule}.off`);
       case 'paidBreakUpToMin':
       case 'roundToMin':

@@ -22,6 +22,7 @@ import setup from './setup.json';
 import sync from './sync.json';
 import team from './team.json';
 import timesheets from './timesheets.json';
+import warnings from './warnings.json';
 import workspaces from './workspaces.json';
 
 export const en = {
@@ -41,6 +42,7 @@ export const en = {
   alerts,
   notifications,
   schedule,
+  warnings,
   corrections,
   inbox,
   setup,
