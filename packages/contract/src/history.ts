@@ -20,6 +20,8 @@ const DayDetail = v.object({
     paidBreakUpToMin: v.number(),
     workdayStart: v.nullable(v.string()),
     weekStart: v.picklist(WEEKDAYS),
+    nightStart: v.nullable(v.string()),
+    nightEnd: v.string(),
   }),
   punches: v.array(StoredPunch),
   corrections: v.array(Correction),

@@ -56,7 +56,7 @@ const PlannedDay = v.object({
   date: v.string(),
   ...Forecast,
   /** The limits that the plan would pass. */
-  warnings: v.array(Warning),
+  warningDetails: v.array(Warning),
   shifts: v.array(v.pick(Shift, ['id', 'startLocal', 'endLocal', 'breakMin'])),
 });
 

@@ -37,6 +37,7 @@ export function useClock() {
   return {
     ...view,
     shifts,
+    recentWork: snapshot?.clock.recentWork,
     open: open && { ...open, ...expectedEnd(open.stint, snapshot?.clock, timeZone) },
     /** How far the device's clock is ahead of the server's. An old answer says nothing of the clock now. */
     clockOffsetMs: snapshot && isFresh ? served.dataUpdatedAt - Date.parse(snapshot.clock.serverTime) : 0,

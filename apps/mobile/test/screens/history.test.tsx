@@ -1,7 +1,7 @@
 // biome-ignore-all assist/source/organizeImports: the stand-ins have to be in place before the app's modules load
 import { renderSignedIn } from './support';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addDays, localDate } from '@timekeeping/rules';
+import { addDays, localDate, NO_MINUTES } from '@timekeeping/rules';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { HistoryView } from '@/features/history/HistoryView';
 import { keyValue } from '@/platform/key-value';
@@ -9,7 +9,7 @@ import { keyValue } from '@/platform/key-value';
 /** One day of 9:30, so many days before today in that zone. */
 function answer(timeZone, daysAgo) {
   const date = addDays(localDate(Date.now(), timeZone), -daysAgo);
-  const minutes = { workedMin: 570, breakMin: 0, regularMin: 480, overtimeMin: 90, doubleTimeMin: 0 };
+  const minutes = { ...NO_MINUTES, workedMin: 570, regularMin: 480, overtimeMin: 90 };
   const times = { firstIn: `${date}T07:00:00Z`, lastOut: `${date}T16:30:00Z`, stints: [], shifts: [] };
   return {
     timeZone,
@@ -17,7 +17,7 @@ function answer(timeZone, daysAgo) {
     adjustments: [],
     changedSinceLock: [],
     locks: [],
-    days: [{ date, ...times, ...minutes, flags: ['late'] }],
+    days: [{ date, ...times, ...minutes, flags: ['late'], warnings: [] }],
   };
 }
 

@@ -38,7 +38,7 @@ function planOf(shifts: Shift[], days: Day[]) {
       date,
       shifts: shifts.filter(on(date)),
       ...forecastOf(days.filter(on(date))),
-      warnings: warningsOf(days.filter(on(date))),
+      warningDetails: warningsOf(days.filter(on(date))),
     })),
   };
 }

@@ -3,13 +3,15 @@ import { type DayKey, useRecord } from '@/data/record';
 import { useTranslation } from '@/i18n';
 import { Chips, QueryView, Stack } from '@/ui';
 import { LockNotice } from '../record/LockNotice';
-import type { FigureKey } from './figures';
+import { type FigureKey, PREMIUM_FIGURES } from './figures';
 import { Breaks } from './parts/Breaks';
 import { Lateness } from './parts/Lateness';
 import { PaidTime } from './parts/PaidTime';
 import { PayRules } from './parts/PayRules';
+import { Premiums } from './parts/Premiums';
 import type { PartProps } from './parts/part';
 import { Stints } from './parts/Stints';
+import { Warnings } from './parts/Warnings';
 
 /**
  * Each part words one thing that `derive` noted, and draws nothing where the day has none of it. The parts that answer
@@ -18,9 +20,11 @@ import { Stints } from './parts/Stints';
 const PARTS: { key: string; Part: ComponentType<PartProps>; answers?: FigureKey[] }[] = [
   { key: 'paid', Part: PaidTime },
   { key: 'rules', Part: PayRules, answers: ['overtimeMin', 'doubleTimeMin'] },
+  { key: 'premiums', Part: Premiums, answers: PREMIUM_FIGURES },
   { key: 'stints', Part: Stints },
   { key: 'breaks', Part: Breaks, answers: ['breakMin'] },
   { key: 'late', Part: Lateness },
+  { key: 'warnings', Part: Warnings },
 ];
 
 export interface Question extends DayKey {

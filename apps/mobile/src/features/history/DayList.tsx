@@ -26,6 +26,7 @@ import {
 } from '@/ui';
 import { signedMinutes } from '../explain/figures';
 import { DeliveryBadge } from '../sync/DeliveryBadge';
+import { WarningBadges } from '../warnings/WarningBadges';
 
 interface DayListProps {
   days: readonly HistoryDay[];
@@ -74,14 +75,14 @@ export function DayList({
     <DayTimeline compact {...day} axis={axis(day.date)} timeZone={timeZone} now={now} />
   );
 
-  function marks({ date, flags, stints }: HistoryDay) {
+  function marks({ date, flags, warnings, stints }: HistoryDay) {
     const last = stints.at(-1);
     const pending = pendingDates.includes(date);
     // A punch that is still on the device may have ended it.
     const running = !pending && last?.end === null && now < last.deadline;
     const locked = periodHolding(locks, date);
     const changes = changedSinceLock.filter((change) => change.date === date);
-    if (!running && !pending && !locked && flags.length === 0) return null;
+    if (!running && !pending && !locked && flags.length + warnings.length === 0) return null;
     return (
       <Row wrap gap={4}>
         {running && <Lamp state={stateOf(last)} size={12} />}
@@ -95,6 +96,7 @@ export function DayList({
           />
         )}
         <FlagBadges flags={flags} />
+        <WarningBadges warnings={warnings} />
       </Row>
     );
   }

@@ -4,6 +4,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
 import { SetupPointer } from '../setup/SetupChecklist';
 import { Refusals } from '../sync/Refusals';
+import { ComingWarnings } from '../warnings/ComingWarnings';
 import { LocationNotice } from './LocationNotice';
 import type { Standing } from './use-standing';
 
@@ -11,7 +12,8 @@ import type { Standing } from './use-standing';
 const WRONG_CLOCK_MS = 5 * MINUTE;
 
 /** Whatever needs the worker's attention. Usually there is nothing. */
-export function Notices({ standing: { clock, running, requestedOut, lastPunch } }: { standing: Standing }) {
+export function Notices({ standing }: { standing: Standing }) {
+  const { clock, running, requestedOut, lastPunch } = standing;
   const { t } = useTranslation(['punch', 'sync', 'common']);
   const format = useFormat();
   const { timeZone } = useWorkspace();
@@ -40,6 +42,7 @@ export function Notices({ standing: { clock, running, requestedOut, lastPunch } 
           })}
         />
       )}
+      <ComingWarnings standing={standing} />
       <LocationNotice running={running !== null} />
       {requestedOut?.refused === false && (
         <Banner message={t('forgot.requested', { when: format.dateTime(requestedOut.at, timeZone) })} />

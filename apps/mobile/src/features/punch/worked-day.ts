@@ -54,5 +54,5 @@ export function workedDayOf(records: Records, now: Instant, timeZone: string) {
   const workedMin = stints.some((stint) => unheard.includes(stint))
     ? Math.round(stints.reduce((sum, stint) => sum + workedMs(stint, now), 0) / MINUTE)
     : (days.find((day) => day.date === date)?.workedMin ?? 0);
-  return { date, stints, workedMin };
+  return { date, stints, workedMin, unheard: unheard.map((stint) => ({ ...stint, date: dateOf(stint) })) };
 }

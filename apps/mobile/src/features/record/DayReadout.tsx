@@ -6,6 +6,7 @@ import { Badge, Columns, DayTimeline, FlagBadges, Readout, Stack, Text } from '@
 import { ExplainDay } from '../explain/ExplainDialog';
 import { type FigureKey, totalFiguresOf } from '../explain/figures';
 import { MinuteFigure } from '../explain/MinuteFigure';
+import { WarningLines } from '../warnings/WarningLines';
 import { timelineOf } from './timeline';
 import type { ShownDay } from './useShownDay';
 
@@ -74,6 +75,7 @@ function Figures({ record }: { record: DayRecord }) {
         <DayTimeline {...timeline} timeZone={record.timeZone} now={now} legend />
       )}
       <FlagBadges flags={record.flags} />
+      <WarningLines warnings={record.warningDetails} />
       {explained && (
         <ExplainDay
           membershipId={record.member.membershipId}

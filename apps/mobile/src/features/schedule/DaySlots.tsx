@@ -2,6 +2,7 @@ import type { LocalDate, LocalTime } from '@timekeeping/rules';
 import type { PlannedMember, PlannedShift } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Icon, Row, radius, Stack, size, Text, Touchable, useTheme } from '@/ui';
+import { PlannedWarnings } from '../warnings/PlannedWarnings';
 import { DayScale } from './DayScale';
 import { Premium } from './Hours';
 import { dayOf, isOvernight, type Slot } from './plan';
@@ -25,6 +26,7 @@ export function DaySlots({ member, date, onPress }: DaySlotsProps) {
           <ShiftBlock key={shift.id} member={member} date={date} shift={shift} onPress={onPress} />
         ))}
         <Premium forecast={day} />
+        <PlannedWarnings warnings={day.warningDetails} />
       </Stack>
     );
   }

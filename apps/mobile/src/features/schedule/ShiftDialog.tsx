@@ -1,3 +1,4 @@
+import { WarningLines } from '../warnings/WarningLines';
 import { ShiftFields } from '@timekeeping/contract';
 import { useScheduleChanges } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
@@ -63,6 +64,7 @@ export function ShiftDialog({ slot, usual, onRepeat, onSplit, onClose }: ShiftDi
         end={form.field('endLocal')}
         pause={form.field('breakMin')}
       />
+      {shift && !form.dirty && <WarningLines warnings={dayOf(member, date)?.warningDetails} />}
       <Row wrap>
         <Button
           icon="repeat"

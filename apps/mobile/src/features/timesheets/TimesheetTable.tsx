@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import { type Column, DataTable, EmptyState, Row, Stack, Text } from '@/ui';
-import { FIGURE_NAMES, type FigureKey, toneOf, totalFiguresOf } from '../explain/figures';
+import { FIGURE_NAMES, type FigureKey, PREMIUM_FIGURES, toneOf, totalFiguresOf } from '../explain/figures';
 import { AnswerMark, ApprovalMark, PointMarks } from './marks';
 
 interface TimesheetTableProps {
@@ -83,7 +83,7 @@ export function TimesheetTable({ sheets, figures, fill, openId, onOpen, selectio
           title: t(`common:hours.${FIGURE_NAMES[figure]}`),
           width: WIDTHS[figure] ?? 76,
           align: 'right',
-          optional: figure === 'regularMin',
+          optional: figure === 'regularMin' || PREMIUM_FIGURES.includes(figure),
           sortBy: ({ totals }) => totals[figure],
           render: ({ totals }) => <Hours totals={totals} figure={figure} />,
         }),
