@@ -38,7 +38,10 @@ const day = {
   regularMin: 480,
   overtimeMin: 90,
   doubleTimeMin: 0,
- nightMin: 0, sundayMin: 0, holidayMin: 0, warnings: [],
+  nightMin: 0,
+  sundayMin: 0,
+  holidayMin: 0,
+  warnings: [],
   flags: ['late'],
 };
 const refusal = (message: string) => ({ exitCode: 1, message: expect.stringContaining(message) });

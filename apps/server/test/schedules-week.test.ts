@@ -73,7 +73,7 @@ it('forecasts the very figures that working the plan then pays', async () => {
 
   for (const { start, end } of (await ana.api.shifts.list({ ...ana.key, from, to })).shifts) await ana.work(start, end);
   expect(await ana.days(from, to)).toMatchObject(
-    plan.days.map(({ plannedMin, shifts, ...figures }) => ({ ...figures, workedMin: plannedMin })),
+    plan.days.map(({ plannedMin, shifts, warningDetails, ...figures }) => ({ ...figures, workedMin: plannedMin })),
   );
 });
 

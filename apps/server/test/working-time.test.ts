@@ -32,7 +32,9 @@ test('warnings show on the day and in the inbox, and hold up neither a file nor 
   const inbox = async () => (await owner.api.review.list({ companyId })).items;
   const [rest, ...others] = await inbox();
   expect(rest).toMatchObject({ kind: 'short_rest', date: TUESDAY, warning: { minutes: 540 } });
-  await owner.api.review.accept({ items: [{ ...ana.key, date: TUESDAY, kind: rest.kind, punchIds: [rest.punches[0].id] }] });
+  await owner.api.review.accept({
+    items: [{ ...ana.key, date: TUESDAY, kind: rest.kind, punchIds: [rest.punches[0].id] }],
+  });
   expect(await inbox()).toEqual(others);
   expect((await ana.day(TUESDAY)).warnings).toEqual(['short_rest']);
 
@@ -69,7 +71,10 @@ test('the clock carries the limits and the stints of every branch, unless there 
   const { company, ana } = await german();
   const north = await company.place(ana, { branchId: await company.addBranch({ preset: 'standard' }) });
   await north.work(at('17:00'), at('22:00'));
-  expect((await ana.api.punches.clock(ana.key)).recentWork).toMatchObject({ limits: { minRestMin: 660 }, ended: [{ date: MONDAY }] });
+  expect((await ana.api.punches.clock(ana.key)).recentWork).toMatchObject({
+    limits: { minRestMin: 660 },
+    ended: [{ date: MONDAY }],
+  });
   expect((await north.api.punches.clock(north.key)).recentWork).toBeNull();
 });
 

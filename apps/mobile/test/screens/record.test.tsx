@@ -1,4 +1,3 @@
-import { NO_MINUTES } from '@timekeeping/rules';
 // biome-ignore-all assist/source/organizeImports: the stand-ins have to be in place before the app's modules load
 import { renderSignedIn } from './support';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -17,8 +16,9 @@ const DAY = {
   date: '2026-03-02',
   timeZone: 'Europe/Madrid',
   member: { membershipId: 'ana-north', name: 'Ana Müller' },
-  ...NO_MINUTES,
-  ...{ stints: [], shifts: [], fences: [], corrections: [], findings: [], warnings: [] },
+  ...{ workedMin: 0, breakMin: 0, regularMin: 0, overtimeMin: 0, doubleTimeMin: 0 },
+  ...{ nightMin: 0, sundayMin: 0, holidayMin: 0, warnings: [] },
+  ...{ stints: [], shifts: [], fences: [], corrections: [], findings: [] },
   flags: ['needs_review'],
   punches: [STRAY],
   can: { request: true, correct: false, review: false },

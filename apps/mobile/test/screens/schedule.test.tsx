@@ -12,7 +12,12 @@ const person = { branchId: 'north', teamId: null, removed: false };
 
 test('a lead gives someone the team’s usual shift with two presses', async () => {
   const [from, to] = [addDays(today, -3), addDays(today, 3)];
-  const days = datesIn(from, to).map((date) => ({ date, ...forecast, warningDetails: [], shifts: [{ id: date, ...early }] }));
+  const days = datesIn(from, to).map((date) => ({
+    date,
+    ...forecast,
+    warningDetails: [],
+    shifts: [{ id: date, ...early }],
+  }));
   const members = [
     { ...person, membershipId: 'ben', name: 'Ben Ito', ...forecast, days },
     { ...person, membershipId: 'cy', name: 'Cy Novak', plannedMin: 0, overtimeMin: 0, doubleTimeMin: 0, days: [] },

@@ -1,9 +1,13 @@
 import {
-  derive, type BranchRules, type Policy, policyOn, localDate,
+  type BranchRules,
+  derive,
   type Leave,
+  localDate,
   MINUTE,
+  type Policy,
   type Punch,
   type PunchType,
+  policyOn,
   type Shift,
   type ShiftSpan,
   shiftsToWork,
@@ -48,6 +52,8 @@ function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string, b
 
 /** One person's days if they work as planned. They come from `derive`, so the plan and the payroll cannot disagree. */
 export function forecastDays(shifts: readonly Shift[], rulebook: CompanyRules, leave: readonly Leave[]) {
-  const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) => punchesFor(span, branchId, rulebook.get(branchId)));
+  const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) =>
+    punchesFor(span, branchId, rulebook.get(branchId)),
+  );
   return derive({ punches, shifts, leave, rulebook, now: 0 }).days;
 }
