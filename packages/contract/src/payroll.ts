@@ -12,6 +12,9 @@ export const HOUR_KINDS = {
   regularMin: { heading: 'Regular', paid: true, optional: false },
   overtimeMin: { heading: 'Overtime', paid: true, optional: false },
   doubleTimeMin: { heading: 'Double time', paid: true, optional: true },
+  nightMin: { heading: 'Night', paid: false, optional: true },
+  sundayMin: { heading: 'Sunday', paid: false, optional: true },
+  holidayMin: { heading: 'Holiday', paid: false, optional: true },
 } as const satisfies Record<keyof Minutes, { heading: string; paid: boolean; optional: boolean }>;
 
 export type HourKind = keyof typeof HOUR_KINDS;
