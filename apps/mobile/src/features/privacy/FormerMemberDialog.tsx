@@ -24,7 +24,7 @@ export function FormerMemberDialog({ overview, onClose }: { overview: PrivacyOve
       <Stack role="form" gap={16}>
         <Select label={t('former.who')} options={options} {...form.field('membershipId')} />
         <EraseWarning retentionYears={overview.settings.retentionYears} />
-        <TextField multiline label={t('decide.reason')} {...form.field('reason')} />
+        <TextField multiline label={t('decide.reason')} hint={t('former.reasonHint')} {...form.field('reason')} />
       </Stack>
     </FormDialog>
   );

@@ -49,10 +49,10 @@ function RequestRow({ request, onPress }: { request: DeletionRequest; onPress: (
       subtitle={email ?? undefined}
       onPress={open && !own ? onPress : undefined}
     >
-      <Row wrap>
+      <Row wrap align="flex-start">
         <StatusBadge status={status} />
         <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
-          {facts.filter(Boolean).join(' · ')}
+          {facts.filter(Boolean).join('\n')}
         </Text>
       </Row>
       {reason && <Text variant="small">{reason}</Text>}
