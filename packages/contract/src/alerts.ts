@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { leavePath } from './leave.ts';
 import { route } from './route.ts';
 import { Done, Id, InstantOut } from './values.ts';
 
@@ -23,7 +24,7 @@ export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membe
   if (kind === 'password_reset' || kind === 'deletion_refused') return '/settings';
   if (kind === 'deletion_requested') return '/workspace/privacy';
   if (kind === 'leave_requested') return '/inbox?show=leave';
-  if (kind.startsWith('leave_')) return `/leave?member=${membershipId}&year=${date.slice(0, 4)}`;
+  if (kind.startsWith('leave_')) return leavePath({ membershipId, date });
   return kind === 'timesheet_disputed' ? `/timesheet/${membershipId}?from=${date}` : `/record/${membershipId}/${date}`;
 };
 

@@ -118,6 +118,10 @@ const WaitingLeave = v.object({
   alsoAway: v.array(v.object({ name: v.string(), from: v.string(), to: v.string(), pending: v.boolean() })),
 });
 
+/** The page of the app that shows a member's leave around a date. */
+export const leavePath = ({ membershipId, date }: { membershipId: string; date: string }) =>
+  `/leave?member=${membershipId}&year=${date.slice(0, 4)}`;
+
 const Outcome = v.object({ id: v.string(), status: Status });
 const OF_COMPANY = '/companies/{companyId}/leave';
 const OF_MEMBER = '/memberships/{membershipId}/leave';

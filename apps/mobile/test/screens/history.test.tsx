@@ -15,6 +15,7 @@ function answer(timeZone, daysAgo) {
     timeZone,
     totals: minutes,
     adjustments: [],
+    leave: [],
     changedSinceLock: [],
     locks: [],
     days: [{ date, ...times, ...minutes, flags: ['late'], warnings: [] }],

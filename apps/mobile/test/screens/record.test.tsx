@@ -18,7 +18,7 @@ const DAY = {
   member: { membershipId: 'ana-north', name: 'Ana Müller' },
   ...{ workedMin: 0, breakMin: 0, regularMin: 0, overtimeMin: 0, doubleTimeMin: 0 },
   ...{ nightMin: 0, sundayMin: 0, holidayMin: 0, warnings: [] },
-  ...{ stints: [], shifts: [], fences: [], corrections: [], findings: [] },
+  ...{ stints: [], shifts: [], fences: [], leave: [], corrections: [], findings: [] },
   flags: ['needs_review'],
   punches: [STRAY],
   can: { request: true, correct: false, review: false },

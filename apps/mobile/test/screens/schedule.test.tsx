@@ -8,7 +8,7 @@ import { ShiftsScreen } from '@/features/schedule/ShiftsScreen';
 const today = localDate(Date.now(), 'Europe/Madrid');
 const early = { startLocal: '06:00', endLocal: '15:00', breakMin: 30 };
 const forecast = { plannedMin: 510, overtimeMin: 30, doubleTimeMin: 0 };
-const person = { branchId: 'north', teamId: null, removed: false };
+const person = { away: [], branchId: 'north', teamId: null, removed: false };
 
 test('a lead gives someone the team’s usual shift with two presses', async () => {
   const [from, to] = [addDays(today, -3), addDays(today, 3)];
@@ -25,7 +25,7 @@ test('a lead gives someone the team’s usual shift with two presses', async () 
   const add = jest.fn(() => ({ id: 'new' }));
   const routes = {
     '/companies/acme': () => ({ branches: [], teams: [] }),
-    '/companies/acme/schedule': () => ({ from, to, members }),
+    '/companies/acme/schedule': () => ({ from, to, members, holidays: [] }),
     '/memberships/cy/shifts': add,
   };
   await renderSignedIn(<ScheduleScreen />, routes, 'team_lead');

@@ -53,7 +53,7 @@ it('lets a worker confirm their own hours', async () => {
     '/memberships/ana-north/timesheet': () => sheetOf('ana-north', 'Ana Müller'),
     '/memberships/ana-north/days': () => ({
       ...{ timeZone: 'UTC', days: [], locks: [], changedSinceLock: [] },
-      ...{ adjustments: [ADJUSTMENT], totals: TAKEN_BACK },
+      ...{ leave: [], adjustments: [ADJUSTMENT], totals: TAKEN_BACK },
     }),
     '/memberships/ana-north/timesheet/answer': (request) => answers.push(request) && { ok: true },
   });

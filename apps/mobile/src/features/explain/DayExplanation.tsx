@@ -2,6 +2,7 @@ import { type ComponentType, useState } from 'react';
 import { type DayKey, useRecord } from '@/data/record';
 import { useTranslation } from '@/i18n';
 import { Chips, QueryView, Stack } from '@/ui';
+import { LeaveOnDay } from '../leave/LeaveDays';
 import { LockNotice } from '../record/LockNotice';
 import { type FigureKey, PREMIUM_FIGURES } from './figures';
 import { Breaks } from './parts/Breaks';
@@ -24,6 +25,7 @@ const PARTS: { key: string; Part: ComponentType<PartProps>; answers?: FigureKey[
   { key: 'stints', Part: Stints },
   { key: 'breaks', Part: Breaks, answers: ['breakMin'] },
   { key: 'late', Part: Lateness },
+  { key: 'leave', Part: LeaveOnDay },
   { key: 'warnings', Part: Warnings },
 ];
 

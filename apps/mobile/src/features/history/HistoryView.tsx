@@ -6,6 +6,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
 import { useOutbox } from '@/sync';
 import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
+import { LeaveDays } from '../leave/LeaveDays';
 import { WaitingList } from '../sync/WaitingList';
 import { AdjustmentList } from './AdjustmentList';
 import { DayList } from './DayList';
@@ -52,6 +53,7 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
           const days = daysIn(data.days, range);
           const { locks, changedSinceLock } = data;
           const adjustments = data.adjustments.filter(({ postedOn }) => periodHolding([range], postedOn));
+          const leave = data.leave.filter(({ date }) => periodHolding([range], date));
           return (
             <>
               {history.failureCount > 0 && (
@@ -64,13 +66,14 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
                 <Totals {...{ membershipId, days, adjustments, range }} />
               </Readout>
               <WaitingList items={unsent} />
-              {days.length === 0 && (
+              {days.length + leave.length === 0 && (
                 <Face padding={0}>
                   <EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />
                 </Face>
               )}
               <AdjustmentList adjustments={adjustments} onOpen={open} />
               <DayList {...{ days, timeZone, now, pendingDates, activeDate, locks, changedSinceLock }} onOpen={open} />
+              <LeaveDays leave={leave} onOpen={open} />
               {timeZone !== workspace.timeZone && (
                 <Text variant="small" tone="muted">
                   {t('otherZone', { zone: timeZone.replaceAll('_', ' ') })}

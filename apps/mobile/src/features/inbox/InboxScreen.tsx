@@ -2,6 +2,7 @@ import type { ReviewKind } from '@timekeeping/contract';
 import { useState } from 'react';
 import { type ReviewItem, useInbox, useInboxCounts } from '@/data/review';
 import { openRecord } from '@/features/history/open-record';
+import { LeaveInbox } from '@/features/leave/LeaveInbox';
 import { RecordView } from '@/features/record/RecordView';
 import { useTranslation } from '@/i18n';
 import { Avatar, Banner, Button, IconButton, MasterDetail, QueryView, Row, Screen, Text, useIsSplit } from '@/ui';
@@ -76,10 +77,12 @@ export function InboxScreen() {
 
   return (
     <Screen title={t('title')} scroll={false} width="full">
-      {counts && counts.total > 0 && <KindFilter counts={counts} value={filter?.kind} onChange={setKind} />}
-      {inbox.data && inbox.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
-      <Failures reviewer={reviewer} />
-      <MasterDetail master={list} detail={record} onClose={() => setOpened(undefined)} />
+      <LeaveInbox recordCount={counts?.total}>
+        {counts && counts.total > 0 && <KindFilter counts={counts} value={filter?.kind} onChange={setKind} />}
+        {inbox.data && inbox.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
+        <Failures reviewer={reviewer} />
+        <MasterDetail master={list} detail={record} onClose={() => setOpened(undefined)} />
+      </LeaveInbox>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { DayKey } from '@/data/record';
 import { CorrectionDialog } from '@/features/corrections/CorrectionDialog';
 import { DayReview } from '@/features/inbox/DayReview';
+import { LeaveOnDay } from '@/features/leave/LeaveDays';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, Columns, QueryView, Section, Stack } from '@/ui';
 import { CorrectionHistory } from './CorrectionHistory';
@@ -42,6 +43,7 @@ function Day({ day }: { day: ShownDay }) {
         <Stack gap={16}>
           <DayReadout day={day} />
           {record && <LockNotice record={record} />}
+          {record && <LeaveOnDay day={record} />}
           {record && <DayReview record={record} onCorrect={correct} />}
           <Section
             title={t('punches')}

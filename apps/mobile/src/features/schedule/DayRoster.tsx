@@ -3,13 +3,15 @@ import { datesIn, type LocalDate, weekdayOf } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
 import { Divider, Face, Icon, mix, Row, radius, Stack, Text, Touchable, useTheme } from '@/ui';
+import { HolidayNames } from '../leave/marks';
 import { DaySlots } from './DaySlots';
 import { Hours, PersonAndHours } from './Hours';
 import { byFirstStart, totalOn } from './plan';
 import type { WeekViewProps } from './WeekGrid';
 
 /** The week on a phone: a strip of its days, and one day's people. */
-export function DayRoster({ week: { from, to, members }, today, onPress }: WeekViewProps) {
+export function DayRoster({ week, today, onPress }: WeekViewProps) {
+  const { from, to, members } = week;
   const { t } = useTranslation('schedule');
   const format = useFormat();
   const [weekday, setWeekday] = useState(weekdayOf(today));
@@ -36,6 +38,7 @@ export function DayRoster({ week: { from, to, members }, today, onPress }: WeekV
           <Text variant="label" role="heading" aria-level={2}>
             {format.date(date)}
           </Text>
+          <HolidayNames week={week} date={date} />
           <Hours forecast={total} />
         </Row>
         <Divider />

@@ -2,6 +2,7 @@ import type { LocalDate, LocalTime } from '@timekeeping/rules';
 import type { PlannedMember, PlannedShift } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Icon, Row, radius, Stack, size, Text, Touchable, useTheme } from '@/ui';
+import { AwayBadge, awayOn } from '../leave/marks';
 import { PlannedWarnings } from '../warnings/PlannedWarnings';
 import { DayScale } from './DayScale';
 import { Premium } from './Hours';
@@ -22,6 +23,7 @@ export function DaySlots({ member, date, onPress }: DaySlotsProps) {
   if (day) {
     return (
       <Stack gap={4}>
+        <AwayBadge member={member} date={date} />
         {day.shifts.map((shift) => (
           <ShiftBlock key={shift.id} member={member} date={date} shift={shift} onPress={onPress} />
         ))}
@@ -30,23 +32,27 @@ export function DaySlots({ member, date, onPress }: DaySlotsProps) {
       </Stack>
     );
   }
+  if (awayOn(member, date) === 'whole') return <AwayBadge member={member} date={date} />;
   if (member.removed) return null;
   return (
-    <Touchable
-      aria-label={t('shift.addFor', { name: member.name, date: format.date(date) })}
-      onPress={() => onPress({ member, date })}
-      style={{
-        flexGrow: 1,
-        minHeight: size.target,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.face,
-      }}
-    >
-      <Text aria-hidden variant="heading" style={{ color: colors.edge }}>
-        +
-      </Text>
-    </Touchable>
+    <>
+      <AwayBadge member={member} date={date} />
+      <Touchable
+        aria-label={t('shift.addFor', { name: member.name, date: format.date(date) })}
+        onPress={() => onPress({ member, date })}
+        style={{
+          flexGrow: 1,
+          minHeight: size.target,
+          alignItems: 'center',
+          justifyContent: 'center',
+          borderRadius: radius.face,
+        }}
+      >
+        <Text aria-hidden variant="heading" style={{ color: colors.edge }}>
+          +
+        </Text>
+      </Touchable>
+    </>
   );
 }
 
@@ -55,6 +61,8 @@ function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: P
   const format = useFormat();
   const { colors } = useTheme();
   const overnight = isOvernight(shift);
+  const struck =
+    awayOn(member, date) === 'whole' && ({ textDecorationLine: 'line-through', color: colors.muted } as const);
   /** "9a" for "9:00 AM", which would not fit in a cell. */
   function short(time: LocalTime) {
     if (format.uses24Hours) return time;
@@ -82,10 +90,10 @@ function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: P
       }}
     >
       <Row wrap gap={0}>
-        <Text variant="small" mono strong>
+        <Text variant="small" mono strong style={struck}>
           {from}–
         </Text>
-        <Text variant="small" mono strong>
+        <Text variant="small" mono strong style={struck}>
           {to}
         </Text>
       </Row>

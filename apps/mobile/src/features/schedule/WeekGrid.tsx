@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { Week } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
 import { Face, mix, Row, Stack, Text, useTheme } from '@/ui';
+import { HolidayNames } from '../leave/marks';
 import { DaySlots } from './DaySlots';
 import { Hours, PersonAndHours } from './Hours';
 import { type Slot, totalOf, totalOn } from './plan';
@@ -18,7 +19,8 @@ export interface WeekViewProps {
 /** Below this the grid scrolls sideways. */
 const MIN_WIDTH = 700;
 
-export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekViewProps) {
+export function WeekGrid({ week, today, onPress }: WeekViewProps) {
+  const { from, to, members } = week;
   const { t } = useTranslation(['schedule', 'common']);
   const format = useFormat();
   // Where a scroll bar takes room from the rows, the headings and totals narrow with them.
@@ -36,6 +38,7 @@ export function WeekGrid({ week: { from, to, members }, today, onPress }: WeekVi
         <Text strong tone={tone}>
           {format.date(date, 'short')}
         </Text>
+        <HolidayNames week={week} date={date} />
       </Stack>
     );
   }

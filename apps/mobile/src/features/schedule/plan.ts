@@ -37,7 +37,7 @@ export function totalOf(parts: readonly Forecast[]) {
 }
 
 export const totalOn = (members: readonly PlannedMember[], date: LocalDate) =>
-  totalOf(members.flatMap((member) => dayOf(member, date) ?? []));
+  totalOf(members.flatMap((member) => dayOf(member, date) ?? []).filter(({ plannedMin }) => plannedMin > 0));
 
 /** The times that these people work most often, commonest first. */
 export function usualTimes(members: readonly PlannedMember[]): ShiftTimes[] {

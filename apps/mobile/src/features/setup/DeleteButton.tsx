@@ -3,7 +3,7 @@ import { Banner, Button, confirm, toast } from '@/ui';
 import { useAttempt } from './useAttempt';
 
 interface DeleteButtonProps {
-  kind: 'branch' | 'site' | 'team' | 'department';
+  kind: 'branch' | 'site' | 'team' | 'department' | 'holiday';
   name: string;
   remove: () => Promise<unknown>;
   onDeleted: () => void;

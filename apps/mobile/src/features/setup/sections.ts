@@ -6,6 +6,8 @@ export const SECTIONS = [
   { key: 'teams', icon: 'team', group: 'people' },
   { key: 'branches', icon: 'pin', group: 'work' },
   { key: 'policy', icon: 'clock', group: 'work' },
+  { key: 'leave', icon: 'leave', group: 'work' },
+  { key: 'holidays', icon: 'flag', group: 'work' },
   { key: 'periods', icon: 'calendar', group: 'work' },
   { key: 'company', icon: 'company', group: 'company' },
   { key: 'maps', icon: 'globe', group: 'company' },

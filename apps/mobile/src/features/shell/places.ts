@@ -23,6 +23,7 @@ const PLACES = [
     alsoAt: ['/record', '/timesheet'],
   },
   { key: 'shifts', href: '/shifts', icon: 'calendar', group: 'mine', role: 'employee', tab: 5 },
+  { key: 'leave', href: '/leave', icon: 'leave', group: 'mine', role: 'employee' },
   { key: 'alerts', href: '/alerts', icon: 'alerts', group: 'mine', role: 'employee', tab: 6 },
   { key: 'team', href: '/team', icon: 'team', group: 'team', role: 'team_lead', tab: 3 },
   { key: 'schedule', href: '/schedule', icon: 'schedule', group: 'team', role: 'team_lead' },

@@ -2,8 +2,9 @@ import type { Flag } from '@timekeeping/rules';
 import type { Workspace } from '@/data/me';
 import type { MemberStatus } from '@/data/status';
 import { useFormat, useTranslation } from '@/i18n';
-import { Badge, Banner, Button, Face, FlagBadges, Lamp, MapView, Row, Stack, Text } from '@/ui';
+import { Badge, Banner, Button, Face, FlagBadges, MapView, Row, Stack, Text } from '@/ui';
 import { openRecord } from '../history/open-record';
+import { StatusLamp } from '../leave/marks';
 
 interface LastPunchProps {
   member: MemberStatus;
@@ -22,9 +23,9 @@ function flagsOf({ geofenceResult, mocked }: NonNullable<MemberStatus['lastPunch
 export function LastPunch({ member, now, tiles }: LastPunchProps) {
   const { t } = useTranslation(['team', 'common', 'privacy']);
   const format = useFormat();
-  const { lastPunch: punch, status, timeZone } = member;
+  const { lastPunch: punch, timeZone } = member;
   const state = member.active ? (
-    <Lamp state={status} variant="heading" size={16} />
+    <StatusLamp member={member} variant="heading" size={16} />
   ) : (
     <Badge label={t('member.inactive')} />
   );

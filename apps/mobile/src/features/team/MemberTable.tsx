@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useCompany } from '@/data/company';
 import type { TeamMember } from '@/data/status';
 import { useFormat, useTranslation } from '@/i18n';
-import { Avatar, Badge, Button, type Column, DataTable, EmptyState, Lamp, Row, Stack, Text, useIsWide } from '@/ui';
+import { Avatar, Badge, Button, type Column, DataTable, EmptyState, Row, Stack, Text, useIsWide } from '@/ui';
+import { StatusLamp } from '../leave/marks';
 import { NO_FILTER, useFilter } from './filter';
 
 interface MemberTableProps {
@@ -67,7 +68,7 @@ export function MemberTable({ rows, now, activeId, onOpen }: MemberTableProps) {
       sortBy: ORDERS.status,
       render: (member) => (
         <Stack gap={2}>
-          <Lamp state={member.status} />
+          <StatusLamp member={member} />
           {forgot(member)}
         </Stack>
       ),
@@ -96,7 +97,7 @@ export function MemberTable({ rows, now, activeId, onOpen }: MemberTableProps) {
             {forgot(member)}
           </Stack>
           <Stack gap={4} align="flex-end">
-            <Lamp state={member.status} />
+            <StatusLamp member={member} />
             <Text variant="caption" mono tone="muted">
               {since(member)}
             </Text>

@@ -1,3 +1,5 @@
+import { leavePath } from '@timekeeping/contract';
+import { router } from 'expo-router';
 import type { Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import { Face, ListRow } from '@/ui';
@@ -28,7 +30,8 @@ export function OpenPoints({ points, onLeave }: OpenPointsProps) {
           subtitle={[name, format.date(date)].filter(Boolean).join(' · ')}
           onPress={() => {
             onLeave?.();
-            openRecord(membershipId, date);
+            if (kind === 'pending_leave') router.push(leavePath({ membershipId, date }));
+            else openRecord(membershipId, date);
           }}
         />
       ))}

@@ -8,6 +8,7 @@ import { AdjustmentList } from '../history/AdjustmentList';
 import { DayList } from '../history/DayList';
 import { openRecord } from '../history/open-record';
 import { Totals } from '../history/Totals';
+import { LeaveDays } from '../leave/LeaveDays';
 import { OpenPoints } from './OpenPoints';
 import { Signatures } from './Signatures';
 
@@ -29,7 +30,7 @@ function Sheet({ sheet, period }: { sheet: Timesheet; period: Period }) {
   const open = (date: LocalDate) => openRecord(membershipId, date);
   return (
     <QueryView query={history}>
-      {({ days, adjustments, timeZone, locks, changedSinceLock, totals }) => (
+      {({ days, leave, adjustments, timeZone, locks, changedSinceLock, totals }) => (
         <Stack gap={16}>
           {history.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
           <Readout>
@@ -56,6 +57,7 @@ function Sheet({ sheet, period }: { sheet: Timesheet; period: Period }) {
           )}
           <AdjustmentList adjustments={adjustments} onOpen={open} />
           <DayList {...{ days, timeZone, now, locks, changedSinceLock }} pendingDates={[]} onOpen={open} />
+          <LeaveDays leave={leave} onOpen={open} />
         </Stack>
       )}
     </QueryView>

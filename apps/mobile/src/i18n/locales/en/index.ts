@@ -8,6 +8,7 @@ import explain from './explain.json';
 import payrollExport from './export.json';
 import history from './history.json';
 import inbox from './inbox.json';
+import leave from './leave.json';
 import local from './local.json';
 import nav from './nav.json';
 import notifications from './notifications.json';
@@ -42,6 +43,7 @@ export const en = {
   alerts,
   notifications,
   schedule,
+  leave,
   warnings,
   corrections,
   inbox,

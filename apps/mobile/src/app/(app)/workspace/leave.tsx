@@ -1,0 +1,1 @@
+export { LeaveSetupScreen as default } from '@/features/leave/setup/LeaveSetupScreen';
