@@ -3,6 +3,7 @@ import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
 import { apiKeys } from './api-keys.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
+import { contractHours } from './contract-hours.ts';
 import { corrections } from './corrections.ts';
 import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
@@ -27,6 +28,7 @@ export * from './alerts.ts';
 export * from './api-keys.ts';
 export * from './calculate.ts';
 export * from './companies.ts';
+export * from './contract-hours.ts';
 export * from './corrections.ts';
 export * from './days.ts';
 export * from './erp.ts';
@@ -76,6 +78,7 @@ export const contract = {
   status,
   alerts,
   notifications,
+  contractHours,
   periods,
   exports: exportFiles,
   erp,

@@ -9,6 +9,7 @@ import { departments } from './companies/departments.ts';
 import { companies } from './companies/operations.ts';
 import { sites } from './companies/sites.ts';
 import { teams } from './companies/teams.ts';
+import { contractHours } from './contract-hours/operations.ts';
 import { corrections } from './corrections/operations.ts';
 import { erp } from './erp/operations.ts';
 import { exportFiles } from './exports/operations.ts';
@@ -56,6 +57,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   status,
   alerts,
   notifications,
+  contractHours,
   periods,
   exports: exportFiles,
   erp,

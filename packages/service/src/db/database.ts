@@ -4,6 +4,7 @@ import type { AlertTables } from '../alerts/tables.ts';
 import type { ApiKeyTables } from '../api-keys/tables.ts';
 import type { AuditTables } from '../audit/tables.ts';
 import type { CompanyTables } from '../companies/tables.ts';
+import type { ContractHoursTables } from '../contract-hours/tables.ts';
 import type { CorrectionTables } from '../corrections/tables.ts';
 import type { DayTables } from '../days/tables.ts';
 import type { ErpTables } from '../erp/tables.ts';
@@ -27,6 +28,7 @@ export interface Database
     ApiKeyTables,
     AuditTables,
     CompanyTables,
+    ContractHoursTables,
     CorrectionTables,
     DayTables,
     ErpTables,

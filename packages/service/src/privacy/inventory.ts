@@ -107,6 +107,14 @@ export const INVENTORY: Inventory = {
     { ...STAYS, whose: ['person', 'decidedBy'], erase: { comment: null } },
   ],
 
+  contract_hours: [
+    {
+      ...RETAINED,
+      whose: ['person', 'personId'],
+      download: ['effectiveFrom', 'weeklyMin', 'weekdays', 'openingMin'],
+      json: ['weekdays'],
+    },
+  ],
   day_checks: [{ ...RETAINED, whose: ['person', 'personId'] }],
   statuses: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],
   open_findings: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],

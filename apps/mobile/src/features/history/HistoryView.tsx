@@ -6,6 +6,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
 import { useOutbox } from '@/sync';
 import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
+import { BalanceRow } from '../balance/BalanceRow';
 import { LeaveDays } from '../leave/LeaveDays';
 import { WaitingList } from '../sync/WaitingList';
 import { AdjustmentList } from './AdjustmentList';
@@ -65,6 +66,7 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
               <Readout>
                 <Totals {...{ membershipId, days, adjustments, range }} />
               </Readout>
+              <BalanceRow membershipId={membershipId} />
               <WaitingList items={unsent} />
               {days.length + leave.length === 0 && (
                 <Face padding={0}>

@@ -3,6 +3,7 @@ import { createAccountTables } from './accounts.ts';
 import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
+import { createContractHoursTables } from './contract-hours.ts';
 import { createDayTables } from './days.ts';
 import { createErpTables } from './erp.ts';
 import { createExportTables } from './exports.ts';
@@ -27,6 +28,7 @@ const STEPS = [
   createFileTables,
   createPeriodTables,
   createCalendarTables,
+  createContractHoursTables,
   createLeaveTables,
   createBackupTables,
   createSecurityTables,

@@ -3,6 +3,7 @@ import type { Company } from '@/data/company';
 import { inviteMember, issuePasswordReset, type Member, removeMember } from '@/data/members';
 import { useTranslation } from '@/i18n';
 import { Avatar, Banner, confirm, Dialog, Face, ListRow, Row, Stack, Text, toast } from '@/ui';
+import { ContractsDialog } from '../../balance/ContractsDialog';
 import { nameOf } from '../parts';
 import { useAttempt } from '../useAttempt';
 import { ChangeMemberDialog } from './ChangeMemberDialog';
@@ -18,8 +19,8 @@ interface MemberDialogProps {
 
 /** A member's place, and everything that an admin can do about it. */
 export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
-  const { t } = useTranslation(['setup', 'common']);
-  const [step, setStep] = useState<'edit' | 'move' | 'addBranch' | IssuedLink>();
+  const { t } = useTranslation(['setup', 'warnings', 'common']);
+  const [step, setStep] = useState<'edit' | 'move' | 'addBranch' | 'contract' | IssuedLink>();
   const { run, failure } = useAttempt();
   const { membershipId, name, email, role, branchId, teamId, status } = member;
   const branch = nameOf(company.branches, branchId);
@@ -44,6 +45,7 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
   }
 
   if (typeof step === 'object') return <LinkDialog link={step} onClose={onClose} />;
+  if (step === 'contract') return <ContractsDialog member={member} onClose={onClose} />;
   if (step === 'addBranch') return <InviteDialog company={company} member={member} onClose={onClose} />;
   if (step) return <ChangeMemberDialog company={company} member={member} moving={step === 'move'} onClose={onClose} />;
 
@@ -72,6 +74,7 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
           />
         )}
         {current && <ListRow icon="edit" title={t('member.edit')} onPress={() => setStep('edit')} />}
+        <ListRow icon="clock" title={t('warnings:contract.title')} onPress={() => setStep('contract')} />
         {current && hasOtherBranch && (
           <ListRow icon="arrowRight" title={t('member.move')} onPress={() => setStep('move')} />
         )}
