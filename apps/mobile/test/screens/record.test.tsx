@@ -44,3 +44,20 @@ it('shows a held punch, and sends a request to void it', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
   await waitFor(() => expect(requests).toMatchObject([{ voidPunchIds: [STRAY.id], reason: 'Swiped in my pocket' }]));
 });
+
+it('withdraws a request that is still waiting', async () => {
+  const request = {
+    id: 'r1',
+    status: 'pending',
+    voids: [],
+    adds: [],
+    reason: 'Wrong day',
+    requestedAt: STRAY.deviceTime,
+  };
+  await renderSignedIn(<RecordView membershipId="ana-north" date="2026-03-03" />, {
+    '/memberships/ana-north/days/2026-03-03': () => ({ ...DAY, punches: [], corrections: [request] }),
+    '/corrections/r1/withdrawal': () => Object.assign(request, { status: 'withdrawn' }),
+  });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Withdraw request' }));
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+});
