@@ -137,6 +137,19 @@ test('removing a member ends their leave after today, and their requests', async
   await expect(give('05-04')).rejects.toMatchObject({ code: 'MEMBER_REMOVED' });
 });
 
+test('a person’s own lists of shifts leave out what their leave covers', async () => {
+  const { company, companyId, ana, give } = await crew();
+  for (const day of ['02', '03', '04']) await company.schedule(ana, `2026-03-${day}`, '09:00', '17:00');
+  await give('03-02');
+  await give('03-03', '03-03', { part: 'first_half' });
+  const left = [
+    { date: '2026-03-03', startLocal: '13:00', start: '2026-03-03T12:00:00.000Z' },
+    { date: '2026-03-04', startLocal: '09:00' },
+  ];
+  expect((await ana.api.schedules.coming({ companyId })).shifts).toMatchObject(left);
+  expect((await ana.api.punches.clock(ana.key)).shifts).toMatchObject([{ start: left[0].start }, {}]);
+});
+
 test('the company’s own types have their own codes, and a retired one is no longer offered', async () => {
   const { companyId, owner, ask } = await crew();
   const type = { companyId, name: 'Study', payCode: 'STUDY', paid: true, usesAllowance: false };
@@ -152,7 +165,10 @@ test('the kind is told to the person and their own managers, and to nobody else'
   const { company, companyId, owner, lead, ana, give } = await crew();
   const branchId = await company.addBranch();
   const place = { branchId, teamId: await company.addTeam({ branchId }) };
-  const [north, northLead] = [await company.place(ana, place), await company.hire({ ...place, name: 'Nora', role: 'team_lead' })];
+  const [north, northLead] = [
+    await company.place(ana, place),
+    await company.hire({ ...place, name: 'Nora', role: 'team_lead' }),
+  ];
   await company.schedule(north, '2026-02-27', '08:00', '16:00');
   await give('02-27', '02-27', { typeId: 'sick', note: 'Migraine' });
 

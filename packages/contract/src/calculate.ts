@@ -1,9 +1,9 @@
-import { DEFAULT_POLICY, derive, GEOFENCE_RESULTS, PUNCH_SOURCES, type Punch } from '@timekeeping/rules';
+import { DEFAULT_POLICY, derive, GEOFENCE_RESULTS, LEAVE_PARTS, PUNCH_SOURCES, type Punch } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { DayFigures } from './days.ts';
 import { PolicyFields } from './policies.ts';
 import { ShiftFields } from './shifts.ts';
-import { InstantIn, Latitude, Longitude, PunchType, TimeZone } from './values.ts';
+import { InstantIn, Latitude, LocalDate, Longitude, PunchType, TimeZone } from './values.ts';
 
 const Switch = v.nullish(v.boolean(), false);
 
@@ -28,6 +28,7 @@ export const CalculationJob = v.strictObject(
     now: InstantIn,
     policy: v.nullish(v.strictObject(PolicyFields.entries, unknownField('a policy')), {}),
     shifts: v.nullish(v.array(ShiftFields), []),
+    leave: v.nullish(v.array(v.object({ date: LocalDate, part: v.nullish(v.picklist(LEAVE_PARTS), 'whole') })), []),
     punches: v.array(JobPunch),
   },
   unknownField('a job'),
@@ -48,11 +49,12 @@ function punchOf({ lat, lng, ...fields }: CalculationJob['punches'][number], ind
   return { id: `${index}`, branchId: BRANCH_ID, hasFix, afterRemoval: false, ...fields };
 }
 
-export function calculate({ timeZone, now, policy, shifts, punches }: CalculationJob) {
+export function calculate({ timeZone, now, policy, shifts, leave, punches }: CalculationJob) {
   const policies = [{ effectiveFrom: '1970-01-01', policy: { ...DEFAULT_POLICY, ...policy } }];
   const { days } = derive({
     punches: punches.map(punchOf),
     shifts: shifts.map((shift, index) => ({ id: `${index}`, branchId: BRANCH_ID, ...shift })),
+    leave: leave.map((day) => ({ branchId: BRANCH_ID, ...day })),
     rulebook: new Map([[BRANCH_ID, { timeZone, policies }]]),
     now,
   });

@@ -1,3 +1,4 @@
+export { addLeave, leaveCodesOf } from '../leave/for-files.ts';
 export { EXPORTS_AT_ONCE } from './jobs.ts';
 export { addToPerson, type PersonTotal } from './person-totals.ts';
 export { hasRecords, linesOf } from './sheets.ts';

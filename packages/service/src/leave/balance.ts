@@ -1,4 +1,4 @@
-import { addDays, type LeaveDay, leaveDays, leaveOverlaps } from '@timekeeping/rules';
+import { addDays, type LeaveDay, leaveDays, leaveOverlaps, type Period } from '@timekeeping/rules';
 import { companyRules } from '../companies/rules.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
@@ -13,16 +13,19 @@ export const yearOf = (date: string) => Number(date.slice(0, 4));
 export const wholeYear = (year: number) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 export const daysIn = (days: readonly { halves: number }[]) => days.reduce((sum, { halves }) => sum + halves, 0) / 2;
 
-/** What each date would be worth if the leave were approved now. */
-export async function priceLeave(db: Db, { companyId, personId, branchId }: Asker, { from, to, part }: Asked) {
-  const shifts = await db
+export const shiftsEverywhere = (db: Db, personId: string, { from, to }: Period) =>
+  db
     .selectFrom('shifts')
     .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
     .select(['shifts.id', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
     .where('shifts.personId', '=', personId)
-    .where('date', '>=', addDays(from, -6))
-    .where('date', '<=', addDays(to, 6))
+    .where('date', '>=', from)
+    .where('date', '<=', to)
     .execute();
+
+/** What each date would be worth if the leave were approved now. */
+export async function priceLeave(db: Db, { companyId, personId, branchId }: Asker, { from, to, part }: Asked) {
+  const shifts = await shiftsEverywhere(db, personId, { from: addDays(from, -6), to: addDays(to, 6) });
   const { standardDayMin } = await leaveSettingsOf(db, companyId);
   return leaveDays({ from, to, part, branchId }, shifts, await companyRules(db, companyId), standardDayMin);
 }

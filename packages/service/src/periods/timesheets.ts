@@ -48,14 +48,14 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
   const branchNames = new Map((await branches.execute()).map(({ id, name }) => [id, name]));
 
   const timesheets = [];
-  for await (const { member, days, adjustments } of readSheets(db, whose, members, period)) {
+  for await (const { member, days, adjustments, leave } of readSheets(db, whose, members, period)) {
     const totals = totalsOf([...days, ...adjustments]);
     const lastSeenAt = lastSeen.get(member.personId) ?? null;
     const endsAt = instantOf(addDays(period.to, 1), '00:00', rules.get(member.branchId).timeZone);
     timesheets.push({
       ...member,
       branchName: branchNames.get(member.branchId) ?? '',
-      hasRecords: days.length + adjustments.length + blockingOf(member).length > 0,
+      hasRecords: days.length + adjustments.length + leave.length + blockingOf(member).length > 0,
       totals,
       adjustments,
       unresolved: blockingOf(member),

@@ -2,6 +2,7 @@ import { problem } from '@timekeeping/contract';
 import { addDays, type Day, derive, type Instant, localDate, policyOn, type Status } from '@timekeeping/rules';
 import { loadTimesheet } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
+import { withoutLeave } from '../leave/shifts-left.ts';
 import { signedIn } from '../procedure.ts';
 import { shiftsOf } from '../shifts/list.ts';
 import { recentWork } from './recent-work.ts';
@@ -47,7 +48,11 @@ export const clock = signedIn.punches.clock.handler(async ({ input, context: { s
     },
     lastPunchAt: counted.reduce<Instant | null>((last, { at }) => Math.max(last ?? at, at), null),
     recentPunchIds: timesheet.punches.map(({ id }) => id),
-    shifts: await shiftsOf(db, member, { from: addDays(today, -1), to: addDays(today, 7) }),
+    shifts: await withoutLeave(
+      db,
+      member,
+      await shiftsOf(db, member, { from: addDays(today, -1), to: addDays(today, 7) }),
+    ),
     missingPunchHour: policy.missingPunchHour,
     recentWork: recentWork(days, policy),
   };

@@ -1,11 +1,12 @@
 import { addDays, DAY, type Instant, localDate, shiftSpan } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import type { Db } from '../db/database.ts';
+import { withoutLeave } from '../leave/shifts-left.ts';
 import { signedIn } from '../procedure.ts';
 
 const COMING_DAYS = 93;
 
-/** A person's shifts at every branch that end after `since` and start before `until`, earliest first. */
+/** A person's shifts at every branch, less their leave, that end after `since` and start before `until`, earliest first. */
 export async function ownShifts(db: Db, personId: string, since: Instant, until: Instant) {
   const rows = await db
     .selectFrom('shifts')
@@ -17,8 +18,8 @@ export async function ownShifts(db: Db, personId: string, since: Instant, until:
     .where('date', '>=', addDays(localDate(since, 'UTC'), -2))
     .where('date', '<=', addDays(localDate(until, 'UTC'), 1))
     .execute();
-  return rows
-    .map((row) => ({ ...row, ...shiftSpan(row, row.timeZone) }))
+  const planned = rows.map((row) => ({ ...row, ...shiftSpan(row, row.timeZone) }));
+  return (planned[0] ? await withoutLeave(db, planned[0], planned) : [])
     .filter(({ start, end }) => end > since && start < until)
     .sort((a, b) => a.start - b.start);
 }

@@ -1,6 +1,7 @@
 import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
 import { formatMinutes, type Minutes, totalsOf } from '@timekeeping/rules';
 import { type ExportSource, hasRecords, type SignableSheet, signableDetails } from '@timekeeping/service';
+import { addLeaveTable } from './leave.ts';
 import { type Lines, linesIn, oneLine } from './lines.ts';
 import { type Column, Pages, WIDTH } from './pages.ts';
 import { type Words, wordsIn } from './words.ts';
@@ -76,6 +77,7 @@ export async function* pdfTimesheets(source: ExportSource): AsyncGenerator<Uint8
     pages.paragraph(oneLine(facts.filter(Boolean).join(' · ')), 'muted');
     pages.skip(10);
     addHours(pages, words, lines, sheet);
+    addLeaveTable(pages, words, lines, figures);
     addCorrections(pages, words, lines, sheet);
     pages.signatures([words.workerSigns, words.employerSigns]);
     isEmpty = false;

@@ -1,6 +1,13 @@
 import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
 import { type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
-import { addToPerson, type ExportSource, linesOf, type PayeeSheet, type PersonTotal } from '@timekeeping/service';
+import {
+  addToPerson,
+  type ExportSource,
+  leaveCodesOf,
+  linesOf,
+  type PayeeSheet,
+  type PersonTotal,
+} from '@timekeeping/service';
 import { type Cell, date, duration, text, time } from './cells.ts';
 import { type Worksheet, workbook } from './workbook.ts';
 
@@ -47,7 +54,14 @@ function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[]
   ]);
 }
 
-function peopleRows({ branchName }: ExportSource, people: PersonTotal[]): Cell[][] {
+function peopleRows({ branchName }: ExportSource, people: PersonTotal[], codes: string[]): Cell[][] {
+  const leaveOf = (some: PersonTotal[], style?: 'total') =>
+    codes.map((code) =>
+      duration(
+        some.reduce((sum, { leave }) => sum + (leave.get(code) ?? 0), 0),
+        style,
+      ),
+    );
   const total = totalsOf(people.map(({ minutes }) => minutes));
   return [
     ...people.map((person) => [
@@ -55,8 +69,9 @@ function peopleRows({ branchName }: ExportSource, people: PersonTotal[]): Cell[]
       text(person.email),
       text(person.branchIds.map(branchName).join('; ')),
       ...hours(person.minutes),
+      ...leaveOf([person]),
     ]),
-    [text('Total', 'heading'), null, null, null, null, ...hours(total, 'total')],
+    [text('Total', 'heading'), null, null, null, null, ...hours(total, 'total'), ...leaveOf(people, 'total')],
   ];
 }
 
@@ -74,7 +89,10 @@ async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
   }
   yield { name: 'Days', columns: DAY_COLUMNS, rows: untilFull() };
   for (let part = 2; !next.done; part++) yield { name: `Days ${part}`, columns: DAY_COLUMNS, rows: untilFull() };
-  yield { name: 'People', columns: PEOPLE_COLUMNS, rows: [peopleRows(source, [...people.values()])] };
+  const everyone = [...people.values()];
+  const codes = leaveCodesOf(everyone);
+  const leaveColumns = codes.map((code) => ({ heading: `Leave ${code}`, width: 16, style: 'figureHeading' as const }));
+  yield { name: 'People', columns: [...PEOPLE_COLUMNS, ...leaveColumns], rows: [peopleRows(source, everyone, codes)] };
 }
 
 export const xlsxTimesheet = (source: ExportSource) => workbook(worksheets(source));

@@ -9,11 +9,23 @@ export const decimalHours = (minutes: number): string => formatHundredths(hundre
 
 export const paidKindsOf = ({ minutes }: PersonTotal): PaidKind[] => PAID_KINDS.filter((kind) => minutes[kind] !== 0);
 
+/** Each pay code under which a person has hours, with its minutes: their work, then their leave. */
+export const codedMinutes = (person: PersonTotal, codeOf: (kind: PaidKind) => string): [string, number][] => [
+  ...paidKindsOf(person).map((kind): [string, number] => [codeOf(kind), person.minutes[kind]]),
+  ...person.leave,
+];
+
+/** Blank for someone who has only leave, whose usual hours a zero could wipe. */
+export const workedHours = (person: PersonTotal, kind: PaidKind): string =>
+  paidKindsOf(person).length > 0 ? decimalHours(person.minutes[kind]) : '';
+
+export const leaveHours = ({ leave }: PersonTotal, code: string): string => decimalHours(leave.get(code) ?? 0);
+
 /** Someone with nothing to be paid is left out: a line of zeros could wipe a salaried person's usual hours. */
 export async function peopleToPay({ sheets, notices }: ExportSource): Promise<PersonTotal[]> {
   const totals = new Map<string, PersonTotal>();
   for await (const sheet of sheets) addToPerson(totals, sheet);
-  const people = [...totals.values()].filter((person) => paidKindsOf(person).length > 0);
+  const people = [...totals.values()].filter((person) => paidKindsOf(person).length + person.leave.size > 0);
   notices.add(
     'negative_hours',
     people.filter(({ minutes }) => PAID_KINDS.some((kind) => minutes[kind] < 0)),

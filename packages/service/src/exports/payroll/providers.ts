@@ -1,15 +1,19 @@
 // These files are read by a program, for which a byte-order mark would spoil the first heading.
+
 import { PAID_KINDS, type PaidKind, type PayrollSettings } from '@timekeeping/contract';
+import { leaveCodesOf } from '../../leave/for-files.ts';
 import { csvLines } from '../csv.ts';
 import type { ExportSource } from '../source.ts';
 import {
+  codedMinutes,
   decimalHours,
   formatHundredths,
   hundredthsOf,
-  paidKindsOf,
+  leaveHours,
   peopleToPay,
   requirePayCodes,
   requirePayrollIds,
+  workedHours,
 } from './hours.ts';
 import { splitName } from './names.ts';
 
@@ -26,15 +30,24 @@ export async function* gusto(source: ExportSource): AsyncGenerator<string> {
     'name_not_split',
     people.filter(({ name }) => !splitName(name)),
   );
+  const leaveCodes = leaveCodesOf(people);
   source.notices.stopIfRefused();
   yield csvLines([
-    ['last_name', 'first_name', 'title', 'gusto_employee_id', ...PAID_KINDS.map((kind) => GUSTO_COLUMNS[kind])],
-    ...people.map(({ name, payrollId, minutes }) => [
-      ...(splitName(name) ?? [name, '']),
+    [
+      'last_name',
+      'first_name',
+      'title',
+      'gusto_employee_id',
+      ...PAID_KINDS.map((kind) => GUSTO_COLUMNS[kind]),
+      ...leaveCodes,
+    ],
+    ...people.map((person) => [
+      ...(splitName(person.name) ?? [person.name, '']),
       '',
-      payrollId ?? '',
+      person.payrollId ?? '',
       // Zero, not blank: Gusto keeps what it has for a blank, which would be the overtime of an earlier upload.
-      ...PAID_KINDS.map((kind) => decimalHours(minutes[kind])),
+      ...PAID_KINDS.map((kind) => workedHours(person, kind)),
+      ...leaveCodes.map((code) => leaveHours(person, code)),
     ]),
   ]);
 }
@@ -50,6 +63,8 @@ export async function* adp(source: ExportSource): AsyncGenerator<string> {
   requirePayCodes(source, people, ADP_CODED_KINDS);
   requirePayrollIds(source, people);
   source.notices.stopIfRefused();
+  const leaveCodes = leaveCodesOf(people);
+  const coded = (code: string, minutes = 0) => (minutes ? [code, decimalHours(minutes)] : ['', '']);
   const batchId = source.request.to.replaceAll('-', '');
   yield csvLines([
     [
@@ -58,15 +73,16 @@ export async function* adp(source: ExportSource): AsyncGenerator<string> {
       'File #',
       'Reg Hours',
       'O/T Hours',
-      ...ADP_CODED_KINDS.flatMap(() => ['Hours 3 Code', 'Hours 3 Amount']),
+      ...[...ADP_CODED_KINDS, ...leaveCodes].flatMap(() => ['Hours 3 Code', 'Hours 3 Amount']),
     ],
-    ...people.map(({ payrollId, minutes }) => [
+    ...people.map((person) => [
       adpCompanyCode,
       batchId,
-      payrollId ?? '',
-      decimalHours(minutes.regularMin),
-      decimalHours(minutes.overtimeMin),
-      ...ADP_CODED_KINDS.flatMap((kind) => (minutes[kind] ? [payCodes[kind], decimalHours(minutes[kind])] : ['', ''])),
+      person.payrollId ?? '',
+      workedHours(person, 'regularMin'),
+      workedHours(person, 'overtimeMin'),
+      ...ADP_CODED_KINDS.flatMap((kind) => coded(payCodes[kind], person.minutes[kind])),
+      ...leaveCodes.flatMap((code) => coded(code, person.leave.get(code))),
     ]),
   ]);
 }
@@ -89,13 +105,13 @@ export async function* paychex(source: ExportSource): AsyncGenerator<string> {
   yield csvLines([
     ['Client ID', 'Worker ID', 'Org', 'Job Number', 'Pay Component', 'Rate', 'Rate Number', 'Hours'],
     ...people.flatMap((person) =>
-      paidKindsOf(person).flatMap((kind) =>
-        paychexAmounts(hundredthsOf(person.minutes[kind])).map((amount) => [
+      codedMinutes(person, (kind) => payCodes[kind]).flatMap(([code, minutes]) =>
+        paychexAmounts(hundredthsOf(minutes)).map((amount) => [
           paychexClientId,
           person.payrollId ?? '',
           '',
           '',
-          payCodes[kind],
+          code,
           '',
           '',
           formatHundredths(amount),

@@ -1,10 +1,16 @@
-import { HOUR_KINDS, hasColumn, type PaidKind, type SummaryField } from '@timekeeping/contract';
+import { HOUR_KINDS, hasColumn, type SummaryField } from '@timekeeping/contract';
+import { leaveCodesOf } from '../../leave/for-files.ts';
 import { BYTE_ORDER_MARK, csvLines } from '../csv.ts';
 import type { PersonTotal } from '../person-totals.ts';
 import type { ExportSource } from '../source.ts';
-import { decimalHours, paidKindsOf, peopleToPay, requirePayrollIds } from './hours.ts';
+import { codedMinutes, decimalHours, leaveHours, peopleToPay, requirePayrollIds } from './hours.ts';
 
-function cellOf({ request, branchName }: ExportSource, person: PersonTotal, field: SummaryField, kind: PaidKind) {
+function cellOf(
+  { request, branchName }: ExportSource,
+  person: PersonTotal,
+  field: SummaryField,
+  [code, minutes]: [string, number],
+) {
   switch (field) {
     case 'employeeNumber':
     case 'payrollId':
@@ -17,9 +23,9 @@ function cellOf({ request, branchName }: ExportSource, person: PersonTotal, fiel
     case 'to':
       return request[field];
     case 'payCode':
-      return request.settings.payCodes[kind] || HOUR_KINDS[kind].heading;
+      return code;
     case 'hours':
-      return decimalHours(person.minutes[kind]);
+      return decimalHours(minutes);
     default:
       return decimalHours(person.minutes[field]);
   }
@@ -27,7 +33,7 @@ function cellOf({ request, branchName }: ExportSource, person: PersonTotal, fiel
 
 /** Decimal hours for each person, in the columns that an admin has set. */
 export async function* summary(source: ExportSource): AsyncGenerator<string> {
-  const { columns } = source.request.settings;
+  const { columns, payCodes } = source.request.settings;
   const people = await peopleToPay(source);
   if (hasColumn(columns, 'payrollId')) requirePayrollIds(source, people);
   else if (hasColumn(columns, 'employeeNumber') && !hasColumn(columns, 'name')) {
@@ -39,9 +45,15 @@ export async function* summary(source: ExportSource): AsyncGenerator<string> {
   source.notices.stopIfRefused();
 
   const linesEach = hasColumn(columns, 'payCode') ? undefined : 1;
+  // With one line for each person, leave follows the set columns, in one for each code.
+  const leaveCodes = linesEach ? leaveCodesOf(people) : [];
   const linesOf = (person: PersonTotal) =>
-    paidKindsOf(person)
+    codedMinutes(person, (kind) => payCodes[kind] || HOUR_KINDS[kind].heading)
       .slice(0, linesEach)
-      .map((kind) => columns.map(({ field }) => cellOf(source, person, field, kind)));
-  yield BYTE_ORDER_MARK + csvLines([columns.map(({ heading }) => heading), ...people.flatMap(linesOf)]);
+      .map((coded) => [
+        ...columns.map(({ field }) => cellOf(source, person, field, coded)),
+        ...leaveCodes.map((code) => leaveHours(person, code)),
+      ]);
+  yield BYTE_ORDER_MARK +
+    csvLines([[...columns.map(({ heading }) => heading), ...leaveCodes], ...people.flatMap(linesOf)]);
 }
