@@ -1,5 +1,13 @@
+import { readFile } from 'node:fs/promises';
+import type { Locator, Page } from '@playwright/test';
+import { pagesOf } from '../apps/server/test/support/payroll.ts';
 import { downloadedLines } from './support/download.ts';
 import { DESKTOP, expect, expectAccessible, foundCompany, test } from './support/index.ts';
+
+async function download(page: Page, button: Locator) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  return readFile(await file.path());
+}
 
 test('an admin exports a period and a team, and is told of unresolved days', async ({ server, deviceOf, travelTo }) => {
   const company = await foundCompany(server);
@@ -37,4 +45,52 @@ test('an admin exports a period and a team, and is told of unresolved days', asy
 
   await page.getByRole('button', { name: 'Open the inbox' }).click();
   await expect(page).toHaveURL('/inbox');
+});
+
+test('a payroll file is refused until everyone has an id and the codes are set', async ({
+  server,
+  deviceOf,
+  travelTo,
+}) => {
+  const company = await foundCompany(server);
+  const ana = await company.hire();
+  await ana.work('2026-03-02T09:00:00+01:00', '2026-03-02T18:30:00+01:00');
+  await travelTo('2026-04-02T10:00:00+02:00');
+  const page = await deviceOf(company.owner, DESKTOP);
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  async function generatePaychex() {
+    await page.goto('/export?from=2026-03-01&to=2026-03-31');
+    await button('Format: Standard CSV').click();
+    await page.getByRole('radio', { name: 'Paychex Flex' }).click();
+    await button('Generate').click();
+  }
+
+  await generatePaychex();
+  await expect(page.getByRole('alert').filter({ hasText: 'no payroll id' })).toContainText('Ana Ruiz');
+  await expect(button(/^Pay period: .*Mar/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button('Open Payroll files').first().click();
+  await page.getByLabel('Regular', { exact: true }).fill('Hourly');
+  await page.getByLabel('Overtime', { exact: true }).fill('OT');
+  await page.getByLabel('Paychex client id').fill('0042');
+  await button('Save').click();
+  await expect(page.getByText('Saved')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/workspace/members');
+  await page.getByText('Ana Ruiz').click();
+  await page.getByText('Change details, role or team').click();
+  await page.getByLabel('Payroll id').fill('007');
+  await button('Save').click();
+  await expect(page.getByLabel('Payroll id')).toBeHidden();
+
+  await generatePaychex();
+  const lines = (await download(page, button('Download'))).toString().trimEnd().split('\r\n');
+  expect(lines.slice(1)).toEqual(['0042,007,,,Hourly,,,8.00', '0042,007,,,OT,,,1.50']);
+
+  const phone = await deviceOf(ana);
+  await phone.goto('/history');
+  const pdf = await download(phone, phone.getByRole('button', { name: 'Timesheet as PDF' }));
+  expect(await pagesOf(pdf)).toEqual([expect.stringContaining('Ana Ruiz')]);
 });

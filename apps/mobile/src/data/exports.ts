@@ -34,3 +34,22 @@ export function useSaveExport(id: string, onError: (error: Error) => void) {
     onError,
   });
 }
+
+export function useSaveTimesheet(onError: (error: Error) => void) {
+  return useMutation({
+    mutationFn: async (input: Inputs['exports']['timesheet']) =>
+      saveFile(await api.exports.timesheet(input, { context: { timeoutMs: MINUTE } })),
+    onError,
+  });
+}
+
+export function usePayrollSettings() {
+  const { companyId } = useWorkspace();
+  // Not kept between visits: a form that started from an old copy would save it back.
+  return useQuery(query.exports.settings.queryOptions({ input: { companyId }, gcTime: 0 }));
+}
+
+export async function savePayrollSettings(settings: Inputs['exports']['saveSettings']): Promise<void> {
+  await api.exports.saveSettings(settings);
+  await queryClient.invalidateQueries({ queryKey: query.exports.settings.key() });
+}

@@ -1,5 +1,5 @@
-import { MAX_EXPORT_DAYS, NewExport } from '@timekeeping/contract';
-import { daysBetween, isLocalDate, localDate } from '@timekeeping/rules';
+import { EXPORT_FORMATS, MAX_EXPORT_DAYS, NewExport } from '@timekeeping/contract';
+import { daysBetween, isLocalDate, localDate, type Period } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { useCompany } from '@/data/company';
 import { createExport } from '@/data/exports';
@@ -7,15 +7,20 @@ import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { usePolicy } from '@/data/policy';
 import { useTranslation } from '@/i18n';
-import { Chips, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
-import { PERIODS, periodsOn } from './periods';
+import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
+import { periodsOn } from './periods';
+import { QuickRanges } from './QuickRanges';
+
+/** The others need a server, or its setup. */
+const ON_DEVICE_FORMATS = ['csv', 'summary'] as const;
 
 /** Both ends count. Null while a date is incomplete. */
 const lengthOf = ({ from, to }: { from: string; to: string }) =>
   isLocalDate(from) && isLocalDate(to) ? daysBetween(from, to) + 1 : null;
 
-export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
-  const { t } = useTranslation(['export', 'common']);
+export function ExportForm({ range, onQueued }: { range: Period | undefined; onQueued: (id: string) => void }) {
+  const { t, i18n } = useTranslation(['export', 'common']);
+  const onDevice = useIsOnDevice();
   const { companyId, timeZone, branchId: ownBranchId } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
   const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
@@ -37,23 +42,35 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
       ['to'],
     ),
   );
-  const form = useForm(schema, { ...periods.thisMonth, branchId: null, teamId: null }, async (request) =>
-    onQueued((await createExport({ companyId, ...request })).id),
+  const form = useForm(
+    schema,
+    { ...(range ?? periods.thisMonth), format: 'csv', branchId: null, teamId: null },
+    async (request) => onQueued((await createExport({ companyId, ...request, language: i18n.language })).id),
   );
   const Frame = useIsWide() ? Face : Stack;
-  const { from, to, branchId } = form.values;
+  const { format = 'csv', branchId, teamId } = form.values;
   const count = lengthOf(form.values);
   const branchName = (id: string) => branches.find((branch) => branch.id === id)?.name;
 
   return (
     <Frame gap={16}>
-      <Chips
-        label={t('period.label')}
-        options={PERIODS.map((period) => ({ value: period, label: t(`period.${period}`) }))}
-        value={PERIODS.find((period) => periods[period].from === from && periods[period].to === to)}
-        onChange={(period) => {
-          form.set('from', periods[period].from);
-          form.set('to', periods[period].to);
+      <Select
+        label={t('format.label')}
+        options={(onDevice ? ON_DEVICE_FORMATS : EXPORT_FORMATS).map((value) => ({
+          value,
+          label: t(`format.${value}.name`),
+          detail: t(`format.${value}.about`),
+        }))}
+        hint={t(`format.${format}.about`)}
+        {...form.field('format')}
+      />
+      <QuickRanges
+        periods={periods}
+        withPayPeriods={!onDevice}
+        value={form.values}
+        onChange={({ from, to }) => {
+          form.set('from', from);
+          form.set('to', to);
         }}
       />
       <Columns minWidth={200}>
@@ -65,7 +82,7 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
           error={rangeProblem(form.values) ?? form.field('to').error}
         />
       </Columns>
-      {!useIsOnDevice() && (
+      {!onDevice && (
         <Columns minWidth={200}>
           <Select
             label={t('common:word.branch')}
@@ -87,6 +104,7 @@ export function ExportForm({ onQueued }: { onQueued: (id: string) => void }) {
           />
         </Columns>
       )}
+      {format === 'gusto' && (branchId || teamId) ? <Banner kind="caution" message={t('advice.gustoPart')} /> : null}
       <FormActions form={form} submitLabel={t('generate')} />
     </Frame>
   );

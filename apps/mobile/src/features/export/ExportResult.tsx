@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { Export } from '@/data/exports';
 import { useIsOnDevice } from '@/data/on-device';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Columns, Figure, Readout, Row, Stack, Text } from '@/ui';
+import { Banner, Columns, Figure, ProgressBar, Readout, Row, Stack, Text } from '@/ui';
+import { Notices } from './Notices';
 import { ExportStatus, SaveButton, useCoverage } from './parts';
 
 export function ExportResult({ file, onLeave }: { file: Export; onLeave: () => void }) {
@@ -24,10 +25,10 @@ export function ExportResult({ file, onLeave }: { file: Export; onLeave: () => v
           <Stack grow gap={2}>
             <Text variant="heading">{format.dateRange(file.from, file.to)}</Text>
             <Text variant="small" tone="muted">
-              {coverageOf(file)}
+              {`${t(`format.${file.format}.name`)} · ${coverageOf(file)}`}
             </Text>
           </Stack>
-          <ExportStatus status={status} />
+          <ExportStatus file={file} />
         </Row>
         {status === 'ready' ? (
           <Columns minWidth={110}>
@@ -39,10 +40,12 @@ export function ExportResult({ file, onLeave }: { file: Export; onLeave: () => v
             />
           </Columns>
         ) : (
-          <Text tone="muted">{t(`advice.${status}`)}</Text>
+          <Text tone="muted">{t(`advice.${file.notices.length > 0 ? 'refused' : status}`)}</Text>
         )}
+        {status === 'queued' && <ProgressBar value={file.percentDone / 100} label={t('progress')} />}
         <SaveButton primary file={file} />
       </Readout>
+      <Notices file={file} onLeave={onLeave} />
       {dayCount === 0 && <Banner message={t('advice.empty')} />}
       {unresolvedDayCount ? (
         <Banner

@@ -1,3 +1,5 @@
+import { isLocalDate } from '@timekeeping/rules';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useExports } from '@/data/exports';
 import { useTranslation } from '@/i18n';
@@ -8,6 +10,8 @@ import { RecentExports } from './RecentExports';
 
 export function ExportScreen() {
   const { t } = useTranslation('export');
+  const { from = '', to = '' } = useLocalSearchParams<{ from?: string; to?: string }>();
+  const range = isLocalDate(from) && isLocalDate(to) ? { from, to } : undefined;
   const split = useIsSplit();
   const list = useExports();
   const [queuedId, setQueuedId] = useState<string>();
@@ -17,7 +21,7 @@ export function ExportScreen() {
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} onRefresh={list.refetch}>
       <Columns minWidth={320} gap={16}>
-        <ExportForm onQueued={setQueuedId} />
+        <ExportForm key={`${from} ${to}`} range={range} onQueued={setQueuedId} />
         {split && (result ?? <EmptyState icon="export" title={t('contents.title')} message={t('contents.message')} />)}
       </Columns>
       {/* Under the form it would be out of sight. */}
@@ -27,7 +31,7 @@ export function ExportScreen() {
         </Dialog>
       )}
       <Section title={t('recent.title')} description={t('recent.kept')}>
-        <QueryView query={list}>{({ exports }) => <RecentExports files={exports} />}</QueryView>
+        <QueryView query={list}>{({ exports }) => <RecentExports files={exports} onOpen={setQueuedId} />}</QueryView>
       </Section>
     </Screen>
   );

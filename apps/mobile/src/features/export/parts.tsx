@@ -11,13 +11,15 @@ const LOOKS = {
   failed: { tone: 'error', icon: 'error' },
 } as const;
 
-export function ExportStatus({ status }: Pick<Export, 'status'>) {
+export function ExportStatus({ file: { status, percentDone, notices } }: { file: Export }) {
   const { t } = useTranslation('export');
-  return <Badge {...LOOKS[status]} label={t(`status.${status}`)} />;
+  const word = status === 'failed' && notices.length > 0 ? 'refused' : status;
+  const running = status === 'queued' && percentDone > 0;
+  return <Badge {...LOOKS[status]} label={running ? t('status.running', { percentDone }) : t(`status.${word}`)} />;
 }
 
 export function SaveButton({ file, primary }: { file: Export; primary?: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'export']);
   const format = useFormat();
   const save = useSaveExport(file.id, (error) => toast.error(errorMessage(error)));
   const action = Platform.OS === 'web' ? 'download' : 'share';
@@ -27,7 +29,11 @@ export function SaveButton({ file, primary }: { file: Export; primary?: boolean 
       variant={primary ? 'primary' : 'quiet'}
       icon={action}
       label={t(`action.${action}`)}
-      aria-label={primary ? undefined : `${t(`action.${action}`)} ${format.dateRange(file.from, file.to)}`}
+      aria-label={
+        primary
+          ? undefined
+          : `${t(`action.${action}`)} ${t(`export:format.${file.format}.name`)}, ${format.dateRange(file.from, file.to)}`
+      }
       busy={save.isPending}
       onPress={save.mutate}
     />

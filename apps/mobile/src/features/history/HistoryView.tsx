@@ -7,6 +7,7 @@ import { useNow } from '@/platform/use-now';
 import { useOutbox } from '@/sync';
 import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
 import { BalanceRow } from '../balance/BalanceRow';
+import { TimesheetFileButton } from '../export/TimesheetFileButton';
 import { LeaveDays } from '../leave/LeaveDays';
 import { WaitingList } from '../sync/WaitingList';
 import { AdjustmentList } from './AdjustmentList';
@@ -92,6 +93,7 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
         onPress={() => setChoosingDay(true)}
         style={{ alignSelf: 'flex-start' }}
       />
+      <TimesheetFileButton membershipId={membershipId} period={range} />
       {choosingDay && <OpenDayDialog today={today} onOpen={open} onClose={() => setChoosingDay(false)} />}
     </Stack>
   );

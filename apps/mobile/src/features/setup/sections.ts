@@ -9,6 +9,7 @@ export const SECTIONS = [
   { key: 'leave', icon: 'leave', group: 'work' },
   { key: 'holidays', icon: 'flag', group: 'work' },
   { key: 'periods', icon: 'calendar', group: 'work' },
+  { key: 'payroll-files', icon: 'export', group: 'work' },
   { key: 'company', icon: 'company', group: 'company' },
   { key: 'maps', icon: 'globe', group: 'company' },
   { key: 'erp', icon: 'sync', group: 'company' },

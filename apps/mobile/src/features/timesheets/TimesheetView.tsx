@@ -4,6 +4,7 @@ import { type Timesheet, useTimesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
 import { Banner, QueryView, Readout, Section, Stack } from '@/ui';
+import { TimesheetFileButton } from '../export/TimesheetFileButton';
 import { AdjustmentList } from '../history/AdjustmentList';
 import { DayList } from '../history/DayList';
 import { openRecord } from '../history/open-record';
@@ -58,6 +59,7 @@ function Sheet({ sheet, period }: { sheet: Timesheet; period: Period }) {
           <AdjustmentList adjustments={adjustments} onOpen={open} />
           <DayList {...{ days, timeZone, now, locks, changedSinceLock }} pendingDates={[]} onOpen={open} />
           <LeaveDays leave={leave} onOpen={open} />
+          <TimesheetFileButton membershipId={membershipId} period={period} />
         </Stack>
       )}
     </QueryView>

@@ -2,7 +2,7 @@ import { MemberChange } from '@timekeeping/contract';
 import type { Company } from '@/data/company';
 import { type Member, updateMember } from '@/data/members';
 import { useTranslation } from '@/i18n';
-import { Banner, FormDialog, TextField, toast, useForm } from '@/ui';
+import { Banner, Columns, FormDialog, TextField, toast, useForm } from '@/ui';
 import { nameOf } from '../parts';
 import { onlyTeamAt, PlaceFields } from './PlaceFields';
 
@@ -15,12 +15,12 @@ interface ChangeMemberDialogProps {
 }
 
 export function ChangeMemberDialog({ company, member, moving, onClose }: ChangeMemberDialogProps) {
-  const { t } = useTranslation(['setup', 'common']);
-  const { membershipId, name, role } = member;
+  const { t } = useTranslation(['setup', 'common', 'export']);
+  const { membershipId, name, role, employeeNumber, payrollId } = member;
   const branches = moving ? company.branches.filter(({ id }) => id !== member.branchId) : [];
   const branchId = branches[0]?.id ?? member.branchId;
   const teamId = moving ? onlyTeamAt(company, branchId) : member.teamId;
-  const form = useForm(MemberChange, { name, role, branchId, teamId }, async (change) => {
+  const form = useForm(MemberChange, { name, role, branchId, teamId, employeeNumber, payrollId }, async (change) => {
     await updateMember({ membershipId, ...change });
     toast.success(t(moving ? 'member.moved' : 'saved', { name }));
     onClose();
@@ -46,6 +46,22 @@ export function ChangeMemberDialog({ company, member, moving, onClose }: ChangeM
         branch={form.field('branchId')}
         team={form.field('teamId')}
       />
+      {!moving && (
+        <Columns minWidth={180}>
+          <TextField
+            {...form.field('employeeNumber')}
+            kind="code"
+            label={t('export:field.employeeNumber')}
+            hint={t('export:numbers.numberHint')}
+          />
+          <TextField
+            {...form.field('payrollId')}
+            kind="code"
+            label={t('export:field.payrollId')}
+            hint={t('export:numbers.payrollIdHint')}
+          />
+        </Columns>
+      )}
     </FormDialog>
   );
 }

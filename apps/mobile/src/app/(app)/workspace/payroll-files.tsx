@@ -1,0 +1,1 @@
+export { PayrollFilesScreen as default } from '@/features/export/setup/PayrollFilesScreen';

@@ -1,0 +1,43 @@
+import type { ExportNotice } from '@timekeeping/contract';
+import { router } from 'expo-router';
+import type { Export } from '@/data/exports';
+import { useWorkspace } from '@/data/me';
+import { useTranslation } from '@/i18n';
+import { Banner } from '@/ui';
+
+const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | null> = {
+  no_company_code: 'payroll-files',
+  no_pay_code: 'payroll-files',
+  no_payroll_id: 'members',
+  shared_payroll_id: 'members',
+  unusable_payroll_id: 'members',
+  no_employee_number: 'members',
+  negative_hours: null,
+  name_not_split: null,
+};
+
+/** Why a file was refused, or what to check in it. */
+export function Notices({ file, onLeave }: { file: Export; onLeave: () => void }) {
+  const { t } = useTranslation('export');
+  const isAdmin = useWorkspace().companyRole === 'admin';
+  return file.notices.map(({ reason, count, names }) => {
+    const section = FIXED_IN[reason];
+    const more = count > names.length ? [t('notice.more', { count: count - names.length })] : [];
+    const action = section && {
+      label: t(`open.${section}`),
+      onPress() {
+        onLeave();
+        router.push(`/workspace/${section}`);
+      },
+    };
+    return (
+      <Banner
+        key={reason}
+        kind={file.status === 'failed' ? 'error' : 'caution'}
+        title={t(`notice.${reason}.title`)}
+        message={`${[...names, ...more].join(' · ')}\n${t(`notice.${reason}.advice`)}`}
+        action={(isAdmin && action) || undefined}
+      />
+    );
+  });
+}
