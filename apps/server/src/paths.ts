@@ -19,7 +19,7 @@ export const docsViewerUrl: URL = new URL(
 export const fontFile = (weight: '400Regular' | '600SemiBold'): string =>
   fileURLToPath(
     isSource
-      ? import.meta.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`)
+      ? new URL(`./${weight}/NotoSans_${weight}.ttf`, import.meta.resolve('@expo-google-fonts/noto-sans'))
       : new URL(`./NotoSans_${weight}.ttf`, import.meta.url),
   );
 
