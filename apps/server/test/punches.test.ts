@@ -122,6 +122,12 @@ describe('counting', () => {
     expect((await owner.day('2099-01-01')).flags).toContain('needs_review');
   });
 
+  it('opens the record of a reset clock west of Greenwich', async () => {
+    const { owner } = await foundCompany(server, { timeZone: 'America/Chicago' });
+    const { id } = await owner.upload('in', '1970-01-01T00:00:05Z');
+    expect((await owner.day('1969-12-31')).punches).toMatchObject([{ id }]);
+  });
+
   it('tells a late upload from a wrong clock', async () => {
     const { owner } = await foundCompany(server);
     await owner.api.punches.upload({ punches: [entry(owner, 'in', '03:00', MADRID)], sentAt: at('06:00') });

@@ -27,6 +27,8 @@ export const PunchUpload = v.pipe(
     membershipId: Id,
     type: PunchType,
     deviceTime: InstantIn,
+    /** How far the device put `deviceTime` past its own clock, to keep swipes in order after that clock went back. */
+    aheadMs: v.nullish(v.pipe(v.number(), v.safeInteger(), v.minValue(0), v.maxValue(1e14))),
     lat: v.nullish(Latitude),
     lng: v.nullish(Longitude),
     accuracyM: v.nullish(AccuracyM),

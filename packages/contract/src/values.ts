@@ -33,8 +33,8 @@ export const Reason = v.pipe(text(500), v.minLength(5, 'Give a reason of at leas
 export const Role = v.picklist(ROLES, `Use one of ${ROLES.join(', ')}`);
 export const PunchType = v.picklist(PUNCH_TYPES, `Use one of ${PUNCH_TYPES.join(', ')}`);
 
-// From 1970, since that is what a phone says when its clock has been reset.
-const isUsableDate = (date: string) => isLocalDate(date) && date >= '1970' && date < '3000';
+// A phone whose clock has been reset says 1970, which west of Greenwich begins on the day before.
+const isUsableDate = (date: string) => isLocalDate(date) && date >= '1969-12-31' && date < '3000';
 
 export const LocalDate = v.pipe(
   v.string('Choose a date'),

@@ -24,6 +24,8 @@ interface Queued extends Row, Place {
 export interface PunchItem extends Queued {
   kind: 'punch';
   type: PunchType;
+  /** How far `at` was put past the device's clock, to stay after an earlier punch. */
+  aheadMs?: number;
   note: string | null;
   restart: boolean;
   fix: Fix | null;

@@ -103,7 +103,17 @@ export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix
       await change((items) => {
         const at = timeOfSwipe(viewClock(snapshot, items, place.companyId), type, restart, swipedAt);
         if (at === null) return items;
-        punch = { ...queuedAfter(items, newId(), place), kind: 'punch', at, type, note, restart, fix: null, fixWait };
+        punch = {
+          ...queuedAfter(items, newId(), place),
+          kind: 'punch',
+          at,
+          aheadMs: at - swipedAt,
+          type,
+          note,
+          restart,
+          fix: null,
+          fixWait,
+        };
         return [...items, punch];
       });
       // If the fix cannot be stored, the punch goes without it once its wait is over.

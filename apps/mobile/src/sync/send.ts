@@ -12,11 +12,12 @@ const iso = (instant: Instant) => new Date(instant).toISOString();
 export async function sendPunches(api: Api, batch: readonly PunchItem[], now: Instant) {
   const answer = await api.punches.upload({
     sentAt: iso(now),
-    punches: batch.map(({ id, membershipId, type, at, note, restart, fix }) => ({
+    punches: batch.map(({ id, membershipId, type, at, aheadMs, note, restart, fix }) => ({
       id,
       membershipId,
       type,
       deviceTime: iso(at),
+      aheadMs,
       note,
       restart,
       ...fix,

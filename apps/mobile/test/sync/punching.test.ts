@@ -101,6 +101,19 @@ describe.each(PLATFORMS)('punching on a %s', (platform) => {
     ]);
   });
 
+  test('a swipe that had to be dated after one from a fast clock keeps its true time', async () => {
+    const { device, tab, ana } = await atWork(platform);
+    device.clockAheadMs += 5 * HOUR;
+    await tab.punch(ana, 'in');
+    await tab.sync();
+    device.clockAheadMs -= 5 * HOUR;
+    await tab.punch(ana, 'out');
+    await tab.sync();
+    const { deviceTime, clockOffsetMs, serverTime, state } = (await ana.punches())[1];
+    expect(state).toBe('counted');
+    expect(Math.abs(Date.parse(deviceTime) - clockOffsetMs - Date.parse(serverTime))).toBeLessThan(HOUR / 60);
+  });
+
   test('the state never steps back between a swipe and the server’s next answer', async () => {
     const { tab, ana } = await atWork(platform);
     await tab.refreshClock(ana);

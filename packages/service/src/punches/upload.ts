@@ -38,11 +38,12 @@ function membershipFor(viewer: Viewer, { membershipId, deviceTime }: Upload): Ow
 }
 
 /** Stores one person's punches, and tells how each of that person's punches from then on counts. */
-async function recordPunches(tx: Tx, person: OwnMembership, batch: Admitted[], clockOffsetMs: number | null) {
+async function recordPunches(tx: Tx, person: OwnMembership, batch: Admitted[], deviceOffsetMs: number | null) {
   const { personId } = person;
   await tx.lock('person', personId);
   let changedAt = tx.now;
   for (const { upload, member } of batch) {
+    const clockOffsetMs = upload.aheadMs ? upload.aheadMs + (deviceOffsetMs ?? 0) : deviceOffsetMs;
     const punch = { ...upload, source: 'self', madeBy: personId, clockOffsetMs, afterRemoval: !member.active } as const;
     const stored = (await storePunch(tx, member, punch))
       ? upload
