@@ -72,9 +72,9 @@ describe('payroll layouts', () => {
     const file = (format: string) => company.exportFile({ ...MARCH, format });
 
     expect(csvOf(await file('summary'))).toEqual([
-      'Employee number,Name,E-mail,Worked,Regular,Overtime,Double time',
-      `,Ana Ruiz,${ana.email},1.00,1.00,0.00,0.00`,
-      `,Ben Cole,${ben.email},13.17,8.00,4.00,1.17`,
+      'Employee number,Name,E-mail,Worked,Regular,Overtime,Double time,Night,Sunday,Holiday',
+      `,Ana Ruiz,${ana.email},1.00,1.00,0.00,0.00,0.00,0.00,0.00`,
+      `,Ben Cole,${ben.email},13.17,8.00,4.00,1.17,0.00,0.00,0.00`,
     ]);
     await save({ ...CODES, columns: columns('payrollId', 'to', 'payCode', 'hours') });
     expect(csvOf(await file('summary'))).toEqual([
@@ -102,6 +102,17 @@ describe('payroll layouts', () => {
       '00420042,007,,,Hourly,,,1.00',
       '00420042,008,,,Hourly,,,8.00',
     ]);
+  });
+
+  it('pay a premium on top of its hours, once it has a pay code', async () => {
+    const company = await payrollCompany(server);
+    await work(await company.hirePaid('Ana Ruiz', '1'), '19:00', '23:30', '2026-03-08');
+    const lines = async (format: string) => csvOf(await company.exportFile({ ...MARCH, format }));
+    await company.save({ ...CODES, payCodes: { ...CODES.payCodes, nightMin: 'NGT' } });
+    expect((await lines('summary'))[1]).toMatch(/,4.50,4.50,0.00,0.00,1.50,4.50,0.00$/);
+    expect((await lines('paychex')).slice(1)).toEqual(['00420042,1,,,Hourly,,,4.50', '00420042,1,,,NGT,,,1.50']);
+    expect((await lines('adp'))[1]).toBe('X1,20260331,1,4.50,0.00,,,NGT,1.50');
+    expect(await lines('gusto')).toEqual([expect.stringMatching(/_hours,NGT$/), 'Ruiz,Ana,,1,4.50,0.00,0.00,1.50']);
   });
 
   it('keep a name whole, and say so, where splitting it would be a guess', async () => {

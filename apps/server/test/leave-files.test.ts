@@ -33,7 +33,7 @@ test('the standard CSV keeps its columns, and has approved leave among the flags
 });
 
 test.each([
-  ['summary', [/,PTO,SICK$/, /,4.00,4.00,0.00,0.00,12.00,0.00$/, /,0.00,0.00,8.00$/]],
+  ['summary', [/,PTO,SICK$/, /,4.00,4.00(,0.00){5},12.00,0.00$/, /,0.00,0.00,8.00$/]],
   ['gusto', [/,PTO,SICK$/, /^Ruiz,Ana,,1,4.00,0.00,0.00,12.00,0.00$/, /^Cole,Ben,,2,,,,0.00,8.00$/]],
   ['adp', [/(,Hours 3 Code,Hours 3 Amount){3}$/, /,1,4.00,0.00,,,PTO,12.00,,$/, /,2,,,,,,,SICK,8.00$/]],
   ['paychex', [/Hours$/, /,1,.*,4.00$/, /,1,,,PTO,,,12.00$/, /,2,,,SICK,,,8.00$/]],

@@ -1,4 +1,4 @@
-import type { Minutes } from '@timekeeping/rules';
+import { type Minutes, PREMIUMS } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { text } from './values.ts';
 
@@ -22,6 +22,9 @@ export type PaidKind = { [Kind in HourKind]: (typeof HOUR_KINDS)[Kind]['paid'] e
 
 export const ALL_KINDS = Object.keys(HOUR_KINDS) as HourKind[];
 export const PAID_KINDS = ALL_KINDS.filter((kind): kind is PaidKind => HOUR_KINDS[kind].paid);
+/** These hours are among the paid kinds' already, so their pay codes are for the supplement alone. */
+export const PREMIUM_KINDS = Object.values(PREMIUMS);
+export const CODED_KINDS = [...PAID_KINDS, ...PREMIUM_KINDS];
 
 const IDENTITY_FIELDS = ['employeeNumber', 'payrollId', 'name', 'email'] as const;
 /** With `payCode` and `hours`, a person has a line for each paid kind of hours. */
@@ -59,7 +62,7 @@ export const PayrollSettings = v.object({
       'With a line for each pay code, other columns of hours would count twice. Remove them',
     ),
   ),
-  payCodes: v.object(v.entriesFromList(PAID_KINDS, v.optional(Code, ''))),
+  payCodes: v.object(v.entriesFromList(CODED_KINDS, v.optional(Code, ''))),
   adpCompanyCode: v.pipe(text(40), v.toUpperCase(), v.regex(/^(\w{2,3})?$/, 'Use 2 or 3 letters or digits')),
   paychexClientId: Code,
 });
@@ -70,7 +73,7 @@ export const DEFAULT_PAYROLL_SETTINGS: PayrollSettings = v.parse(PayrollSettings
     { field: 'employeeNumber', heading: 'Employee number' },
     { field: 'name', heading: 'Name' },
     { field: 'email', heading: 'E-mail' },
-    ...(['workedMin', ...PAID_KINDS] as const).map((field) => ({ field, heading: HOUR_KINDS[field].heading })),
+    ...(['workedMin', ...CODED_KINDS] as const).map((field) => ({ field, heading: HOUR_KINDS[field].heading })),
   ],
   payCodes: {},
   adpCompanyCode: '',

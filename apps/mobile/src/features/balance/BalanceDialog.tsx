@@ -55,7 +55,7 @@ function Week({ week }: { week: Balance['weeks'][number] }) {
     `− ${t('balance.target', { value: duration(targetMin) })}`,
     openingMin !== 0 &&
       `${openingMin > 0 ? '+' : '−'} ${t('balance.opening', { value: duration(Math.abs(openingMin)) })}`,
-    `= ${signedMinutes(openingMin + workedMin + paidLeaveMin - targetMin)}`,
+    `=\u00a0${signedMinutes(openingMin + workedMin + paidLeaveMin - targetMin)}`,
   ];
   return (
     <Stack gap={2} padding={12}>

@@ -29,7 +29,13 @@ export function ContractForm({ member: { membershipId, name }, latest, onClose }
   const monday = startOfWeek(today, 'monday');
 
   return (
-    <FormDialog form={form} title={t(latest ? 'contract.change' : 'contract.set')} subtitle={name} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t(latest ? 'contract.change' : 'contract.set')}
+      subtitle={name}
+      width={600}
+      onClose={onClose}
+    >
       <DateField {...form.field('effectiveFrom')} label={t('contract.from')} hint={t('contract.fromHint')} />
       {latest && (
         <Switch

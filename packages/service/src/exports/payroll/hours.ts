@@ -1,4 +1,4 @@
-import { HOUR_KINDS, isPlainCode, PAID_KINDS, type PaidKind } from '@timekeeping/contract';
+import { HOUR_KINDS, isPlainCode, PAID_KINDS, type PaidKind, PREMIUM_KINDS } from '@timekeeping/contract';
 import { addToPerson, type PersonTotal } from '../person-totals.ts';
 import type { ExportSource } from '../source.ts';
 
@@ -7,11 +7,20 @@ export const hundredthsOf = (minutes: number): number => Math.round((minutes * 1
 export const formatHundredths = (hundredths: number): string => (hundredths / 100).toFixed(2);
 export const decimalHours = (minutes: number): string => formatHundredths(hundredthsOf(minutes));
 
-export const paidKindsOf = ({ minutes }: PersonTotal): PaidKind[] => PAID_KINDS.filter((kind) => minutes[kind] !== 0);
+const paidKindsOf = ({ minutes }: PersonTotal): PaidKind[] => PAID_KINDS.filter((kind) => minutes[kind] !== 0);
 
-/** Each pay code under which a person has hours, with its minutes: their work, then their leave. */
-export const codedMinutes = (person: PersonTotal, codeOf: (kind: PaidKind) => string): [string, number][] => [
-  ...paidKindsOf(person).map((kind): [string, number] => [codeOf(kind), person.minutes[kind]]),
+/** A premium with no pay code is one that the company does not pay. */
+export const premiumsPaid = ({ request }: ExportSource) =>
+  PREMIUM_KINDS.filter((kind) => request.settings.payCodes[kind]);
+
+/** Each pay code under which a person has hours, with its minutes: their work, its premiums, then their leave. */
+export const codedMinutes = (source: ExportSource, person: PersonTotal): [string, number][] => [
+  ...[...PAID_KINDS, ...premiumsPaid(source)]
+    .filter((kind) => person.minutes[kind] !== 0)
+    .map((kind): [string, number] => [
+      source.request.settings.payCodes[kind] || HOUR_KINDS[kind].heading,
+      person.minutes[kind],
+    ]),
   ...person.leave,
 ];
 
@@ -22,13 +31,14 @@ export const workedHours = (person: PersonTotal, kind: PaidKind): string =>
 export const leaveHours = ({ leave }: PersonTotal, code: string): string => decimalHours(leave.get(code) ?? 0);
 
 /** Someone with nothing to be paid is left out: a line of zeros could wipe a salaried person's usual hours. */
-export async function peopleToPay({ sheets, notices }: ExportSource): Promise<PersonTotal[]> {
+export async function peopleToPay(source: ExportSource): Promise<PersonTotal[]> {
+  const { sheets, notices } = source;
   const totals = new Map<string, PersonTotal>();
   for await (const sheet of sheets) addToPerson(totals, sheet);
-  const people = [...totals.values()].filter((person) => paidKindsOf(person).length + person.leave.size > 0);
+  const people = [...totals.values()].filter((person) => codedMinutes(source, person).length > 0);
   notices.add(
     'negative_hours',
-    people.filter(({ minutes }) => PAID_KINDS.some((kind) => minutes[kind] < 0)),
+    people.filter((person) => codedMinutes(source, person).some(([, minutes]) => minutes < 0)),
   );
   return people;
 }

@@ -11,6 +11,7 @@ import {
   hundredthsOf,
   leaveHours,
   peopleToPay,
+  premiumsPaid,
   requirePayCodes,
   requirePayrollIds,
   workedHours,
@@ -31,6 +32,7 @@ export async function* gusto(source: ExportSource): AsyncGenerator<string> {
     people.filter(({ name }) => !splitName(name)),
   );
   const leaveCodes = leaveCodesOf(people);
+  const premiums = premiumsPaid(source);
   source.notices.stopIfRefused();
   yield csvLines([
     [
@@ -39,6 +41,7 @@ export async function* gusto(source: ExportSource): AsyncGenerator<string> {
       'title',
       'gusto_employee_id',
       ...PAID_KINDS.map((kind) => GUSTO_COLUMNS[kind]),
+      ...premiums.map((kind) => source.request.settings.payCodes[kind]),
       ...leaveCodes,
     ],
     ...people.map((person) => [
@@ -47,6 +50,7 @@ export async function* gusto(source: ExportSource): AsyncGenerator<string> {
       person.payrollId ?? '',
       // Zero, not blank: Gusto keeps what it has for a blank, which would be the overtime of an earlier upload.
       ...PAID_KINDS.map((kind) => workedHours(person, kind)),
+      ...premiums.map((kind) => decimalHours(person.minutes[kind])),
       ...leaveCodes.map((code) => leaveHours(person, code)),
     ]),
   ]);
@@ -64,6 +68,7 @@ export async function* adp(source: ExportSource): AsyncGenerator<string> {
   requirePayrollIds(source, people);
   source.notices.stopIfRefused();
   const leaveCodes = leaveCodesOf(people);
+  const codedKinds = [...ADP_CODED_KINDS, ...premiumsPaid(source)];
   const coded = (code: string, minutes = 0) => (minutes ? [code, decimalHours(minutes)] : ['', '']);
   const batchId = source.request.to.replaceAll('-', '');
   yield csvLines([
@@ -73,7 +78,7 @@ export async function* adp(source: ExportSource): AsyncGenerator<string> {
       'File #',
       'Reg Hours',
       'O/T Hours',
-      ...[...ADP_CODED_KINDS, ...leaveCodes].flatMap(() => ['Hours 3 Code', 'Hours 3 Amount']),
+      ...[...codedKinds, ...leaveCodes].flatMap(() => ['Hours 3 Code', 'Hours 3 Amount']),
     ],
     ...people.map((person) => [
       adpCompanyCode,
@@ -81,7 +86,7 @@ export async function* adp(source: ExportSource): AsyncGenerator<string> {
       person.payrollId ?? '',
       workedHours(person, 'regularMin'),
       workedHours(person, 'overtimeMin'),
-      ...ADP_CODED_KINDS.flatMap((kind) => coded(payCodes[kind], person.minutes[kind])),
+      ...codedKinds.flatMap((kind) => coded(payCodes[kind], person.minutes[kind])),
       ...leaveCodes.flatMap((code) => coded(code, person.leave.get(code))),
     ]),
   ]);
@@ -96,7 +101,7 @@ function paychexAmounts(hundredths: number): number[] {
 }
 
 export async function* paychex(source: ExportSource): AsyncGenerator<string> {
-  const { paychexClientId, payCodes } = source.request.settings;
+  const { paychexClientId } = source.request.settings;
   const people = await peopleToPay(source);
   if (!paychexClientId) source.notices.add('no_company_code', [{ name: 'Paychex' }]);
   requirePayCodes(source, people, PAID_KINDS);
@@ -105,7 +110,7 @@ export async function* paychex(source: ExportSource): AsyncGenerator<string> {
   yield csvLines([
     ['Client ID', 'Worker ID', 'Org', 'Job Number', 'Pay Component', 'Rate', 'Rate Number', 'Hours'],
     ...people.flatMap((person) =>
-      codedMinutes(person, (kind) => payCodes[kind]).flatMap(([code, minutes]) =>
+      codedMinutes(source, person).flatMap(([code, minutes]) =>
         paychexAmounts(hundredthsOf(minutes)).map((amount) => [
           paychexClientId,
           person.payrollId ?? '',

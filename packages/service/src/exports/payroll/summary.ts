@@ -1,4 +1,4 @@
-import { HOUR_KINDS, hasColumn, type SummaryField } from '@timekeeping/contract';
+import { hasColumn, type SummaryField } from '@timekeeping/contract';
 import { leaveCodesOf } from '../../leave/for-files.ts';
 import { BYTE_ORDER_MARK, csvLines } from '../csv.ts';
 import type { PersonTotal } from '../person-totals.ts';
@@ -33,7 +33,7 @@ function cellOf(
 
 /** Decimal hours for each person, in the columns that an admin has set. */
 export async function* summary(source: ExportSource): AsyncGenerator<string> {
-  const { columns, payCodes } = source.request.settings;
+  const { columns } = source.request.settings;
   const people = await peopleToPay(source);
   if (hasColumn(columns, 'payrollId')) requirePayrollIds(source, people);
   else if (hasColumn(columns, 'employeeNumber') && !hasColumn(columns, 'name')) {
@@ -48,7 +48,7 @@ export async function* summary(source: ExportSource): AsyncGenerator<string> {
   // With one line for each person, leave follows the set columns, in one for each code.
   const leaveCodes = linesEach ? leaveCodesOf(people) : [];
   const linesOf = (person: PersonTotal) =>
-    codedMinutes(person, (kind) => payCodes[kind] || HOUR_KINDS[kind].heading)
+    codedMinutes(source, person)
       .slice(0, linesEach)
       .map((coded) => [
         ...columns.map(({ field }) => cellOf(source, person, field, coded)),

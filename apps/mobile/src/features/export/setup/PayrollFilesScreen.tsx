@@ -1,4 +1,4 @@
-import { PAID_KINDS, PayrollSettings } from '@timekeeping/contract';
+import { CODED_KINDS, PayrollSettings } from '@timekeeping/contract';
 import { savePayrollSettings, usePayrollSettings } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useTranslation } from '@/i18n';
@@ -26,7 +26,7 @@ function SettingsForm({ settings }: { settings: PayrollSettings }) {
       <Section title={t('setup.codes')} description={t('setup.codesHint')}>
         <Face gap={16}>
           <Columns minWidth={140}>
-            {PAID_KINDS.map((kind) => (
+            {CODED_KINDS.map((kind) => (
               <TextField key={kind} kind="code" label={t(`field.${kind}`)} {...form.field(`payCodes.${kind}`)} />
             ))}
           </Columns>
