@@ -115,7 +115,7 @@ const WaitingLeave = v.object({
   ...Cost,
   name: v.string(),
   /** Others of the team with approved or requested leave on any of those dates. */
-  alsoAway: v.array(v.object({ name: v.string(), from: v.string(), to: v.string(), pending: v.boolean() })),
+  alsoAway: v.array(v.object({ name: v.string(), from: v.string(), to: v.string(), part: Part, pending: v.boolean() })),
 });
 
 /** The page of the app that shows a member's leave around a date. */

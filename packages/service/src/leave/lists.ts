@@ -38,7 +38,7 @@ async function alsoAway(db: Db, standing: Standing, member: Member, { from, to }
   const rows = await membersInScope(db, standing)
     .innerJoin('leave_requests as r', 'r.personId', 'memberships.personId')
     .clearSelect()
-    .select(['people.name', 'r.from', 'r.to', 'r.status'])
+    .select(['people.name', 'r.from', 'r.to', 'r.part', 'r.status'])
     .where((eb) => eb.and({ 'memberships.branchId': member.branchId, 'memberships.teamId': member.teamId }))
     .where('memberships.status', '=', 'active')
     .where('memberships.personId', '!=', member.personId)

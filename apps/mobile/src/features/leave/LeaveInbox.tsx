@@ -32,7 +32,7 @@ function Request({ request }: { request: WaitingLeave }) {
             {t(alsoAway.length > 0 ? 'inbox.alsoAway' : 'inbox.nobodyAway')}
           </Text>
           {alsoAway.map((other) => (
-            <Text key={other.name + other.from + other.pending} variant="small" tone="muted">
+            <Text key={other.name + other.from + other.part} variant="small" tone="muted">
               {t(other.pending ? 'inbox.asked' : 'inbox.away', { name: other.name, when: words.when(other) })}
             </Text>
           ))}

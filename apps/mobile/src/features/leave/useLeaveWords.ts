@@ -6,7 +6,7 @@ export function useLeaveWords() {
   const format = useFormat();
   return {
     days: (count: number) => t('days', { count, days: format.number(count) }),
-    when({ from, to, part = 'whole' }: { from: string; to: string; part?: LeavePart }) {
+    when({ from, to, part }: { from: string; to: string; part: LeavePart }) {
       if (from !== to) return format.dateRange(from, to);
       return part === 'whole' ? format.date(from) : t(`on.${part}`, { date: format.date(from) });
     },
