@@ -54,7 +54,9 @@ test('a request waits with its cost and who else is away, and approval fixes its
 
   const { requests } = await lead.api.leave.waiting({ companyId });
   expect(requests).toMatchObject([{ id, days: 3, minutes: 420 + 900, balances: [{ year: 2026, leftDays: 19 }] }]);
-  expect(requests[0].alsoAway).toEqual([{ name: 'Ben Ode', from: '2026-03-09', to: '2026-03-12', part: 'whole', pending: false }]);
+  expect(requests[0].alsoAway).toEqual([
+    { name: 'Ben Ode', from: '2026-03-09', to: '2026-03-12', part: 'whole', pending: false },
+  ]);
   expect(await lead.api.review.badge({ companyId })).toEqual({ total: 1 });
   expect(await kindsOf(lead)).toEqual(['leave_requested']);
   expect((await list()).balance).toMatchObject({ leftDays: 22, pendingDays: 3 });

@@ -16,6 +16,7 @@ import { mayCorrect, mayReview } from '../corrections/permission.ts';
 import { checkRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
 import { leaveOfMember } from '../leave/read.ts';
+import { withoutLeave } from '../leave/shifts-left.ts';
 import type { MemberKeys } from '../members/tables.ts';
 import { adjustmentsIn } from '../periods/adjustments.ts';
 import { signedIn } from '../procedure.ts';
@@ -70,7 +71,7 @@ export const history = {
     const { shown, live, changed } = await readDay(db, member, date);
     const day = shown ?? {
       ...emptyDay(member.branchId, date),
-      shifts: await shiftsOf(db, member, { from: date, to: date }),
+      shifts: await withoutLeave(db, member, await shiftsOf(db, member, { from: date, to: date })),
     };
     const punches = await storedPunches(db, live?.punches ?? []);
     return {
