@@ -55,3 +55,7 @@ test('the workbook and the timesheet to sign total leave by code', async () => {
   const pages = JSON.stringify(await pagesOf((await fileOf('pdf')).bytes));
   expect(pages).toMatch(/Paid leave.*Total.{0,9}PTO.{0,9}12:00.*Sick leave/);
 });
+
+test('Gusto’s file asks for a check of its leave columns', async () => {
+  expect((await fileOf('gusto')).notices).toEqual([{ reason: 'leave_columns', count: 2, names: ['PTO', 'SICK'] }]);
+});

@@ -129,6 +129,18 @@ test('a pending request blocks a lock, and a lock holds its dates of leave but n
   expect((await list()).requests).toMatchObject([{ to: '2026-02-16', days: 3 }, { status: 'withdrawn' }]);
 });
 
+test('a change of leave outdates a confirmed timesheet', async () => {
+  const { ana, lead, give } = await crew();
+  const period = { ...ana.key, from: '2026-02-01', to: '2026-02-15' };
+  const { id } = await give('02-02');
+  const sheet = () => ana.api.periods.timesheet(period);
+  await ana.api.periods.answer({ ...period, status: 'confirmed', totals: (await sheet()).totals });
+  expect((await sheet()).answer).toMatchObject({ outdated: false });
+  await lead.api.leave.cancel({ id });
+  await give('02-02', '02-02', { typeId: 'unpaid' });
+  expect((await sheet()).answer).toMatchObject({ outdated: true });
+});
+
 test('removing a member ends their leave after today, and their requests', async () => {
   const { owner, ana, give, ask } = await crew();
   await give('02-26', '03-06');

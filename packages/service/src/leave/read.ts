@@ -31,6 +31,10 @@ export async function countedLeave(db: Db, companyId: string, personIds: string[
 
 export type CountedLeave = Awaited<ReturnType<typeof countedLeave>>[number];
 
+/** Equal for equal leave, so that a signature can tell whether it has changed since. */
+export const leaveAsSigned = (leave: readonly CountedLeave[]): string =>
+  leave.map(({ date, part, typeId, minutes }) => `${date} ${part} ${typeId} ${minutes}`).join(';');
+
 /** Only what was filed at this branch: another branch's managers are not told the kind. */
 export async function leaveOfMember(db: Db, { companyId, personId, membershipId }: MemberKeys, range: DateRange) {
   return (await countedLeave(db, companyId, [personId], range)).filter((day) => day.membershipId === membershipId);

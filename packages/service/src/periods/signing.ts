@@ -8,6 +8,7 @@ import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
 import { checkRange } from '../days/range.ts';
 import { toJson } from '../db/columns.ts';
+import { leaveAsSigned, leaveOfMember } from '../leave/read.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
 
@@ -20,7 +21,8 @@ interface Signature extends Period {
 async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, totals, status, comment }: Signature) {
   const { companyId, personId, membershipId } = member;
   const key = { companyId, from, to, personId, membershipId, side: own ? 'worker' : 'manager' } as const;
-  const word = { status, comment: comment || null, totals: toJson(totals), signedBy: by.personId, signedAt: tx.now };
+  const signed = { totals: toJson(totals), leave: leaveAsSigned(await leaveOfMember(tx.db, member, { from, to })) };
+  const word = { status, comment: comment || null, ...signed, signedBy: by.personId, signedAt: tx.now };
   await tx.db
     .insertInto('timesheet_signatures')
     .values({ ...key, ...word })

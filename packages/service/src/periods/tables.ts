@@ -23,6 +23,8 @@ export interface PeriodTables {
       status: 'confirmed' | 'disputed';
       comment: string | null;
       totals: Json<Minutes>;
+      /** The period's leave when it was signed. */
+      leave: string;
       signedBy: string;
       signedAt: Instant;
     };

@@ -6,6 +6,7 @@ import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { byMembership } from '../db/group.ts';
 import { readSheets } from '../exports/sheets.ts';
+import { type CountedLeave, leaveAsSigned } from '../leave/read.ts';
 import type { Member } from '../members/member.ts';
 import type { TaskContext } from '../tasks.ts';
 import { type Whose, whoseColumns } from './adjustments.ts';
@@ -17,11 +18,14 @@ async function signaturesOn(db: Db, whose: Whose, { from, to }: Period) {
     .selectFrom(signatures.where((eb) => eb.and({ ...whoseColumns(whose), from, to })).as('s'))
     .innerJoin('people', 'people.id', 's.signedBy')
     .select(['s.membershipId', 's.side', 's.status', 's.comment', 's.totals', 's.signedAt as at', 'people.name as by'])
+    .select('s.leave')
     .execute();
   const of = byMembership(rows);
-  return (member: Member, side: 'worker' | 'manager', totals: Minutes) => {
+  return (member: Member, side: 'worker' | 'manager', totals: Minutes, leave: CountedLeave[]) => {
     const signature = of(member).find((row) => row.side === side);
-    return signature ? { ...signature, outdated: !sameMinutes(fromJson(signature.totals), totals) } : null;
+    if (!signature) return null;
+    const same = sameMinutes(fromJson(signature.totals), totals) && signature.leave === leaveAsSigned(leave);
+    return { ...signature, outdated: !same };
   };
 }
 
@@ -62,8 +66,8 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
       lateUploads: lateUploadsOf(member).map(({ date }) => date),
       lastSeenAt,
       deviceSilent: member.status === 'active' && lastSeenAt !== null && lastSeenAt < endsAt && endsAt <= now,
-      answer: signatureOf(member, 'worker', totals),
-      approval: signatureOf(member, 'manager', totals),
+      answer: signatureOf(member, 'worker', totals, leave),
+      approval: signatureOf(member, 'manager', totals, leave),
     });
   }
   return timesheets;

@@ -14,6 +14,7 @@ const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | nul
   no_employee_number: 'members',
   negative_hours: null,
   name_not_split: null,
+  leave_columns: null,
 };
 
 /** Why a file was refused, or what to check in it. */

@@ -32,6 +32,10 @@ export async function* gusto(source: ExportSource): AsyncGenerator<string> {
     people.filter(({ name }) => !splitName(name)),
   );
   const leaveCodes = leaveCodesOf(people);
+  source.notices.add(
+    'leave_columns',
+    leaveCodes.map((name) => ({ name })),
+  );
   const premiums = premiumsPaid(source);
   source.notices.stopIfRefused();
   yield csvLines([

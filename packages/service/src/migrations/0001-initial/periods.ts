@@ -39,6 +39,7 @@ export async function createPeriodTables(schema: Schema) {
     .addColumn('status', 'text', required)
     .addColumn('comment', 'text')
     .addColumn('totals', 'text', required)
+    .addColumn('leave', 'text', required)
     .addColumn('signedBy', 'text', refersTo('people'))
     .addColumn('signedAt', 'bigint', required)
     .addPrimaryKeyConstraint('timesheet_signatures_key', [
