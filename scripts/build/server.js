@@ -7,7 +7,7 @@ import { root } from '../checkout/project.js';
 
 const [outdir = ''] = process.argv.slice(2);
 
-await build({
+const result = await build({
   absWorkingDir: root,
   entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts', 'apps/server/src/backup-process.ts'],
   outdir,
@@ -21,11 +21,22 @@ await build({
   external: Object.keys(manifest.dependencies),
   // Bundled CommonJS libraries still `require` Node's own modules.
   banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
+  metafile: true,
   logLevel: 'warning',
 }).catch(() => {
   // esbuild has printed what is wrong.
   process.exitCode = 1;
 });
+
+// Node finds the named exports of a CommonJS library that is imported late. The bundle gives only its default one.
+const inputs = result?.metafile.inputs ?? {};
+for (const [file, { imports }] of Object.entries(inputs).filter(([file]) => !file.includes('node_modules/'))) {
+  for (const { kind, path, original } of imports) {
+    if (kind !== 'dynamic-import' || inputs[path]?.format !== 'cjs') continue;
+    console.error(`${file}: ${original} is CommonJS. Import it statically, in a file that is loaded late.`);
+    process.exitCode = 1;
+  }
+}
 
 copyFileSync(new URL(import.meta.resolve('rapidoc')), `${process.argv[2]}/docs-viewer.js`);
 

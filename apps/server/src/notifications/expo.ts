@@ -35,10 +35,9 @@ export function expoCourier({ accessToken }: { accessToken?: string }, stopping:
   // The library takes no signal, so each exchange has connections of its own to cut.
   const ask = <Result>(question: (expo: Expo) => Promise<Result>) =>
     bounded(stopping, async (signal) => {
-      // Once bundled, a CommonJS library that is loaded late has only its default export.
-      const [{ Expo }, { default: undici }] = await Promise.all([import('expo-server-sdk'), import('undici')]);
+      const { Expo, Agent } = await import('./expo-libraries.ts');
       signal.throwIfAborted();
-      const httpAgent = new undici.Agent({ maxResponseSize: MAX_ANSWER_BYTES });
+      const httpAgent = new Agent({ maxResponseSize: MAX_ANSWER_BYTES });
       const cut = () => httpAgent.destroy();
       signal.addEventListener('abort', cut);
       return question(new Expo({ accessToken, httpAgent, retryMinTimeout: 100 })).finally(() => {

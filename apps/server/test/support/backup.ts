@@ -24,10 +24,10 @@ if (databaseUrl) {
 }
 
 /** Starts the command line with no settings but `env`. */
-export function start(args: string[], env = {}) {
+export function start(args: string[], env = {}, main = MAIN) {
   const ended = Promise.withResolvers();
   const options = { env: { PATH: process.env.PATH, ...env } };
-  const child = execFile(process.execPath, [MAIN, ...args], options, (error, stdout, stderr) =>
+  const child = execFile(process.execPath, [main, ...args], options, (error, stdout, stderr) =>
     ended.resolve({ failed: Boolean(error), stdout, stderr }),
   );
   onTestFinished(() => void child.kill('SIGKILL'));
