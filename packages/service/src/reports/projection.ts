@@ -49,8 +49,7 @@ export function projectedDays(timesheet: LoadedTimesheet): Day[] {
   for (const { span, due, branchId } of schedule) {
     const start = Math.max(span.start, planned.at(-1)?.deviceTime ?? now);
     if (due < now || start + span.breakMin * MINUTE >= span.end) continue;
-    const [clockIn, ...rest] = punchesFor({ ...span, start }, branchId, rulebook.get(branchId));
-    planned.push({ ...(clockIn as Punch), restart: true }, ...rest);
+    planned.push(...punchesFor({ ...span, start }, branchId, rulebook.get(branchId)));
   }
   return derive({ ...timesheet, punches: [...punches, ...planned] }).days;
 }
