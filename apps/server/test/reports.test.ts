@@ -107,7 +107,11 @@ describe('the summary', () => {
 
   it('downloads as CSV in which a name stays text', async () => {
     const { hire, schedule, owner, companyId, addTeam } = await reporting();
-    const eve = await hire({ name: '=HYPERLINK("x")', email: 'eve@example.test', teamId: await addTeam({ name: '@A' }) });
+    const eve = await hire({
+      name: '=HYPERLINK("x")',
+      email: 'eve@example.test',
+      teamId: await addTeam({ name: '@A' }),
+    });
     await schedule(eve, march(2), '09:00', '17:00');
     await work(eve, 2, '09:30', '17:00');
     const file = async (report) => linesOf(await owner.api.reports.summaryFile({ companyId, ...range(2, 8), report }));

@@ -17,6 +17,7 @@ import { periods } from './periods.ts';
 import { policies } from './policies.ts';
 import { privacy } from './privacy.ts';
 import { punches } from './punches.ts';
+import { reports } from './reports.ts';
 import { review } from './review.ts';
 import { schedules } from './schedules.ts';
 import { security, sso, twoStep } from './security.ts';
@@ -44,6 +45,7 @@ export * from './policies.ts';
 export * from './privacy.ts';
 export * from './problem.ts';
 export * from './punches.ts';
+export * from './reports.ts';
 export * from './review.ts';
 export * from './route.ts';
 export * from './schedules.ts';
@@ -80,6 +82,7 @@ export const contract = {
   notifications,
   contractHours,
   periods,
+  reports,
   exports: exportFiles,
   erp,
   privacy,

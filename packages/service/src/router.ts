@@ -25,6 +25,7 @@ import { policies } from './policies/operations.ts';
 import type { RequestContext } from './ports.ts';
 import { privacy } from './privacy/operations.ts';
 import { punches } from './punches/operations.ts';
+import { reports } from './reports/operations.ts';
 import { review } from './review/operations.ts';
 import { schedules } from './schedules/operations.ts';
 import { shifts } from './shifts/operations.ts';
@@ -59,6 +60,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   notifications,
   contractHours,
   periods,
+  reports,
   exports: exportFiles,
   erp,
   privacy,

@@ -8,6 +8,8 @@ import type { Files } from './ports.ts';
 import { findOldCoordinates } from './privacy/coordinates.ts';
 import { readOwnData } from './privacy/download.ts';
 import { readBatchKeys } from './privacy/rows.ts';
+import { readOutlook } from './reports/outlook.ts';
+import { readSummary } from './reports/summary.ts';
 
 export interface TaskContext {
   /** Read-only, and one snapshot from start to end. */
@@ -22,7 +24,9 @@ export interface TaskContext {
 export const TASKS = {
   findOldCoordinates,
   readBatchKeys,
+  readOutlook,
   readOwnData,
+  readSummary,
   previewPolicy,
   readTimesheetFile,
   readTimesheets,

@@ -1,4 +1,4 @@
-import { type Day, emptyDay, type LocalDate, MINUTE_FIELDS, periodHolding } from '@timekeeping/rules';
+import { type Day, emptyDay, type LocalDate, MINUTE_FIELDS, periodHolding, scheduledMinOf } from '@timekeeping/rules';
 import { fromJson, toJson } from '../db/columns.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
@@ -25,7 +25,7 @@ const selectStored = prepared((db, p: { personId: string; from: LocalDate }) =>
 const upsertDay = prepared((db, row: DayTables['days']) => {
   const figures = {
     ...columnsOf(row, ...MINUTE_FIELDS),
-    ...columnsOf(row, 'firstIn', 'lastOut', 'flags', 'resumeAt', 'record', 'liveRecord'),
+    ...columnsOf(row, 'firstIn', 'lastOut', 'scheduledMin', 'flags', 'resumeAt', 'record', 'liveRecord'),
   };
   return db
     .insertInto('days')
@@ -46,6 +46,7 @@ async function storeDay(tx: Tx, keys: MemberKeys & { date: LocalDate }, day: Day
   await upsertDay(tx.db, {
     ...shown,
     ...keys,
+    scheduledMin: scheduledMinOf(shown),
     flags: shown.flags.join(';'),
     resumeAt: day?.resumeAt ?? null,
     record: toJson(shown),

@@ -9,6 +9,8 @@ export interface DayTables {
       date: LocalDate;
       firstIn: Instant | null;
       lastOut: Instant | null;
+      /** Null on a day with no shift to keep. */
+      scheduledMin: number | null;
       /** Joined by `;`. */
       flags: string;
       resumeAt: Instant | null;

@@ -13,7 +13,7 @@ export const selectPayees = (db: Db) => selectMembers(db).select(['people.employ
 /** A member with the numbers that payroll knows them by. */
 export type Payee = InferResult<ReturnType<typeof selectPayees>>[number];
 
-const narrowedTo = ({ branchId, teamId }: Filter) => ({
+export const narrowedTo = ({ branchId, teamId }: Filter) => ({
   ...(branchId && { 'memberships.branchId': branchId }),
   ...(teamId && { 'memberships.teamId': teamId }),
 });

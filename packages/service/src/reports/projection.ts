@@ -31,7 +31,7 @@ function finish(schedule: Schedule, open: Open, { now, rulebook }: LoadedTimeshe
   if (stateOf(stint) === 'on_break') {
     return [plannedPunch('break_end', now + breakMs, branchId), plannedPunch('out', end, branchId)];
   }
-  const rest = { id: stint.inId, start: now, end, breakMin: breakMs / MINUTE };
+  const rest = { start: now, end, breakMin: breakMs / MINUTE };
   return punchesFor(rest, branchId, rulebook.get(branchId)).slice(1);
 }
 

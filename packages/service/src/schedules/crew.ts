@@ -1,11 +1,12 @@
 import { problem } from '@timekeeping/contract';
-import { covers, type Shift, scopeOf } from '@timekeeping/rules';
+import { covers, type LocalDate, policyOn, type Shift, scopeOf } from '@timekeeping/rules';
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
 import type { DateRange } from '../days/range.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
+import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 
 export interface CrewChoice {
   branchId?: string;
@@ -27,6 +28,14 @@ export async function crewOf(db: Db, standing: Standing, { branchId, teamId, mem
   const chosen = crew.filter(({ membershipId }) => named.has(membershipId));
   if (chosen.length < named.size) throw problem('NOT_FOUND');
   return chosen;
+}
+
+/** One branch's crew follows that branch's week, and a crew from several follows the company's. */
+export async function weekStartOf(db: Db, companyId: string, crew: readonly Member[], date: LocalDate) {
+  const branchIds = new Set(crew.map(({ branchId }) => branchId));
+  const [onlyBranchId = null] = branchIds.size === 1 ? branchIds : [];
+  const policies = layerPolicies(await policyChangesOf(db, companyId), onlyBranchId);
+  return policyOn({ timeZone: 'UTC', policies }, date).weekStart;
 }
 
 /** Few enough that reading them and working on them holds up no punch. */

@@ -21,24 +21,30 @@ function piecesOf(breakMin: number, workMin: number, policy: Policy): number[] {
   return twoMeals ? [breakOwedMin, breakMin - breakOwedMin] : [breakMin].filter((minutes) => minutes > 0);
 }
 
+export const plannedPunch = (type: PunchType, deviceTime: number, branchId: string): Punch => ({
+  id: branchId + type + deviceTime,
+  branchId,
+  type,
+  deviceTime,
+  serverTime: deviceTime,
+  clockOffsetMs: 0,
+  source: 'self',
+  restart: false,
+  voided: false,
+  hasFix: true,
+  mocked: false,
+  geofenceResult: 'none',
+  afterRemoval: false,
+});
+
 /** The punches of someone who works a shift to the minute and spreads its breaks evenly. */
-function punchesFor({ id, start, end, breakMin }: ShiftSpan, branchId: string, branch: BranchRules): Punch[] {
+export function punchesFor(
+  { start, end, breakMin }: Omit<ShiftSpan, 'id'>,
+  branchId: string,
+  branch: BranchRules,
+): Punch[] {
   const workMin = (end - start) / MINUTE - breakMin;
-  const at = (type: PunchType, deviceTime: number): Punch => ({
-    id: id + type + deviceTime,
-    branchId,
-    type,
-    deviceTime,
-    serverTime: deviceTime,
-    clockOffsetMs: 0,
-    source: 'self',
-    restart: false,
-    voided: false,
-    hasFix: true,
-    mocked: false,
-    geofenceResult: 'none',
-    afterRemoval: false,
-  });
+  const at = (type: PunchType, time: number) => plannedPunch(type, time, branchId);
   const punches = [at('in', start)];
   const pieces = piecesOf(breakMin, workMin, policyOn(branch, localDate(start, branch.timeZone)));
   let time = start;

@@ -1,20 +1,10 @@
-import {
-  addDays,
-  type Day,
-  instantOf,
-  policyOn,
-  type Shift,
-  startOfWeek,
-  totalsOf,
-  windowFor,
-} from '@timekeeping/rules';
+import { addDays, type Day, instantOf, type Shift, startOfWeek, totalsOf, windowFor } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
 import { holidaysAt } from '../holidays/read.ts';
 import { awayIn } from '../leave/read.ts';
-import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 import { signedIn } from '../procedure.ts';
-import { crewOf, shiftsOfCrew } from './crew.ts';
+import { crewOf, shiftsOfCrew, weekStartOf } from './crew.ts';
 import { forecastDays } from './forecast.ts';
 
 /** In another zone, a shift dated this much later can still be worked first. */
@@ -48,11 +38,8 @@ export const week = signedIn.schedules.week.handler(async ({ input, context: { d
   const crew = await crewOf(db, standingIn(viewer, companyId, 'team_lead'), input);
   const rules = await companyRules(db, companyId);
 
-  // One branch's crew follows that branch's week, and a crew from several follows the company's.
   const branchIds = new Set(crew.map(({ branchId }) => branchId));
-  const [onlyBranchId = null] = branchIds.size === 1 ? branchIds : [];
-  const policies = layerPolicies(await policyChangesOf(db, companyId), onlyBranchId);
-  const from = startOfWeek(input.date, policyOn({ timeZone: 'UTC', policies }, input.date).weekStart);
+  const from = startOfWeek(input.date, await weekStartOf(db, companyId, crew, input.date));
   const to = addDays(from, 6);
   const inWeek = ({ date }: { date: string }) => date >= from && date <= to;
 

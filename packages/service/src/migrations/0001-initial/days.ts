@@ -16,6 +16,7 @@ export async function createDayTables(schema: Schema) {
     .addColumn('nightMin', 'integer', required)
     .addColumn('sundayMin', 'integer', required)
     .addColumn('holidayMin', 'integer', required)
+    .addColumn('scheduledMin', 'integer')
     .addColumn('flags', 'text', required)
     .addColumn('resumeAt', 'bigint')
     .addColumn('record', 'text', required)
