@@ -94,6 +94,8 @@ function SheetFace({ title, subtitle, onClose, footer, width = 520, scroll = tru
         <Divider />
         {scroll ? (
           <ScrollView
+            // A body that is only text has nothing else by which a keyboard could scroll it.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
             contentContainerStyle={{ padding: 20, gap: 16 }}

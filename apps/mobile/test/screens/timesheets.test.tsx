@@ -70,6 +70,8 @@ it('words weekly and seventh-day overtime across a fixed workday, and lateness t
       policy: { roundToMin: 0, paidBreakUpToMin: 0, workdayStart: '00:00', weekStart: 'sunday' },
       stints: [{ inId: 'in', start, end, breaks: [] }],
       shifts: [],
+      warnings: [],
+      leave: [],
       bases: [{ datedBy: 'shift' }],
       lateness: [{ shiftStart: at('22:00:00'), due: at('22:05:00'), arrival: start }],
       pay: [

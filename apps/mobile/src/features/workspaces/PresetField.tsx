@@ -1,4 +1,4 @@
-import { PRESET_NAMES, PRESETS, type PresetName } from '@timekeeping/rules';
+import { hasLimits, PRESET_NAMES, PRESETS, type PresetName } from '@timekeeping/rules';
 import { useFormat, useTranslation } from '@/i18n';
 import { Select } from '@/ui';
 
@@ -26,6 +26,7 @@ export function PresetField({ value, onChange, error }: PresetFieldProps) {
       ...limits,
       policy.seventhDay && t('preset.rule.seventhDay'),
       policy.paidBreakUpToMin > 0 && t('preset.rule.paidBreak', { minutes: policy.paidBreakUpToMin }),
+      hasLimits(policy) && t('preset.rule.warnings'),
     ]
       .filter(Boolean)
       .join(' ');
