@@ -1,22 +1,38 @@
-import { datesIn, formatMinutes, type Instant, localTime, policyOn } from '@timekeeping/rules';
+import { datesIn, formatMinutes, type Instant, localTime, policyOn, postingDate } from '@timekeeping/rules';
+import { byMembership } from '../db/group.ts';
+import { adjustmentsIn } from '../periods/adjustments.ts';
+import { locksOf } from '../periods/locks.ts';
 import { BYTE_ORDER_MARK, csvLines } from './csv.ts';
 import { linesOf } from './sheets.ts';
 import type { ExportSource } from './source.ts';
 
 const HEADER = ['employee email', 'name', 'date', 'first in', 'last out', 'worked', 'regular', 'overtime', 'flags'];
 
-function hasDoubleTime({ request, rules, members }: ExportSource): boolean {
+/** Ids sort by age. Someone who came after the lock has no hours in it, and must not change its columns. */
+async function membersAtLock({ db, request: { companyId, from, to }, members }: ExportSource) {
+  const locks = (await locksOf(db, companyId)).filter((lock) => lock.from <= to && from <= lock.to);
+  if (postingDate(locks, from) <= to) return members;
+  return members.filter(({ membershipId }) => locks.some(({ id }) => membershipId < id));
+}
+
+async function hasDoubleTime(source: ExportSource): Promise<boolean> {
+  const { db, request, rules } = source;
+  const members = await membersAtLock(source);
   const dates = datesIn(request.from, request.to);
-  return [...new Set(members.map(({ branchId }) => branchId))].some((branchId) =>
+  const inPolicy = [...new Set(members.map(({ branchId }) => branchId))].some((branchId) =>
     dates.some((date) => {
       const policy = policyOn(rules.get(branchId), date);
       return policy.doubleTimeAfterMin !== null || policy.seventhDay;
     }),
   );
+  if (inPolicy) return true;
+  // An adjustment was counted under the policy of its own date.
+  const adjustmentsOf = byMembership(await adjustmentsIn(db, request, request));
+  return members.flatMap(adjustmentsOf).some(({ doubleTimeMin }) => doubleTimeMin !== 0);
 }
 
 export async function* standardCsv(source: ExportSource): AsyncGenerator<string> {
-  const doubleTime = hasDoubleTime(source);
+  const doubleTime = await hasDoubleTime(source);
   yield BYTE_ORDER_MARK + csvLines([doubleTime ? [...HEADER, 'double time'] : HEADER]);
 
   for await (const sheet of source.sheets) {
