@@ -151,6 +151,56 @@ test('removing a member ends their leave after today, and their requests', async
   await expect(give('05-04')).rejects.toMatchObject({ code: 'MEMBER_REMOVED' });
 });
 
+test('someone who moves to another branch keeps their leave and their requests', async () => {
+  const { company, owner, ana, give, ask } = await crew();
+  await give('02-26', '03-03');
+  await give('03-10');
+  const { id } = await ask('04-01');
+  const moved = await owner.api.members.update({ ...ana.key, branchId: await company.addBranch() });
+  const datesOf = async (key) =>
+    (await owner.api.history.days({ ...key, from: '2026-02-01', to: '2026-04-30' })).leave.map(({ date }) => date);
+  expect(await datesOf(ana.key)).toEqual(['2026-02-26', '2026-02-27']);
+  expect(await datesOf(moved)).toEqual(['2026-03-02', '2026-03-03', '2026-03-10']);
+  expect(await ana.api.leave.list({ ...moved, year: 2026 })).toMatchObject({
+    balance: { approvedDays: 5, pendingDays: 1 },
+    requests: [
+      { id, status: 'pending' },
+      { from: '2026-03-10', days: 1 },
+      { from: '2026-02-28', to: '2026-03-03', days: 2, status: 'approved' },
+      { from: '2026-02-26', to: '2026-02-27', days: 2, status: 'approved' },
+    ],
+  });
+  expect(await owner.alerts()).toContainEqual(expect.objectContaining({ kind: 'leave_requested', ...moved }));
+});
+
+test('someone who gives up one of two branches keeps their leave', async () => {
+  const { company, owner, ana, give } = await crew();
+  const north = await company.place(ana, { branchId: await company.addBranch() });
+  await give('03-10');
+  await owner.api.members.remove(ana.key);
+  expect((await ana.api.leave.list({ ...north.key, year: 2026 })).requests).toMatchObject([{ status: 'approved' }]);
+});
+
+test('a part-timer’s week of leave is worth their contract’s week, and leaves the balance level', async () => {
+  const { owner, ana, give, list } = await crew();
+  const terms = { weeklyMin: 1200, weekdays: ['monday', 'tuesday', 'saturday'], openingMin: 0 };
+  await owner.api.contractHours.set({ ...ana.key, effectiveFrom: '2026-02-02', ...terms });
+  await give('02-02', '02-08');
+  expect((await list()).balance.approvedDays).toBe(3);
+  const { balance } = await ana.api.contractHours.balance(ana.key);
+  expect(balance.weeks.at(-1)).toMatchObject({ paidLeaveMin: 1200, targetMin: 1200, balanceMin: 0 });
+});
+
+test('a request is also decided where corrections are, by the same people', async () => {
+  const { company, lead, ana, ask, list } = await crew();
+  const { id } = await ask('03-02');
+  const decide = ({ api }) => api.corrections.decide({ id, status: 'approved' });
+  await expect(decide(ana)).rejects.toMatchObject({ code: 'OWN_REQUEST' });
+  await expect(decide(await company.hire({ name: 'Ben Cole' }))).rejects.toMatchObject({ status: 404 });
+  expect(await decide(lead)).toEqual({ id, status: 'approved' });
+  expect((await list()).balance.approvedDays).toBe(1);
+});
+
 test('a person’s own lists of shifts leave out what their leave covers', async () => {
   const { company, companyId, ana, give } = await crew();
   for (const day of ['02', '03', '04']) await company.schedule(ana, `2026-03-${day}`, '09:00', '17:00');

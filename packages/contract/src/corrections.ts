@@ -89,7 +89,7 @@ export const corrections = {
         obstacle: v.nullable(v.picklist(['IMPOSSIBLE_SEQUENCE', 'OTHER_BRANCH', 'ALREADY_VOIDED'])),
       }),
     ),
-  decide: route('POST', '/corrections/{id}/decision', 'Approve or reject a request')
+  decide: route('POST', '/corrections/{id}/decision', 'Approve or reject a request for a correction, or for leave')
     .input(v.object({ id: Id, ...Decision.entries }))
     .output(Outcome),
   withdraw: route('POST', '/corrections/{id}/withdrawal', 'Take back one’s own request while it is pending')

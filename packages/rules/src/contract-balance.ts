@@ -1,4 +1,4 @@
-import { dateOf, epochDayOf, firstDayOfWeek } from './dates.ts';
+import { dateOf, epochDayOf, firstDayOfWeek, weekdayOf } from './dates.ts';
 import { minutesOfPart } from './leave.ts';
 import { type LeavePart, type LocalDate, WEEKDAYS, type Weekday } from './model.ts';
 
@@ -41,6 +41,12 @@ function sharesOf(weeklyMin: number, weekdays: readonly Weekday[]): number[] {
     const place = working.indexOf(weekday);
     return place < 0 ? 0 : Math.floor(weeklyMin / working.length) + (place < weeklyMin % working.length ? 1 : 0);
   });
+}
+
+/** A date's share of the weekly hours. Null where no contract sets any. `contracts` are oldest first. */
+export function contractMinOn(contracts: readonly ContractTerms[], date: LocalDate): number | null {
+  const terms = contracts.findLast(({ effectiveFrom }) => effectiveFrom <= date);
+  return terms?.weeklyMin ? (sharesOf(terms.weeklyMin, terms.weekdays)[WEEKDAYS.indexOf(weekdayOf(date))] ?? 0) : null;
 }
 
 /** Week by week, oldest first: the balance before, plus work and paid leave, less the target. */

@@ -1,3 +1,4 @@
+import { type ContractTerms, contractMinOn } from './contract-balance.ts';
 import { datesIn, startOfWeek, weekdayOf } from './dates.ts';
 import { isHoliday } from './holidays.ts';
 import { minutesOfPart, plannedPaidMin } from './leave.ts';
@@ -6,7 +7,7 @@ import { policyOn, rulesOf } from './policy.ts';
 import { shiftSpan } from './schedule.ts';
 
 /** Why a date of leave has the minutes that it has. The last two have none. */
-export const LEAVE_BASES = ['scheduled', 'standard_day', 'holiday', 'day_off'] as const;
+export const LEAVE_BASES = ['scheduled', 'contract_day', 'standard_day', 'holiday', 'day_off'] as const;
 export type LeaveBasis = (typeof LEAVE_BASES)[number];
 
 export interface LeaveDay {
@@ -25,14 +26,14 @@ export interface LeaveRange extends Omit<Leave, 'date'> {
 
 /**
  * What each date of a range of leave is worth. A date counts if it is scheduled or, in a week with no shifts, if it
- * is a weekday and no public holiday. `shifts` are the person's at every branch, from six days before the range to
- * six days after it.
+ * is no public holiday and a working day: one of the contract's, or with no contract Monday to Friday. `shifts` are
+ * the person's at every branch, from six days before the range to six days after it.
  */
 export function leaveDays(
   { from, to, part, branchId }: LeaveRange,
   shifts: readonly Shift[],
   rulebook: Rulebook,
-  standardDayMin: number,
+  { standardDayMin, contracts }: { standardDayMin: number; contracts: readonly ContractTerms[] },
 ): LeaveDay[] {
   const branch = rulesOf(rulebook, branchId);
   const { weekStart } = policyOn(branch, from);
@@ -46,14 +47,16 @@ export function leaveDays(
   function basisOf(date: LocalDate): LeaveBasis {
     if (plannedMin.has(date)) return 'scheduled';
     if (isHoliday(branch, date)) return 'holiday';
-    const weekend = weekdayOf(date) === 'saturday' || weekdayOf(date) === 'sunday';
-    return weekend || plannedWeeks.has(startOfWeek(date, weekStart)) ? 'day_off' : 'standard_day';
+    if (plannedWeeks.has(startOfWeek(date, weekStart))) return 'day_off';
+    const contractMin = contractMinOn(contracts, date);
+    if (contractMin !== null) return contractMin > 0 ? 'contract_day' : 'day_off';
+    return weekdayOf(date) === 'saturday' || weekdayOf(date) === 'sunday' ? 'day_off' : 'standard_day';
   }
 
   return datesIn(from, to).map((date) => {
     const basis = basisOf(date);
     if (basis === 'holiday' || basis === 'day_off') return { date, part, basis, minutes: 0, halves: 0 };
-    const minutes = minutesOfPart(part, plannedMin.get(date) ?? standardDayMin);
+    const minutes = minutesOfPart(part, plannedMin.get(date) ?? contractMinOn(contracts, date) ?? standardDayMin);
     return { date, part, basis, minutes, halves: part === 'whole' ? 2 : 1 };
   });
 }

@@ -68,17 +68,28 @@ describe('what leave is worth', () => {
     ['a', { ...branch('Europe/Madrid'), holidays: new Map([['2026-03-04', 'Feast']]) }],
     ['b', branch('Europe/Madrid')],
   ]);
-  const worth = (from: string, to: string, shifts = '', part = 'whole') =>
-    leaveDays(
-      { from: `2026-${from}`, to: `2026-${to}`, part, branchId: 'a' },
-      timesheet({ shifts }).shifts,
-      rulebook,
-      450,
-    ).map(({ basis, minutes, halves }) => `${basis} ${minutes} ${halves}`);
+  const worth = (from: string, to: string, shifts = '', part = 'whole', contracts = []) =>
+    leaveDays({ from: `2026-${from}`, to: `2026-${to}`, part, branchId: 'a' }, timesheet({ shifts }).shifts, rulebook, {
+      standardDayMin: 450,
+      contracts,
+    }).map(({ basis, minutes, halves }) => `${basis} ${minutes} ${halves}`);
 
   test('a week with no shifts counts standard weekdays, but no holiday or weekend', () => {
     const [standard, off] = ['standard_day 450 2', 'day_off 0 0'];
     expect(worth('03-03', '03-09')).toEqual([standard, 'holiday 0 0', standard, standard, off, off, standard]);
+  });
+
+  test('contract hours set the days and their length, from their date until they end', () => {
+    const contracts = [
+      { effectiveFrom: '2026-03-03', weeklyMin: 901, weekdays: ['tuesday', 'wednesday', 'saturday'] },
+      { effectiveFrom: '2026-03-09', weeklyMin: null, weekdays: [] },
+    ];
+    const [standard, off] = ['standard_day 450 2', 'day_off 0 0'];
+    expect(worth('03-02', '03-09', '', 'whole', contracts)).toEqual([
+      ...[standard, 'contract_day 301 2', 'holiday 0 0', off, off, 'contract_day 300 2', off],
+      standard,
+    ]);
+    expect(worth('03-03', '03-03', '03-03 09:00-11:00', 'whole', contracts)).toEqual(['scheduled 120 2']);
   });
 
   test('one shift on a week’s last day makes its other dates days off, and leaves the next week alone', () => {

@@ -1,5 +1,6 @@
 import { reachMember } from '../access/reach.ts';
 import { toJson } from '../db/columns.ts';
+import { decideLeave } from '../leave/decide.ts';
 import { signedIn } from '../procedure.ts';
 import { write } from '../write.ts';
 import { readChange } from './change.ts';
@@ -23,7 +24,10 @@ export const corrections = {
   }),
 
   decide: signedIn.corrections.decide.handler(({ input, context: { service, viewer } }) =>
-    write(service, (tx) => decideCorrection(tx, viewer, input)),
+    write(service, async (tx) => {
+      const correction = tx.db.selectFrom('corrections').select('id').where('id', '=', input.id);
+      return ((await correction.executeTakeFirst()) ? decideCorrection : decideLeave)(tx, viewer, input);
+    }),
   ),
 
   withdraw: signedIn.corrections.withdraw.handler(({ input, context: { service, viewer } }) =>

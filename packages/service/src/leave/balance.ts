@@ -1,5 +1,6 @@
 import { addDays, type LeaveDay, leaveDays, leaveOverlaps, type Period } from '@timekeeping/rules';
 import { companyRules } from '../companies/rules.ts';
+import { contractsOf } from '../contract-hours/balance.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
@@ -27,7 +28,8 @@ export const shiftsEverywhere = (db: Db, personId: string, { from, to }: Period)
 export async function priceLeave(db: Db, { companyId, personId, branchId }: Asker, { from, to, part }: Asked) {
   const shifts = await shiftsEverywhere(db, personId, { from: addDays(from, -6), to: addDays(to, 6) });
   const { standardDayMin } = await leaveSettingsOf(db, companyId);
-  return leaveDays({ from, to, part, branchId }, shifts, await companyRules(db, companyId), standardDayMin);
+  const usual = { standardDayMin, contracts: await contractsOf(db, { companyId, personId }) };
+  return leaveDays({ from, to, part, branchId }, shifts, await companyRules(db, companyId), usual);
 }
 
 export async function overlapsOtherLeave(db: Db, personId: string, asked: Asked): Promise<boolean> {

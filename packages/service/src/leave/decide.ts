@@ -1,17 +1,14 @@
 import { correctionProblem, leaveProblem, problem } from '@timekeeping/contract';
-import { addDays, laterOf } from '@timekeeping/rules';
 import { nearestManagers } from '../access/managers.ts';
 import { type Reach, reachMember } from '../access/reach.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { raiseAlert } from '../alerts/raise.ts';
 import { mayCorrect, mayReview } from '../corrections/permission.ts';
 import type { Db } from '../db/database.ts';
-import type { Member } from '../members/member.ts';
-import { locksOf } from '../periods/locks.ts';
 import { signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
 import { todayOf } from './request.ts';
-import { type Actor, cutLeave, settleLeave } from './settle.ts';
+import { cutLeave, settleLeave, type Verdict } from './settle.ts';
 
 /** Locks the person, and reads the request as it stands then. */
 async function reachRequest(tx: Tx, viewer: Viewer, id: string) {
@@ -26,13 +23,15 @@ async function reachRequest(tx: Tx, viewer: Viewer, id: string) {
 /** May give and cancel this member's leave with nobody's approval. */
 export const mayManage = (db: Db, reach: Reach) => (reach.own ? mayReview(db, reach) : mayCorrect(db, reach));
 
+export async function decideLeave(tx: Tx, viewer: Viewer, verdict: Verdict) {
+  const reach = await reachRequest(tx, viewer, verdict.id);
+  if (!(await mayReview(tx.db, reach))) throw correctionProblem('OWN_REQUEST');
+  return settleLeave(tx, reach.standing, reach.member, verdict);
+}
+
 export const decisions = {
   decide: signedIn.leave.decide.handler(({ input, context: { service, viewer } }) =>
-    write(service, async (tx) => {
-      const reach = await reachRequest(tx, viewer, input.id);
-      if (!(await mayReview(tx.db, reach))) throw correctionProblem('OWN_REQUEST');
-      return settleLeave(tx, reach.standing, reach.member, input);
-    }),
+    write(service, (tx) => decideLeave(tx, viewer, input)),
   ),
 
   withdraw: signedIn.leave.withdraw.handler(({ input: { id }, context: { service, viewer } }) =>
@@ -63,21 +62,3 @@ export const decisions = {
     }),
   ),
 };
-
-/** Leave after someone's last day would be paid, and a request of theirs would hold up a lock. */
-export async function endLeaveOf(tx: Tx, by: Actor, member: Member): Promise<void> {
-  const today = await todayOf(tx.db, member, tx.now);
-  const requests = await tx.db
-    .selectFrom('leave_requests')
-    .selectAll()
-    .where((eb) => eb.and({ personId: member.personId, membershipId: member.membershipId }))
-    .where('to', '>', today)
-    .execute();
-  const lockedThrough = (await locksOf(tx.db, member.companyId)).at(-1)?.to ?? today;
-  const firstGone = addDays(laterOf(lockedThrough, today), 1);
-  for (const request of requests) {
-    const { id, status, from, to } = request;
-    if (status === 'pending') await settleLeave(tx, by, member, { id, status: 'rejected' });
-    if (status === 'approved' && to >= firstGone) await cutLeave(tx, by, request, laterOf(from, firstGone));
-  }
-}

@@ -13,7 +13,7 @@ import { leaveTypesOf } from './setup.ts';
 import type { LeaveRequest } from './tables.ts';
 
 export type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
-type Verdict = { id: string; status: 'approved' | 'rejected' | 'withdrawn'; comment?: string | null };
+export type Verdict = { id: string; status: 'approved' | 'rejected' | 'withdrawn'; comment?: string | null };
 
 async function fixDays(tx: Tx, member: Member, request: LeaveRequest) {
   const { id: requestId, companyId, personId, membershipId, typeId } = request;

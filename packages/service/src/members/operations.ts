@@ -49,7 +49,7 @@ export const members = {
           .set({ membershipId })
           .where('membershipId', '=', member.membershipId)
           .execute();
-        await unseat(tx, standing, member);
+        await unseat(tx, standing, member, membershipId);
       }
       await refuseIfNoAdminLeft(tx, companyId);
       return { membershipId };

@@ -4,7 +4,7 @@ import type { Standing } from '../access/standing.ts';
 import { refuseIfBeyondKey, revokeKeysOfFormerAdmin } from '../api-keys/seats.ts';
 import { audit } from '../audit/audit.ts';
 import { partOfCompany } from '../companies/parts.ts';
-import { endLeaveOf } from '../leave/decide.ts';
+import { takeLeaveAlong } from '../leave/departure.ts';
 import { changeShifts } from '../shifts/change.ts';
 import { shiftsOf } from '../shifts/list.ts';
 import type { Tx } from '../write.ts';
@@ -36,13 +36,13 @@ export async function seatPerson(tx: Tx, by: Actor, placement: Placement): Promi
 }
 
 /** Ends a membership and keeps its history. Coming shifts go, or each of them would become an absence. */
-export async function unseat(tx: Tx, by: Actor, member: Member): Promise<void> {
+export async function unseat(tx: Tx, by: Actor, member: Member, movedTo?: string): Promise<void> {
   const { companyId, membershipId, personId } = member;
   await refuseIfBeyondKey(tx, by, { ...member, status: 'removed' });
   const shifts = await shiftsOf(tx.db, member, { from: addDays(localDate(tx.now, 'UTC'), -1), to: '9999-12-31' });
   const coming = shifts.filter(({ start }) => start > tx.now);
   await changeShifts(tx, by, member, { remove: coming.map(({ id }) => id) });
-  await endLeaveOf(tx, by, member);
+  await takeLeaveAlong(tx, by, member, movedTo);
 
   await tx.db.deleteFrom('invites').where('membershipId', '=', membershipId).execute();
   await tx.db

@@ -54,7 +54,7 @@ export function LeaveOnDay({ day: { leave } }: { day: { leave: readonly LeaveDay
             icon="leave"
             title={`${typeName} · ${t(`part.${part}`)}`}
             subtitle={[
-              t(basis === 'scheduled' ? 'explain.scheduled' : 'explain.standard', {
+              t(`explain.${basis === 'scheduled' || basis === 'contract_day' ? basis : 'standard'}`, {
                 context: part === 'whole' ? undefined : 'half',
               }),
               t(paid ? 'explain.paid' : 'explain.unpaid', { payCode }),
