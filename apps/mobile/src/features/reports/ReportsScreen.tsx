@@ -1,0 +1,102 @@
+import { isLocalDate, localDate, type Period, type Weekday } from '@timekeeping/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWorkspace } from '@/data/me';
+import { usePolicy } from '@/data/policy';
+import { type OutlookRequest, refreshReports, type SummaryRequest, useOutlook, useSummary } from '@/data/reports';
+import { useTranslation } from '@/i18n';
+import { Banner, EmptyState, QueryView, Row, Screen, Tabs } from '@/ui';
+import { PlaceFilters } from '../schedule/CrewFilters';
+import { HoursReport } from './HoursReport';
+import { OvertimeReport } from './OvertimeReport';
+import { PunctualityReport } from './PunctualityReport';
+import { RangeChoice, rangesOn } from './RangeChoice';
+import { ScheduleReport } from './ScheduleReport';
+
+const VIEWS = ['hours', 'overtime', 'schedule', 'punctuality'] as const;
+const OF_SUMMARY = { hours: HoursReport, schedule: ScheduleReport, punctuality: PunctualityReport };
+
+export function ReportsScreen() {
+  const { t } = useTranslation('reports');
+  const { companyId, branchId } = useWorkspace();
+  const policy = usePolicy({ companyId, branchId });
+  return (
+    <Screen title={t('title')} onRefresh={refreshReports}>
+      <QueryView query={policy}>{({ policy: { weekStart } }) => <Reports weekStart={weekStart} />}</QueryView>
+    </Screen>
+  );
+}
+
+/** The choices are in the address, so that a report can be bookmarked and sent on. */
+function Reports({ weekStart }: { weekStart: Weekday }) {
+  const { t } = useTranslation('reports');
+  const { companyId, timeZone } = useWorkspace();
+  const params = useLocalSearchParams<Partial<Period> & { view?: string; branchId?: string; teamId?: string }>();
+  const { from = '', to = '' } = params;
+  const view = VIEWS.find((each) => each === params.view) ?? 'hours';
+  const ranges = rangesOn(localDate(Date.now(), timeZone), weekStart);
+  const period = isLocalDate(from) && isLocalDate(to) ? { from, to } : ranges.eightWeeks;
+  const place = { branchId: params.branchId || undefined, teamId: params.teamId || undefined };
+
+  return (
+    <>
+      <Tabs
+        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+        value={view}
+        onChange={(chosen) => router.setParams({ view: chosen })}
+      />
+      <Row wrap>
+        {view !== 'overtime' && <RangeChoice ranges={ranges} period={period} />}
+        <PlaceFilters inRow filter={place} onChange={({ branchId, teamId }) => router.setParams({ branchId, teamId })} />
+      </Row>
+      {view === 'overtime' ? (
+        <ThisWeek request={{ companyId, ...place }} />
+      ) : (
+        <OverRange view={view} request={{ companyId, ...place, ...period }} />
+      )}
+    </>
+  );
+}
+
+function Stale({ failureCount }: { failureCount: number }) {
+  const { t } = useTranslation('timesheets');
+  return failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />;
+}
+
+function OverRange({ view, request }: { view: keyof typeof OF_SUMMARY; request: SummaryRequest }) {
+  const { t } = useTranslation('reports');
+  const query = useSummary(request);
+  const Report = OF_SUMMARY[view];
+  return (
+    <QueryView query={query}>
+      {(summary) => {
+        const { onTime, late, absent } = summary.totals;
+        if (summary.people.length === 0) {
+          return <EmptyState icon="chart" title={t('empty.title')} message={t('empty.message')} />;
+        }
+        if (view !== 'hours' && onTime + late + absent === 0) {
+          return <EmptyState icon="schedule" title={t('noShifts.title')} message={t('noShifts.message')} />;
+        }
+        return (
+          <>
+            <Stale failureCount={query.failureCount} />
+            <Report summary={summary} request={request} />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+function ThisWeek({ request }: { request: OutlookRequest }) {
+  const query = useOutlook(request);
+  return (
+    <QueryView query={query}>
+      {({ people }) => (
+        <>
+          <Stale failureCount={query.failureCount} />
+          <OvertimeReport people={people} request={request} />
+        </>
+      )}
+    </QueryView>
+  );
+}
