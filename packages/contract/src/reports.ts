@@ -16,12 +16,11 @@ export type ReportFile = (typeof REPORT_FILES)[number];
 const Crew = { ...InCompany, branchId: v.optional(Id), teamId: v.optional(Id) };
 const CrewInRange = { ...Crew, from: LocalDate, to: LocalDate };
 
+/** The days and the adjustments together, as in the payroll files. */
+const Hours = { workedMin: v.number(), regularMin: v.number(), overtimeMin: v.number(), doubleTimeMin: v.number() };
+
 const Tally = v.object({
-  /** These four hold the days and the adjustments together, as the payroll files do. */
-  workedMin: v.number(),
-  regularMin: v.number(),
-  overtimeMin: v.number(),
-  doubleTimeMin: v.number(),
+  ...Hours,
   /** The part of `workedMin` that adjusts locked days. */
   adjustedMin: v.number(),
   /** The paid time of the shifts that were kept or missed. Leave takes a shift away. */
@@ -43,7 +42,7 @@ const Summary = v.object({
   /** Most hours first. People count under the team that they are in now. */
   teams: v.array(v.object({ branchId: v.string(), teamId: v.nullable(v.string()), ...Placed, ...Tally.entries })),
   /** Most hours first, and empty where nobody worked on a job. The line without an id holds the rest of the hours. */
-  jobs: v.array(v.object({ jobId: v.nullable(v.string()), name: v.nullable(v.string()), workedMin: v.number() })),
+  jobs: v.array(v.object({ jobId: v.nullable(v.string()), name: v.nullable(v.string()), ...Hours })),
   /** By name. */
   people: v.array(v.object({ ...Who, ...Tally.entries })),
 });

@@ -64,7 +64,7 @@ export async function readSummary({ db }: TaskContext, request: ReportRequest & 
     totals,
     weeks: weeks.map(({ tally, ...dates }) => ({ ...dates, ...tally })),
     teams: teams.sort(byMostHours),
-    jobs: [] as { jobId: string | null; name: string | null; workedMin: number }[],
+    jobs: [] as (Tally & { jobId: string | null; name: string | null })[],
     people,
   };
 }

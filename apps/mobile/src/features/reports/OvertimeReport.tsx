@@ -48,7 +48,9 @@ export function OvertimeReport({ people, request }: { people: Outlook[]; request
     const minutes = people.reduce((sum, row) => sum + value(row), 0);
     const count = people.filter((row) => value(row) > 0).length;
     const tone = minutes > 0 ? 'overtime' : undefined;
-    return <Figure label={label} value={format.duration(minutes)} tone={tone} detail={t('overtime.people', { count })} />;
+    return (
+      <Figure label={label} value={format.duration(minutes)} tone={tone} detail={t('overtime.people', { count })} />
+    );
   };
 
   return (
@@ -66,7 +68,12 @@ export function OvertimeReport({ people, request }: { people: Outlook[]; request
         }
         footnote={[t('overtime.footnote'), footnote].filter(Boolean).join(' ')}
         file={request}
-        table={{ ...words.people, rows: people, measures, onRowPress: (row) => router.push(`/team/${row.membershipId}`) }}
+        table={{
+          ...words.people,
+          rows: people,
+          measures,
+          onRowPress: (row) => router.push(`/team/${row.membershipId}`),
+        }}
       >
         <RankedBars<Outlook> {...bars} series={series} unit={words.hours} />
       </Report>

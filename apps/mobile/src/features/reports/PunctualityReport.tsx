@@ -73,7 +73,9 @@ export function PunctualityReport({ summary: { totals, weeks, people }, request 
         file={{ ...request, report: 'punctuality-by-person' }}
         table={{ ...words.people, rows: due, measures, onRowPress: open }}
       >
-        {missing.length > 0 && <RankedBars<Person> {...bars} series={[absent, late]} unit={{ per: 1, text: format.number }} />}
+        {missing.length > 0 && (
+          <RankedBars<Person> {...bars} series={[absent, late]} unit={{ per: 1, text: format.number }} />
+        )}
       </Report>
     </>
   );

@@ -46,7 +46,11 @@ function Reports({ weekStart }: { weekStart: Weekday }) {
       />
       <Row wrap>
         {view !== 'overtime' && <RangeChoice ranges={ranges} period={period} />}
-        <PlaceFilters inRow filter={place} onChange={({ branchId, teamId }) => router.setParams({ branchId, teamId })} />
+        <PlaceFilters
+          inRow
+          filter={place}
+          onChange={({ branchId, teamId }) => router.setParams({ branchId, teamId })}
+        />
       </Row>
       {view === 'overtime' ? (
         <ThisWeek request={{ companyId, ...place }} />

@@ -74,7 +74,7 @@ export function PeriodChoice({ payPeriods: { schedule, periods, locks }, period,
   );
 }
 
-function RangeDialog({ period, onClose }: { period: Period; onClose: () => void }) {
+export function RangeDialog({ period, onClose }: { period: Period; onClose: () => void }) {
   const { t } = useTranslation(['timesheets', 'common']);
   const schema = v.pipe(
     v.object({ from: DateSchema, to: DateSchema }),

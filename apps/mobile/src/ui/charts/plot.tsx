@@ -57,9 +57,14 @@ export function PlotKey<Row>({ rows, series, target, row }: Plot<Row> & { row?: 
     .filter(({ value }) => rows.some((each) => value(each) !== 0))
     .map((measure) => {
       const { backgroundColor, borderColor } = fillOf(measure, colors);
-      const swatch = <Rect {...SWATCH} fill={backgroundColor} stroke={borderColor} strokeWidth={2} />;
-      return { label: labelOf(measure), swatch };
+      return {
+        label: labelOf(measure),
+        swatch: <Rect {...SWATCH} fill={backgroundColor} stroke={borderColor} strokeWidth={2} />,
+      };
     });
-  const bracket = target && { label: labelOf(target), swatch: <Bracket {...SWATCH} y={2} height={6} colors={colors} /> };
+  const bracket = target && {
+    label: labelOf(target),
+    swatch: <Bracket {...SWATCH} y={2} height={6} colors={colors} />,
+  };
   return <Legend entries={bracket ? [...entries, bracket] : entries} />;
 }

@@ -15,6 +15,7 @@ import notifications from './notifications.json';
 import privacy from './privacy.json';
 import punch from './punch.json';
 import record from './record.json';
+import reports from './reports.json';
 import schedule from './schedule.json';
 import security from './security.json';
 import server from './server.json';
@@ -37,6 +38,7 @@ export const en = {
   record,
   explain,
   timesheets,
+  reports,
   settings,
   export: payrollExport,
   team,
