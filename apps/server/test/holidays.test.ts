@@ -58,6 +58,17 @@ test('an admin’s edits outlast the yearly extension, and leave skips the holid
   expect(await named(2027)).toEqual({ '09-24': 'La Mercè' });
 });
 
+test('adding or deleting a holiday works out the days of that date again', async () => {
+  const { key, owner, api } = await branch();
+  const date = '2026-03-02';
+  await owner.work(`${date}T09:00:00+01:00`, `${date}T13:00:00+01:00`);
+  await server.travelTo('2026-04-01T12:00:00Z');
+  await api.save({ ...key, date, name: 'Fair' });
+  expect(await owner.day(date)).toMatchObject({ workedMin: 240, holidayMin: 240 });
+  await api.remove({ ...key, date });
+  expect(await owner.day(date)).toMatchObject({ workedMin: 240, holidayMin: 0 });
+});
+
 test('a branch with holidays can be deleted', async () => {
   const { key, owner, api } = await branch();
   const { companyId } = key;
