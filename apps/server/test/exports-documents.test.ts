@@ -8,8 +8,9 @@ const server = useServer();
 const APRIL = { from: '2026-04-01', to: '2026-04-30' };
 const sheetsOf = async ({ bytes }) =>
   Object.fromEntries((await readWorkbook(bytes)).map(({ sheet, data }) => [sheet, data]));
-/** The reader takes a duration for a time so long after the workbook's first day. */
-const minutesIn = (cell: Date) => Math.round((cell.getTime() - Date.UTC(1904, 0, 1)) / 60_000);
+/** The reader takes a duration for a time so long after the workbook's first day, and one below zero for days. */
+const minutesIn = (cell: Date | number) =>
+  Math.round(typeof cell === 'number' ? cell * 1440 : (cell.getTime() - Date.UTC(1899, 11, 30)) / 60_000);
 const minutesOf = (text: string) => {
   const [hours, minutes] = text.replace('-', '').split(':').map(Number);
   return (text.startsWith('-') ? -1 : 1) * (hours * 60 + minutes);
@@ -130,6 +131,7 @@ describe('totals', () => {
 
     const april = await filesOf(APRIL, 240 - 60, -90);
     expect(april.pages[0]).toMatch(/Adjustment to a locked day -2:30 .* Removed clock-out 17:30/);
+    expect((await sheetsOf(april.files.xlsx)).Days[1].at(-1)).toBe('Worked -2:30, Regular -1:00, Overtime -1:30');
     expect(april.files.gusto.notices).toEqual([{ reason: 'negative_hours', count: 1, names: ['Ana Ruiz'] }]);
   });
 });

@@ -12,6 +12,8 @@ export const STYLES = {
   time: { format: 165, code: 'hh:mm' },
   duration: { format: 166, code: '[h]:mm' },
   total: { format: 166, bold: true },
+  // Excel shows a negative duration as #####. The value stays true, so sums hold, and is shown as a number of days.
+  belowZero: { format: 167, code: '[h]:mm;\\-0.000\\ &quot;days&quot;' },
 } satisfies Record<string, CellStyle>;
 
 export interface CellStyle {
@@ -27,8 +29,7 @@ export type Style = keyof typeof STYLES;
 export type Cell = string | null;
 
 const STYLE_NAMES = Object.keys(STYLES);
-// Excel shows a negative duration only in the 1904 date system. In the other it shows #####.
-const EPOCH = Date.UTC(1904, 0, 1);
+const EPOCH = Date.UTC(1899, 11, 30);
 
 // What XML cannot hold, and text that looks like the format's own escape for it.
 const NEEDS_CODE = /(?![\t\n])[\p{Cc}\uFFFE\uFFFF]|_(?=x[\da-f]{4}_)/giu;
@@ -51,4 +52,5 @@ const days = (ms: number, style: Style): Cell => ` s="${STYLE_NAMES.indexOf(styl
 export const date = (value: LocalDate): Cell => days(Date.parse(value) - EPOCH, 'date');
 /** Shows the time and holds its date too, so that a night's end comes after its start. */
 export const time = (on: LocalDate, at: LocalTime): Cell => days(Date.parse(`${on}T${at}Z`) - EPOCH, 'time');
-export const duration = (minutes: number, style: Style = 'duration'): Cell => days(minutes * MINUTE, style);
+export const duration = (minutes: number, style: Style = 'duration'): Cell =>
+  days(minutes * MINUTE, minutes < 0 ? 'belowZero' : style);

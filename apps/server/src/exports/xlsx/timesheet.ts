@@ -1,5 +1,5 @@
 import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
-import { type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
+import { formatMinutes, type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
 import {
   addToPerson,
   type ExportSource,
@@ -24,6 +24,7 @@ const WHO = [
   { heading: 'Employee number', width: 18 },
   { heading: 'Payroll id', width: 14 },
 ];
+const BELOW_ZERO = { heading: 'Below zero', width: 44, style: 'indentedHeading' as const };
 const DAY_COLUMNS = [
   ...WHO,
   { heading: 'Branch', width: 20 },
@@ -32,12 +33,22 @@ const DAY_COLUMNS = [
   { heading: 'Last out', width: 9, style: 'figureHeading' as const },
   ...HOURS,
   { heading: 'Flags', width: 28, style: 'indentedHeading' as const },
+  BELOW_ZERO,
 ];
 const PEOPLE_COLUMNS = [...WHO, { heading: 'E-mail', width: 34 }, { heading: 'Branches', width: 28 }, ...HOURS];
 
 const who = (person: Pick<PersonTotal, 'name' | 'employeeNumber' | 'payrollId'>) =>
   [person.name, person.employeeNumber, person.payrollId].map((value) => text(value));
 const hours = (minutes: Minutes, style?: 'total') => ALL_KINDS.map((kind) => duration(minutes[kind], style));
+
+/** The durations that Excel cannot show in hours and minutes, in words. */
+function belowZero(minutes: Minutes): Cell {
+  const kinds = ALL_KINDS.filter((kind) => minutes[kind] < 0);
+  return text(
+    kinds.map((kind) => `${HOUR_KINDS[kind].heading} ${formatMinutes(minutes[kind])}`).join(', '),
+    'indented',
+  );
+}
 
 function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[][] {
   const { branchId } = sheet.member;
@@ -51,6 +62,7 @@ function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[]
     clock(day.lastOut),
     ...hours(day),
     text(day.flags, 'indented'),
+    belowZero(day),
   ]);
 }
 
@@ -70,8 +82,18 @@ function peopleRows({ branchName }: ExportSource, people: PersonTotal[], codes: 
       text(person.branchIds.map(branchName).join('; ')),
       ...hours(person.minutes),
       ...leaveOf([person]),
+      belowZero(person.minutes),
     ]),
-    [text('Total', 'heading'), null, null, null, null, ...hours(total, 'total'), ...leaveOf(people, 'total')],
+    [
+      text('Total', 'heading'),
+      null,
+      null,
+      null,
+      null,
+      ...hours(total, 'total'),
+      ...leaveOf(people, 'total'),
+      belowZero(total),
+    ],
   ];
 }
 
@@ -92,7 +114,11 @@ async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
   const everyone = [...people.values()];
   const codes = leaveCodesOf(everyone);
   const leaveColumns = codes.map((code) => ({ heading: `Leave ${code}`, width: 16, style: 'figureHeading' as const }));
-  yield { name: 'People', columns: [...PEOPLE_COLUMNS, ...leaveColumns], rows: [peopleRows(source, everyone, codes)] };
+  yield {
+    name: 'People',
+    columns: [...PEOPLE_COLUMNS, ...leaveColumns, BELOW_ZERO],
+    rows: [peopleRows(source, everyone, codes)],
+  };
 }
 
 export const xlsxTimesheet = (source: ExportSource) => workbook(worksheets(source));

@@ -86,7 +86,7 @@ async function* entriesOf(sheets: AsyncIterable<Worksheet>): AsyncGenerator<ZipE
   yield [
     'xl/workbook.xml',
     [
-      `${XML}<workbook ${MAIN} xmlns:r="${RELATION}"><workbookPr date1904="1"/>`,
+      `${XML}<workbook ${MAIN} xmlns:r="${RELATION}">`,
       `<bookViews><workbookView/></bookViews><sheets>${tabs.join('')}</sheets></workbook>`,
     ],
   ];
