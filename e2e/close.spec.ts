@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PRESETS } from '../packages/rules/src/index.ts';
 import { DESKTOP, expect, expectAccessible, foundCompany, test } from './support/index.ts';
 
@@ -67,7 +67,7 @@ async function workMarch(server) {
   return { company, owner, ana, benInBerlin, cara };
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page | Locator, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const dialog = (page: Page) => page.getByRole('dialog').last();
 const row = (page: Page, who: string) => page.getByRole('row', { name: who });
 
@@ -138,7 +138,9 @@ test('payroll closes a month across Madrid, Berlin and Los Angeles', async ({ se
     await expect(row(desk, 'Cara Lee')).toContainText(/25:00\s*20:00\s*4:00\s*1:00/);
     await expectAccessible(desk);
 
-    await row(desk, 'Ben Vogel, Berlin').click();
+    await button(desk, 'Overtime 9:00, explain').click();
+    await expect(dialog(desk)).toContainText(/Cara Lee.*4:00.*Ana Ruiz.*3:00.*Ben Vogel.*2:00.*Total.*9:00/);
+    await button(dialog(desk), /Ben Vogel/).click();
     await button(desk, 'Worked 12:00, explain').click();
     await dialog(desk)
       .getByRole('button', { name: /10 Mar/ })
@@ -188,6 +190,7 @@ test('payroll closes a month across Madrid, Berlin and Los Angeles', async ({ se
 
     await phone.goto('/history');
     await expect(button(phone, 'Overtime 2:00, explain')).toBeVisible();
+    await expect(phone.getByText('No attendance')).toHaveCount(0);
     await phone.getByRole('button', { name: /13 Mar.*\+2:00 overtime/ }).click();
     await expect(
       phone.getByText('+2:00 overtime: an adjustment in the pay period that includes 1 Apr 2026.'),
@@ -209,5 +212,11 @@ test('payroll closes a month across Madrid, Berlin and Los Angeles', async ({ se
     await expect(row(desk, 'Ana Ruiz')).toContainText('Changed since approved');
     await button(desk, 'Payroll files').click();
     await expect(desk).toHaveURL(/\/export\?from=2026-03-01&to=2026-03-31/);
+    await button(desk, 'Generate').click();
+    const download = desk.waitForEvent('download');
+    await button(desk, /^Download/)
+      .first()
+      .click();
+    expect((await download).suggestedFilename()).toBe('timesheet_2026-03-01_2026-03-31.csv');
   });
 });

@@ -44,11 +44,11 @@ test.each([
 test('the workbook and the timesheet to sign total leave by code', async () => {
   const sheets = await readWorkbook((await fileOf('xlsx')).bytes);
   const people = sheets.find(({ sheet }) => sheet === 'People').data;
-  expect(people[0].slice(-2)).toEqual(['Leave PTO', 'Leave SICK']);
+  expect(people[0].slice(-3, -1)).toEqual(['Leave PTO', 'Leave SICK']);
   expect(
     people
       .at(-1)
-      .slice(-2)
+      .slice(-3, -1)
       .map((cell) => cell.getUTCHours()),
   ).toEqual([12, 8]);
 
@@ -58,4 +58,9 @@ test('the workbook and the timesheet to sign total leave by code', async () => {
 
 test('Gusto’s file asks for a check of its leave columns', async () => {
   expect((await fileOf('gusto')).notices).toEqual([{ reason: 'leave_columns', count: 2, names: ['PTO', 'SICK'] }]);
+});
+
+test('the close screen has the leave that the files pay', async () => {
+  const { timesheets } = await company.owner.api.periods.timesheets({ companyId: company.companyId, ...MARCH });
+  expect(timesheets.map(({ leaveMin }) => leaveMin)).toEqual([720, 480, 0]);
 });

@@ -36,6 +36,8 @@ const Timesheet = v.object({
   branchName: v.string(),
   /** The days and the adjustments together, as in the payroll files. */
   totals: Minutes,
+  /** Approved leave of every type, beside the totals. */
+  leaveMin: v.number(),
   adjustments: v.array(Adjustment),
   /** What keeps the period from being locked. */
   unresolved: v.array(

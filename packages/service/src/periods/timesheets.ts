@@ -61,6 +61,7 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
       branchName: branchNames.get(member.branchId) ?? '',
       hasRecords: days.length + adjustments.length + leave.length + blockingOf(member).length > 0,
       totals,
+      leaveMin: leave.reduce((sum, { minutes }) => sum + minutes, 0),
       adjustments,
       unresolved: blockingOf(member),
       lateUploads: lateUploadsOf(member).map(({ date }) => date),

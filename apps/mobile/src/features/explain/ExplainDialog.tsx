@@ -16,6 +16,20 @@ export function ExplainDay({ onClose, ...question }: Question & { onClose: () =>
   );
 }
 
+/** Its figure lines up with those of the rows that open. */
+export function TotalRow({ title, total }: { title: string; total: string }) {
+  return (
+    <ListRow
+      title={title}
+      trailing={
+        <Text mono strong style={{ marginRight: 30 }}>
+          {total}
+        </Text>
+      }
+    />
+  );
+}
+
 interface ExplainTotalProps {
   membershipId: string;
   figure: FigureKey;
@@ -66,14 +80,7 @@ export function ExplainTotal({ membershipId, figure, range, days, adjustments, o
                 />
               );
             })}
-            <ListRow
-              title={t('common:word.total')}
-              trailing={
-                <Text mono strong style={{ marginRight: 30 }}>
-                  {total}
-                </Text>
-              }
-            />
+            <TotalRow title={t('common:word.total')} total={total} />
           </Face>
         </>
       )}

@@ -69,7 +69,7 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
               </Readout>
               <BalanceRow membershipId={membershipId} />
               <WaitingList items={unsent} />
-              {days.length + leave.length === 0 && (
+              {days.length + leave.length + adjustments.length === 0 && (
                 <Face padding={0}>
                   <EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />
                 </Face>

@@ -1,11 +1,12 @@
 import { type Period, totalsOf } from '@timekeeping/rules';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWorkspace } from '@/data/me';
 import type { Lock, Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import { Figure, Icon, Readout, Row, Text } from '@/ui';
-import { totalFiguresOf } from '../explain/figures';
+import { type FigureKey, totalFiguresOf } from '../explain/figures';
 import { MinuteFigure } from '../explain/MinuteFigure';
+import { ExplainPeriod } from './ExplainPeriod';
 import { locksOn } from './locks';
 import { isApproved } from './standing';
 
@@ -38,10 +39,21 @@ export function PeriodState({ period, locks, unresolved = 0 }: PeriodStateProps)
   );
 }
 
-export function PeriodReadout({ sheets, ...state }: PeriodStateProps & { sheets: readonly Timesheet[] }) {
+interface PeriodReadoutProps extends PeriodStateProps {
+  sheets: readonly Timesheet[];
+  onOpen: (sheet: Timesheet) => void;
+}
+
+export function PeriodReadout({ sheets, onOpen, ...state }: PeriodReadoutProps) {
   const { t } = useTranslation('timesheets');
-  const { totals, approved } = useMemo(
-    () => ({ totals: totalsOf(sheets.map((sheet) => sheet.totals)), approved: sheets.filter(isApproved).length }),
+  const format = useFormat();
+  const [explained, setExplained] = useState<FigureKey>();
+  const { totals, leaveMin, approved } = useMemo(
+    () => ({
+      totals: totalsOf(sheets.map((sheet) => sheet.totals)),
+      leaveMin: sheets.reduce((sum, sheet) => sum + sheet.leaveMin, 0),
+      approved: sheets.filter(isApproved).length,
+    }),
     [sheets],
   );
   return (
@@ -49,10 +61,19 @@ export function PeriodReadout({ sheets, ...state }: PeriodStateProps & { sheets:
       <PeriodState {...state} />
       <Row wrap gap={12} align="flex-start" style={{ columnGap: 40 }}>
         {totalFiguresOf(totals).map((figure) => (
-          <MinuteFigure key={figure} of={totals} figure={figure} />
+          <MinuteFigure key={figure} of={totals} figure={figure} onExplain={setExplained} />
         ))}
+        {leaveMin > 0 && <Figure label={t('leave')} value={format.duration(leaveMin)} />}
         <Figure label={t('approval.approved')} value={`${approved}/${sheets.length}`} />
       </Row>
+      {explained && (
+        <ExplainPeriod
+          {...{ sheets, onOpen }}
+          figure={explained}
+          period={state.period}
+          onClose={() => setExplained(undefined)}
+        />
+      )}
     </Readout>
   );
 }

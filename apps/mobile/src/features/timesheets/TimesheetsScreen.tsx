@@ -95,7 +95,7 @@ function Close({ payPeriods }: { payPeriods: PayPeriods }) {
         {() => (
           <>
             {query.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
-            {!open && <PeriodReadout {...{ period, locks, unresolved }} sheets={inBranch} />}
+            {!open && <PeriodReadout {...{ period, locks, unresolved }} sheets={inBranch} onOpen={show} />}
             {!split && actions}
             {controls}
             {split ? <MasterDetail master={table} detail={detail} onClose={() => setOpenId(undefined)} /> : table}

@@ -1,5 +1,5 @@
 import type { Timesheet } from '@/data/periods';
-import { useTranslation } from '@/i18n';
+import { useFormat, useTranslation } from '@/i18n';
 import { Badge, Row, Text } from '@/ui';
 import { signedMinutes } from '../explain/figures';
 import { isDisputed } from './standing';
@@ -32,9 +32,10 @@ export function ApprovalMark({ sheet: { approval } }: MarkProps) {
 }
 
 /** What an approver should know of. Only the first keeps a period open. */
-export function PointMarks({ sheet: { unresolved, deviceSilent, lateUploads, adjustments } }: MarkProps) {
+export function PointMarks({ sheet: { unresolved, deviceSilent, lateUploads, adjustments, leaveMin } }: MarkProps) {
   const { t } = useTranslation('timesheets');
-  if (!deviceSilent && unresolved.length + lateUploads.length + adjustments.length === 0) return null;
+  const format = useFormat();
+  if (!deviceSilent && unresolved.length + lateUploads.length + adjustments.length + leaveMin === 0) return null;
   const adjusted = signedMinutes(adjustments.reduce((sum, { workedMin }) => sum + workedMin, 0));
   return (
     <Row wrap gap={4}>
@@ -43,6 +44,7 @@ export function PointMarks({ sheet: { unresolved, deviceSilent, lateUploads, adj
       )}
       {deviceSilent && <Badge icon="offline" tone="caution" label={t('mark.silent')} />}
       {adjustments.length > 0 && <Badge tone="action" label={t('mark.adjusted', { minutes: adjusted })} />}
+      {leaveMin > 0 && <Badge icon="leave" label={t('mark.leave', { minutes: format.duration(leaveMin) })} />}
       {lateUploads.length > 0 && <Badge label={t('mark.late', { count: lateUploads.length })} />}
     </Row>
   );
