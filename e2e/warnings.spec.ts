@@ -3,34 +3,34 @@ import { DESKTOP, expect, expectAccessible, foundCompany, PHONE, swipe, test } f
 import { at, expectState } from './support/punching.ts';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
-const shot = (page: Page, name: string) =>
-  test('Punch warns of a break and of the rest, offline, and never stops a swipe', async ({
-    server,
-    deviceOf,
-    travelTo,
-  }) => {
-    const ana = await (await foundCompany(server, { preset: 'de' })).hire();
-    await ana.punch('in', at('15:00'));
-    const page = await deviceOf(ana);
-    await expectState(page, 'On shift');
-    await page.context().setOffline(true);
-    async function wait(time: string, day?: string) {
-      await travelTo(at(time, day));
-      await page.clock.fastForward('01:00');
-    }
 
-    await wait('20:40');
-    await expect(page.getByText('Take a break by 21:00')).toBeVisible();
-    await expectAccessible(page);
-    await wait('21:59');
-    await expect(page.getByText('A break was due at 21:00')).toBeVisible();
-    await swipe(page, 'Clock out');
-    await expectState(page, 'Off');
-    await wait('07:00', '03');
-    await expect(page.getByText(/Your rest runs until 09:0\d/)).toBeVisible();
-    await swipe(page, 'Clock in');
-    await expectState(page, 'On shift');
-  });
+test('Punch warns of a break and of the rest, offline, and never stops a swipe', async ({
+  server,
+  deviceOf,
+  travelTo,
+}) => {
+  const ana = await (await foundCompany(server, { preset: 'de' })).hire();
+  await ana.punch('in', at('15:00'));
+  const page = await deviceOf(ana);
+  await expectState(page, 'On shift');
+  await page.context().setOffline(true);
+  async function wait(time: string, day?: string) {
+    await travelTo(at(time, day));
+    await page.clock.fastForward('01:00');
+  }
+
+  await wait('20:40');
+  await expect(page.getByText('Take a break by 21:00')).toBeVisible();
+  await expectAccessible(page);
+  await wait('21:59');
+  await expect(page.getByText('A break was due at 21:00')).toBeVisible();
+  await swipe(page, 'Clock out');
+  await expectState(page, 'Off');
+  await wait('07:00', '03');
+  await expect(page.getByText(/Your rest runs until 09:0\d/)).toBeVisible();
+  await swipe(page, 'Clock in');
+  await expectState(page, 'On shift');
+});
 
 test('an admin sets contract hours and limits; the worker sees the balance and the warnings', async ({
   server,
