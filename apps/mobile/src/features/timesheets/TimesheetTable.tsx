@@ -78,16 +78,19 @@ export function TimesheetTable({ sheets, figures, fill, openId, onOpen, selectio
         sortBy: ({ name }) => name,
         render: (sheet) => <Who sheet={sheet} />,
       },
-      ...figures.map(
-        (figure): Column<Timesheet> => ({
-          title: t(`common:hours.${FIGURE_NAMES[figure]}`),
-          width: WIDTHS[figure] ?? 76,
-          align: 'right',
-          optional: figure === 'regularMin' || PREMIUM_FIGURES.includes(figure),
-          sortBy: ({ totals }) => totals[figure],
-          render: ({ totals }) => <Hours totals={totals} figure={figure} />,
-        }),
-      ),
+      // Premium hours would crowd out the names. The totals above and each person's timesheet have them.
+      ...figures
+        .filter((figure) => !PREMIUM_FIGURES.includes(figure))
+        .map(
+          (figure): Column<Timesheet> => ({
+            title: t(`common:hours.${FIGURE_NAMES[figure]}`),
+            width: WIDTHS[figure] ?? 76,
+            align: 'right',
+            optional: figure === 'regularMin',
+            sortBy: ({ totals }) => totals[figure],
+            render: ({ totals }) => <Hours totals={totals} figure={figure} />,
+          }),
+        ),
       {
         title: t('column.points'),
         flex: 1.3,
