@@ -89,6 +89,16 @@ describe('a forgotten password', () => {
     expect(emails.map((email) => mail.to(email).length)).toEqual([3, 0]);
   });
 
+  it('is mailed three times at most, also when the requests come all at once', async () => {
+    const { email } = await signUp(server);
+    const atOnce = (call) => Promise.all(Array.from({ length: 30 }, call));
+    // Opens the connections, so that the requests arrive together.
+    await atOnce(() => server.anonymous.http('GET', '/health'));
+    await atOnce(() => refusal(askForReset(email)));
+    await deliverAll(server);
+    expect(mail.to(email)).toHaveLength(3);
+  });
+
   it('gets a link that lapses after an hour, and leaves an admin’s link working', async () => {
     const company = await foundCompany(server);
     const ana = await company.hire();

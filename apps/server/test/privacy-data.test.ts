@@ -1,4 +1,4 @@
-import { DAY } from '@timekeeping/rules';
+import { DAY, MINUTE } from '@timekeeping/rules';
 import { JOBS } from '@timekeeping/service';
 import { expect, it } from 'vitest';
 import { foundCompany, refusal, useServer } from './support/index.ts';
@@ -7,6 +7,15 @@ import { at, correct, crew, iso, MONDAY, move, TUESDAY } from './support/records
 
 const server = useServer();
 const textOf = async (member) => (await member.api.privacy.download()).text();
+
+it('refuses one account more than ten downloads in 15 minutes', async () => {
+  const { lead, ana } = await crew(server);
+  const answers = await Promise.all(Array.from({ length: 13 }, () => refusal(textOf(ana))));
+  expect(answers.filter((answer) => answer !== 'not refused')).toEqual(Array(3).fill('429 TOO_MANY_ATTEMPTS'));
+  expect(await textOf(lead)).toContain(lead.email);
+  server.setClock(server.now() + 15 * MINUTE);
+  expect(await textOf(ana)).toContain(ana.email);
+});
 
 it('downloads a person’s data from present and former companies, and nothing secret or another’s', async () => {
   const { companyId, lead, ana } = await crew(server);

@@ -1,7 +1,7 @@
 import { accountProblem, problem } from '@timekeeping/contract';
 import { MINUTE } from '@timekeeping/rules';
 import type { RequestContext, Service } from '../ports.ts';
-import { write } from '../write.ts';
+import { type Tx, write } from '../write.ts';
 
 const WINDOW = 15 * MINUTE;
 
@@ -15,8 +15,8 @@ export const passwordLimits = ({ address }: RequestContext, email: string): Limi
   [`from ${address}`]: 1000,
 });
 
-export const tooManyAttempts = (waitMs: number) =>
-  problem('TOO_MANY_ATTEMPTS', { data: { retryAfterSec: Math.ceil(waitMs / 1000) } });
+export const tooManyAttempts = (waitMs: number, message?: string) =>
+  problem('TOO_MANY_ATTEMPTS', { ...(message && { message }), data: { retryAfterSec: Math.ceil(waitMs / 1000) } });
 
 async function refuseIfSpent(service: Service, limits: Limits) {
   const failures = await service.store.db
@@ -29,18 +29,25 @@ async function refuseIfSpent(service: Service, limits: Limits) {
   if (spent) throw tooManyAttempts(spent.expiresAt - service.now());
 }
 
-const recordFailure = (service: Service, limits: Limits) =>
-  write(service, async ({ db, now }) => {
-    const keys = Object.keys(limits);
-    await db.deleteFrom('failed_attempts').where('key', 'in', keys).where('expiresAt', '<=', now).execute();
-    await db
-      .insertInto('failed_attempts')
-      .values(keys.map((key) => ({ key, count: 1, expiresAt: now + WINDOW })))
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet((eb) => ({ count: eb('failed_attempts.count', '+', 1) })),
-      )
-      .execute();
-  });
+async function countOne({ db, now }: Tx, limits: Limits) {
+  const keys = Object.keys(limits);
+  await db.deleteFrom('failed_attempts').where('key', 'in', keys).where('expiresAt', '<=', now).execute();
+  return db
+    .insertInto('failed_attempts')
+    .values(keys.map((key) => ({ key, count: 1, expiresAt: now + WINDOW })))
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => ({ count: eb('failed_attempts.count', '+', 1) })),
+    )
+    .returningAll()
+    .execute();
+}
+
+/** For a costly request, of which each one counts. Requests that are sent together are counted one by one. */
+export async function countRequest(tx: Tx, limits: Limits): Promise<void> {
+  const over = (await countOne(tx, limits)).find(({ key, count }) => count > (limits[key] ?? 0));
+  if (over)
+    throw tooManyAttempts(over.expiresAt - tx.now, 'That has been asked for too often. Try again in 15 minutes.');
+}
 
 /** Runs a check of a guessable secret. Only failures count against the limits. */
 export async function limitedAttempt(service: Service, limits: Limits, check: () => Promise<boolean>) {
@@ -48,7 +55,7 @@ export async function limitedAttempt(service: Service, limits: Limits, check: ()
   const passed = await check();
   // Again, since guesses sent all at once pass the first look together.
   await refuseIfSpent(service, limits);
-  if (!passed) await recordFailure(service, limits);
+  if (!passed) await write(service, (tx) => countOne(tx, limits));
   return passed;
 }
 

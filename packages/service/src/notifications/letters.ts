@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@timekeeping/rules';
-import { limitedAttempt } from '../accounts/attempts.ts';
+import { countRequest } from '../accounts/attempts.ts';
 import { linkTo } from '../accounts/links.ts';
 import type { Db } from '../db/database.ts';
 import { needed, type Service } from '../ports.ts';
@@ -33,8 +33,10 @@ export const mailReset = open.notifications.mailReset.handler(async ({ input: { 
   const { service, address } = context;
   needed(service.couriers?.email);
   const limits = { [`reset for ${service.credentials.digest(email)}`]: 3, [`reset from ${address}`]: 50 };
-  await limitedAttempt(service, limits, async () => false);
-  await write(service, (tx) => queueLetter(service, tx, { kind: 'reset', email }));
+  await write(service, async (tx) => {
+    await countRequest(tx, limits);
+    await queueLetter(service, tx, { kind: 'reset', email });
+  });
   return DONE;
 });
 

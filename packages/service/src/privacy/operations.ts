@@ -1,6 +1,7 @@
 import { DEFAULT_RETENTION_YEARS } from '@timekeeping/contract';
 import { localDate } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
+import { countRequest } from '../accounts/attempts.ts';
 import { audit } from '../audit/audit.ts';
 import { selectMembers } from '../members/member.ts';
 import { DONE, signedIn } from '../procedure.ts';
@@ -8,6 +9,9 @@ import { write } from '../write.ts';
 import { outcome, ownRequests, request, withdraw } from './asking.ts';
 import { decide, eraseFormer } from './deciding.ts';
 import { isErased, selectRequests, withPurgeTime } from './requests.ts';
+
+/** In 15 minutes. Each holds one of the few threads that everyone's exports and long reads share. */
+const MAX_DOWNLOADS = 10;
 
 const DEFAULT_SETTINGS = { retentionYears: DEFAULT_RETENTION_YEARS, coordinateDays: null };
 
@@ -20,6 +24,7 @@ export const privacy = {
   eraseFormer,
 
   download: signedIn.privacy.download.handler(async ({ context: { service, viewer } }) => {
+    await write(service, (tx) => countRequest(tx, { [`download by ${viewer.userId}`]: MAX_DOWNLOADS }));
     const now = service.now();
     const json = await service.runTask('readOwnData', { userId: viewer.userId, now });
     return new File([json], `my-data_${localDate(now, 'UTC')}.json`, { type: 'application/json' });
