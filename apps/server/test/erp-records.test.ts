@@ -39,14 +39,26 @@ it('sends each punch and day, signed and in order, and a repeated upload not at 
   expect(records[3].version).toBeGreaterThan(records[1].version);
 });
 
-it('says when a punch is ignored or held, and again when it comes to count', async () => {
+it('says when a punch is held, and again when it comes to count', async () => {
   const { ana, received } = await erpCrew(server);
   await ana.punch('out', at('17:00'));
   expect(inBrief(await received())).toContain('out held');
   await ana.upload('in', at('09:00'));
   expect(inBrief(await received())).toEqual(['in counted', 'out counted', 'day 480']);
+});
+
+it('sends a repeated swipe not at all, and voids a punch that turns out to be one', async () => {
+  const { ana, received } = await erpCrew(server);
+  const [, out] = await ana.work(at('09:00'), at('17:00'));
+  await received();
   await ana.punch('out', at('17:00:20'));
-  expect(inBrief(await received())).toEqual(['out ignored']);
+  expect(await received()).toEqual([]);
+
+  const earlier = await ana.upload('out', at('16:59:50'));
+  expect((await received()).filter(({ type }) => type === 'punch')).toMatchObject([
+    { externalId: earlier.id, state: 'counted', voided: false },
+    { externalId: out.id, state: 'ignored', voided: true },
+  ]);
 });
 
 it('sends a correction as the voided punch, the new one and the day', async () => {

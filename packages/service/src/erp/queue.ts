@@ -21,12 +21,15 @@ const figuresOf = (day: Day | null): Figures => ({
   flags: day?.flags ?? [],
 });
 
-/** The punches that are new or count differently now, as when one is voided or a late arrival frees a held one. */
+/**
+ * The punches that are new or count differently now, as when one is voided or a late arrival frees a held one. A
+ * repeated swipe is left out, since an ERP would take it for a second punch.
+ */
 function changedPunches(changes: DayChange[]): Entry[] {
   const known = new Map(changes.flatMap(({ before }) => before?.punches ?? []).map(({ id, state }) => [id, state]));
   return changes
     .flatMap(({ membershipId, date, after }) => after?.punches.map((punch) => ({ membershipId, date, ...punch })) ?? [])
-    .filter(({ id, state }) => known.get(id) !== state)
+    .filter(({ id, state }) => known.get(id) !== state && (known.has(id) || state !== 'ignored'))
     .sort((a, b) => Number(b.state === 'voided') - Number(a.state === 'voided') || a.at - b.at)
     .map(({ membershipId, id, date, type, state }) => ({
       membershipId,

@@ -33,5 +33,5 @@ export async function recordFor(db: Db, queued: QueuedRecord): Promise<object> {
   const [punch] = await selectPunch(db, queued);
   const { kind, state } = facts;
   const { deviceTime = null, ...details } = punch ?? {};
-  return { ...head, kind, time: utc(deviceTime), ...details, state, voided: state === 'voided' };
+  return { ...head, kind, time: utc(deviceTime), ...details, state, voided: state === 'voided' || state === 'ignored' };
 }
