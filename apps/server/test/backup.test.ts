@@ -16,10 +16,12 @@ async function backUp({ dataDir, databaseUrl }, env = {}) {
 }
 
 /** Restores to a new place, and starts a server there. */
-async function restored(file: string, now: () => number) {
+async function restored(file: string, now: () => number, ...options: string[]) {
   const { dataDir, DATABASE_URL, remove } = await freshData();
   onTestFinished(remove);
-  expect(await timekeeping(['restore', file, '--data', dataDir], { DATABASE_URL })).toMatchObject({ failed: false });
+  expect(await timekeeping(['restore', file, '--data', dataDir, ...options], { DATABASE_URL })).toMatchObject({
+    failed: false,
+  });
   const settings = readSettings({ DATABASE_URL, ...BY_HAND });
   const tables = await tablesOf({ dataDir, databaseUrl: DATABASE_URL });
   const server = await startServer({ host: '127.0.0.1', port: 0, dataDir, settings, now });
@@ -87,6 +89,22 @@ it('keeps people signed in, and drops what must not come back', async () => {
   expect(await refusal(as().accounts.refresh({ refreshToken: newer.refreshToken }))).toBe('401 NOT_SIGNED_IN');
   expect(await refusal(as().accounts.resetPassword({ resetToken, password: PASSWORD }))).toMatch('LINK_EXPIRED');
   expect(await refusal(as(company.owner.token).exports.get({ id }))).toBe('404 NOT_FOUND');
+});
+
+it('ends every session, key, invitation and calendar link when asked to, and keeps passwords', async () => {
+  const { server, location } = await operatedServer(BY_HAND);
+  const company = await foundCompany(server);
+  const { companyId, owner } = company;
+  const { key } = await owner.api.apiKeys.create({ companyId, name: 'Payroll', scopes: ['timesheets'] });
+  await company.invite({ email: 'ben@example.test' });
+  await owner.api.schedules.makeCalendarLink({ companyId });
+  const { file } = await backUp(location);
+
+  const { as, tables } = await restored(file, server.now, '--revoke-access');
+  expect([tables.sessions, tables.invites, tables.calendar_links]).toEqual([[], [], []]);
+  expect(await refusal(as(owner.token).accounts.me())).toBe('401 NOT_SIGNED_IN');
+  expect(await refusal(as(key).companies.get({ companyId }))).toBe('401 KEY_REFUSED');
+  expect((await as().accounts.signIn({ email: owner.email, password: PASSWORD })).user.email).toBe(owner.email);
 });
 
 it('includes a key that is given as a setting, and refuses to go without it', async () => {

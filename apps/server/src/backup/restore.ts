@@ -11,6 +11,8 @@ import { kindOfFile } from './file-kind.ts';
 import { BadBackup, checkNotNewer, damaged, foreign, type Manifest } from './manifest.ts';
 import { hasTables, loadPostgres } from './postgres.ts';
 
+type RestoreOptions = Parameters<typeof resetAfterRestore>[1];
+
 /** A backup to restore. `fetch` gives the path of its file, which it may first put in `scratch`. */
 export interface Origin {
   name: string;
@@ -50,10 +52,10 @@ async function plainBytesOf(file: string, passphrase: string | undefined) {
 }
 
 /** Also brings an older backup's schema up to date. */
-async function prepareForUse(location: DataLocation, keyToStore?: string): Promise<void> {
+async function prepareForUse(location: DataLocation, options: RestoreOptions, keyToStore?: string): Promise<void> {
   const store = await openStore(location);
   try {
-    await resetAfterRestore(store);
+    await resetAfterRestore(store, options);
     if (keyToStore) await settledValue(store, 'secretKey', keyToStore);
   } finally {
     await store.close();
@@ -61,7 +63,6 @@ async function prepareForUse(location: DataLocation, keyToStore?: string): Promi
 }
 
 async function intoFolder(scratch: string, dataDir: string, keyToStore: string | undefined): Promise<void> {
-  await prepareForUse({ dataDir: scratch, databaseUrl: undefined });
   // A service manager may have started a server here in the meantime.
   await checkVacant({ dataDir, databaseUrl: undefined });
   if (keyToStore) {
@@ -72,7 +73,13 @@ async function intoFolder(scratch: string, dataDir: string, keyToStore: string |
   await renameDurably(sqliteFileIn(scratch), sqliteFileIn(dataDir));
 }
 
-async function restoreThrough(scratch: string, origin: Origin, dataDir: string, settings: Settings) {
+async function restoreThrough(
+  scratch: string,
+  origin: Origin,
+  dataDir: string,
+  settings: Settings,
+  options: RestoreOptions,
+) {
   const { databaseUrl } = settings;
   const unpacked = databaseUrl ? join(scratch, 'dump') : sqliteFileIn(scratch);
   const source = await plainBytesOf(await origin.fetch(scratch), settings.backup.passphrase);
@@ -89,19 +96,27 @@ async function restoreThrough(scratch: string, origin: Origin, dataDir: string, 
 
   if (databaseUrl) {
     await loadPostgres(databaseUrl, unpacked, manifest.postgresVersion);
-    await prepareForUse({ dataDir, databaseUrl }, keyToStore).catch((error: Error) => {
+    await prepareForUse({ dataDir, databaseUrl }, options, keyToStore).catch((error: Error) => {
       throw new Error(`The restore did not finish. Empty the database and try again. ${error.message}`);
     });
   } else {
+    await prepareForUse({ dataDir: scratch, databaseUrl: undefined }, options);
     await intoFolder(scratch, dataDir, keyToStore);
   }
   return manifest;
 }
 
 /** Nothing takes its place in `dataDir` or in the database before the whole backup has been read and checked. */
-export async function restore(origin: Origin, dataDir: string, settings: Settings): Promise<Manifest> {
+export async function restore(
+  origin: Origin,
+  dataDir: string,
+  settings: Settings,
+  options: RestoreOptions = {},
+): Promise<Manifest> {
   await checkVacant({ dataDir, databaseUrl: settings.databaseUrl });
-  return withScratch(dataDir, (scratch) => restoreThrough(scratch, origin, dataDir, settings)).catch((error) => {
-    throw error instanceof BadBackup ? new Error(`${origin.name} ${error.message}`, { cause: error }) : error;
-  });
+  return withScratch(dataDir, (scratch) => restoreThrough(scratch, origin, dataDir, settings, options)).catch(
+    (error) => {
+      throw error instanceof BadBackup ? new Error(`${origin.name} ${error.message}`, { cause: error }) : error;
+    },
+  );
 }

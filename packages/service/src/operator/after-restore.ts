@@ -1,7 +1,12 @@
 import type { Store } from '../db/store.ts';
 
+interface RestoreOptions {
+  /** Nothing in a backup tells what has been revoked since, so all of it goes. */
+  revokeAccess?: boolean | undefined;
+}
+
 /** Drops what would be wrong in data that has just gone back in time. */
-export const resetAfterRestore = (store: Store): Promise<void> =>
+export const resetAfterRestore = (store: Store, { revokeAccess }: RestoreOptions): Promise<void> =>
   store.transact(async (db) => {
     // The next start makes a new epoch, at which devices send their recent punches again.
     await db.deleteFrom('server_state').where('name', '=', 'dataEpoch').execute();
@@ -12,4 +17,8 @@ export const resetAfterRestore = (store: Store): Promise<void> =>
     // Their files are not in a backup. Made again now, they would lack the punches that devices have yet to send.
     await db.deleteFrom('exports').execute();
     await db.deleteFrom('backup_targets').execute();
+    if (!revokeAccess) return;
+    for (const table of ['sessions', 'api_keys', 'invites', 'calendar_links'] as const) {
+      await db.deleteFrom(table).execute();
+    }
   });
