@@ -1,10 +1,14 @@
 import { describeIssue, wholeNumber } from '@timekeeping/contract';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { readBackupSettings } from './backup/settings.ts';
 import { readNotificationSettings } from './notifications/settings.ts';
 import { readSsoSettings } from './sso/settings.ts';
 
 const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text);
+
+const isProxy = (text: string) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(text) || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 
 const Switch = v.pipe(
   v.optional(v.picklist(['true', 'false'], 'Use true or false'), 'false'),
@@ -26,7 +30,16 @@ const Environment = v.object({
   TIMEKEEPING_ALLOW_PRIVATE_TARGETS: Switch,
   TIMEKEEPING_METRICS_PORT: v.optional(v.pipe(v.string(), v.transform(Number), wholeNumber(1, 65_535))),
   TIMEKEEPING_METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
-  TIMEKEEPING_TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
+  TIMEKEEPING_TRUSTED_PROXIES: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        (list) => list.split(',').every((text) => isProxy(text.trim())),
+        'Use addresses or ranges, joined by commas',
+      ),
+    ),
+    'loopback',
+  ),
   TIMEKEEPING_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
 });
 

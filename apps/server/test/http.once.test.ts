@@ -57,5 +57,7 @@ it('takes an empty setting as unset, and names a wrong one', () => {
   expect(readSettings({ DATABASE_URL: '', TIMEKEEPING_SIGN_UP: '' })).toEqual(readSettings({}));
   expect(readSettings({}).signUpOpen).toBe(false);
   expect(() => readSettings({ TIMEKEEPING_SIGN_UP: 'yes' })).toThrow('TIMEKEEPING_SIGN_UP: Use open or invite');
+  expect(() => readSettings({ TIMEKEEPING_TRUSTED_PROXIES: 'loopback,caddy' })).toThrow(/TIMEKEEPING_TRUSTED_PROXIES/);
+  expect(() => readSettings({ TIMEKEEPING_TRUSTED_PROXIES: 'uniquelocal, 10.0.0.0/8,::1' })).not.toThrow();
   expect(() => readSettings({ TIMEKEEPING_PUBLIC_URL: 'time.example.com' })).toThrow(/TIMEKEEPING_PUBLIC_URL/);
 });
