@@ -2,6 +2,7 @@ import { isDatedAhead } from './count-punches.ts';
 import { dateOf } from './dates.ts';
 import type { DaySheet } from './day-sheet.ts';
 import { roundToMinutes } from './durations.ts';
+import { minutesByJob } from './job-split.ts';
 import {
   type BranchRules,
   type Day,
@@ -76,5 +77,9 @@ export function dayRecord(
   const premiums = premiumPieces(sheet.stints, rules);
   for (const { kind, minutes } of premiums) day[PREMIUMS[kind]] += minutes;
   if (premiums.length > 0) day.premiums = premiums;
+  if (sheet.jobParts) {
+    day.jobs = minutesByJob(sheet.jobParts, sheet.pay);
+    day.jobParts = sheet.jobParts;
+  }
   return day;
 }

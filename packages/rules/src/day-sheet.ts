@@ -3,6 +3,7 @@ import type { Instant, Lateness, PayPiece, StintBasis } from './model.ts';
 import type { PlannedShift } from './schedule.ts';
 import { compareText } from './sorted.ts';
 import type { JudgedPunch, Place, PlacedStint } from './stint-day.ts';
+import type { JobPart } from './work-jobs.ts';
 import type { Warning } from './working-time.ts';
 
 /** One date at one branch while it is being worked out. Each rule fills in its part. */
@@ -15,6 +16,7 @@ export interface DaySheet extends Place {
   paidMs: number;
   pay: PayPiece[];
   bases: StintBasis[];
+  jobParts?: JobPart[];
   lateness: Lateness[];
   warnings: { punchId: string; warning: Warning }[];
   /** From when the person is absent, unless a stint turns up. */

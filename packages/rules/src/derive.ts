@@ -3,6 +3,7 @@ import { countPunches } from './count-punches.ts';
 import { dateOf } from './dates.ts';
 import { dayRecord } from './day-record.ts';
 import { DaySheets } from './day-sheet.ts';
+import { splitJobs } from './job-split.ts';
 import { takeLeave } from './leave.ts';
 import type { Derivation, Punch, Status, Timesheet } from './model.ts';
 import { nextChangeAt } from './next-change.ts';
@@ -22,7 +23,7 @@ function statusAfter(latest: PlacedStint | undefined): Status {
 }
 
 /** One person's days and status: a pure function of their punches, shifts, leave and policies, and of `now`. */
-export function derive({ punches, shifts, leave = [], rulebook, now }: Timesheet): Derivation {
+export function derive({ punches, shifts, leave = [], jobSwitches = [], rulebook, now }: Timesheet): Derivation {
   const { schedule, spans } = takeLeave(planShifts(shifts, rulebook), leave, rulebook);
   const { stints, verdicts } = countPunches<Punch, Placement>(
     punches.filter(({ voided }) => !voided),
@@ -44,6 +45,7 @@ export function derive({ punches, shifts, leave = [], rulebook, now }: Timesheet
 
   judgeAttendance(stints, sheets);
   splitPay(stints, sheets);
+  splitJobs(stints, jobSwitches, sheets);
   judgeWorkingTime(stints, sheets);
   markResumePoints(all, schedule);
 

@@ -21,5 +21,6 @@ export { continueStint, stateOf, workedMs } from './running-stint.ts';
 export { EARLY_IN_MS, matchShift, shiftSpan } from './schedule.ts';
 export * from './scope.ts';
 export { windowFor } from './window.ts';
+export * from './work-jobs.ts';
 export * from './working-time.ts';
 export { instantOf, instantsOf, isTimeZone, localDate, localTime, parseInstant } from './zone.ts';

@@ -1,4 +1,5 @@
 import type { Instant, LocalDate, LocalTime } from './time.ts';
+import type { JobMinutes, JobPart, JobSwitch } from './work-jobs.ts';
 import type { Limits, NightHours, PremiumPiece, Warning, WarningKind } from './working-time.ts';
 
 export type { Instant, LocalDate, LocalTime };
@@ -93,6 +94,7 @@ export interface Timesheet {
   punches: readonly Punch[];
   shifts: readonly Shift[];
   leave?: readonly Leave[];
+  jobSwitches?: readonly JobSwitch[];
   rulebook: Rulebook;
   now: Instant;
 }
@@ -236,6 +238,9 @@ export interface Day extends Minutes {
   /** Most days have neither of these, and leave them out. */
   warningDetails?: Warning[];
   premiums?: PremiumPiece[];
+  /** Only on a day with a job. What `jobs` leaves of `workedMin` was worked on none. */
+  jobs?: JobMinutes[];
+  jobParts?: JobPart[];
 }
 
 export interface Status {

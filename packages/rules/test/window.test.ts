@@ -32,6 +32,7 @@ function refresh(stored, sheet, touchedAt: number) {
     punches: sheet.punches.filter(({ deviceTime }) => !resume || deviceTime >= resume.resumeAt),
     shifts: near(sheet.shifts),
     leave: near(sheet.leave),
+    jobSwitches: sheet.jobSwitches?.filter(({ at }) => !resume || at >= resume.resumeAt),
   });
   const kept = stored.days.filter(({ date }) => date < fromDate);
   return { resumed: !!resume, ...fresh, days: [...kept, ...fresh.days.filter(({ date }) => date >= fromDate)] };
@@ -77,6 +78,11 @@ const anyChange = fc.oneof(
     const [cancelled] = sheet.leave.splice(index % sheet.leave.length, 1);
     return cancelled ? earliestStartOf(cancelled.date) : sheet.now;
   }),
+  fc.tuple(upTo(999), fc.constantFrom(0, HOUR, 47 * HOUR)).map(([index, after]) => (sheet, id) => {
+    const at = (nth(sheet.punches, index)?.deviceTime ?? sheet.now) + after;
+    sheet.jobSwitches.push({ id, at, jobId: id, chosenAt: sheet.now });
+    return at;
+  }),
   upTo(5 * 24).map((hours) => (sheet) => {
     sheet.now += hours * HOUR;
     return sheet.now;
@@ -94,7 +100,10 @@ test('deriving only the window after each change equals deriving everything', as
   const tally = { changes: 0, resumed: 0 };
   const changes = fc.array(anyChange, { minLength: 15, maxLength: 15 });
   const property = fc.property(anyTimesheet, changes, (original, steps) => {
-    const sheet = { ...structuredClone(original), leave: [] };
+    const jobSwitches = original.punches
+      .filter((_, index) => index % 2 === 0)
+      .map(({ id, deviceTime }) => ({ id, at: deviceTime, jobId: id, chosenAt: 0 }));
+    const sheet = { ...structuredClone(original), leave: [], jobSwitches };
     let stored = derive(sheet);
     for (const [step, change] of steps.entries()) {
       const { resumed, ...refreshed } = refresh(stored, sheet, change(sheet, `new${step}`));

@@ -18,6 +18,8 @@ export interface CompanyRules extends ReadonlyMap<string, Branch> {
   get(branchId: string): Branch;
   locks: Period[];
   hasErp: boolean;
+  /** Archived ones count, since days still name them. */
+  hasJobs: boolean;
 }
 
 const MAX_CACHED = 1000;
@@ -42,7 +44,8 @@ async function readRules(db: Db, companyId: string): Promise<CompanyRules> {
   for (const { branchId, date, name } of holidays) rules.get(branchId)?.holidays.set(date, name);
   const locks = (await locksOf(db, companyId)).map(({ from, to }) => ({ from, to }));
   const hasErp = (await connectionOf(db, companyId)) !== undefined;
-  return Object.assign(rules, { hasErp, locks }) as CompanyRules;
+  const job = await db.selectFrom('work_jobs').select('id').where('companyId', '=', companyId).limit(1).execute();
+  return Object.assign(rules, { hasErp, hasJobs: job.length > 0, locks }) as CompanyRules;
 }
 
 export async function companyRules(db: Db, companyId: string): Promise<CompanyRules> {
@@ -58,7 +61,7 @@ export async function companyRules(db: Db, companyId: string): Promise<CompanyRu
 export const branchRulesOf = async (db: Db, { companyId, branchId }: { companyId: string; branchId: string }) =>
   (await companyRules(db, companyId)).get(branchId);
 
-/** Call it after any change to a company's branches, sites, policies, holidays, locks or ERP. */
+/** Call it after any change to a company's branches, sites, policies, holidays, locks, jobs or ERP. */
 export async function rulesChanged(tx: Tx, companyId: string): Promise<void> {
   await tx.db.updateTable('companies').set({ rulesVersion: tx.newId() }).where('id', '=', companyId).execute();
 }

@@ -25,7 +25,7 @@ const selectStored = prepared((db, p: { personId: string; from: LocalDate }) =>
 const upsertDay = prepared((db, row: DayTables['days']) => {
   const figures = {
     ...columnsOf(row, ...MINUTE_FIELDS),
-    ...columnsOf(row, 'firstIn', 'lastOut', 'scheduledMin', 'flags', 'resumeAt', 'record', 'liveRecord'),
+    ...columnsOf(row, 'firstIn', 'lastOut', 'scheduledMin', 'flags', 'resumeAt', 'jobs', 'record', 'liveRecord'),
   };
   return db
     .insertInto('days')
@@ -49,6 +49,7 @@ async function storeDay(tx: Tx, keys: MemberKeys & { date: LocalDate }, day: Day
     scheduledMin: scheduledMinOf(shown),
     flags: shown.flags.join(';'),
     resumeAt: day?.resumeAt ?? null,
+    jobs: shown.jobs ? toJson(shown.jobs) : null,
     record: toJson(shown),
     liveRecord: locked && toJson(day),
   });

@@ -1,4 +1,4 @@
-import type { Day, FindingKind, Instant, LocalDate, Minutes, WorkState } from '@timekeeping/rules';
+import type { Day, FindingKind, Instant, JobMinutes, LocalDate, Minutes, WorkState } from '@timekeeping/rules';
 import type { Json } from '../db/columns.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
@@ -14,6 +14,7 @@ export interface DayTables {
       /** Joined by `;`. */
       flags: string;
       resumeAt: Instant | null;
+      jobs: Json<JobMinutes[]> | null;
       /** The whole day. The columns repeat the parts that long reads need, so that those parse nothing. */
       record: Json<Day>;
       /** On a locked date that has changed since the lock: the day as it derives now. The rest is the snapshot. */

@@ -12,6 +12,7 @@ import { type CompanyRules, companyRules } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { selectLeave } from '../leave/for-timesheet.ts';
+import { selectJobSwitches } from '../work-jobs/for-timesheet.ts';
 
 export interface PersonKey {
   companyId: string;
@@ -92,7 +93,9 @@ export async function loadTimesheet(
   const ownRules = new Map(seats.map(({ branchId }) => [branchId, rulebook.get(branchId)]));
   const { fromDate, resumeBy } = windowFor(Math.min(changedAt, now, seats[0]?.dueAt ?? now), ownRules);
   const [resume] = await selectResumePoint(db, { personId, resumeBy });
-  const punches = await selectPunches(db, { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER });
+  const recent = { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER };
+  const punches = await selectPunches(db, recent);
+  const jobSwitches = rulebook.hasJobs ? await selectJobSwitches(db, recent) : [];
   const dates = { personId, from: resume ? addDays(resume.date, -1) : '', horizon: addDays(localDate(now, 'UTC'), 2) };
   const shifts = await selectShifts(db, dates);
   const leave = await selectLeave(db, dates);
@@ -117,6 +120,7 @@ export async function loadTimesheet(
     ),
     shifts: shifts.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
     leave: leave.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
+    jobSwitches,
     rulebook,
     now,
     fromDate,

@@ -21,6 +21,7 @@ import type { ScheduleTables } from '../schedules/tables.ts';
 import type { ShiftTables } from '../shifts/tables.ts';
 import type { SsoTables } from '../sso/tables.ts';
 import type { TwoStepTables } from '../two-step/tables.ts';
+import type { WorkJobTables } from '../work-jobs/tables.ts';
 
 export interface Database
   extends AccountTables,
@@ -44,6 +45,7 @@ export interface Database
     ScheduleTables,
     ShiftTables,
     SsoTables,
-    TwoStepTables {}
+    TwoStepTables,
+    WorkJobTables {}
 
 export type Db = Kysely<Database>;

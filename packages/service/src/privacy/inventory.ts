@@ -30,6 +30,7 @@ export const INVENTORY: Inventory = {
   holidays: NOBODYS,
   leave_settings: NOBODYS,
   leave_types: NOBODYS,
+  work_jobs: NOBODYS,
   payroll_settings: NOBODYS,
   erp_connections: NOBODYS,
   // These are the files of `exports`, and go with them.
@@ -115,6 +116,7 @@ export const INVENTORY: Inventory = {
       json: ['weekdays'],
     },
   ],
+  job_switches: [{ ...RETAINED, whose: ['person', 'personId'], download: ['at', 'jobId', 'chosenAt'], batchBy: 'id' }],
   day_checks: [{ ...RETAINED, whose: ['person', 'personId'] }],
   statuses: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],
   open_findings: [{ ...RETAINED, whose: ['membership', 'membershipId'] }],

@@ -19,6 +19,7 @@ export async function createDayTables(schema: Schema) {
     .addColumn('scheduledMin', 'integer')
     .addColumn('flags', 'text', required)
     .addColumn('resumeAt', 'bigint')
+    .addColumn('jobs', 'text')
     .addColumn('record', 'text', required)
     .addColumn('liveRecord', 'text')
     .addPrimaryKeyConstraint('days_key', ['personId', 'date', 'membershipId'])

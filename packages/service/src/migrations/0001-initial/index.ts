@@ -16,6 +16,7 @@ import { createPeriodTables } from './periods.ts';
 import { createPrivacyTables } from './privacy.ts';
 import { createRecordTables } from './records.ts';
 import { createSecurityTables } from './security.ts';
+import { createWorkJobTables } from './work-jobs.ts';
 
 const STEPS = [
   createAccountTables,
@@ -30,6 +31,7 @@ const STEPS = [
   createCalendarTables,
   createContractHoursTables,
   createLeaveTables,
+  createWorkJobTables,
   createBackupTables,
   createSecurityTables,
   createErpTables,
