@@ -91,3 +91,12 @@ test('a holiday of several days gives each of its dates', () => {
   const dates = holidayCalendars.holidaysIn({ country: 'RU', region: null }, 2026).map(({ date }) => date);
   expect(dates).toEqual(expect.arrayContaining(['2026-01-02', '2026-01-04', '2026-01-06']));
 });
+
+test('a calendar chosen in January counts the Christmas that is still to be paid', async () => {
+  server.setClock('2026-12-24T12:00:00Z');
+  const { owner, companyId, branchId } = await foundCompany(server);
+  await owner.work('2026-12-25T09:00:00+01:00', '2026-12-25T13:00:00+01:00');
+  await server.travelTo('2027-01-06T12:00:00Z');
+  await owner.api.holidays.follow({ companyId, branchId, country: 'ES', region: null });
+  expect(await owner.day('2026-12-25')).toMatchObject({ holidayMin: 240 });
+});

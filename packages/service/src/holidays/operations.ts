@@ -1,5 +1,5 @@
 import { holidayProblem, problem } from '@timekeeping/contract';
-import { localDate } from '@timekeeping/rules';
+import { addDays, localDate } from '@timekeeping/rules';
 import { type Standing, standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
@@ -64,7 +64,8 @@ export const holidays = {
   follow: signedIn.holidays.follow.handler(async ({ input: { country, region, ...branch }, context }) => {
     const { service, db, viewer } = context;
     standingIn(viewer, branch.companyId, 'admin');
-    const year = yearOf(localDate(service.now(), (await branchOf(db, branch)).timeZone));
+    // In January, December is still to be paid.
+    const year = yearOf(addDays(localDate(service.now(), (await branchOf(db, branch)).timeZone), -31));
     const throughYear = lastYearAt(service.now());
     const found = country ? await lookUp(service, { country, region }, year, throughYear) : [];
 
