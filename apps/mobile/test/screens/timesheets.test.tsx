@@ -73,7 +73,6 @@ it('words weekly and seventh-day overtime across a fixed workday, and lateness t
       warnings: [],
       leave: [],
       bases: [{ datedBy: 'shift' }],
-      leave: [],
       lateness: [{ shiftStart: at('22:00:00'), due: at('22:05:00'), arrival: start }],
       pay: [
         { start, end: midnight, minutes: 115, workday: '2026-03-06', rule: 'weekly_overtime', afterMin: 2400 },

@@ -13,7 +13,7 @@ const LIMITS = ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeAf
 
 /** The overtime rules that a company or branch starts from, told in words so that they can be checked. */
 export function PresetField({ value, onChange, error }: PresetFieldProps) {
-  const { t } = useTranslation('workspaces');
+  const { t } = useTranslation(['workspaces', 'common']);
   const format = useFormat();
 
   function inWords(preset: PresetName): string {
@@ -25,6 +25,8 @@ export function PresetField({ value, onChange, error }: PresetFieldProps) {
     return [
       ...limits,
       policy.seventhDay && t('preset.rule.seventhDay'),
+      policy.weeklyOvertimeAfterMin !== null &&
+        t('preset.rule.weekStart', { day: t(`common:weekday.${policy.weekStart}`) }),
       policy.paidBreakUpToMin > 0 && t('preset.rule.paidBreak', { minutes: policy.paidBreakUpToMin }),
       hasLimits(policy) && t('preset.rule.warnings'),
     ]
