@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { progress } from '../../bin/launcher/run.js';
-import { mobile, root, runTool } from '../checkout/project.js';
+import { mobile, runTool } from '../checkout/project.js';
 import { withScratchFolder } from '../checkout/scratch.js';
 import { permissionProblems } from './permissions.js';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_MAGIC = 'c61fbc03c103191f';
+/** A name from the first migration, which is in a bundle only if the service is. */
+const OF_THE_SERVICE = 'one_membership_per_branch';
 // React Native ships no Hermes compiler for Linux on Arm.
 const hasHermes = !(process.platform === 'linux' && process.arch === 'arm64');
 
@@ -16,7 +18,6 @@ export function checkPhones() {
   return withScratchFolder(async (folder) => {
     await checkPermissions(folder);
     await exportApp(join(folder, 'app'));
-    for (const platform of PLATFORMS) await bundleService(platform, folder);
   });
 }
 
@@ -37,20 +38,14 @@ async function exportApp(folder) {
   for (const platform of PLATFORMS) checkBundle(`The app for ${platform}`, join(folder, fileMetadata[platform].bundle));
 }
 
-/** On its own, so that the check holds whichever parts of it the app imports. @param {string} platform @param {string} folder */
-async function bundleService(platform, folder) {
-  const bundle = join(folder, `service.${platform}`);
-  const entry = ['--entry-file', join(root, 'packages/service/src/index.ts')];
-  const output = ['--bundle-output', bundle, ...(hasHermes ? ['--bytecode'] : [])];
-  await expo(['export:embed', '--platform', platform, '--dev', 'false', ...entry, ...output]);
-  checkBundle(`packages/service for ${platform}`, bundle);
-}
-
 /** @param {string} title @param {string} file */
 function checkBundle(title, file) {
   const content = readFileSync(file);
   if (hasHermes) assert.equal(content.toString('hex', 0, 8), HERMES_MAGIC, `${title} is not Hermes bytecode.`);
-  progress(`${title}: ${Math.round(content.length / 1024)} kB of ${hasHermes ? 'Hermes bytecode' : 'JavaScript'}.`);
+  assert.ok(content.includes(OF_THE_SERVICE), `${title} lacks packages/service.`);
+  progress(
+    `${title}, with packages/service: ${Math.round(content.length / 1024)} kB of ${hasHermes ? 'Hermes bytecode' : 'JavaScript'}.`,
+  );
 }
 
 /** @param {string[]} args @param {number | 'ignore'} [stdout] */

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { progress, SetupError } from '../../bin/launcher/run.js';
 import { install } from '../checkout/install.js';
-import { mobile, runTool } from '../checkout/project.js';
+import { mobile, root, runTool } from '../checkout/project.js';
 import { withScratchFolder } from '../checkout/scratch.js';
 import { startPostgres } from './postgres.js';
 import { addUp, countsOf } from './totals.js';
@@ -35,6 +35,8 @@ export async function runTests(names) {
   const runners = Object.entries(RUNNERS).filter(([name]) => names.length === 0 || names.includes(name));
   if (runners.length < names.length) throw new SetupError(`Usage: npm test -- [${Object.keys(RUNNERS).join('] [')}]`);
   await install();
+  // Tests start many threads and processes from the source, and each would strip its types afresh.
+  process.env.NODE_COMPILE_CACHE ??= join(root, 'node_modules/.cache/node');
   const { installChromium } = await import('./chromium.js');
   // The tests that need no browser can still run, and those that do will fail.
   await installChromium().catch((error) => progress(error.message));

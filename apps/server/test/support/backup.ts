@@ -26,7 +26,7 @@ if (databaseUrl) {
 /** Starts the command line with no settings but `env`. */
 export function start(args: string[], env = {}, main = MAIN) {
   const ended = Promise.withResolvers();
-  const options = { env: { PATH: process.env.PATH, ...env } };
+  const options = { env: { PATH: process.env.PATH, NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...env } };
   const child = execFile(process.execPath, [main, ...args], options, (error, stdout, stderr) =>
     ended.resolve({ failed: Boolean(error), stdout, stderr }),
   );
