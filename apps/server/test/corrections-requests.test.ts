@@ -73,6 +73,7 @@ describe('a request', () => {
       punches: [],
       corrections: [{ status: 'rejected', comment: 'That was your day off' }],
     });
+    expect(await ana.alerts()).toMatchObject([{ kind: 'correction_decided', outcome: 'rejected' }]);
   });
 
   it('stays pending while it does not fit, and can be approved once it does', async () => {

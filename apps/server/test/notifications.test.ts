@@ -118,6 +118,19 @@ describe('an alert', () => {
     expect(alertMails(ana)).toEqual([]);
   });
 
+  it('says which way a request was decided', async () => {
+    const { company, lead, phone } = await crew();
+    const { api } = company.owner;
+    const change = { proposedType: 'in', proposedTime: at('05:00'), reason: 'Forgot to swipe' };
+    const correction = await lead.api.corrections.create({ ...lead.key, ...change });
+    await api.corrections.decide({ id: correction.id, status: 'rejected', comment: 'A day off' });
+    await deliverAll(server);
+    const leave = await lead.api.leave.create({ ...lead.key, from: '2026-03-09', to: '2026-03-09' });
+    await api.leave.decide({ id: leave.id, status: 'approved' });
+    await deliverAt('06:02');
+    expect(titles(phone)).toEqual(['Your correction was rejected', 'Your leave was approved']);
+  });
+
   it('is signed with the installation’s key, which is sealed and outlasts a restart', async () => {
     const { browser, arriveLate } = await crew();
     const { webPushKey } = await server.anonymous.api.notifications.offer();

@@ -19,6 +19,9 @@ export const ALERT_KINDS = [
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+const Outcome = v.picklist(['approved', 'rejected']);
+export type AlertOutcome = v.InferOutput<typeof Outcome>;
+
 /** The page of the app that an alert leads to. */
 export const alertPath = ({ kind, membershipId, date }: { kind: AlertKind; membershipId: string; date: string }) => {
   if (kind === 'password_reset' || kind === 'deletion_refused') return '/settings';
@@ -33,6 +36,8 @@ export const ALERTS_PER_PAGE = 200;
 const Alert = v.object({
   id: v.string(),
   kind: v.picklist(ALERT_KINDS),
+  /** Which way a correction or leave was decided. */
+  outcome: v.nullable(Outcome),
   companyId: v.string(),
   /** Whom it is about. */
   membershipId: v.string(),

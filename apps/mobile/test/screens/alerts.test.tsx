@@ -25,3 +25,11 @@ it('opens an alert’s record and marks it as read', async () => {
   expect(router.push).toHaveBeenCalledWith('/record/ben/2026-03-02');
   await waitFor(() => expect(screen.queryByText('New')).toBeNull());
 });
+
+it('says which way a correction was decided', async () => {
+  const about = { companyId: 'acme', branchName: 'North', membershipId: 'ana', name: 'Ana Ruiz', own: true };
+  const when = { date: '2026-03-02', createdAt: '2026-03-02T08:07:00Z', read: true };
+  const alerts = [{ ...about, ...when, id: 'a1', kind: 'correction_decided', outcome: 'rejected' }];
+  await renderSignedIn(<AlertsScreen />, { '/alerts': () => ({ alerts, next: null }) });
+  expect(await screen.findByText('Your correction was rejected')).toBeOnTheScreen();
+});

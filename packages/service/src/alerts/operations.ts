@@ -3,6 +3,7 @@ import { chunksOf } from '../db/chunks.ts';
 import type { Service } from '../ports.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { write } from '../write.ts';
+import { alertOutcome } from './outcome.ts';
 import { inEveryCompany, newestAlerts, receivedAlerts } from './received.ts';
 
 /** Few enough that punches get their turn in between. */
@@ -24,7 +25,8 @@ export const alerts = {
       let query = newestAlerts(db, standing, ALERTS_PER_PAGE + 1)
         .innerJoin('branches', 'branches.id', 'memberships.branchId')
         .select(['alerts.kind', 'alerts.companyId', 'alerts.membershipId', 'alerts.date', 'alerts.createdAt'])
-        .select(['alerts.readAt', 'memberships.personId', 'people.name', 'branches.name as branchName']);
+        .select(['alerts.readAt', 'memberships.personId', 'people.name', 'branches.name as branchName'])
+        .select(alertOutcome);
       if (before) query = query.where('alerts.id', '<', before);
       const found = await query.execute();
       return found.map((row) => ({ ...row, read: row.readAt !== null, own: row.personId === standing.personId }));

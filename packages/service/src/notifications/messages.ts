@@ -14,8 +14,11 @@ const oneLine = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Contr
 const fill = (template: string, values: Record<string, string>) =>
   template.replace(/{(\w+)}/g, (_, name) => oneLine(values[name] ?? ''));
 
-function headline({ language, kind, name, personId, recipientId }: LiveAlert): string {
-  return fill(wordsIn(language)[personId === recipientId ? 'own' : 'other'][kind], { name });
+function headline({ language, kind, outcome, name, personId, recipientId }: LiveAlert): string {
+  const words = wordsIn(language);
+  // Only the person whose request it is hears of a decision.
+  if (outcome && (kind === 'correction_decided' || kind === 'leave_decided')) return words[outcome][kind];
+  return fill(words[personId === recipientId ? 'own' : 'other'][kind], { name });
 }
 
 function whenAndWhere({ language, date, companyName }: LiveAlert): string {

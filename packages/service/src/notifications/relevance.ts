@@ -1,6 +1,7 @@
 import type { AlertKind } from '@timekeeping/contract';
 import { addDays, HOUR, type Instant, localDate, roleOver } from '@timekeeping/rules';
 import { ownMemberships, selectAccounts } from '../access/viewer.ts';
+import { alertOutcome } from '../alerts/outcome.ts';
 import type { Db } from '../db/database.ts';
 import { groupBy } from '../db/group.ts';
 import { selectMembers } from '../members/member.ts';
@@ -25,6 +26,7 @@ export async function alertsThatMatter(db: Db, ids: string[], now: Instant) {
     .leftJoin('user_languages', 'user_languages.userId', 'users.id')
     .select(['alerts.id', 'alerts.kind', 'alerts.date', 'alerts.recipientId', 'companies.name as companyName'])
     .select(['users.id as readerId', 'users.email as readerEmail', 'user_languages.language'])
+    .select(alertOutcome)
     .where('alerts.id', 'in', ids)
     .where('alerts.readAt', 'is', null)
     .where('alerts.resolvedAt', 'is', null)

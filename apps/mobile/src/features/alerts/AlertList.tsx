@@ -30,13 +30,14 @@ const LOOKS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   deletion_refused: { icon: 'shield', tone: 'caution' },
   password_reset: { icon: 'key', tone: 'caution' },
 };
+const REJECTED = { icon: 'close', tone: 'caution' } as const;
 
 const idOf = ({ alert }: AlertLine) => alert.id;
 
 /** An unread alert has a word and a heavier type, as well as a colour. */
 function Headline({ line: { alert, sentence }, detail }: { line: AlertLine; detail?: string }) {
   const { t } = useTranslation('alerts');
-  const { icon, tone } = LOOKS[alert.kind];
+  const { icon, tone } = alert.outcome === 'rejected' ? REJECTED : LOOKS[alert.kind];
   return (
     <Row gap={12}>
       <Icon name={icon} tone={alert.read ? 'muted' : tone} />

@@ -46,7 +46,10 @@ export function useAlertDays(alerts: readonly Alert[]): AlertDay[] {
     days.set(date, day);
     day.lines.push({
       alert,
-      sentence: t(`${alert.own ? 'own' : 'other'}.${alert.kind}`, { name: alert.name }),
+      sentence: t(`${alert.own ? 'own' : 'other'}.${alert.kind}`, {
+        name: alert.name,
+        context: alert.outcome ?? undefined,
+      }),
       record: format.date(alert.date),
       place: placeOf(alert),
       time: format.time(createdAt, here.timeZone),

@@ -30,6 +30,11 @@ export const en = {
     deletion_refused: 'The data deletion that {name} asked for was refused',
     password_reset: 'A link was made to reset the password of {name}',
   } satisfies Record<AlertKind, string>,
+  approved: {
+    correction_decided: 'A correction to your record was approved',
+    leave_decided: 'Your leave was approved',
+  },
+  rejected: { correction_decided: 'Your correction was rejected', leave_decided: 'Your leave was rejected' },
   /** `count` is 2 or more. */
   several: '{count} new alerts',
   allAlerts: 'See all your alerts:',
