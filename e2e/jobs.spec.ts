@@ -1,7 +1,11 @@
 import { DESKTOP, expect, expectAccessible, foundCompany, MADRID, swipe, test } from './support';
 import { at, expectState } from './support/punching.ts';
 
-test('a job is suggested by its site, switched offline, and fixed on the record', async ({ server, deviceOf, travelTo }) => {
+test('a job is suggested by its site, switched offline, and fixed on the record', async ({
+  server,
+  deviceOf,
+  travelTo,
+}) => {
   const company = await foundCompany(server);
   const { owner, companyId, branchId } = company;
   const ana = await company.hire();

@@ -47,7 +47,15 @@ export const DayFigures = v.object({
   warningDetails: v.optional(v.array(Warning)),
 });
 
-export const DaySummary = v.object({ ...DayFigures.entries, stints: v.array(Stint), shifts: v.array(ShiftSpan) });
+export const DaySummary = v.object({
+  ...DayFigures.entries,
+  stints: v.array(Stint),
+  shifts: v.array(ShiftSpan),
+  /** On a day with a job. What they leave of `workedMin` was worked on none. */
+  jobs: v.optional(
+    v.array(v.object({ jobId: v.string(), minutes: v.number(), overtimeMin: v.number(), doubleTimeMin: v.number() })),
+  ),
+});
 
 const PayPiece = v.object({
   start: InstantOut,
@@ -65,6 +73,18 @@ export const Workings = v.object({
   ...DaySummary.entries,
   pay: v.array(PayPiece),
   premiums: v.optional(v.array(PremiumPiece)),
+  /** On a day with a job: the parts of each stint, in order. */
+  jobParts: v.optional(
+    v.array(
+      v.object({
+        inId: v.string(),
+        jobId: v.nullable(v.string()),
+        start: InstantOut,
+        end: v.nullable(InstantOut),
+        minutes: v.number(),
+      }),
+    ),
+  ),
   /** One for each of `stints`: the rule that gave it this date, and its ends where rounding moved them. */
   bases: v.array(
     v.object({

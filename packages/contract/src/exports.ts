@@ -11,7 +11,7 @@ export const exportProblem = problems({
 });
 
 export const MAX_EXPORT_DAYS = 93;
-export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'gusto', 'adp', 'paychex'] as const;
+export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'jobs', 'gusto', 'adp', 'paychex'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export const EXPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
 

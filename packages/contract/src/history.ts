@@ -14,6 +14,9 @@ const DayDetail = v.object({
   member: Member,
   timeZone: v.string(),
   fences: v.array(Fence),
+  companyId: v.string(),
+  /** Whether the company keeps any jobs. */
+  hasJobs: v.boolean(),
   /** The terms of the day's policy that its workings refer to. */
   policy: v.object({
     roundToMin: v.number(),

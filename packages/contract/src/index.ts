@@ -23,6 +23,7 @@ import { schedules } from './schedules.ts';
 import { security, sso, twoStep } from './security.ts';
 import { shifts } from './shifts.ts';
 import { status } from './status.ts';
+import { workJobs } from './work-jobs.ts';
 
 export * from './accounts.ts';
 export * from './alerts.ts';
@@ -54,6 +55,7 @@ export * from './security.ts';
 export * from './shifts.ts';
 export * from './status.ts';
 export * from './values.ts';
+export * from './work-jobs.ts';
 
 export const contract = {
   accounts,
@@ -77,6 +79,7 @@ export const contract = {
   schedules,
   leave,
   holidays,
+  workJobs,
   status,
   alerts,
   notifications,

@@ -81,6 +81,8 @@ const Clock = v.object({
       note: v.nullable(v.string()),
       /** The end of the scheduled shift that the stint is working. */
       shiftEnd: v.nullable(InstantOut),
+      /** The job that it is on now, on a day that has any. */
+      job: v.optional(v.object({ jobId: v.nullable(v.string()), start: InstantOut })),
     }),
   ),
   lastPunchAt: v.nullable(InstantOut),
@@ -89,6 +91,8 @@ const Clock = v.object({
   /** This branch's shifts from yesterday to a week ahead, so that Punch has them offline. */
   shifts: v.array(v.object({ ...ShiftSpan.entries, date: v.string() })),
   missingPunchHour: v.number(),
+  /** Whether the company keeps any jobs. */
+  hasJobs: v.boolean(),
   /** The limits and the person's recent stints at every branch, so that Punch can warn offline. Null with no limits. */
   recentWork: v.nullable(
     v.object({

@@ -32,6 +32,7 @@ import { shifts } from './shifts/operations.ts';
 import { sso } from './sso/operations.ts';
 import { status } from './status/operations.ts';
 import { twoStep } from './two-step/operations.ts';
+import { workJobs } from './work-jobs/operations.ts';
 
 export const router = implement(contract).$context<RequestContext>().router({
   accounts,
@@ -55,6 +56,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   schedules,
   leave,
   holidays,
+  workJobs,
   status,
   alerts,
   notifications,

@@ -25,6 +25,7 @@ export interface OpenStint {
   /** It may be another of the person's branches than the active one. */
   membershipId: string;
   note: string;
+  job: { jobId: string | null; since: Instant };
 }
 
 export interface ClockView {
@@ -56,8 +57,12 @@ export function viewClock(snapshot: ClockSnapshot | undefined, items: Items, com
   if (!stint || !clockIn) return { state: 'off', open: null, lastPunchAt };
 
   const edits = unheard.filter((item) => item.kind === 'note').filter(({ punchId }) => punchId === stint.inId);
+  const servedJob = served?.stint.inId === stint.inId ? served.job : undefined;
+  const known = { jobId: servedJob?.jobId ?? null, since: instantOrNull(servedJob?.start) ?? stint.start };
+  const switched = unheard.filter((item) => item.kind === 'job').findLast(({ from }) => from >= known.since);
   const open = {
     stint,
+    job: switched ? { jobId: switched.jobId, since: switched.from } : known,
     membershipId: clockIn.membershipId,
     note: (edits.at(-1) ?? clockIn).note ?? '',
   };

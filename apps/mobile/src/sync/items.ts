@@ -39,6 +39,13 @@ export interface NoteItem extends Queued {
   note: string;
 }
 
+export interface JobItem extends Queued {
+  kind: 'job';
+  jobId: string | null;
+  /** From when it holds, which may be before it was chosen. */
+  from: Instant;
+}
+
 export type CorrectionRequest = Omit<Inputs['corrections']['create'], 'id'>;
 
 export interface CorrectionItem extends Queued {
@@ -46,7 +53,7 @@ export interface CorrectionItem extends Queued {
   request: CorrectionRequest;
 }
 
-export type OutboxItem = PunchItem | NoteItem | CorrectionItem;
+export type OutboxItem = PunchItem | NoteItem | JobItem | CorrectionItem;
 export type Items = readonly OutboxItem[];
 
 export const isPending = ({ delivery }: OutboxItem): boolean => delivery.state === 'pending';

@@ -1,5 +1,5 @@
 import { type Api, NewCorrection, Note, PunchUpload, problem } from '@timekeeping/contract';
-import type { PunchType } from '@timekeeping/rules';
+import type { Instant, PunchType } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { FIX_TIMEOUT_MS, type Fix, type FixRequest, type OutboxStore, type Tabs } from '@/platform/ports';
 import { type ClockSnapshot, viewClock } from './clock-view';
@@ -132,6 +132,13 @@ export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix
         return [...items.filter((item) => item !== earlier), edit];
       });
     },
+
+    switchJob: (place: Place, jobId: string | null, from: Instant) =>
+      change((items) => {
+        // The later choice wins on the server, so this has to rise even when the device's clock has stepped back.
+        const at = Math.max(now(), (items.findLast(({ kind }) => kind === 'job')?.at ?? 0) + 1);
+        return [...items, { ...queuedAfter(items, newId(), place), kind: 'job', at, jobId, from }];
+      }),
 
     /** Resolves with the id that the correction has on the server too. */
     async requestCorrection(companyId: string, request: CorrectionRequest): Promise<string> {

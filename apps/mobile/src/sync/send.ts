@@ -1,7 +1,7 @@
 import type { Api } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import { isRefusal, unreachable } from '@/data/errors';
-import type { CorrectionItem, NoteItem, PunchItem } from './items';
+import type { OutboxItem, PunchItem } from './items';
 import type { Verdict } from './ledger';
 
 // An item counts as delivered only on an answer that names it: a Wi-Fi sign-in page answers 200 to anything.
@@ -33,14 +33,23 @@ export async function sendPunches(api: Api, batch: readonly PunchItem[], now: In
   return { verdicts, dataEpoch: answer.dataEpoch };
 }
 
-export async function sendOne(api: Api, item: NoteItem | CorrectionItem): Promise<Verdict> {
+type Single = Exclude<OutboxItem, PunchItem>;
+
+async function isConfirmed(api: Api, item: Single): Promise<boolean> {
+  const { id, membershipId } = item;
+  const at = iso(item.at);
+  if (item.kind === 'correction') return (await api.corrections.create({ ...item.request, id }))?.id === id;
+  const answer =
+    item.kind === 'note'
+      ? await api.punches.setNote({ id: item.punchId, note: item.note, editedAt: at })
+      : await api.workJobs.switch({ id, membershipId, jobId: item.jobId, from: iso(item.from), chosenAt: at });
+  return answer?.ok === true;
+}
+
+export async function sendOne(api: Api, item: Single): Promise<Verdict> {
   const { id } = item;
   try {
-    const confirmed =
-      item.kind === 'note'
-        ? (await api.punches.setNote({ id: item.punchId, note: item.note, editedAt: iso(item.at) }))?.ok === true
-        : (await api.corrections.create({ ...item.request, id }))?.id === id;
-    if (!confirmed) throw unreachable();
+    if (!(await isConfirmed(api, item))) throw unreachable();
     return { id, held: false };
   } catch (error) {
     if (!isRefusal(error)) throw error;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { MINUTE, type PunchType } from '@timekeeping/rules';
+import { type Instant, MINUTE, type PunchType } from '@timekeeping/rules';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { query } from '@/data/api';
@@ -37,6 +37,7 @@ export function useClock() {
   return {
     ...view,
     shifts,
+    hasJobs: snapshot?.clock.hasJobs ?? false,
     recentWork: snapshot?.clock.recentWork,
     open: open && { ...open, ...expectedEnd(open.stint, snapshot?.clock, timeZone) },
     /** How far the device's clock is ahead of the server's. An old answer says nothing of the clock now. */
@@ -53,6 +54,8 @@ export function useClock() {
       if (type === 'in') keepStorage();
       return stored;
     },
+
+    switchJob: (jobId: string | null, from: Instant) => outbox.switchJob(workspace, jobId, from),
 
     /** Sets the note of the stint that began with this punch. Before there is one, pass the note to `punch`. */
     setNote: (punchId: string, note: string) => outbox.setNote(workspace, punchId, note),

@@ -27,6 +27,7 @@ export { FormActions } from './fields/FormActions';
 export { FormDialog } from './fields/FormDialog';
 export { MultiSelect } from './fields/MultiSelect';
 export { NumberField } from './fields/NumberField';
+export { OptionsDialog } from './fields/OptionsDialog';
 export type { Option } from './fields/options';
 export { SearchField } from './fields/SearchField';
 export { Select } from './fields/Select';

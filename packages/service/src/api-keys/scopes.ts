@@ -17,6 +17,7 @@ const OPENED_BY: Record<KeyScope, Operation[]> = {
     'periods.timesheets',
     'periods.timesheet',
     'policies.get',
+    'workJobs.list',
   ],
   schedules: [
     ...DIRECTORY,

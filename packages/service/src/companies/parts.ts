@@ -1,14 +1,13 @@
 import { companyProblem, problem } from '@timekeeping/contract';
 import { type Standing, standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
-import type { Db } from '../db/database.ts';
+import type { Database, Db } from '../db/database.ts';
 import type { Service } from '../ports.ts';
 import { type Tx, write } from '../write.ts';
-import type { CompanyTables } from './tables.ts';
 
-type Part = 'branches' | 'sites' | 'departments' | 'teams';
+type Part = 'branches' | 'sites' | 'departments' | 'teams' | 'work_jobs';
 
-/** Another company's branch, site, department or team is as good as missing. */
+/** Another company's branch, site, department, team or job is as good as missing. */
 export async function partOfCompany<Table extends Part>(db: Db, table: Table, key: { companyId: string; id: string }) {
   const row = await db
     .selectFrom(table as Part)
@@ -17,7 +16,7 @@ export async function partOfCompany<Table extends Part>(db: Db, table: Table, ke
     .where('companyId', '=', key.companyId)
     .executeTakeFirst();
   if (!row) throw problem('NOT_FOUND');
-  return row as CompanyTables[Table];
+  return row as Database[Table];
 }
 
 export async function partsOfCompany<Table extends Part>(db: Db, table: Table, companyId: string) {
@@ -25,7 +24,7 @@ export async function partsOfCompany<Table extends Part>(db: Db, table: Table, c
     .selectFrom(table as Part)
     .selectAll()
     .where('companyId', '=', companyId);
-  return (await rows.orderBy('name').execute()) as CompanyTables[Table][];
+  return (await rows.orderBy('name').execute()) as Database[Table][];
 }
 
 export async function refuseIfAny(users: { limit(count: number): { executeTakeFirst(): Promise<unknown> } }) {

@@ -1,6 +1,7 @@
 import type { ExportFormat, PayrollSettings } from '@timekeeping/contract';
 import type { Period } from '@timekeeping/rules';
 import { needed } from '../ports.ts';
+import { jobsCsv } from '../work-jobs/for-files.ts';
 import { adp, adpFileName, gusto, paychex } from './payroll/providers.ts';
 import { summary } from './payroll/summary.ts';
 import type { Writer } from './source.ts';
@@ -26,6 +27,7 @@ export const FORMATS = {
     write: (source) => needed(source.writers).pdf(source),
   },
   summary: { type: CSV, fileName: named('summary', 'csv'), write: summary },
+  jobs: { type: CSV, fileName: named('jobs', 'csv'), write: jobsCsv },
   gusto: { type: CSV, fileName: named('gusto', 'csv'), write: gusto },
   adp: { type: CSV, fileName: (_, settings) => adpFileName(settings), write: adp },
   paychex: { type: CSV, fileName: named('paychex', 'csv'), write: paychex },

@@ -16,7 +16,7 @@ const MEMBERS_PER_READ = 100;
 /** One member's days in a range. */
 export interface Sheet<Who extends Member = Member> {
   member: Who;
-  days: Pick<DayTables['days'], (typeof FIGURES)[number]>[];
+  days: (Pick<DayTables['days'], (typeof FIGURES)[number]> & { jobs?: DayTables['days']['jobs'] })[];
   /** Changes to locked days that are paid with this range. */
   adjustments: Adjustment[];
   leave: CountedLeave[];
@@ -44,7 +44,7 @@ export async function* readSheets<Who extends Member>(
     const leaveOf = byMembership(await countedLeave(db, whose.companyId, personIds, { from, to }));
     const days = await db
       .selectFrom('days')
-      .select(['membershipId', ...FIGURES])
+      .select(['membershipId', 'jobs', ...FIGURES])
       .where('personId', 'in', personIds)
       .where('date', '>=', from)
       .where('date', '<=', to)

@@ -79,6 +79,8 @@ export const history = {
       member,
       timeZone: branch.timeZone,
       fences: branch.fences,
+      companyId: member.companyId,
+      hasJobs: rules.hasJobs,
       policy: policyOn(branch, date),
       punches,
       corrections: await correctionsOfDay(db, membershipId, date, punches),

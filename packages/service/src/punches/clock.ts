@@ -23,7 +23,8 @@ async function describeOpen(db: Db, { branchId, date, stint }: NonNullable<Statu
     .where('punchId', '=', stint.inId)
     .executeTakeFirst();
   const day = days.find((candidate) => candidate.date === date && candidate.branchId === branchId);
-  return { date, stint, note: details?.note ?? null, shiftEnd: scheduledEnd(day, stint.start) };
+  const job = day?.jobParts?.findLast(({ inId }) => inId === stint.inId);
+  return { date, stint, job, note: details?.note ?? null, shiftEnd: scheduledEnd(day, stint.start) };
 }
 
 export const clock = signedIn.punches.clock.handler(async ({ input, context: { service, db, viewer } }) => {
@@ -54,6 +55,7 @@ export const clock = signedIn.punches.clock.handler(async ({ input, context: { s
       await shiftsOf(db, member, { from: addDays(today, -1), to: addDays(today, 7) }),
     ),
     missingPunchHour: policy.missingPunchHour,
+    hasJobs: timesheet.rulebook.hasJobs,
     recentWork: recentWork(days, policy),
   };
 });

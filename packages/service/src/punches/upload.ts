@@ -29,7 +29,10 @@ const ANSWERS = {
  * A phone that is offline does not know that its owner was removed or moved. What they punched while a member is
  * still their wages, and so is what they punch for their old branch while they work at another.
  */
-function membershipFor(viewer: Viewer, { membershipId, deviceTime }: Upload): OwnMembership | undefined {
+export function membershipFor(
+  viewer: Viewer,
+  { membershipId, deviceTime }: Pick<Upload, 'membershipId' | 'deviceTime'>,
+): OwnMembership | undefined {
   const member = viewer.memberships.find((own) => own.membershipId === membershipId);
   if (!member || member.active) return member;
   if (member.removedAt === null) return undefined;

@@ -4,6 +4,7 @@ import { useTranslation } from '@/i18n';
 import { Chips, QueryView, Stack } from '@/ui';
 import { LeaveOnDay } from '../leave/LeaveDays';
 import { LockNotice } from '../record/LockNotice';
+import { JobSplit } from '../work-jobs/JobSplit';
 import { type FigureKey, PREMIUM_FIGURES } from './figures';
 import { Breaks } from './parts/Breaks';
 import { Lateness } from './parts/Lateness';
@@ -22,6 +23,7 @@ const PARTS: { key: string; Part: ComponentType<PartProps>; answers?: FigureKey[
   { key: 'paid', Part: PaidTime },
   { key: 'rules', Part: PayRules, answers: ['overtimeMin', 'doubleTimeMin'] },
   { key: 'premiums', Part: Premiums, answers: PREMIUM_FIGURES },
+  { key: 'jobs', Part: JobSplit },
   { key: 'stints', Part: Stints },
   { key: 'breaks', Part: Breaks, answers: ['breakMin'] },
   { key: 'late', Part: Lateness },
@@ -52,7 +54,7 @@ export function DayExplanation({ membershipId, date, figure, adjusted }: Questio
             </>
           )}
           {parts.map(({ key, Part }) => (
-            <Part key={key} day={version === 'now' ? { ...record, ...record.live } : record} />
+            <Part key={key} day={version === 'now' ? { ...record, jobs: undefined, ...record.live } : record} />
           ))}
         </Stack>
       )}

@@ -6,6 +6,7 @@ import { createExport } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { usePolicy } from '@/data/policy';
+import { useWorkJobs } from '@/data/work-jobs';
 import { useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
 import { periodsOn } from './periods';
@@ -23,6 +24,8 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
   const onDevice = useIsOnDevice();
   const { companyId, timeZone, branchId: ownBranchId } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
+  const hasJobs = Boolean(useWorkJobs(!onDevice).data?.jobs.length);
+  const formats = onDevice ? ON_DEVICE_FORMATS : EXPORT_FORMATS.filter((format) => hasJobs || format !== 'jobs');
   const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
   const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
 
@@ -56,7 +59,7 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
     <Frame gap={16}>
       <Select
         label={t('format.label')}
-        options={(onDevice ? ON_DEVICE_FORMATS : EXPORT_FORMATS).map((value) => ({
+        options={formats.map((value) => ({
           value,
           label: t(`format.${value}.name`),
           detail: t(`format.${value}.about`),

@@ -18,6 +18,8 @@ import {
   useIsSplit,
   useIsWide,
 } from '@/ui';
+import { JobRow } from '../work-jobs/JobRow';
+import { useStintJob } from '../work-jobs/useStintJob';
 import { ClockFace } from './ClockFace';
 import { Controls } from './Controls';
 import { LastPunchRow } from './LastPunchRow';
@@ -38,6 +40,7 @@ export function PunchScreen() {
   const { pending, problem } = useOutbox();
   const standing = useStanding();
   const note = useNote(standing);
+  const job = useStintJob(standing);
   const { clock, elsewhere, lastPunch, today } = standing;
 
   if (clock.loading) {
@@ -79,6 +82,11 @@ export function PunchScreen() {
             {receipt && <Face rows>{receipt}</Face>}
           </Stack>
           <Stack gap={16} style={{ flex: 5 }}>
+            {job && (
+              <Face rows>
+                <JobRow job={job} />
+              </Face>
+            )}
             {!elsewhere && (
               <Face padding={20}>
                 <NoteField note={note} />
@@ -114,6 +122,7 @@ export function PunchScreen() {
         {!elsewhere && (
           <Face rows>
             {receipt}
+            {job && <JobRow job={job} />}
             <NoteRow note={note} />
           </Face>
         )}

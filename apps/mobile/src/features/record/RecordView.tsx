@@ -3,6 +3,7 @@ import type { DayKey } from '@/data/record';
 import { CorrectionDialog } from '@/features/corrections/CorrectionDialog';
 import { DayReview } from '@/features/inbox/DayReview';
 import { LeaveOnDay } from '@/features/leave/LeaveDays';
+import { JobsOnDay } from '@/features/work-jobs/JobsOnDay';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, Columns, QueryView, Section, Stack } from '@/ui';
 import { CorrectionHistory } from './CorrectionHistory';
@@ -55,6 +56,7 @@ function Day({ day }: { day: ShownDay }) {
           </Section>
         </Stack>
         <Stack gap={16}>
+          {record && <JobsOnDay record={record} />}
           <PunchNotes day={day} />
           <CorrectionHistory day={day} />
           <PunchMap day={day} />

@@ -3,7 +3,7 @@ import { Banner, Button, confirm, toast } from '@/ui';
 import { useAttempt } from './useAttempt';
 
 interface DeleteButtonProps {
-  kind: 'branch' | 'site' | 'team' | 'department' | 'holiday';
+  kind: 'branch' | 'site' | 'team' | 'department' | 'holiday' | 'job';
   name: string;
   remove: () => Promise<unknown>;
   onDeleted: () => void;

@@ -5,6 +5,7 @@ export const SECTIONS = [
   { key: 'members', icon: 'user', group: 'people' },
   { key: 'teams', icon: 'team', group: 'people' },
   { key: 'branches', icon: 'pin', group: 'work' },
+  { key: 'jobs', icon: 'job', group: 'work' },
   { key: 'policy', icon: 'clock', group: 'work' },
   { key: 'leave', icon: 'leave', group: 'work' },
   { key: 'holidays', icon: 'flag', group: 'work' },

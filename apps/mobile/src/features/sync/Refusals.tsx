@@ -13,8 +13,8 @@ export function Refusals() {
   const punches = failed.filter(({ kind }) => kind === 'punch');
   const [punch] = punches;
   // A note on a refused punch is retried with it.
-  const others = failed.filter(
-    (item) => item.kind === 'correction' || (item.kind === 'note' && !punches.some(({ id }) => id === item.punchId)),
+  const others = failed.filter((item) =>
+    item.kind === 'note' ? !punches.some(({ id }) => id === item.punchId) : item.kind !== 'punch',
   );
 
   async function giveUp(item: OutboxItem) {

@@ -46,8 +46,18 @@ export function JobDialog({ job, company, onClose }: { job?: WorkJob; company: C
       />
       {job && (
         <>
-          <Switch {...form.field('archived')} value={archived} label={t('setup.archived')} hint={t('setup.archivedHint')} />
-          <DeleteButton kind="job" name={job.name} remove={() => removeWorkJob({ companyId, id: job.id })} onDeleted={onClose} />
+          <Switch
+            {...form.field('archived')}
+            value={archived}
+            label={t('setup.archived')}
+            hint={t('setup.archivedHint')}
+          />
+          <DeleteButton
+            kind="job"
+            name={job.name}
+            remove={() => removeWorkJob({ companyId, id: job.id })}
+            onDeleted={onClose}
+          />
         </>
       )}
     </FormDialog>

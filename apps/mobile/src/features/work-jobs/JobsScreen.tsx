@@ -10,7 +10,9 @@ import { JobDialog } from './JobDialog';
 function JobList({ jobs, company }: { jobs: WorkJob[]; company: Company }) {
   const { t } = useTranslation('jobs');
   const [open, setOpen] = useState<{ job?: WorkJob }>();
-  const names = new Map<string | null, string>([...company.branches, ...company.sites].map(({ id, name }) => [id, name]));
+  const names = new Map<string | null, string>(
+    [...company.branches, ...company.sites].map(({ id, name }) => [id, name]),
+  );
   const rowOf = (job: WorkJob) => (
     <ListRow
       key={job.id}

@@ -51,7 +51,10 @@ export function useStintJob({ clock, running, lastPunch, elsewhere }: Standing) 
       if (!running) return setPlanned({ membershipId, jobId });
       if (jobId === running.job.jobId) return;
       const now = Date.now();
-      switchTo(jobId, now - running.stint.start <= FROM_START_MS ? running.job.since : Math.max(now, running.job.since));
+      switchTo(
+        jobId,
+        now - running.stint.start <= FROM_START_MS ? running.job.since : Math.max(now, running.job.since),
+      );
     },
   };
 }

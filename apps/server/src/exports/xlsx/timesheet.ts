@@ -3,12 +3,14 @@ import { formatMinutes, type Instant, localDate, localTime, type Minutes, totals
 import {
   addToPerson,
   type ExportSource,
+  JobTotals,
   leaveCodesOf,
   linesOf,
   type PayeeSheet,
   type PersonTotal,
 } from '@timekeeping/service';
 import { type Cell, date, duration, text, time } from './cells.ts';
+import { jobsSheet } from './work-jobs.ts';
 import { type Worksheet, workbook } from './workbook.ts';
 
 /** Excel's limit is 1,048,576, which leaves room for the person who crosses this line. */
@@ -99,11 +101,13 @@ function peopleRows({ branchName }: ExportSource, people: PersonTotal[], codes: 
 
 async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
   const people = new Map<string, PersonTotal>();
+  const jobs = source.rules.hasJobs ? new JobTotals() : null;
   const sheets = source.sheets[Symbol.asyncIterator]();
   let next = await sheets.next();
   async function* untilFull() {
     for (let count = 0; !next.done && count < ROWS_PER_SHEET; next = await sheets.next()) {
       addToPerson(people, next.value);
+      jobs?.add(next.value);
       const rows = dayRows(source, next.value);
       count += rows.length;
       yield rows;
@@ -119,6 +123,7 @@ async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
     columns: [...PEOPLE_COLUMNS, ...leaveColumns, BELOW_ZERO],
     rows: [peopleRows(source, everyone, codes)],
   };
+  if (jobs) yield await jobsSheet(source, jobs);
 }
 
 export const xlsxTimesheet = (source: ExportSource) => workbook(worksheets(source));

@@ -21,12 +21,18 @@ export async function jobsSheet(source: ExportSource, totals: JobTotals): Promis
         'total',
       ),
     );
-  const rows = [...Map.groupBy(lines, ({ job }) => job)].flatMap(([job, people]) => [
+  const byJob = new Map(lines.map(({ job }) => [job, [] as typeof lines]));
+  for (const line of lines) byJob.get(line.job)?.push(line);
+  const rows = [...byJob].flatMap(([job, people]) => [
     ...people.map(({ person, hours }) => [
       ...[job.name, job.code, person.name, person.employeeNumber].map((value) => text(value)),
       ...JOB_HOURS.map((kind) => duration(hours[kind])),
     ]),
     [text(job.name, 'heading'), text(job.code, 'heading'), text('Job total', 'heading'), null, ...sums(people)],
   ]);
-  return { name: 'Jobs', columns: COLUMNS, rows: [rows, [[text('Total', 'heading'), null, null, null, ...sums(lines)]]] };
+  return {
+    name: 'Jobs',
+    columns: COLUMNS,
+    rows: [rows, [[text('Total', 'heading'), null, null, null, ...sums(lines)]]],
+  };
 }

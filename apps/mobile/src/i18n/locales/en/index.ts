@@ -8,6 +8,7 @@ import explain from './explain.json';
 import payrollExport from './export.json';
 import history from './history.json';
 import inbox from './inbox.json';
+import jobs from './jobs.json';
 import leave from './leave.json';
 import local from './local.json';
 import nav from './nav.json';
@@ -46,6 +47,7 @@ export const en = {
   notifications,
   schedule,
   leave,
+  jobs,
   warnings,
   corrections,
   inbox,
