@@ -29,9 +29,9 @@ test('a job is suggested by its site, switched offline, and fixed on the record'
   await expectState(phone, 'On shift');
   await phone.getByRole('button', { name: 'Yes, work on Fountain repair' }).click();
   await travelTo(at('11:00'));
-  await phone.getByRole('button', { name: 'Job: Fountain repair' }).click();
+  await phone.getByRole('button', { name: /^Fountain repair since/ }).click();
   await phone.getByRole('radio', { name: /Warranty calls/ }).click();
-  await expect(phone.getByRole('button', { name: 'Job: Warranty calls' })).toContainText('since 11:00');
+  await expect(phone.getByRole('button', { name: 'Warranty calls since 11:00' })).toBeVisible();
   await expectAccessible(phone);
   await travelTo(at('13:00'));
   await swipe(phone, 'Clock out');

@@ -16,7 +16,6 @@ export function JobRow({ job: { current, since, choices, suggestion, choose } }:
     <Row gap={0}>
       <Touchable
         onPress={() => setPicking(true)}
-        aria-label={current && t('punch.current', { name: current.name })}
         accessibilityHint={t('punch.hint')}
         style={{
           flex: 1,
