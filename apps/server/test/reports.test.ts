@@ -83,7 +83,7 @@ describe('the summary', () => {
     ]);
   });
 
-  it('judges each scheduled day once, and leaves out leave, the future and a running shift’s hours', async () => {
+  it('judges each scheduled day once, and leaves out leave, the future and the rest of a running shift', async () => {
     const { summary, schedule, ana, owner, companyId } = await reporting();
     for (const day of [2, 3, 4, 5, 9, 10]) await schedule(ana, march(day), '09:00', '17:00', 30);
     await owner.api.leave.create({ ...ana.key, ...range(5, 5) });
@@ -92,9 +92,11 @@ describe('the summary', () => {
     await work(ana, 7, '09:00', '10:00');
     await server.travelTo(at('08:00', march(9)));
     await ana.punch('in', at('09:00', march(9)));
+    await ana.punch('break_start', at('12:00', march(9)));
+    await ana.punch('break_end', at('12:30', march(9)));
     const expected = [
       { scheduledMin: 3 * 450, workedMin: 1020, onTime: 1, late: 1, absent: 1 },
-      { scheduledMin: 0, workedMin: 0, onTime: 1, late: 0, absent: 0 },
+      { scheduledMin: 180, workedMin: 180, onTime: 1, late: 0, absent: 0 },
     ];
     expect((await summary(range(2, 15))).weeks).toMatchObject(expected);
 
@@ -103,6 +105,24 @@ describe('the summary', () => {
     await ana.upload('in', at('09:00', march(4)));
     await ana.upload('out', at('17:00', march(4)));
     expect((await summary(range(2, 15))).weeks).toMatchObject([expected[0], { scheduledMin: 450 }]);
+  });
+
+  it('splits hours and overtime by job, and has no lines where nobody worked on one', async () => {
+    const { summary, ana, owner, companyId } = await reporting();
+    const { id: jobId } = await owner.api.workJobs.create({ companyId, name: '=Roof' });
+    for (const day of [2, 3]) {
+      await work(ana, day, '08:00', '18:00');
+      await owner.api.workJobs.assign({ ...ana.key, jobId, from: at('11:00', march(day)) });
+    }
+    await work(ana, 9, '08:00', '09:00');
+    expect((await summary(range(9, 15))).jobs).toEqual([]);
+    const { jobs, totals } = await summary(range(2, 15));
+    expect(sumOf(jobs)).toEqual(paid(totals));
+    expect(await linesOf(await owner.api.reports.summaryFile({ companyId, ...range(2, 15), report: 'hours-by-job' }))).toEqual([
+      'job,worked,regular,overtime,double_time',
+      `"'=Roof",14:00,10:00,4:00,0:00`,
+      ',7:00,7:00,0:00,0:00',
+    ]);
   });
 
   it('downloads as CSV in which a name stays text', async () => {

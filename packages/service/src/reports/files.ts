@@ -18,18 +18,17 @@ const TEAM: Columns<{ branchName: string; teamName: string | null }> = {
   team: ({ teamName }) => teamName,
 };
 const NAME: Columns<{ name: string }> = { name: ({ name }) => name };
-const HOURS: Columns<Tally> = {
+const HOURS: Columns<Omit<Summary['jobs'][number], 'jobId' | 'name'>> = {
   worked: duration('workedMin'),
   regular: duration('regularMin'),
   overtime: duration('overtimeMin'),
   double_time: duration('doubleTimeMin'),
-  of_which_adjustments: duration('adjustedMin'),
 };
+const ADJUSTED: Columns<Tally> = { of_which_adjustments: duration('adjustedMin') };
 const SCHEDULE: Columns<Tally> = {
   scheduled: duration('scheduledMin'),
   worked: duration('workedMin'),
   difference: ({ workedMin, scheduledMin }) => formatMinutes(workedMin - scheduledMin),
-  of_which_adjustments: duration('adjustedMin'),
 };
 const PUNCTUALITY: Columns<Tally> = {
   days_on_time: ({ onTime }) => String(onTime),
@@ -43,11 +42,11 @@ function tableOf<Row>(rows: readonly Row[], ...parts: Columns<NoInfer<Row>>[]): 
 }
 
 export const SUMMARY_TABLES: Record<ReportFile, (summary: Summary) => string[][]> = {
-  'hours-by-week': ({ weeks }) => tableOf(weeks, WEEK, HOURS),
-  'hours-by-team': ({ teams }) => tableOf(teams, TEAM, HOURS),
-  'hours-by-job': ({ jobs }) => tableOf(jobs, { job: ({ name }) => name, worked: duration('workedMin') }),
-  'schedule-by-week': ({ weeks }) => tableOf(weeks, WEEK, SCHEDULE),
-  'schedule-by-team': ({ teams }) => tableOf(teams, TEAM, SCHEDULE),
+  'hours-by-week': ({ weeks }) => tableOf(weeks, WEEK, HOURS, ADJUSTED),
+  'hours-by-team': ({ teams }) => tableOf(teams, TEAM, HOURS, ADJUSTED),
+  'hours-by-job': ({ jobs }) => tableOf(jobs, { job: ({ name }) => name }, HOURS),
+  'schedule-by-week': ({ weeks }) => tableOf(weeks, WEEK, SCHEDULE, ADJUSTED),
+  'schedule-by-team': ({ teams }) => tableOf(teams, TEAM, SCHEDULE, ADJUSTED),
   'punctuality-by-week': ({ weeks }) => tableOf(weeks, WEEK, PUNCTUALITY),
   'punctuality-by-person': ({ people }) => tableOf(people, NAME, TEAM, PUNCTUALITY),
 };

@@ -1,10 +1,12 @@
 import type { Tally } from '@timekeeping/contract';
-import { datesIn, type LocalDate, type Period, startOfWeek, type Weekday } from '@timekeeping/rules';
+import { datesIn, type JobMinutes, type LocalDate, type Period, startOfWeek, type Weekday } from '@timekeeping/rules';
 import { chunksOf } from '../db/chunks.ts';
+import { fromJson } from '../db/columns.ts';
 import { groupBy } from '../db/group.ts';
 import { adjustmentsIn } from '../periods/adjustments.ts';
 import { weekStartOf } from '../schedules/crew.ts';
 import type { TaskContext } from '../tasks.ts';
+import { addJobs, jobLines } from './by-job.ts';
 import { type ReportRequest, reportedMembers } from './crew.ts';
 import { addAdjustment, addDay, byMostHours, emptyTally, isEmpty, sumOf, TALLIED } from './tally.ts';
 
@@ -28,11 +30,12 @@ export async function readSummary({ db }: TaskContext, request: ReportRequest & 
   const members = await reportedMembers(db, request).execute();
   const { weeks, weekOf } = weeksIn(request, await weekStartOf(db, companyId, members, request.to));
   const tallies = new Map(members.map(({ membershipId }) => [membershipId, emptyTally()]));
+  const jobs = new Map<string, JobMinutes>();
 
   for (const personIds of chunksOf([...new Set(members.map(({ personId }) => personId))], PEOPLE_PER_READ)) {
     const days = await db
       .selectFrom('days')
-      .select(['membershipId', 'date', ...TALLIED])
+      .select(['membershipId', 'date', 'jobs', ...TALLIED])
       .where('personId', 'in', personIds)
       .where('date', '>=', request.from)
       .where('date', '<=', request.to)
@@ -43,6 +46,7 @@ export async function readSummary({ db }: TaskContext, request: ReportRequest & 
       if (!own) continue;
       addDay(own, day);
       addDay(weekOf(day.date), day);
+      if (day.jobs) addJobs(jobs, fromJson(day.jobs));
     }
   }
   for (const adjustment of await adjustmentsIn(db, { companyId }, request)) {
@@ -64,7 +68,7 @@ export async function readSummary({ db }: TaskContext, request: ReportRequest & 
     totals,
     weeks: weeks.map(({ tally, ...dates }) => ({ ...dates, ...tally })),
     teams: teams.sort(byMostHours),
-    jobs: [] as (Tally & { jobId: string | null; name: string | null })[],
+    jobs: await jobLines(db, companyId, jobs, totals),
     people,
   };
 }

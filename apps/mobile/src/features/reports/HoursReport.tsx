@@ -19,6 +19,7 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
     ...(weeks.some((week) => week.doubleTimeMin !== 0) ? [doubleTime] : []),
   ];
   const measures = [worked, ...series];
+  const extra = duration(t(series.includes(doubleTime) ? 'hours.extra' : 'common:hours.overtime'), extraOf, 'overtime');
   const plot = { series, unit: words.hours };
 
   function findingOf<Row extends Hours>(rows: readonly Row[], nameOf: (row: Row) => string) {
@@ -38,7 +39,7 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
         file={{ ...request, report: `hours-by-${by}` }}
         table={{ ...naming, rows, measures }}
       >
-        <RankedBars<Row> {...plot} {...bars} />
+        <RankedBars<Row> {...plot} {...bars} aside={extra} />
       </Report>
     );
   }
@@ -70,14 +71,14 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
       <Report<(typeof weeks)[number]>
         title={t('hours.by.week')}
         finding={finding}
-        footnote={t('hours.footnote')}
+        footnote={t('partWeeks')}
         file={{ ...request, report: 'hours-by-week' }}
         table={{ ...words.weeks, rows: weeks, measures }}
       >
-        <WeekColumns
+        <WeekColumns<(typeof weeks)[number]>
           {...plot}
           rows={weeks}
-          note={duration('', (week: (typeof weeks)[number]) => extraOf(week), 'overtime')}
+          band={extra}
           description={t('hours.described', { count: weeks.length, time: worked.text(totals), finding })}
         />
       </Report>

@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
   toast,
+  useIsWide,
 } from '@/ui';
 
 interface TableProps<Item> extends Naming<Item> {
@@ -125,9 +126,10 @@ function MeasureTable<Item>({ subject, measures, nameOf, detailOf, ...table }: T
 
 export function Totals({ children }: { children: ReactNode }) {
   const { t } = useTranslation('reports');
+  const wide = useIsWide();
   return (
     <Readout role="group" aria-label={t('totals')}>
-      <Row wrap gap={12} align="flex-start" style={{ columnGap: 40 }}>
+      <Row wrap gap={12} align="flex-start" style={{ columnGap: wide ? 40 : 20 }}>
         {children}
       </Row>
     </Readout>

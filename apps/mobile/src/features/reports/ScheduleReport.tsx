@@ -51,7 +51,7 @@ export function ScheduleReport({ summary: { totals, weeks, teams }, request }: S
         <WeekColumns<Week>
           {...plot}
           rows={weeks}
-          note={gap}
+          band={{ ...gap, tone: 'muted' }}
           description={t('schedule.described', { count: weeks.length, time: gap.text(totals), finding })}
         />
       </Report>

@@ -13,8 +13,8 @@ export interface Naming<Item> {
 const BAR_HEIGHT = 12;
 const percent = (share: number) => `${share * 100}%` as const;
 
-/** A bar for each row under its name, so that long names take nothing from the scale. */
-export function RankedBars<Item>(plot: Plot<Item> & Naming<Item>) {
+/** A bar for each row under its name, so that long names take nothing from the scale. `aside` is written beside the note. */
+export function RankedBars<Item>({ aside, ...plot }: Plot<Item> & Naming<Item> & { aside?: Measure<Item> }) {
   const { description, rows, series, target, unit, note, keyOf, nameOf, detailOf } = plot;
   const { colors } = useTheme();
   const { marks, shareOf } = scaleOf(plot);
@@ -29,6 +29,11 @@ export function RankedBars<Item>(plot: Plot<Item> & Naming<Item>) {
             {detailOf?.(item) ? `  ${detailOf(item)}` : ''}
           </Text>
         </Text>
+        {aside && aside.value(item) > 0 && (
+          <Text variant="small" mono strong tone={aside.tone} style={{ marginRight: 8, flexShrink: 0 }}>
+            {aside.text(item)}
+          </Text>
+        )}
         {note && (
           <Text variant="small" mono tone={note.tone} align="right" style={{ maxWidth: '60%' }}>
             {note.text(item)}

@@ -6,19 +6,19 @@ import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 import { tint, useIsWide, useTheme } from '../theme';
 import { useWidth } from '../useWidth';
-import { drawnOf, fillOf, type Plot, PlotKey, scaleOf, stackOf } from './plot';
+import { drawnOf, fillOf, type Measure, type Plot, PlotKey, scaleOf, stackOf } from './plot';
+import { CAPTION, WeekBand } from './WeekBand';
 
 const LABEL_WIDTH = 56;
 const CHARACTER_WIDTH = 7.5;
 const HEADROOM = 20;
-const CAPTION = { variant: 'caption', tone: 'muted', maxFontSizeMultiplier: 1 } as const;
 
 /** A column for each week. Pointing at one, or touching it, reads out its figures; part weeks are paler. */
-export function WeekColumns<Week extends Period>(plot: Plot<Week>) {
+export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> & { band?: Measure<Week> }) {
   const { description, rows, series, target, unit, note } = plot;
   const { colors } = useTheme();
   const format = useFormat();
-  const height = useIsWide() ? 200 : 150;
+  const height = useIsWide() ? 168 : 136;
   const [width, onLayout] = useWidth();
   const [pointed, setPointed] = useState<string>();
 
@@ -29,29 +29,29 @@ export function WeekColumns<Week extends Period>(plot: Plot<Week>) {
   const slot = Math.max(1, (width - gutter) / rows.length);
   const barWidth = Math.min(56, slot * (target ? 0.5 : 0.66));
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
-  const notesFit = note && widestOf(rows.map(note.text)) <= slot + 4;
+  const fits = ({ text }: Measure<Week>) => widestOf(rows.map(text)) <= slot + 4;
+  const notesFit = note && fits(note);
   const shown = rows.find(({ from }) => from === pointed) ?? rows.findLast((week) => stackOf(series, week) > 0);
 
-  function column(week: Week) {
+  const barOf = ({ from, to }: Week): ViewStyle => ({ width: barWidth, opacity: daysBetween(from, to) < 6 ? 0.55 : 1 });
+  function slotOf(week: Week) {
     const point = () => setPointed(week.from);
+    const style: ViewStyle = { flex: 1, alignItems: 'center', backgroundColor: tint(colors.text, week === shown ? 0.05 : 0) };
+    return { style, onPointerEnter: point, onTouchStart: point };
+  }
+
+  function column(week: Week) {
+    const { style, ...pointing } = slotOf(week);
     const aim = target?.value(week) ?? 0;
     const peak = Math.max(aim, stackOf(series, week));
-    const bar: ViewStyle = { width: barWidth, opacity: daysBetween(week.from, week.to) < 6 ? 0.55 : 1 };
     return (
       <View
         key={week.from}
-        onPointerEnter={point}
-        onTouchStart={point}
-        style={{
-          flex: 1,
-          height: height + HEADROOM,
-          alignItems: 'center',
-          flexDirection: 'column-reverse',
-          backgroundColor: tint(colors.text, week === shown ? 0.05 : 0),
-        }}
+        {...pointing}
+        style={[style, { height: height + HEADROOM, flexDirection: 'column-reverse' }]}
       >
         {drawnOf(series, week).map((measure) => (
-          <View key={measure.label} style={[bar, fillOf(measure, colors), { height: heightOf(measure.value(week)) }]} />
+          <View key={measure.label} style={[barOf(week), fillOf(measure, colors), { height: heightOf(measure.value(week)) }]} />
         ))}
         {aim > 0 && (
           <View
@@ -72,7 +72,7 @@ export function WeekColumns<Week extends Period>(plot: Plot<Week>) {
             mono
             strong
             tone={note.tone}
-            style={{ position: 'absolute', bottom: heightOf(peak) + 3, backgroundColor: colors.face }}
+            style={{ position: 'absolute', bottom: heightOf(peak) + 3 }}
           >
             {note.text(week)}
           </Text>
@@ -113,6 +113,7 @@ export function WeekColumns<Week extends Period>(plot: Plot<Week>) {
           })}
         </Row>
       </View>
+      {band && <WeekBand {...{ rows, gutter, slotOf, barOf }} measure={band} noted={fits(band)} />}
       <Row wrap gap={2} style={{ columnGap: 16 }}>
         {shown && (
           <Text variant="caption" strong>
