@@ -1,7 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { DESKTOP, expect, expectAccessible, foundCompany, test } from './support/index.ts';
 
-test('a manager sees hours, coming overtime and punctuality, and downloads one', async ({ server, deviceOf, travelTo }) => {
+test('a manager sees hours, coming overtime and punctuality, and downloads one', async ({
+  server,
+  deviceOf,
+  travelTo,
+}) => {
   const company = await foundCompany(server);
   const ana = await company.hire();
   const ben = await company.hire({ name: 'Ben Cole', teamId: await company.addTeam({ name: 'Crew' }) });
@@ -13,9 +17,13 @@ test('a manager sees hours, coming overtime and punctuality, and downloads one',
 
   const page = await deviceOf(company.owner, DESKTOP);
   await page.getByRole('link', { name: 'Reports' }).click();
-  await expect(page.getByRole('img', { name: /8 weeks, with 12:30 worked.*2 Mar had the most overtime: 1:30/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /8 weeks, with 12:30 worked.*2 Mar had the most overtime: 1:30/ }),
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Table: Hours by team' }).click();
-  await expect(page.getByRole('table', { name: 'Hours by team' }).getByRole('row', { name: /Crew/ })).toContainText('3:00');
+  await expect(page.getByRole('table', { name: 'Hours by team' }).getByRole('row', { name: /Crew/ })).toContainText(
+    '3:00',
+  );
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Overtime ahead' }).click();

@@ -118,11 +118,9 @@ describe('the summary', () => {
     expect((await summary(range(9, 15))).jobs).toEqual([]);
     const { jobs, totals } = await summary(range(2, 15));
     expect(sumOf(jobs)).toEqual(paid(totals));
-    expect(await linesOf(await owner.api.reports.summaryFile({ companyId, ...range(2, 15), report: 'hours-by-job' }))).toEqual([
-      'job,worked,regular,overtime,double_time',
-      `"'=Roof",14:00,10:00,4:00,0:00`,
-      ',7:00,7:00,0:00,0:00',
-    ]);
+    expect(
+      await linesOf(await owner.api.reports.summaryFile({ companyId, ...range(2, 15), report: 'hours-by-job' })),
+    ).toEqual(['job,worked,regular,overtime,double_time', `"'=Roof",14:00,10:00,4:00,0:00`, ',7:00,7:00,0:00,0:00']);
   });
 
   it('downloads as CSV in which a name stays text', async () => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
-import { drawnOf, fillOf, type Plot, PlotKey, scaleOf } from './plot';
+import { drawnOf, fillOf, type Measure, type Plot, PlotKey, scaleOf } from './plot';
 
 export interface Naming<Item> {
   keyOf: (item: Item) => string;

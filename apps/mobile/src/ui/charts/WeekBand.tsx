@@ -36,7 +36,12 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
     const backgroundColor = colors[measure.tone ?? 'muted'];
     return (
       <View key={week.from} {...pointing} style={[style, { height: zero + heightOf(most) + NOTE_ROOM }]}>
-        <View style={[barOf(week), { position: 'absolute', bottom: value < 0 ? zero - height : zero, height, backgroundColor }]} />
+        <View
+          style={[
+            barOf(week),
+            { position: 'absolute', bottom: value < 0 ? zero - height : zero, height, backgroundColor },
+          ]}
+        />
         {value !== 0 && (noted || ends.includes(index)) && (
           <Text
             {...CAPTION}
@@ -57,7 +62,9 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
     <Stack gap={4}>
       <Text variant="label">{measure.label}</Text>
       <Row gap={0} style={{ marginLeft: gutter }}>
-        <View style={{ position: 'absolute', left: 0, right: 0, bottom: zero - 1, height: 1, backgroundColor: colors.edge }} />
+        <View
+          style={{ position: 'absolute', left: 0, right: 0, bottom: zero - 1, height: 1, backgroundColor: colors.edge }}
+        />
         {rows.map(bar)}
       </Row>
     </Stack>

@@ -36,7 +36,11 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
   const barOf = ({ from, to }: Week): ViewStyle => ({ width: barWidth, opacity: daysBetween(from, to) < 6 ? 0.55 : 1 });
   function slotOf(week: Week) {
     const point = () => setPointed(week.from);
-    const style: ViewStyle = { flex: 1, alignItems: 'center', backgroundColor: tint(colors.text, week === shown ? 0.05 : 0) };
+    const style: ViewStyle = {
+      flex: 1,
+      alignItems: 'center',
+      backgroundColor: tint(colors.text, week === shown ? 0.05 : 0),
+    };
     return { style, onPointerEnter: point, onTouchStart: point };
   }
 
@@ -51,7 +55,10 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
         style={[style, { height: height + HEADROOM, flexDirection: 'column-reverse' }]}
       >
         {drawnOf(series, week).map((measure) => (
-          <View key={measure.label} style={[barOf(week), fillOf(measure, colors), { height: heightOf(measure.value(week)) }]} />
+          <View
+            key={measure.label}
+            style={[barOf(week), fillOf(measure, colors), { height: heightOf(measure.value(week)) }]}
+          />
         ))}
         {aim > 0 && (
           <View
@@ -67,13 +74,7 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
           />
         )}
         {notesFit && peak > 0 && (
-          <Text
-            {...CAPTION}
-            mono
-            strong
-            tone={note.tone}
-            style={{ position: 'absolute', bottom: heightOf(peak) + 3 }}
-          >
+          <Text {...CAPTION} mono strong tone={note.tone} style={{ position: 'absolute', bottom: heightOf(peak) + 3 }}>
             {note.text(week)}
           </Text>
         )}
