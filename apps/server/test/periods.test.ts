@@ -211,6 +211,12 @@ describe('confirming and approving', () => {
     });
   });
 
+  it('takes a punch after the end as word from the device', async () => {
+    const { ana, sheet } = await payroll();
+    await ana.punch('in', '2026-04-01T08:00:00+02:00');
+    expect(await sheet()).toMatchObject({ deviceSilent: false, lastSeenAt: '2026-04-01T06:00:00.000Z' });
+  });
+
   it('cuts the year by the pay schedule', async () => {
     const { owner, companyId } = await closedMarch();
     await owner.api.periods.setSchedule({ companyId, frequency: 'two_weekly', anchor: '2026-01-05' });

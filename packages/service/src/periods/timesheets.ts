@@ -29,16 +29,27 @@ async function signaturesOn(db: Db, whose: Whose, { from, to }: Period) {
   };
 }
 
-/** An app that is online renews its session every few minutes, and sends its queue whenever it can. */
+/** An app sends its queue in order whenever it can, so a renewed session or an upload shows that it held nothing older. */
 async function lastSeenTimes(db: Db, { companyId, personId }: Whose) {
   const rows = await db
     .selectFrom('people')
     .innerJoin('sessions', 'sessions.userId', 'people.userId')
-    .select((eb) => ['people.id', eb.fn.max('sessions.refreshedAt').as('at')])
+    .select((eb) => [
+      'people.id',
+      eb.fn.max('sessions.refreshedAt').as('refreshedAt'),
+      eb
+        .selectFrom('punches')
+        .select('serverTime')
+        .whereRef('personId', '=', 'people.id')
+        .where('source', '=', 'self')
+        .orderBy('deviceTime', 'desc')
+        .limit(1)
+        .as('uploadedAt'),
+    ])
     .where((eb) => (personId ? eb('people.id', '=', personId) : eb('people.companyId', '=', companyId)))
     .groupBy('people.id')
     .execute();
-  return new Map(rows.map(({ id, at }) => [id, at]));
+  return new Map(rows.map(({ id, refreshedAt, uploadedAt }) => [id, Math.max(refreshedAt, uploadedAt ?? 0)]));
 }
 
 /** Built on the same sheets as the payroll files, so that the totals cannot differ from theirs. */
