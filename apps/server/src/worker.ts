@@ -1,5 +1,5 @@
 import type { MessagePort } from 'node:worker_threads';
-import { TASKS } from '@timekeeping/service';
+import { type ImportReader, TASKS } from '@timekeeping/service';
 import { readSnapshot } from './database/open.ts';
 import { writers } from './exports/writers.ts';
 import type { TaskOrder } from './platform/task-runner.ts';
@@ -15,7 +15,11 @@ function reporterTo(port: MessagePort) {
   };
 }
 
+// Loaded when needed, since most threads never read a file.
+const readImportFile: ImportReader = async (...order) =>
+  (await import('./imports/reader/read-file.ts')).readImportFile(...order);
+
 export default ({ location, name, input, progress }: TaskOrder) =>
   readSnapshot<unknown>(location, (db, files) =>
-    TASKS[name]({ db, files, writers, report: reporterTo(progress) }, input as never),
+    TASKS[name]({ db, files, writers, readImportFile, report: reporterTo(progress) }, input as never),
   );

@@ -9,6 +9,7 @@ import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { holidays } from './holidays.ts';
+import { imports } from './imports.ts';
 import { leave } from './leave.ts';
 import { invites, members } from './members.ts';
 import { notifications } from './notifications.ts';
@@ -37,6 +38,7 @@ export * from './erp.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './holidays.ts';
+export * from './imports.ts';
 export * from './leave.ts';
 export * from './members.ts';
 export * from './notifications.ts';
@@ -87,6 +89,7 @@ export const contract = {
   periods,
   reports,
   exports: exportFiles,
+  imports,
   erp,
   privacy,
   operator,

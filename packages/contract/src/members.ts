@@ -8,6 +8,8 @@ export const memberProblem = problems({
   ALREADY_MEMBER: [409, 'This person is already a member of that branch.'],
   ALREADY_IN_COMPANY: [409, 'You are in this company under another address. Ask your admin to invite that one.'],
   EMPLOYEE_NUMBER_TAKEN: [409, 'Someone else in this company, present or former, has that employee number.'],
+  ADDRESS_IN_COMPANY: [409, 'Someone else in this company, present or former, has that e-mail address.'],
+  HAS_ACCOUNT: [409, 'This member already has an account.'],
   LAST_ADMIN: [409, 'A company needs an admin. Make someone else an admin first.'],
   MEMBER_REMOVED: [409, 'This member has been removed. Invite them again first.'],
 });
@@ -54,19 +56,28 @@ export const Member = v.object({
 /** Both are null unless an admin asks. */
 const numbers = { employeeNumber: v.nullable(v.string()), payrollId: v.nullable(v.string()) };
 
+const Invitation = v.object({
+  membershipId: v.string(),
+  inviteToken: v.string(),
+  url: v.string(),
+  expiresAt: InstantOut,
+  /** The link also goes out by e-mail. */
+  mailed: v.boolean(),
+});
+
+export const NewMember = v.object({
+  name: Name,
+  employeeNumber: v.pipe(text(40), v.nonEmpty('Enter an employee number')),
+  branchId: Id,
+  teamId: v.nullish(Id),
+});
+
+export const AccountInvite = v.object({ email: v.optional(Email) });
+
 export const invites = {
   create: route('POST', '/companies/{companyId}/invites', 'Invite someone; inviting again replaces the earlier link')
     .input(v.object({ ...InCompany, ...NewInvite.entries }))
-    .output(
-      v.object({
-        membershipId: v.string(),
-        inviteToken: v.string(),
-        url: v.string(),
-        expiresAt: InstantOut,
-        /** The link also goes out by e-mail. */
-        mailed: v.boolean(),
-      }),
-    ),
+    .output(Invitation),
   // A POST keeps the token out of proxies' logs.
   preview: openRoute('POST', '/invites/preview', 'What an invitation is for')
     .input(v.object({ inviteToken: Secret }))
@@ -86,9 +97,15 @@ export const invites = {
 };
 
 export const members = {
+  create: route('POST', '/companies/{companyId}/members', 'Add an employee who has no e-mail address; active at once')
+    .input(v.object({ ...InCompany, ...NewMember.entries }))
+    .output(v.object({ membershipId: v.string() })),
+  invite: route('POST', '/memberships/{membershipId}/invite', 'Offer an account to a member who has none')
+    .input(v.object({ ...OfMembership, ...AccountInvite.entries }))
+    .output(Invitation),
   list: route('GET', '/companies/{companyId}/members', 'The members in scope, invited and removed ones too')
     .input(v.object({ ...InCompany, branchId: v.optional(Id) }))
-    .output(v.object({ members: v.array(v.object({ ...Member.entries, ...numbers })) })),
+    .output(v.object({ members: v.array(v.object({ ...Member.entries, ...numbers, hasAccount: v.boolean() })) })),
   update: route('PATCH', '/memberships/{membershipId}', 'Rename or number a member, change their role, or move them')
     .input(v.object({ ...OfMembership, ...MemberChange.entries }))
     // A move to another branch gives a new id: the history stays with the branch where it was worked.

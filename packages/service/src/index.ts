@@ -16,6 +16,8 @@ export { createErpSender } from './erp/sender.ts';
 export { createEventBus, type EventBus, type ServiceEvent } from './events.ts';
 export * from './exports/index.ts';
 export type { HolidayCalendars } from './holidays/port.ts';
+export { refuseIfNoImporter } from './imports/permission.ts';
+export type { AtLine, ImportReader, ImportRows, LineProblem, Reading } from './imports/reader.ts';
 export { JOBS, type Job } from './jobs.ts';
 export { type Member, selectMembers } from './members/member.ts';
 export { MIGRATIONS, migrate } from './migrations/migrate.ts';

@@ -4,6 +4,7 @@ import { catchUpDays } from './days/catch-up.ts';
 import { forgetSentRecords } from './erp/log.ts';
 import { forgetOldExports, runQueuedExports } from './exports/jobs.ts';
 import { extendHolidays } from './holidays/change.ts';
+import { forgetOldDrafts, runDueImports } from './imports/jobs.ts';
 import { forgetOldNotifications } from './notifications/jobs.ts';
 import type { Service } from './ports.ts';
 import { eraseOldCoordinates } from './privacy/coordinates.ts';
@@ -18,6 +19,8 @@ export interface Job {
 export const JOBS = {
   days: { everyMs: 1000, run: catchUpDays },
   exports: { everyMs: 5000, run: runQueuedExports },
+  imports: { everyMs: 5000, run: runDueImports },
+  oldImportFiles: { everyMs: 5 * MINUTE, run: forgetOldDrafts },
   sentErpRecords: { everyMs: 10 * MINUTE, run: forgetSentRecords },
   oldExports: { everyMs: 10 * MINUTE, run: forgetOldExports },
   expiredCredentials: { everyMs: 10 * MINUTE, run: forgetExpiredCredentials },

@@ -15,6 +15,7 @@ import { erp } from './erp/operations.ts';
 import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { holidays } from './holidays/operations.ts';
+import { imports } from './imports/operations.ts';
 import { leave } from './leave/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
@@ -64,6 +65,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   periods,
   reports,
   exports: exportFiles,
+  imports,
   erp,
   privacy,
   operator,

@@ -2,6 +2,8 @@ import type { Db } from './db/database.ts';
 import type { ServerWriters } from './exports/source.ts';
 import { readTimesheetFile } from './exports/timesheet-file.ts';
 import { writeExportFile } from './exports/write-file.ts';
+import { planImport } from './imports/plan.ts';
+import type { ImportReader } from './imports/reader.ts';
 import { readTimesheets } from './periods/timesheets.ts';
 import { previewPolicy } from './policies/preview.ts';
 import type { Files } from './ports.ts';
@@ -16,6 +18,7 @@ export interface TaskContext {
   db: Db;
   files: Files;
   writers?: ServerWriters;
+  readImportFile?: ImportReader;
   /** Says how far the task is, from 0 to 1. It may be called as often as is convenient. */
   report?: (share: number) => void;
 }
@@ -23,6 +26,7 @@ export interface TaskContext {
 /** Long reads. A server runs them off its main thread, so inputs and results are plain data. */
 export const TASKS = {
   findOldCoordinates,
+  planImport,
   readBatchKeys,
   readOutlook,
   readOwnData,

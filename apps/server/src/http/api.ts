@@ -4,6 +4,7 @@ import { ORPCError, onError } from '@orpc/server';
 import { API_KEY_PREFIX, API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contract';
 import { type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { uploadRoute } from '../imports/upload-route.ts';
 import type { Installation } from '../installation.ts';
 import { observed, operationRuns } from '../observed.ts';
 import { addSsoCallback } from '../sso/callback.ts';
@@ -69,20 +70,27 @@ export async function apiRoutes(app: FastifyInstance, { service }: { service: In
   if (service.sso) addSsoCallback(app, service);
   addApiDocs(app);
 
-  app.all('/*', async (request, reply) => {
+  function contextOf(request: FastifyRequest, reply: FastifyReply): HttpContext {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const apiKey = token?.startsWith(API_KEY_PREFIX) ? token : undefined;
-    const context: HttpContext = {
+    return {
       service,
-      urlPath: (request.params as { '*': string })['*'],
+      urlPath: (request.params as { '*'?: string })['*'] ?? '',
       apiKey,
       deviceName: () => deviceNameOf(request.headers['user-agent']),
       sessionId: token && !apiKey ? service.credentials.sessionIdOf(token) : null,
       address: request.ip,
       cookie: sessionCookie(request, reply, service.settings.publicUrl),
     };
+  }
+
+  async function answer(request: FastifyRequest, reply: FastifyReply) {
+    const context = contextOf(request, reply);
     reply.header('cache-control', 'no-store');
     const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
     return matched ? reply : sendProblem(reply, problem('NOT_FOUND', { message: 'There is no such route.' }));
-  });
+  }
+
+  await app.register(uploadRoute, { contextOf, answer });
+  app.all('/*', answer);
 }

@@ -1,5 +1,6 @@
 import { nearestManagers } from '../access/managers.ts';
 import type { DayChange } from '../days/store-days.ts';
+import { isImportedHistory } from '../imports/published.ts';
 import { findMember } from '../members/member.ts';
 import type { Tx } from '../write.ts';
 import { raiseAlert, resolveAlert } from './raise.ts';
@@ -17,7 +18,8 @@ export async function alertOnFlags(tx: Tx, change: DayChange): Promise<void> {
     const is = change.after?.flags.includes(flag) ?? false;
     const cause = { kind, date: change.date };
     if (was && !is) await resolveAlert(tx, change, cause);
-    const member = is && !was && (await findMember(tx.db, change.membershipId));
+    const member =
+      is && !was && !(await isImportedHistory(tx, change)) && (await findMember(tx.db, change.membershipId));
     if (member) await raiseAlert(tx, change, cause, [member.personId, ...(await nearestManagers(tx.db, member))]);
   }
 }

@@ -11,6 +11,7 @@ import type { InferResult } from 'kysely';
 import { type CompanyRules, companyRules } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import { PUNCH_COUNTS, SHIFT_COUNTS } from '../imports/published.ts';
 import { selectLeave } from '../leave/for-timesheet.ts';
 import { selectJobSwitches } from '../work-jobs/for-timesheet.ts';
 
@@ -50,18 +51,24 @@ const selectPunches = prepared((db, p: { personId: string; since: Instant }) =>
     .select(['id', 'membershipId', 'type', 'deviceTime', 'serverTime', 'clockOffsetMs', 'source', 'restart'])
     .select(['hasFix', 'mocked', 'geofenceResult', 'afterRemoval', 'punch_voids.correctionId as voidedBy'])
     .where('personId', '=', p.personId)
-    .where('deviceTime', '>=', p.since),
+    .where('deviceTime', '>=', p.since)
+    .where(PUNCH_COUNTS),
 );
 
 // The first date past the horizon comes too, so that the derivation knows when to look again.
 const selectShifts = prepared((db, p: { personId: string; from: LocalDate; horizon: LocalDate }) =>
   db
     .selectFrom('shifts')
+    .where(SHIFT_COUNTS)
     .select(['id', 'membershipId', 'date', 'startLocal', 'endLocal', 'breakMin'])
     .where('personId', '=', p.personId)
     .where('date', '>=', p.from)
     .where('date', '<=', (eb) => {
-      const later = eb.selectFrom('shifts').where('personId', '=', p.personId).where('date', '>', p.horizon);
+      const later = eb
+        .selectFrom('shifts')
+        .where(SHIFT_COUNTS)
+        .where('personId', '=', p.personId)
+        .where('date', '>', p.horizon);
       return eb.fn.coalesce(
         later.select((next) => next.fn.min('date').as('date')),
         eb.val(p.horizon),

@@ -10,6 +10,7 @@ import type { DayTables } from '../days/tables.ts';
 import type { ErpTables } from '../erp/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { HolidayTables } from '../holidays/tables.ts';
+import type { ImportTables } from '../imports/tables.ts';
 import type { LeaveTables } from '../leave/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
 import type { NotificationTables } from '../notifications/tables.ts';
@@ -35,6 +36,7 @@ export interface Database
     ErpTables,
     ExportTables,
     HolidayTables,
+    ImportTables,
     LeaveTables,
     MemberTables,
     NotificationTables,

@@ -3,6 +3,7 @@ import { companyRules } from '../companies/rules.ts';
 import { contractsOf } from '../contract-hours/balance.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
+import { SHIFT_COUNTS } from '../imports/published.ts';
 import type { Member } from '../members/member.ts';
 import { leaveSettingsOf } from './setup.ts';
 import type { LeaveRequest } from './tables.ts';
@@ -17,6 +18,7 @@ export const daysIn = (days: readonly { halves: number }[]) => days.reduce((sum,
 export const shiftsEverywhere = (db: Db, personId: string, { from, to }: Period) =>
   db
     .selectFrom('shifts')
+    .where(SHIFT_COUNTS)
     .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
     .select(['shifts.id', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
     .where('shifts.personId', '=', personId)

@@ -4,9 +4,10 @@ import { standingIn } from '../access/standing.ts';
 import { linkTo } from '../accounts/links.ts';
 import type { Db } from '../db/database.ts';
 import { queueLetter } from '../notifications/letters.ts';
+import type { Service } from '../ports.ts';
 import { open, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
-import { selectMembers } from './member.ts';
+import { type Member, selectMembers } from './member.ts';
 import { addPerson, setIdentity } from './people.ts';
 import { refuseIfSeated, seatPerson } from './seats.ts';
 
@@ -49,12 +50,29 @@ export async function acceptInvite(tx: Tx, tokenHash: string, userId: string): P
   return seatPerson(tx, member, { ...member, status: 'active' });
 }
 
+/** Replaces the member's earlier link, and mails the new one where it can. */
+export async function storeInvite(
+  service: Service,
+  tx: Tx,
+  { companyId, membershipId, email }: Pick<Member, 'companyId' | 'membershipId' | 'email'>,
+  { inviteToken, inviterId }: { inviteToken: string; inviterId: string },
+) {
+  const link = { tokenHash: service.credentials.digest(inviteToken), expiresAt: tx.now + INVITE_LIFETIME };
+  await tx.db
+    .insertInto('invites')
+    .values({ membershipId, companyId, ...link })
+    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(link))
+    .execute();
+  const mailed =
+    email !== null && (await queueLetter(service, tx, { kind: 'invitation', email, inviteToken, inviterId }));
+  return { membershipId, inviteToken, url: linkTo(service, 'invite', inviteToken), expiresAt: link.expiresAt, mailed };
+}
+
 export const invites = {
   create: signedIn.invites.create.handler(({ input, context: { service, viewer } }) => {
     const { companyId, email, branchId, role, teamId = null } = input;
     const standing = standingIn(viewer, companyId, 'admin');
     const inviteToken = service.credentials.newSecret();
-    const tokenHash = service.credentials.digest(inviteToken);
 
     return write(service, async (tx) => {
       await tx.lock('company', companyId);
@@ -71,25 +89,7 @@ export const invites = {
       await refuseIfSeated(tx, personId, branchId);
 
       const membershipId = await seatPerson(tx, standing, { personId, branchId, teamId, role, status: 'invited' });
-      const link = { tokenHash, expiresAt: tx.now + INVITE_LIFETIME };
-      await tx.db
-        .insertInto('invites')
-        .values({ membershipId, companyId, ...link })
-        .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(link))
-        .execute();
-      const mailed = await queueLetter(service, tx, {
-        kind: 'invitation',
-        email,
-        inviteToken,
-        inviterId: viewer.userId,
-      });
-      return {
-        membershipId,
-        inviteToken,
-        url: linkTo(service, 'invite', inviteToken),
-        expiresAt: link.expiresAt,
-        mailed,
-      };
+      return storeInvite(service, tx, { companyId, membershipId, email }, { inviteToken, inviterId: viewer.userId });
     });
   }),
 

@@ -8,6 +8,7 @@ import { type Tx, write } from '../write.ts';
 import { setNumbers } from './numbers.ts';
 import { setIdentity } from './people.ts';
 import { refuseIfNoAdminLeft, refuseIfSeated, seatPerson, unseat } from './seats.ts';
+import { create, invite } from './without-account.ts';
 
 /** Reads the member again under the company's lock, so that two admins cannot each remove the other. */
 async function lockForAdmin(tx: Tx, viewer: Viewer, membershipId: string): Promise<Reach> {
@@ -17,11 +18,15 @@ async function lockForAdmin(tx: Tx, viewer: Viewer, membershipId: string): Promi
 }
 
 export const members = {
+  create,
+  invite,
+
   list: signedIn.members.list.handler(async ({ input, context: { db, viewer } }) => {
     const standing = standingIn(viewer, input.companyId, 'team_lead');
     let query = membersInScope(db, standing).select(['people.employeeNumber', 'people.payrollId']);
     if (input.branchId) query = query.where('memberships.branchId', '=', input.branchId);
-    const rows = await query.orderBy('people.searchKey').execute();
+    const found = await query.orderBy('people.searchKey').execute();
+    const rows = found.map((row) => ({ ...row, hasAccount: row.userId !== null }));
     if (standing.role === 'admin') return { members: rows };
     return { members: rows.map((row) => ({ ...row, employeeNumber: null, payrollId: null })) };
   }),

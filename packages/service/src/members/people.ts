@@ -6,7 +6,7 @@ interface Identity {
   email: string | null;
 }
 
-const identityColumns = ({ name, email }: Identity) => ({
+export const identityColumns = ({ name, email }: Identity) => ({
   name,
   email,
   searchKey: foldForSearch(`${name}\t${email ?? ''}`),

@@ -63,6 +63,15 @@ export const INVENTORY: Inventory = {
   exports: [
     { ...DROPPED, whose: ['person', 'requestedBy'], erase: 'apart', download: ['format', 'from', 'to', 'createdAt'] },
   ],
+  import_people: [{ ...RETAINED, whose: ['person', 'personId'] }],
+  imports: [
+    {
+      ...STAYS,
+      whose: ['person', 'requestedBy'],
+      erase: { fileName: ERASED },
+      download: ['createdAt', 'kind', 'fileName'],
+    },
+  ],
   // The queue holds no name or place: they are joined in when a record is sent.
   erp_records: [{ ...RETAINED, whose: ['person', 'personId'], batchBy: 'id' }],
   erp_lines: [{ ...RETAINED, whose: ['person', 'personId'] }],

@@ -14,6 +14,8 @@ export interface PunchTables {
     /** A person's id. */
     madeBy: string;
     correctionId: string | null;
+    /** It counts only while that import is published: see `PUNCH_COUNTS`. */
+    importId?: string | null;
     restart: Bit;
     hasFix: Bit;
     mocked: Bit;

@@ -5,6 +5,7 @@ import type { Standing } from '../access/standing.ts';
 import type { DateRange } from '../days/range.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
+import { SHIFT_COUNTS } from '../imports/published.ts';
 import type { Member } from '../members/member.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 
@@ -47,6 +48,7 @@ export async function* shiftsOfCrew(db: Db, crew: readonly Member[], { from, to 
     const byPerson = new Map<string, Shift[]>(members.map(({ personId }) => [personId, []]));
     const rows = await db
       .selectFrom('shifts')
+      .where(SHIFT_COUNTS)
       .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
       .select(['shifts.id', 'shifts.personId', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
       .where('shifts.personId', 'in', [...byPerson.keys()])

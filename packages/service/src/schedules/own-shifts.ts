@@ -1,6 +1,7 @@
 import { addDays, DAY, type Instant, localDate, shiftSpan } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import type { Db } from '../db/database.ts';
+import { SHIFT_COUNTS } from '../imports/published.ts';
 import { withoutLeave } from '../leave/shifts-left.ts';
 import { signedIn } from '../procedure.ts';
 
@@ -10,6 +11,7 @@ const COMING_DAYS = 93;
 export async function ownShifts(db: Db, personId: string, since: Instant, until: Instant) {
   const rows = await db
     .selectFrom('shifts')
+    .where(SHIFT_COUNTS)
     .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
     .innerJoin('branches', 'branches.id', 'memberships.branchId')
     .selectAll('shifts')

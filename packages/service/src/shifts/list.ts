@@ -2,6 +2,7 @@ import { shiftSpan } from '@timekeeping/rules';
 import { branchRulesOf } from '../companies/rules.ts';
 import type { DateRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
+import { SHIFT_COUNTS } from '../imports/published.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
 /** A member's shifts with their instants, earliest first. */
@@ -9,6 +10,7 @@ export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }
   const { timeZone } = await branchRulesOf(db, member);
   const rows = await db
     .selectFrom('shifts')
+    .where(SHIFT_COUNTS)
     .selectAll()
     .where('personId', '=', member.personId)
     .where('date', '>=', from)

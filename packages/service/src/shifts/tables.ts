@@ -8,6 +8,8 @@ export interface ShiftTables {
     startLocal: LocalTime;
     endLocal: LocalTime;
     breakMin: number;
+    /** It counts only while that import is published: see `SHIFT_COUNTS`. An edit clears it. */
+    importId?: string | null;
     updatedBy: string;
     updatedAt: Instant;
   };

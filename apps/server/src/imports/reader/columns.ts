@@ -1,8 +1,8 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { foldForSearch, IMPORT_FIELDS, type ImportField } from '@timekeeping/contract';
 import type { Kind } from './reading.ts';
 
 /** Each field's usual headings, best first, without case, accents, spaces or punctuation. */
-const HEADINGS = {
+const HEADINGS: Record<Field, string> = {
   email: `workemail workemailaddress email emailaddress employeeemail useremail memberemail primaryemail mail
     emailadresse correo correoelectronico courriel adresseemail`,
   employeeNumber: `employeenumber employeeid employeeno employeenr employeecode empid empno staffnumber staffid
@@ -27,18 +27,9 @@ const HEADINGS = {
   type: 'type punchtype direction inout event action state status',
 };
 
-export type Field = keyof typeof HEADINGS;
+export type Field = ImportField;
 /** Which column, counting from 0, holds each field. */
 export type Columns = Partial<Record<Field, number>>;
-
-const WHO = ['email', 'employeeNumber', 'member'] as const;
-const SPAN = ['date', 'start', 'endDate', 'end', 'break', 'duration'] as const;
-
-export const FIELDS: Record<Kind, readonly Field[]> = {
-  members: ['email', 'employeeNumber', 'name', 'firstName', 'lastName'],
-  shifts: [...WHO, ...SPAN],
-  punches: [...WHO, ...SPAN, 'breakStart', 'breakEnd', 'time', 'type'],
-};
 
 const NAMES = new Map(Object.entries(HEADINGS).map(([field, names]) => [field, names.split(/\s+/)]));
 
@@ -51,7 +42,7 @@ export const keyOf = (heading: string) =>
 
 export function recognise(kind: Kind, headings: readonly string[]): Columns {
   const keys = headings.map(keyOf);
-  const found = FIELDS[kind].map((field) => {
+  const found = IMPORT_FIELDS[kind].map((field) => {
     const name = NAMES.get(field)?.find((candidate) => keys.includes(candidate));
     return [field, name && keys.indexOf(name)] as const;
   });
@@ -64,7 +55,7 @@ export function lacking(kind: Kind, columns: Columns): string | null {
   if (kind === 'punches' && has('duration') && !has('start', 'time')) {
     return 'The file has hours but no clock times, so it cannot become punches. Export it with start and end times.';
   }
-  if (!has(...WHO)) return 'No column holds an e-mail address or an employee number.';
+  if (!has('email', 'employeeNumber', 'member')) return 'No column holds an e-mail address or an employee number.';
   if (kind === 'members') return has('name', 'firstName', 'lastName', 'email') ? null : 'No column holds a name.';
   if (kind === 'punches' && !has('start') && has('time', 'date')) return null;
   return has('start') && has('end') ? null : 'The file needs a column for the start and one for the end.';

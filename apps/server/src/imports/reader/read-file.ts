@@ -1,3 +1,5 @@
+import { type ImportChoices, MAX_IMPORT_BYTES } from '@timekeeping/contract';
+import type { Reading } from '@timekeeping/service';
 import { hasDirections, readLogEntry, tidyLog } from './clock-log.ts';
 import { type Columns, keyOf, lacking } from './columns.ts';
 import { provenOrder } from './dates.ts';
@@ -5,10 +7,7 @@ import { memberReader } from './members.ts';
 import { splitMoment } from './moments.ts';
 import {
   type AtLine,
-  type DateOrder,
-  type ENCODINGS,
   type Kind,
-  MAX_FILE_BYTES,
   MAX_ROWS,
   type Problem,
   problemOf,
@@ -22,25 +21,10 @@ import { readStint } from './stints.ts';
 import { bodyOf, type Cells, cellsOf, findTable, type Line, type Sheet, type Table } from './table.ts';
 import { textSheets } from './text-file.ts';
 
-export interface Choices {
-  timeZone: string;
-  dateOrder?: DateOrder;
-  sheet?: string;
-  encoding?: (typeof ENCODINGS)[number];
-  /** In place of the recognised ones. */
-  columns?: Columns;
-}
-
-export interface Reading<Row> {
-  /** Those of the lines that have no problem. */
-  rows: AtLine<Row>[];
-  problems: Problem[];
-  /** What a person needs in order to choose otherwise. */
-  layout: { sheets: string[]; headings: string[]; columns: Columns };
-}
+export type Choices = ImportChoices & { timeZone: string };
 
 async function sheetsOf(bytes: Uint8Array, { encoding }: Choices): Promise<Sheet[]> {
-  if (bytes.length > MAX_FILE_BYTES) throw new Unreadable('The file is larger than 50 MB. Split it.');
+  if (bytes.length > MAX_IMPORT_BYTES) throw new Unreadable('The file is larger than 50 MB. Split it.');
   const start = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (start === 'd0cf11e0')
     throw new Unreadable('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV.');

@@ -1,42 +1,11 @@
-import type { Instant, LocalDate, LocalTime, PunchType } from '@timekeeping/rules';
+import type { DATE_ORDERS } from '@timekeeping/contract';
+import type { LineProblem as Problem } from '@timekeeping/service';
 
-export const MAX_FILE_BYTES = 50 * 2 ** 20;
+export type { ImportKind as Kind } from '@timekeeping/contract';
+export type { AtLine, ImportRows as Rows, LineProblem as Problem } from '@timekeeping/service';
+
 export const MAX_ROWS = 500_000;
-
-/** Code pages that Excel saves in, and that a person can choose where names come out wrong. */
-export const ENCODINGS = [
-  'windows-1252',
-  'windows-1250',
-  'windows-1251',
-  'windows-1253',
-  'windows-1254',
-  'windows-1257',
-  'macintosh',
-  'shift_jis',
-  'gb18030',
-  'euc-kr',
-] as const;
-
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
-
-/** `member` is an e-mail address in lower case, else an employee number as written. */
-export interface Rows {
-  members: { email: string | null; name: string; employeeNumber: string | null };
-  shifts: { member: string; date: LocalDate; startLocal: LocalTime; endLocal: LocalTime; breakMin: number };
-  punches: { member: string; type: PunchType; time: Instant };
-}
-export type Kind = keyof Rows;
-
-/** Lines count from 1, as in an editor or a spreadsheet. */
-export type AtLine<Value> = Value & { line: number };
-
-export interface Problem {
-  line: number;
-  message: string;
-  /** The choice that would settle it. */
-  asks?: 'dateOrder' | 'sheet' | 'columns';
-}
 
 /** Thrown for one row, or for the whole file where no row can be read. */
 export class Unreadable extends Error {

@@ -1,7 +1,8 @@
+import { MAX_IMPORT_BYTES } from '@timekeeping/contract';
 import { DAY, formatMinutes, MINUTE } from '@timekeeping/rules';
 import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { MAX_FILE_BYTES, Unreadable } from './reading.ts';
+import { Unreadable } from './reading.ts';
 import { HEADER_LINES, type Line, type Sheet } from './table.ts';
 
 /** A cell with a time and no date counts from here. */
@@ -12,7 +13,7 @@ function withinLimit(bytes: Uint8Array): Buffer {
   let unpacked = 0;
   const filter = ({ originalSize, size }: { originalSize: number; size: number }) => {
     unpacked += Math.max(originalSize, size);
-    if (unpacked > MAX_FILE_BYTES)
+    if (unpacked > MAX_IMPORT_BYTES)
       throw new Unreadable('The workbook is larger than 50 MB when unpacked. Split it, or save it as CSV.');
     return true;
   };

@@ -8,6 +8,7 @@ import { createDayTables } from './days.ts';
 import { createErpTables } from './erp.ts';
 import { createExportTables } from './exports.ts';
 import { createFileTables } from './files.ts';
+import { createImportTables } from './imports.ts';
 import { createLeaveTables } from './leave.ts';
 import { createMemberTables } from './members.ts';
 import { createNotificationTables } from './notifications.ts';
@@ -26,6 +27,7 @@ const STEPS = [
   createDayTables,
   createOutputTables,
   createExportTables,
+  createImportTables,
   createFileTables,
   createPeriodTables,
   createCalendarTables,

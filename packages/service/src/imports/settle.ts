@@ -1,0 +1,55 @@
+import { audit } from '../audit/audit.ts';
+import { rederive } from '../days/rederive.ts';
+import type { Service } from '../ports.ts';
+import { inviteImported } from './invitations.ts';
+import { deleteRowsOf } from './stage.ts';
+import { actorOf, peopleOf, step } from './step.ts';
+import type { ImportRow } from './tables.ts';
+
+const NEW_MEMBERS_AT_ONCE = 50;
+
+/** The second half: what follows for each person from publishing or undoing. It goes on wherever it was cut off. */
+export async function settle(service: Service, job: ImportRow) {
+  const { db } = service.store;
+  const { kind, companyId } = job;
+  const undoing = job.status === 'undoing';
+  const inviter = await db
+    .selectFrom('people')
+    .select('userId')
+    .where('id', '=', job.requestedBy)
+    .executeTakeFirstOrThrow();
+  const unsettled = peopleOf({ db }, job).where('settled', '=', 0);
+  const { left } = await unsettled.select((eb) => eb.fn.countAll().as('left')).executeTakeFirstOrThrow();
+  const size = kind === 'members' ? NEW_MEMBERS_AT_ONCE : 1;
+  const next = unsettled.select(['personId', 'membershipId', 'count']).orderBy('personId').limit(size);
+  // The entry of the undoing itself names who did it.
+  const by = undoing ? { companyId, personId: null } : actorOf(job);
+
+  for (let done = 0, after = ''; ; done += size) {
+    const people = await next.where('personId', '>', after).execute();
+    const ids = people.map(({ personId }) => personId);
+    if (ids.length === 0) break;
+    after = ids.at(-1) as string;
+    // Punches are only ever added, so an undone import's stay in their table, and no longer count.
+    if (undoing && kind === 'shifts') await deleteRowsOf(service, job, after);
+    await step(service, job, { percentDone: 50 + Math.floor((50 * done) / Number(left)) }, async (tx) => {
+      for (const { personId, membershipId, count } of people) {
+        if (kind !== 'members') {
+          await tx.lock('person', personId);
+          await rederive(tx, { companyId, personId }, tx.now);
+        } else if (!undoing) {
+          await inviteImported(service, tx, job, membershipId, inviter.userId ?? '');
+        }
+        const action = undoing ? 'import.withdrawn' : 'import.added';
+        await audit(tx, { by, action, subjectId: job.id, personId, data: { kind, membershipId, count } });
+      }
+      await tx.db
+        .updateTable('import_people')
+        .set({ settled: 1 })
+        .where('importId', '=', job.id)
+        .where('personId', 'in', ids)
+        .execute();
+    });
+  }
+  await step(service, job, { status: undoing ? 'undone' : 'done', percentDone: 100, dueAt: null });
+}
