@@ -98,6 +98,13 @@ it('names stints and shifts that overlap others or lie in a locked period', asyn
   }
 });
 
+it('names a stint that is stored with another end, and completes one that has none', async () => {
+  const { file, run, preview } = await setUp();
+  await run('punches', file('2026-03-09,09:00,17:00', '2026-03-12,09:00,'));
+  const draft = await preview('punches', file('2026-03-09,09:00,18:00', '2026-03-12,09:00,17:00'));
+  expect(problemsOf(draft)).toEqual([expect.stringMatching(/^2 It overlaps/)]);
+});
+
 it('goes back to the preview when the schedule has changed since', async () => {
   const { ana, file, preview, start, schedule, shifts } = await setUp();
   const draft = await preview('shifts', file('2026-03-23,09:00,17:00', '2026-03-24,09:00,17:00'));

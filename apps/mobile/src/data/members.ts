@@ -15,6 +15,8 @@ export function useMembers({ branchId }: { branchId?: string } = {}) {
 const membersOf = ({ members }: { members: Member[] }) => members;
 
 export const inviteMember = changingSetup(api.invites.create);
+export const addMember = changingSetup(api.members.create);
+export const offerAccount = changingSetup(api.members.invite);
 export const updateMember = changingSetup(api.members.update);
 export const removeMember = changingSetup(api.members.remove);
 export const issuePasswordReset = changingSetup(api.accounts.issuePasswordReset);

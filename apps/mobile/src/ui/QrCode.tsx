@@ -6,7 +6,7 @@ import { radius } from './theme';
 
 const QUIET_ZONE = 4;
 
-function draw(value: string) {
+export function drawQrCode(value: string) {
   const code = qrcode(0, 'M');
   // The library writes one byte for each character, so it is given UTF-8 bytes.
   code.addData(String.fromCharCode(...new TextEncoder().encode(value)));
@@ -23,7 +23,7 @@ function draw(value: string) {
 
 /** Black on white in both themes, because not every scanner reads an inverted code. */
 export function QrCode({ value, label, size = 224 }: { value: string; label: string; size?: number }) {
-  const { path, side } = useMemo(() => draw(value), [value]);
+  const { path, side } = useMemo(() => drawQrCode(value), [value]);
   return (
     <View
       accessible

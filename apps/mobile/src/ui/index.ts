@@ -47,7 +47,7 @@ export { MasterDetail } from './MasterDetail';
 export type { MapFence, MapPin } from './map/MapDrawing';
 export { MapView } from './map/MapView';
 export { ProgressBar } from './ProgressBar';
-export { QrCode } from './QrCode';
+export { drawQrCode, QrCode } from './QrCode';
 export { QueryView } from './QueryView';
 export { Readout } from './Readout';
 export { Screen } from './Screen';

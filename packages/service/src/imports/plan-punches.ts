@@ -29,16 +29,20 @@ const AT_ONE_INSTANT = ['break_end', 'out', 'in', 'break_start'];
 const inCountingOrder = (a: NewPunch, b: NewPunch) =>
   a.time - b.time || AT_ONE_INSTANT.indexOf(a.type) - AT_ONE_INSTANT.indexOf(b.type);
 
-/** The starts of the file's whole stints that share time with other punches. Stored ones have line 0. */
-function overlapping(added: Row[], stored: NewPunch[]): Row[] {
+/** New punches whose stint shares time with another. `stored` is in counting order, and gets line 0. */
+function overlapping(added: Row[], stored: NewPunch[], partlyKnown: Set<number>): Row[] {
   const all = [...stored.map((punch) => ({ ...punch, line: 0 })), ...added].sort(inCountingOrder);
   const closed = new Set(added.filter(({ type }) => type === 'out').map(({ line }) => line));
-  return all.filter((start, index) => {
-    if (start.type !== 'in' || !closed.has(start.line)) return false;
+  let storedBefore = 0;
+  return all.filter(({ line, type }, index) => {
+    if (line === 0) storedBefore++;
+    // The same stint with another start or end.
+    if (partlyKnown.has(line)) return all[index - 1]?.type === type || all[index + 1]?.type === type;
+    if (type !== 'in' || !closed.has(line)) return false;
     let end = index;
-    while (all[end + 1]?.line === start.line) end++;
+    while (all[end + 1]?.line === line) end++;
     if (all[end]?.type !== 'out') return true;
-    const [before, after] = [all[index - 1], all[end + 1]];
+    const [before, after] = [stored[storedBefore - 1], stored[storedBefore]];
     return before && after && before.type !== 'out' && after.type !== 'in' && after.time - before.time <= MAX_STINT_MS;
   });
 }
@@ -66,19 +70,25 @@ export async function planPunches(
   // A voided punch is known too, or importing again would undo its correction.
   const known = new Set(stored.map(minuteOf));
   const seen = new Set<string>();
+  const partlyKnown = new Set<number>();
   const added: Row[] = [];
   for (const { line, type, time } of wanted) {
     const punch = { line, type, time };
-    if (known.has(minuteOf(punch)) || seen.has(type + time)) draft.known();
-    else if (time > now) draft.refuse([punch], 'It is in the future.');
+    if (known.has(minuteOf(punch)) || seen.has(type + time)) {
+      draft.known();
+      partlyKnown.add(line);
+    } else if (time > now) draft.refuse([punch], 'It is in the future.');
     else if (rules.locks.length > 0 && periodHolding(rules.locks, localDate(time, timeZone))) {
       draft.refuse([punch], IN_LOCKED_PERIOD);
     } else added.push(punch);
     seen.add(type + time);
   }
   added.sort(inCountingOrder);
-  const standing = stored.filter(({ voided }) => !voided);
-  draft.refuse(overlapping(added, standing), 'It overlaps other punches of this person, in the file or stored.');
+  const standing = stored.filter(({ voided }) => !voided).sort(inCountingOrder);
+  draft.refuse(
+    overlapping(added, standing, partlyKnown),
+    'It overlaps other punches of this person, in the file or stored.',
+  );
 
   const [first, last] = [added[0], added.at(-1)];
   if (!first || !last) return;

@@ -30,6 +30,7 @@ const PLACES = [
   { key: 'inbox', href: '/inbox', icon: 'inbox', group: 'team', role: 'team_lead', tab: 4 },
   { key: 'timesheets', href: '/timesheets', icon: 'file', group: 'team', role: 'team_lead' },
   { key: 'reports', href: '/reports', icon: 'chart', group: 'team', role: 'team_lead' },
+  { key: 'import', href: '/import', icon: 'upload', group: 'company', role: 'team_lead' },
   { key: 'export', href: '/export', icon: 'export', group: 'company', role: 'dept_manager' },
   { key: 'workspace', href: '/workspace', icon: 'setup', group: 'company', role: 'admin' },
   {

@@ -4,7 +4,7 @@ import type { Company } from '@/data/company';
 import { useWorkspace } from '@/data/me';
 import { inviteMember, type Member } from '@/data/members';
 import { useTranslation } from '@/i18n';
-import { FormDialog, Text, TextField, useForm } from '@/ui';
+import { Button, FormDialog, Text, TextField, useForm } from '@/ui';
 import { type IssuedLink, LinkDialog } from './LinkDialog';
 import { onlyTeamAt, PlaceFields } from './PlaceFields';
 
@@ -12,11 +12,12 @@ interface InviteDialogProps {
   company: Company;
   /** Invites someone who is already a member to one more branch. */
   member?: Member;
+  onNoEmail?: () => void;
   onClose: () => void;
 }
 
-export function InviteDialog({ company, member, onClose }: InviteDialogProps) {
-  const { t } = useTranslation(['setup', 'common']);
+export function InviteDialog({ company, member, onNoEmail, onClose }: InviteDialogProps) {
+  const { t } = useTranslation(['setup', 'imports', 'common']);
   const workspace = useWorkspace();
   const [link, setLink] = useState<IssuedLink>();
   const branches = company.branches.filter(({ id }) => id !== member?.branchId);
@@ -71,6 +72,7 @@ export function InviteDialog({ company, member, onClose }: InviteDialogProps) {
         branch={form.field('branchId')}
         team={form.field('teamId')}
       />
+      {onNoEmail && <Button variant="quiet" icon="plus" label={t('imports:noEmail.open')} onPress={onNoEmail} />}
     </FormDialog>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Company } from '@/data/company';
-import { inviteMember, issuePasswordReset, type Member, removeMember } from '@/data/members';
+import { addMember, inviteMember, issuePasswordReset, type Member, removeMember } from '@/data/members';
 import { useTranslation } from '@/i18n';
 import { Avatar, Banner, confirm, Dialog, Face, ListRow, Row, Stack, Text, toast } from '@/ui';
 import { ContractsDialog } from '../../balance/ContractsDialog';
@@ -10,6 +10,7 @@ import { ChangeMemberDialog } from './ChangeMemberDialog';
 import { InviteDialog } from './InviteDialog';
 import { type IssuedLink, LinkDialog } from './LinkDialog';
 import { MemberBadges } from './MemberBadges';
+import { OfferAccountDialog } from './OfferAccountDialog';
 
 interface MemberDialogProps {
   company: Company;
@@ -19,10 +20,10 @@ interface MemberDialogProps {
 
 /** A member's place, and everything that an admin can do about it. */
 export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
-  const { t } = useTranslation(['setup', 'warnings', 'common']);
-  const [step, setStep] = useState<'edit' | 'move' | 'addBranch' | 'contract' | IssuedLink>();
+  const { t } = useTranslation(['setup', 'imports', 'warnings', 'common']);
+  const [step, setStep] = useState<'edit' | 'move' | 'addBranch' | 'contract' | 'account' | IssuedLink>();
   const { run, failure } = useAttempt();
-  const { membershipId, name, email, role, branchId, teamId, status } = member;
+  const { membershipId, name, email, role, branchId, teamId, status, hasAccount, employeeNumber } = member;
   const branch = nameOf(company.branches, branchId);
 
   async function inviteAgain(address: string) {
@@ -46,6 +47,7 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
 
   if (typeof step === 'object') return <LinkDialog link={step} onClose={onClose} />;
   if (step === 'contract') return <ContractsDialog member={member} onClose={onClose} />;
+  if (step === 'account') return <OfferAccountDialog member={member} onClose={onClose} />;
   if (step === 'addBranch') return <InviteDialog company={company} member={member} onClose={onClose} />;
   if (step) return <ChangeMemberDialog company={company} member={member} moving={step === 'move'} onClose={onClose} />;
 
@@ -73,6 +75,17 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
             onPress={() => run(() => inviteAgain(email))}
           />
         )}
+        {!current && !email && !hasAccount && employeeNumber && (
+          <ListRow
+            icon="undo"
+            title={t('member.bringBack')}
+            subtitle={t('imports:noEmail.bringBackEffect')}
+            onPress={() => run(() => addMember({ companyId: company.id, name, employeeNumber, branchId, teamId }))}
+          />
+        )}
+        {!hasAccount && (status === 'active' || (current && !email)) && (
+          <ListRow icon="invite" title={t('imports:noEmail.offer')} onPress={() => setStep('account')} />
+        )}
         {current && <ListRow icon="edit" title={t('member.edit')} onPress={() => setStep('edit')} />}
         <ListRow icon="clock" title={t('warnings:contract.title')} onPress={() => setStep('contract')} />
         {current && hasOtherBranch && (
@@ -81,7 +94,9 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
         {hasOtherBranch && email && (
           <ListRow icon="plus" title={t('member.addBranch')} onPress={() => setStep('addBranch')} />
         )}
-        {status === 'active' && <ListRow icon="key" title={t('member.reset')} onPress={() => run(resetPassword)} />}
+        {status === 'active' && hasAccount && (
+          <ListRow icon="key" title={t('member.reset')} onPress={() => run(resetPassword)} />
+        )}
         {current && (
           <ListRow icon="void" tone="error" title={t('member.remove', { branch })} onPress={() => run(remove)} />
         )}

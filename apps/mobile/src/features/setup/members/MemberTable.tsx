@@ -133,7 +133,12 @@ export function MemberTable({ company, members, onOpen, onRefresh }: MemberTable
   );
 }
 
-function Person({ name, email, detail = email === name ? null : email }: Member & { detail?: string | null }) {
+function Person({
+  name,
+  email,
+  employeeNumber,
+  detail = email === name ? null : (email ?? employeeNumber),
+}: Member & { detail?: string | null }) {
   return (
     <Row gap={12}>
       <Avatar name={name} size={32} />

@@ -4,6 +4,7 @@ import { useMembers } from '@/data/members';
 import { useTranslation } from '@/i18n';
 import { Button, QueryView } from '@/ui';
 import { SectionScreen } from '../SectionScreen';
+import { AddMemberDialog } from './AddMemberDialog';
 import { InviteDialog } from './InviteDialog';
 import { MemberDialog } from './MemberDialog';
 import { MemberTable } from './MemberTable';
@@ -13,6 +14,7 @@ export function MembersScreen() {
   const companyQuery = useCompany();
   const membersQuery = useMembers();
   const [inviting, setInviting] = useState(false);
+  const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const opened = membersQuery.data?.find(({ membershipId }) => membershipId === openId);
 
@@ -30,7 +32,17 @@ export function MembersScreen() {
                 <MemberTable company={company} members={members} onOpen={setOpenId} onRefresh={membersQuery.refetch} />
               )}
             </QueryView>
-            {inviting && <InviteDialog company={company} onClose={() => setInviting(false)} />}
+            {inviting && (
+              <InviteDialog
+                company={company}
+                onNoEmail={() => {
+                  setInviting(false);
+                  setAdding(true);
+                }}
+                onClose={() => setInviting(false)}
+              />
+            )}
+            {adding && <AddMemberDialog company={company} onClose={() => setAdding(false)} />}
             {opened && <MemberDialog company={company} member={opened} onClose={() => setOpenId(undefined)} />}
           </>
         )}

@@ -27,6 +27,31 @@ export function onlyTeamAt({ teams }: Company, branchId: string | undefined): st
   return only && !second ? only.id : null;
 }
 
+export function BranchAndTeam({ company, branches, branch, team }: Omit<PlaceFieldsProps, 'role'>) {
+  const { t } = useTranslation(['setup', 'common']);
+  return (
+    <Columns minWidth={180} gap={16}>
+      {branches.length > 0 && (
+        <Select
+          {...branch}
+          label={t('common:word.branch')}
+          options={optionsOf(branches)}
+          onChange={(branchId) => {
+            branch.onChange(branchId);
+            team.onChange(onlyTeamAt(company, branchId));
+          }}
+        />
+      )}
+      <Select
+        {...team}
+        label={t('common:word.team')}
+        noneLabel={t('noTeam')}
+        options={optionsOf(company.teams.filter(({ branchId }) => branchId === branch.value))}
+      />
+    </Columns>
+  );
+}
+
 export function PlaceFields({ company, branches, role, branch, team }: PlaceFieldsProps) {
   const { t } = useTranslation(['setup', 'common']);
   const chosenRole = role.value ?? 'employee';
@@ -38,25 +63,7 @@ export function PlaceFields({ company, branches, role, branch, team }: PlaceFiel
         hint={t(`roleCan.${chosenRole}`)}
         options={ROLES.map((value) => ({ value, label: t(`common:role.${value}`), detail: t(`roleCan.${value}`) }))}
       />
-      <Columns minWidth={180} gap={16}>
-        {branches.length > 0 && (
-          <Select
-            {...branch}
-            label={t('common:word.branch')}
-            options={optionsOf(branches)}
-            onChange={(branchId) => {
-              branch.onChange(branchId);
-              team.onChange(onlyTeamAt(company, branchId));
-            }}
-          />
-        )}
-        <Select
-          {...team}
-          label={t('common:word.team')}
-          noneLabel={t('noTeam')}
-          options={optionsOf(company.teams.filter(({ branchId }) => branchId === branch.value))}
-        />
-      </Columns>
+      <BranchAndTeam company={company} branches={branches} branch={branch} team={team} />
       {managesNobody({ role: chosenRole, teamId: team.value }) && (
         <Banner kind="caution" message={t('members.needsTeam')} />
       )}

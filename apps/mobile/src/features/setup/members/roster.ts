@@ -15,7 +15,9 @@ export const hasStatus = (member: Member, status: RosterFilter['status']) =>
 
 /** Folds each name once, so that a keystroke only compares. */
 export function searchRoster(members: readonly Member[]) {
-  const texts = members.map(({ name, email }) => foldForSearch(`${name}\t${email ?? ''}`));
+  const texts = members.map(({ name, email, employeeNumber }) =>
+    foldForSearch([name, email, employeeNumber].join('\t')),
+  );
   return (search: string, role: RosterFilter['role']) => {
     const words = foldForSearch(search).split(/\s+/);
     return members.filter(

@@ -7,6 +7,7 @@ import errors from './errors.json';
 import explain from './explain.json';
 import payrollExport from './export.json';
 import history from './history.json';
+import imports from './imports.json';
 import inbox from './inbox.json';
 import jobs from './jobs.json';
 import leave from './leave.json';
@@ -42,6 +43,7 @@ export const en = {
   reports,
   settings,
   export: payrollExport,
+  imports,
   team,
   alerts,
   notifications,
