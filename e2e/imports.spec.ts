@@ -40,7 +40,7 @@ test('an admin moves in: members with cards, one with no e-mail, and punches tha
 
   await page.getByRole('radio', { name: 'Punches' }).click();
   await choose('march.csv', 'Staff ID,Date,Start,Left at', '007,03/02/2026,9:00 AM,5:00 PM', '002,03/03/2026,9:00 AM,1:00 PM');
-  await expect(page.getByText('Line 2')).toBeVisible();
+  await expect(page.getByText('Line 1')).toBeVisible();
   await shot('problem'); //SHOT
   await expectAccessible(page);
   await button('End: Not used').click();

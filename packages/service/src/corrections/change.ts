@@ -2,6 +2,7 @@ import { correctionProblem, type NewCorrection, problem } from '@timekeeping/con
 import { type Instant, MINUTE } from '@timekeeping/rules';
 import type * as v from 'valibot';
 import type { Db } from '../db/database.ts';
+import { PUNCH_COUNTS } from '../imports/published.ts';
 import type { Member } from '../members/member.ts';
 import type { Change } from './tables.ts';
 
@@ -25,6 +26,7 @@ export async function readChange(db: Db, member: Member, proposal: Proposal, now
     .select(['id', 'type', 'deviceTime as time', 'restart'])
     .where('personId', '=', member.personId)
     .where('id', 'in', ['', ...ids])
+    .where(PUNCH_COUNTS)
     .orderBy('deviceTime')
     .execute();
   if (voided.length < ids.length) throw problem('NOT_FOUND');

@@ -35,13 +35,14 @@ export function PunchList({ day, onPress }: PunchListProps) {
 }
 
 function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch }) {
-  const { t } = useTranslation(['record', 'common', 'privacy']);
+  const { t } = useTranslation(['record', 'common', 'imports', 'privacy']);
   const format = useFormat();
   const { record, timeZone } = day;
   const { id, type, at, state, fix } = punch;
   const voided = state === 'voided';
   const on = localDate(at, timeZone);
   const addedBy = record?.corrections.find((correction) => correction.id === punch.correctionId)?.decidedByName;
+  const imported = punch.source === 'import' ? t('imports:fromFile') : undefined;
   // A held punch's state already says so.
   const findings = record?.findings.filter(({ punchId, kind }) => punchId === id && kind !== 'held_punch') ?? [];
 
@@ -49,7 +50,7 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
     <ListRow
       title={t(`common:punchType.${type}`)}
       tone={voided ? 'muted' : undefined}
-      subtitle={addedBy ? t('addedBy', { name: addedBy }) : undefined}
+      subtitle={addedBy ? t('addedBy', { name: addedBy }) : imported}
       onPress={onPress && isStanding(punch) ? () => onPress(id) : undefined}
       leading={
         <Stack gap={0} style={{ minWidth: format.uses24Hours ? 52 : 80, alignSelf: 'flex-start' }}>

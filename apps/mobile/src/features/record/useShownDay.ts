@@ -16,6 +16,7 @@ export interface ShownPunch {
   note: string | null;
   /** The correction that added it. */
   correctionId?: string | null;
+  source?: string;
 }
 
 /** Whether a correction can still change it. */
