@@ -23,7 +23,7 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
         {preview ? (
           <Readout>
             <Columns minWidth={80}>
-              <Figure label={t(`draft.new.${kind}`)} value={format.number(newCount)} />
+              <Figure label={t('draft.new')} value={format.number(newCount)} />
               <Figure label={t('draft.known')} value={format.number(preview.knownCount)} />
               <Figure
                 label={t('draft.problems')}
