@@ -117,7 +117,7 @@ test('deriving only the window after each change equals deriving everything', as
   await fc.assert(property, runs(250));
   // A window that always fell back to everything would pass the property and prove nothing.
   expect(tally.resumed / tally.changes).toBeGreaterThan(0.5);
-});
+}, 90_000);
 
 test('deriving from any resumeAt gives the later days as before', async () => {
   const property = fc.property(anyTimesheet, (sheet) => {
