@@ -29,13 +29,20 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
     return t('hours.most', { name: nameOf(most), time: format.duration(extraOf(most)), share });
   }
 
-  function ranked<Row extends Hours>(by: 'team' | 'job', rows: Row[], naming: Naming<Row> & { subject: string }) {
-    const { bars, footnote } = words.leading<Row>(rows, naming, worked);
+  /** `rest` is left out of the chart, where it would dwarf the others. */
+  function ranked<Row extends Hours>(
+    by: 'team' | 'job',
+    rows: Row[],
+    naming: Naming<Row> & { subject: string },
+    rest?: Row,
+  ) {
+    const drawn = rows.filter((row) => row !== rest);
+    const { bars, footnote } = words.leading<Row>(drawn, naming, worked);
     return (
       <Report<Row>
         title={t(`hours.by.${by}`)}
-        finding={findingOf(rows, naming.nameOf)}
-        footnote={footnote}
+        finding={findingOf(drawn, naming.nameOf)}
+        footnote={[footnote, rest && t('hours.rest', { time: worked.text(rest) })].filter(Boolean).join(' ')}
         file={{ ...request, report: `hours-by-${by}` }}
         table={{ ...naming, rows, measures }}
       >
@@ -84,7 +91,13 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
       </Report>
       <Columns minWidth={420} gap={16}>
         {ranked('team', teams, words.teams)}
-        {jobs.length > 0 && ranked('job', jobs, jobNaming)}
+        {jobs.length > 0 &&
+          ranked(
+            'job',
+            jobs,
+            jobNaming,
+            jobs.find(({ jobId }) => jobId === null),
+          )}
       </Columns>
     </>
   );

@@ -15,7 +15,7 @@ export function OvertimeReport({ people, request }: { people: Outlook[]; request
   const soFar = duration(t('overtime.soFar'), (row: Outlook) => row.overtimeMin, 'overtime');
   const ahead = duration(t('overtime.ahead'), (row: Outlook) => row.plannedOvertimeMin, 'overtime', true);
   const series = [
-    duration(t('common:hours.regular'), (row: Outlook) => row.workedMin - row.overtimeMin, 'success'),
+    duration(t('overtime.regular'), (row: Outlook) => row.workedMin - row.overtimeMin, 'success'),
     soFar,
     duration(t('overtime.planned'), (row: Outlook) => row.plannedMin - row.plannedOvertimeMin, 'success', true),
     ahead,
