@@ -137,3 +137,13 @@ test('a company with no jobs has none on its clock or in its workbook', async ()
   const sheets = await readWorkbook((await company.exportFile({ ...MARCH, format: 'xlsx' })).bytes);
   expect(sheets.map(({ sheet }) => sheet)).toEqual(['Days', 'People']);
 });
+
+test('a locked period’s workbook is the same after the company’s first job', async () => {
+  const { owner, ana, company, companyId } = await crew(server);
+  await ana.work(at('09:00'), at('13:00'));
+  await owner.api.periods.lock({ companyId, ...MARCH });
+  const workbook = async () => readWorkbook((await company.exportFile({ ...MARCH, format: 'xlsx' })).bytes);
+  const before = await workbook();
+  await owner.api.workJobs.create({ companyId, name: 'Roof' });
+  expect(await workbook()).toEqual(before);
+});

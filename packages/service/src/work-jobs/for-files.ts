@@ -28,6 +28,10 @@ export class JobTotals {
     }
   }
 
+  get hasTimeOnJobs(): boolean {
+    return [...this.people.values()].some(({ jobs }) => [...jobs.keys()].some((jobId) => jobId !== null));
+  }
+
   /** By person and then by the job's name, with no job last. */
   async lines({ db, request }: ExportSource) {
     const jobs = await partsOfCompany(db, 'work_jobs', request.companyId);

@@ -1,5 +1,5 @@
 import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
-import { formatMinutes, type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
+import { type Instant, localDate, localTime, type Minutes, totalsOf } from '@timekeeping/rules';
 import {
   addToPerson,
   type ExportSource,
@@ -9,6 +9,7 @@ import {
   type PayeeSheet,
   type PersonTotal,
 } from '@timekeeping/service';
+import { BELOW_ZERO, belowZero } from './below-zero.ts';
 import { type Cell, date, duration, text, time } from './cells.ts';
 import { jobsSheet } from './work-jobs.ts';
 import { type Worksheet, workbook } from './workbook.ts';
@@ -26,7 +27,6 @@ const WHO = [
   { heading: 'Employee number', width: 18 },
   { heading: 'Payroll id', width: 14 },
 ];
-const BELOW_ZERO = { heading: 'Below zero', width: 44, style: 'indentedHeading' as const };
 const DAY_COLUMNS = [
   ...WHO,
   { heading: 'Branch', width: 20 },
@@ -42,15 +42,6 @@ const PEOPLE_COLUMNS = [...WHO, { heading: 'E-mail', width: 34 }, { heading: 'Br
 const who = (person: Pick<PersonTotal, 'name' | 'employeeNumber' | 'payrollId'>) =>
   [person.name, person.employeeNumber, person.payrollId].map((value) => text(value));
 const hours = (minutes: Minutes, style?: 'total') => ALL_KINDS.map((kind) => duration(minutes[kind], style));
-
-/** The durations that Excel cannot show in hours and minutes, in words. */
-function belowZero(minutes: Minutes): Cell {
-  const kinds = ALL_KINDS.filter((kind) => minutes[kind] < 0);
-  return text(
-    kinds.map((kind) => `${HOUR_KINDS[kind].heading} ${formatMinutes(minutes[kind])}`).join(', '),
-    'indented',
-  );
-}
 
 function dayRows({ rules, branchName }: ExportSource, sheet: PayeeSheet): Cell[][] {
   const { branchId } = sheet.member;
@@ -123,7 +114,8 @@ async function* worksheets(source: ExportSource): AsyncGenerator<Worksheet> {
     columns: [...PEOPLE_COLUMNS, ...leaveColumns, BELOW_ZERO],
     rows: [peopleRows(source, everyone, codes)],
   };
-  if (jobs) yield await jobsSheet(source, jobs);
+  // A locked period's workbook stays as it was when the company adds its first job.
+  if (jobs?.hasTimeOnJobs) yield await jobsSheet(source, jobs);
 }
 
 export const xlsxTimesheet = (source: ExportSource) => workbook(worksheets(source));

@@ -1,5 +1,6 @@
 import { HOUR_KINDS } from '@timekeeping/contract';
 import { type ExportSource, JOB_HOURS, type JobTotals } from '@timekeeping/service';
+import { BELOW_ZERO, belowZero } from './below-zero.ts';
 import { duration, text } from './cells.ts';
 import type { Worksheet } from './workbook.ts';
 
@@ -9,6 +10,7 @@ const COLUMNS = [
   { heading: 'Name', width: 28 },
   { heading: 'Employee number', width: 18 },
   ...JOB_HOURS.map((kind) => ({ heading: HOUR_KINDS[kind].heading, width: 13, style: 'figureHeading' as const })),
+  BELOW_ZERO,
 ];
 
 /** Each job's people and its total, and then the total of all. */
@@ -27,6 +29,7 @@ export async function jobsSheet(source: ExportSource, totals: JobTotals): Promis
     ...people.map(({ person, hours }) => [
       ...[job.name, job.code, person.name, person.employeeNumber].map((value) => text(value)),
       ...JOB_HOURS.map((kind) => duration(hours[kind])),
+      belowZero(hours),
     ]),
     [text(job.name, 'heading'), text(job.code, 'heading'), text('Job total', 'heading'), null, ...sums(people)],
   ]);
