@@ -53,7 +53,8 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
     time,
     weekday: (day: LocalDate) => date(day, 'weekday'),
     dateTime: (at: Instant, timeZone: string) => `${date(localDate(at, timeZone), 'short')}, ${time(at, timeZone)}`,
-    dateRange: (from: LocalDate, to: LocalDate) => range(date(from, 'short'), date(to, 'withYear')),
+    dateRange: (from: LocalDate, to: LocalDate) =>
+      range(date(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'withYear'), date(to, 'withYear')),
     clockRange: (from: LocalTime, to: LocalTime) => range(clock(from), clock(to)),
     timeRange: (from: Instant, to: Instant, timeZone: string) => range(time(from, timeZone), time(to, timeZone)),
     /** Minutes as H:MM. */
