@@ -21,12 +21,7 @@ export function RangeChoice({ ranges, period }: { ranges: Ranges; period: Period
   const format = useFormat();
   const wide = useIsWide();
   const [picking, setPicking] = useState(false);
-  // A range of a year would read as a few days without its first year.
-  const datesOf = ({ from, to }: Period) =>
-    t('common:format.range', {
-      from: format.date(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'withYear'),
-      to: format.date(to, 'withYear'),
-    });
+  const datesOf = ({ from, to }: Period) => format.dateRange(from, to);
   const named = NAMES.find((name) => ranges[name].from === period.from && ranges[name].to === period.to);
   return (
     <Stack style={wide ? { width: 260 } : { width: '100%' }}>
