@@ -1,0 +1,85 @@
+import type { PunchAnswers, PunchSending, PunchUpload } from '@timekeeping/contract';
+import type { PunchState } from '@timekeeping/rules';
+import type * as v from 'valibot';
+import { rederive } from '../days/rederive.ts';
+import type { MemberKeys } from '../members/tables.ts';
+import type { Service } from '../ports.ts';
+import { type Tx, write } from '../write.ts';
+import { type NewPunch, storePunch } from './store.ts';
+
+export type Upload = v.InferOutput<typeof PunchUpload>;
+type Result = v.InferOutput<typeof PunchAnswers>['results'][number];
+
+/** Whose punch it is, and what the route says of it over what the device sent. */
+export interface Admission {
+  member: MemberKeys & { branchId: string };
+  origin: Pick<NewPunch, 'source' | 'madeBy' | 'afterRemoval' | 'note' | 'restart'>;
+}
+
+interface Admitted extends Admission {
+  upload: Upload;
+  /** Its place in the request. */
+  index: number;
+}
+
+const NOT_PERMITTED = { state: 'refused', code: 'NOT_PERMITTED', message: 'Not permitted' } as const;
+const ANSWERS = {
+  counted: { state: 'counted' },
+  ignored: { state: 'ignored' },
+  held: { state: 'held', code: 'NOT_ALLOWED_NOW', message: 'Not allowed now' },
+  voided: { state: 'ignored' },
+} as const satisfies Record<PunchState, Omit<Result, 'id'>>;
+
+/** Stores one person's punches, and tells how each of that person's punches from then on counts. */
+async function recordPunches(tx: Tx, person: MemberKeys, batch: Admitted[], deviceOffsetMs: number | null) {
+  const { personId } = person;
+  await tx.lock('person', personId);
+  let changedAt = tx.now;
+  for (const { upload, member, origin } of batch) {
+    const clockOffsetMs = upload.aheadMs ? upload.aheadMs + (deviceOffsetMs ?? 0) : deviceOffsetMs;
+    const stored = (await storePunch(tx, member, { ...upload, ...origin, clockOffsetMs }))
+      ? upload
+      : await tx.db
+          .selectFrom('punches')
+          .select('deviceTime')
+          .where((eb) => eb.and({ id: upload.id, personId }))
+          .executeTakeFirst();
+    if (stored) changedAt = Math.min(changedAt, stored.deviceTime);
+  }
+  const days = await rederive(tx, person, changedAt);
+  return new Map(days.flatMap((day) => day.punches.map(({ id, state }) => [id, state] as const)));
+}
+
+/** Answers each punch from a device alone. What `admit` does not place is refused and not stored. */
+export async function judgePunches(
+  service: Service,
+  { punches, sentAt }: v.InferOutput<typeof PunchSending>,
+  admit: (upload: Upload) => Admission | undefined | Promise<Admission | undefined>,
+) {
+  const clockOffsetMs = typeof sentAt === 'number' ? sentAt - service.now() : null;
+  const byPerson = new Map<string, [Admitted, ...Admitted[]]>();
+  const results: Result[] = [];
+
+  for (const [index, upload] of punches.entries()) {
+    if ('fault' in upload) {
+      results.push({ id: upload.id, state: 'refused', code: 'MALFORMED', message: upload.fault });
+      continue;
+    }
+    results.push({ id: upload.sentId, ...NOT_PERMITTED });
+    const admission = await admit(upload);
+    if (!admission) continue;
+    const batch = byPerson.get(admission.member.personId);
+    if (batch) batch.push({ ...admission, upload, index });
+    else byPerson.set(admission.member.personId, [{ ...admission, upload, index }]);
+  }
+
+  for (const batch of byPerson.values()) {
+    const states = await write(service, (tx) => recordPunches(tx, batch[0].member, batch, clockOffsetMs));
+    for (const { upload, index } of batch) {
+      // An id that is another person's is not among this person's punches, and stays refused.
+      const state = states.get(upload.id);
+      if (state) results[index] = { id: upload.sentId, ...ANSWERS[state] };
+    }
+  }
+  return { results, dataEpoch: service.dataEpoch };
+}
