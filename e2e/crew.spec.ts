@@ -43,10 +43,14 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
   await expectState(page, 'Off');
   await expect(lastPunch(page)).toHaveCount(0);
   await page.getByRole('link', { name: 'Team' }).click();
-  await page.waitForTimeout(1500); await page.screenshot({ path: '/tmp/crew/2.png' }); // SHOT
+  await page.waitForTimeout(1500);
+  await page.screenshot({ path: '/tmp/crew/2.png' }); // SHOT
   await page.getByRole('button', { name: 'Crew punching' }).click();
   await expect(rows).toHaveCount(4);
-  await page.setViewportSize(DESKTOP.viewport); await page.emulateMedia({ colorScheme: 'dark' }); await page.waitForTimeout(1000); await page.screenshot({ path: '/tmp/crew/3.png' }); // SHOT
+  await page.setViewportSize(DESKTOP.viewport);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: '/tmp/crew/3.png' }); // SHOT
 
   const worker = await deviceOf(ben);
   await expect(lastPunch(worker)).toContainText('Punched by Lena Lead');

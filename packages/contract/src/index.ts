@@ -5,6 +5,7 @@ import { apiKeys } from './api-keys.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
 import { contractHours } from './contract-hours.ts';
 import { corrections } from './corrections.ts';
+import { crew } from './crew.ts';
 import { erp } from './erp.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
@@ -74,6 +75,7 @@ export const contract = {
   invites,
   members,
   punches,
+  crew,
   history,
   corrections,
   review,

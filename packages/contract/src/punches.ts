@@ -68,6 +68,14 @@ const PunchResult = v.object({
   message: v.optional(v.string()),
 });
 
+export const PunchSending = v.object({
+  punches: PunchBatch,
+  /** The device's clock now, which tells "was offline" from "clock is wrong". */
+  sentAt: v.nullish(InstantIn),
+});
+
+export const PunchAnswers = v.object({ results: v.array(PunchResult), dataEpoch: v.string() });
+
 const Clock = v.object({
   serverTime: InstantOut,
   /** The person's state across all their branches of the company. */
@@ -104,14 +112,8 @@ const Clock = v.object({
 
 export const punches = {
   upload: route('POST', '/punches', 'Store punches; each is judged alone, and sending one again changes nothing')
-    .input(
-      v.object({
-        punches: PunchBatch,
-        /** The device's clock now, which tells "was offline" from "clock is wrong". */
-        sentAt: v.nullish(InstantIn),
-      }),
-    )
-    .output(v.object({ results: v.array(PunchResult), dataEpoch: v.string() })),
+    .input(PunchSending)
+    .output(PunchAnswers),
   setNote: route('PUT', '/punches/{id}/note', 'Set the note on one’s own punch; the latest edit wins')
     .input(v.object({ id: ClientId, note: Note, editedAt: v.optional(InstantIn) }))
     .output(Done),

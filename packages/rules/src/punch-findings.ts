@@ -38,7 +38,7 @@ export function punchFindings(sheet: DaySheet): Finding[] {
     if (punch.geofenceResult === 'outside') findings.push({ kind: 'outside_geofence', punchId });
     if (punch.mocked) findings.push({ kind: 'mock_location', punchId });
     if (punch.afterRemoval) findings.push({ kind: 'after_removal', punchId });
-    if (punch.source !== 'self') continue;
+    if (punch.source !== 'self' && punch.source !== 'crew') continue;
     const clock = clockFinding(punch);
     if (clock) findings.push({ kind: clock, punchId });
     if (!punch.hasFix && (punch.type === 'in' || punch.type === 'out')) findings.push({ kind: 'no_location', punchId });

@@ -11,6 +11,7 @@ import { sites } from './companies/sites.ts';
 import { teams } from './companies/teams.ts';
 import { contractHours } from './contract-hours/operations.ts';
 import { corrections } from './corrections/operations.ts';
+import { crew } from './crew/operations.ts';
 import { erp } from './erp/operations.ts';
 import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
@@ -50,6 +51,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   invites,
   members,
   punches,
+  crew,
   history,
   corrections,
   review,

@@ -33,6 +33,14 @@ export interface PunchItem extends Queued {
   fixWait: { from: Instant; until: Instant } | null;
 }
 
+/** A punch for someone else. Its `membershipId` is theirs. */
+export interface CrewItem extends Omit<PunchItem, 'kind'> {
+  kind: 'crew';
+  name: string;
+}
+
+export type AnyPunch = PunchItem | CrewItem;
+
 export interface NoteItem extends Queued {
   kind: 'note';
   punchId: string;
@@ -53,9 +61,10 @@ export interface CorrectionItem extends Queued {
   request: CorrectionRequest;
 }
 
-export type OutboxItem = PunchItem | NoteItem | JobItem | CorrectionItem;
+export type OutboxItem = AnyPunch | NoteItem | JobItem | CorrectionItem;
 export type Items = readonly OutboxItem[];
 
+export const isPunch = (item: OutboxItem): item is AnyPunch => item.kind === 'punch' || item.kind === 'crew';
 export const isPending = ({ delivery }: OutboxItem): boolean => delivery.state === 'pending';
 export const isFailed = ({ delivery }: OutboxItem): boolean => delivery.state === 'failed';
 
@@ -77,4 +86,4 @@ export const ackedThrough = (items: Items): Instant =>
 
 /** A clock outside the span has been changed, and the wait ends then too. */
 export const awaitsFix = (item: OutboxItem, now: Instant): boolean =>
-  item.kind === 'punch' && item.fixWait !== null && item.fixWait.from <= now && now < item.fixWait.until;
+  isPunch(item) && item.fixWait !== null && item.fixWait.from <= now && now < item.fixWait.until;

@@ -1,6 +1,15 @@
 import { DAY, type Instant } from '@timekeeping/rules';
 import type { Fix } from '@/platform/ports';
-import { ackedThrough, awaitsFix, type Delivery, type Items, isFailed, isPending, type OutboxItem } from './items';
+import {
+  ackedThrough,
+  awaitsFix,
+  type Delivery,
+  type Items,
+  isFailed,
+  isPending,
+  isPunch,
+  type OutboxItem,
+} from './items';
 
 const KEEP_ACKNOWLEDGED_MS = 35 * DAY;
 
@@ -10,9 +19,9 @@ const requeue = (items: Items, chosen: (item: OutboxItem) => boolean): Items =>
   items.map((item) => (chosen(item) ? { ...item, delivery: { state: 'pending' } } : item));
 
 /** A fix that comes late, as after the phone has slept, would be of another place. */
-export const attachFix = (items: Items, id: string, fix: Fix | null, now: Instant): Items =>
+export const attachFix = (items: Items, ids: ReadonlySet<string>, fix: Fix | null, now: Instant): Items =>
   items.map((item) =>
-    item.id === id && item.kind === 'punch' && isPending(item)
+    ids.has(item.id) && isPunch(item) && isPending(item)
       ? { ...item, fix: awaitsFix(item, now) ? fix : null, fixWait: null }
       : item,
   );
@@ -47,7 +56,7 @@ export const requeueFailed = (items: Items, id?: string): Items =>
 
 /** A punch is somebody's wages, so only a note or a request can be given up. */
 export const discardFailed = (items: Items, id: string): Items =>
-  items.filter((item) => item.id !== id || item.kind === 'punch' || !isFailed(item));
+  items.filter((item) => item.id !== id || isPunch(item) || !isFailed(item));
 
 /** The epoch of the latest acknowledgement. */
 export function lastEpoch(items: Items): string | null {

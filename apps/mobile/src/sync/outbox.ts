@@ -1,9 +1,11 @@
-import { type Api, NewCorrection, Note, PunchUpload, problem } from '@timekeeping/contract';
+import { type Api, type Inputs, NewCorrection, Note, PunchUpload, problem } from '@timekeeping/contract';
 import type { Instant, PunchType } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { FIX_TIMEOUT_MS, type Fix, type FixRequest, type OutboxStore, type Tabs } from '@/platform/ports';
 import { type ClockSnapshot, viewClock } from './clock-view';
+import { type CrewMember, type CrewSnapshot, takersOf } from './crew-view';
 import {
+  type AnyPunch,
   ackedThrough,
   type CorrectionRequest,
   type Items,
@@ -15,7 +17,7 @@ import {
 import { attachFix, discardFailed, requeueFailed } from './ledger';
 import { createQueue } from './queue';
 import { createScheduler, type Timing } from './scheduler';
-import { timeOfSwipe } from './swipe';
+import { timeAfter, timeOfSwipe } from './swipe';
 import { createUploader } from './uploader';
 
 const CLOCK_FIX: FixRequest = { withinMs: FIX_TIMEOUT_MS, mayAsk: true };
@@ -39,6 +41,9 @@ export interface PunchOptions {
   restart?: boolean;
 }
 
+/** What the punches of one swipe have in common. */
+type Swiped = Pick<PunchItem, 'type' | 'at' | 'note' | 'restart' | 'fix' | 'fixWait'>;
+
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** What the server would refuse for its form is refused here, while the person can still put it right. */
@@ -49,7 +54,7 @@ function checked<Schema extends v.GenericSchema>(schema: Schema, input: unknown)
 }
 
 /** A reading that the server would refuse, such as a negative accuracy, must not take the punch with it. */
-const isUsable = (fix: Fix, punch: PunchItem) =>
+const isUsable = (fix: Fix, punch: AnyPunch) =>
   v.is(PunchUpload, { ...punch, ...fix, deviceTime: new Date(punch.at).toISOString() });
 
 /** One user's queue on one server. A change resolves once it is on disk, and is uploaded afterwards. */
@@ -72,9 +77,30 @@ export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix
   }
 
   // This is the only way to a fix, so a punch that outlives its process goes up with none.
-  async function locate(punch: PunchItem, request: FixRequest): Promise<void> {
+  async function locate(punches: readonly AnyPunch[], request: FixRequest): Promise<void> {
     const fix = await takeFix(request).catch(() => null);
-    await change((items) => attachFix(items, punch.id, fix && isUsable(fix, punch) ? fix : null, now()));
+    const usable = fix && punches.every((punch) => isUsable(fix, punch)) ? fix : null;
+    await change((items) => attachFix(items, new Set(punches.map(({ id }) => id)), usable, now()));
+  }
+
+  /** Stores the punches of one swipe together, and gives them one fix. */
+  async function swipe<Made extends AnyPunch>(type: PunchType, make: (items: Items, swiped: Swiped) => Made[]) {
+    const at = now();
+    const request = type === 'in' || type === 'out' ? CLOCK_FIX : BREAK_FIX;
+    const fixWait = { from: at, until: at + request.withinMs + FIX_MARGIN_MS };
+    let made: Made[] = [];
+    // Judged inside the transaction, against what other tabs have stored.
+    await change((items) => {
+      made = make(items, { type, at, note: null, restart: false, fix: null, fixWait }).map((punch, index) => ({
+        ...punch,
+        seq: punch.seq + index,
+        aheadMs: punch.at - at,
+      }));
+      return [...items, ...made];
+    });
+    // If the fix cannot be stored, the punches go without it once their wait is over.
+    if (made.length > 0) locate(made, request).catch(() => {});
+    return made;
   }
 
   return {
@@ -93,33 +119,30 @@ export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix
 
     /** Resolves with the stored punch, or with null when the swipe only repeated the last one. */
     async punch(place: Place, snapshot: ClockSnapshot | undefined, type: PunchType, options: PunchOptions = {}) {
-      const swipedAt = now();
       const { restart = false } = options;
       const note = checked(Note, options.note ?? '') || null;
-      const request = type === 'in' || type === 'out' ? CLOCK_FIX : BREAK_FIX;
-      const fixWait = { from: swipedAt, until: swipedAt + request.withinMs + FIX_MARGIN_MS };
-      let punch = null as PunchItem | null;
-      // Judged inside the transaction, against what other tabs have stored.
-      await change((items) => {
-        const at = timeOfSwipe(viewClock(snapshot, items, place.companyId), type, restart, swipedAt);
-        if (at === null) return items;
-        punch = {
-          ...queuedAfter(items, newId(), place),
-          kind: 'punch',
-          at,
-          aheadMs: at - swipedAt,
-          type,
-          note,
-          restart,
-          fix: null,
-          fixWait,
-        };
-        return [...items, punch];
+      const [punch] = await swipe(type, (items, swiped): PunchItem[] => {
+        const at = timeOfSwipe(viewClock(snapshot, items, place.companyId), type, restart, swiped.at);
+        if (at === null) return [];
+        return [{ ...queuedAfter(items, newId(), place), ...swiped, kind: 'punch', at, note, restart }];
       });
-      // If the fix cannot be stored, the punch goes without it once its wait is over.
-      if (punch) locate(punch, request).catch(() => {});
-      return punch;
+      return punch ?? null;
     },
+
+    async fetchCrew(branch: Inputs['crew']['list'], signal?: AbortSignal): Promise<CrewSnapshot> {
+      const acked = ackedThrough(await queue.reload());
+      return { ackedThrough: acked, members: (await api.crew.list(branch, { signal })).members };
+    },
+
+    /** Resolves with a stored punch for each of the chosen whom it fits. */
+    punchCrew: (companyId: string, type: PunchType, chosen: readonly CrewMember[]) =>
+      swipe(type, (items, swiped) =>
+        takersOf(chosen, items, type).map(({ membershipId, name, own, lastPunchAt }): AnyPunch => {
+          const at = timeAfter(lastPunchAt, swiped.at);
+          const punch = { ...queuedAfter(items, newId(), { companyId, membershipId }), ...swiped, at };
+          return own ? { ...punch, kind: 'punch' } : { ...punch, kind: 'crew', name };
+        }),
+      ),
 
     /** Only the latest edit of a note is kept. */
     async setNote(place: Place, punchId: string, text: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Api } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import { isRefusal, unreachable } from '@/data/errors';
-import type { OutboxItem, PunchItem } from './items';
+import type { AnyPunch, OutboxItem } from './items';
 import type { Verdict } from './ledger';
 
 // An item counts as delivered only on an answer that names it: a Wi-Fi sign-in page answers 200 to anything.
@@ -9,8 +9,9 @@ import type { Verdict } from './ledger';
 const iso = (instant: Instant) => new Date(instant).toISOString();
 
 /** The server judges each punch alone, so an error of the whole call says nothing of any, and they all stay queued. */
-export async function sendPunches(api: Api, batch: readonly PunchItem[], now: Instant) {
-  const answer = await api.punches.upload({
+export async function sendPunches(api: Api, batch: readonly AnyPunch[], now: Instant) {
+  const upload = batch[0]?.kind === 'crew' ? api.crew.punch : api.punches.upload;
+  const answer = await upload({
     sentAt: iso(now),
     punches: batch.map(({ id, membershipId, type, at, aheadMs, note, restart, fix }) => ({
       id,
@@ -33,7 +34,7 @@ export async function sendPunches(api: Api, batch: readonly PunchItem[], now: In
   return { verdicts, dataEpoch: answer.dataEpoch };
 }
 
-type Single = Exclude<OutboxItem, PunchItem>;
+type Single = Exclude<OutboxItem, AnyPunch>;
 
 async function isConfirmed(api: Api, item: Single): Promise<boolean> {
   const { id, membershipId } = item;

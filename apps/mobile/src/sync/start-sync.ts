@@ -8,6 +8,7 @@ import { currentOutbox, outboxOf, syncNow } from './current-outbox';
 function refreshRecords(): void {
   queryClient.invalidateQueries({ queryKey: query.punches.clock.key() });
   queryClient.invalidateQueries({ queryKey: query.history.key() });
+  queryClient.invalidateQueries({ queryKey: query.crew.list.key() });
 }
 
 /** Every fresh answer about the user tells whether the server has been restored from a backup. */

@@ -1,7 +1,7 @@
 import type { Api } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import { hasStatus } from '@/data/errors';
-import { awaitsFix, type Items, isPending, type PunchItem } from './items';
+import { type AnyPunch, awaitsFix, type Items, isPending, isPunch } from './items';
 import { lastEpoch, mayBeLost, requeueLost, settle } from './ledger';
 import type { Queue } from './queue';
 import { sendOne, sendPunches } from './send';
@@ -9,10 +9,11 @@ import { sendOne, sendPunches } from './send';
 /** Well below the server's limit, so that a batch gets through a weak signal before the timeout. */
 const BATCH_SIZE = 100;
 
-function leadingPunches(waiting: Items, now: Instant): PunchItem[] {
-  const batch: PunchItem[] = [];
+/** One's own punches and a crew's go by different routes, so a batch is of one kind. */
+function leadingPunches(waiting: Items, now: Instant): AnyPunch[] {
+  const batch: AnyPunch[] = [];
   for (const item of waiting.slice(0, BATCH_SIZE)) {
-    if (item.kind !== 'punch') break;
+    if (!isPunch(item) || item.kind !== waiting[0]?.kind) break;
     if (awaitsFix(item, now)) break;
     batch.push(item);
   }
@@ -22,7 +23,7 @@ function leadingPunches(waiting: Items, now: Instant): PunchItem[] {
 export function createUploader(queue: Queue, api: Api, now: () => Instant) {
   let heardEpoch: string | undefined;
 
-  async function uploadPunches(batch: PunchItem[]): Promise<void> {
+  async function uploadPunches(batch: AnyPunch[]): Promise<void> {
     const { verdicts, dataEpoch } = await sendPunches(api, batch, now());
     heardEpoch = dataEpoch;
     // After a restore the batch was judged without the punches before it, so it goes again behind those.
@@ -49,7 +50,7 @@ export function createUploader(queue: Queue, api: Api, now: () => Instant) {
         const time = now();
         if (!first && crashes.size > 0) throw [...crashes.values()][0];
         if (!first) return null;
-        if (first.kind === 'punch') {
+        if (isPunch(first)) {
           const batch = leadingPunches(waiting, time);
           if (batch.length === 0) return (first.fixWait?.until ?? time) - time;
           await uploadPunches(batch);

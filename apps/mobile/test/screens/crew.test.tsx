@@ -24,7 +24,10 @@ test('a swipe takes those whom it fits, names the others, and keeps a refused pu
   for (const text of ['On shift', 'Pending']) expect(screen.getByText(text)).toBeOnTheScreen();
 
   answerWith({
-    '/crew-punches': ({ punches }) => ({ dataEpoch: '1', results: punches.map(({ id }) => ({ id, state: 'refused' })) }),
+    '/crew-punches': ({ punches }) => ({
+      dataEpoch: '1',
+      results: punches.map(({ id }) => ({ id, state: 'refused' })),
+    }),
   });
   await act(syncNow);
   expect(await screen.findByText(/Clock in for Ben .*refused/)).toBeOnTheScreen();

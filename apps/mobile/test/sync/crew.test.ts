@@ -2,9 +2,10 @@ import { HOUR } from '@timekeeping/rules';
 import { describe, expect, it, vi } from 'vitest';
 import { viewCrew } from '@/sync/crew-view';
 import { FIX, NETWORKS } from './device';
+import { PLATFORMS } from './disks';
 import { atWork } from './workplace';
 
-describe.each(['phone', 'browser'])('on a %s', (platform) => {
+describe.each(PLATFORMS)('on a %s', (platform) => {
   async function leading() {
     const { server, device, tab, ana, owner } = await atWork(platform);
     await tab.session.signOut();

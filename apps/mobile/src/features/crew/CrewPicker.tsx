@@ -3,7 +3,19 @@ import { MINUTE } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
-import { Badge, Checkbox, type Column, DataTable, EmptyState, Lamp, Row, SearchField, Stack, Text, useIsWide } from '@/ui';
+import {
+  Badge,
+  Checkbox,
+  type Column,
+  DataTable,
+  EmptyState,
+  Lamp,
+  Row,
+  SearchField,
+  Stack,
+  Text,
+  useIsWide,
+} from '@/ui';
 import { DeliveryBadge } from '../sync/DeliveryBadge';
 import { isOverdue, type RosterRow } from './useRoster';
 

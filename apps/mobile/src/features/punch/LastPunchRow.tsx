@@ -7,8 +7,14 @@ import { useWhen } from './use-when';
 const PLACE_WORDS = { locating: 'last.locating', corrected: 'last.corrected', none: 'last.noLocation' } as const;
 
 /** The receipt: what was recorded, where, and whether the server has it. */
-export function LastPunchRow({ punch: { type, at, place, delivery }, today }: { punch: LastPunch; today: string }) {
-  const { t } = useTranslation(['punch', 'common']);
+export function LastPunchRow({
+  punch: { type, at, place, delivery, punchedBy },
+  today,
+}: {
+  punch: LastPunch;
+  today: string;
+}) {
+  const { t } = useTranslation(['punch', 'common', 'crew']);
   const format = useFormat();
   const when = useWhen(today)(at);
   const located = typeof place !== 'string';
@@ -22,6 +28,7 @@ export function LastPunchRow({ punch: { type, at, place, delivery }, today }: { 
           <Text strong>{t('last.title', { what: t(`common:punchType.${type}`), when })}</Text>
           <DeliveryBadge state={delivery} />
         </Row>
+        {punchedBy && <Text variant="small">{t('crew:punchedBy', { name: punchedBy })}</Text>}
         <Text variant="small" tone="muted" mono={located}>
           {located ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)} ${accuracy}` : t(PLACE_WORDS[place])}
         </Text>

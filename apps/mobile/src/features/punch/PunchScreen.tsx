@@ -18,6 +18,7 @@ import {
   useIsSplit,
   useIsWide,
 } from '@/ui';
+import { CrewButton } from '../crew/CrewButton';
 import { JobRow } from '../work-jobs/JobRow';
 import { useStintJob } from '../work-jobs/useStintJob';
 import { ClockFace } from './ClockFace';
@@ -72,7 +73,16 @@ export function PunchScreen() {
 
   if (split) {
     return (
-      <Screen title={t('title')} subtitle={`${format.date(today, 'long')} · ${branchName}`} actions={offline}>
+      <Screen
+        title={t('title')}
+        subtitle={`${format.date(today, 'long')} · ${branchName}`}
+        actions={
+          <>
+            {offline}
+            <CrewButton />
+          </>
+        }
+      >
         <Row gap={24} align="flex-start">
           <Stack gap={16} style={{ flex: 6 }}>
             <Notices standing={standing} />
@@ -116,6 +126,7 @@ export function PunchScreen() {
           <Text variant="small" tone="muted">
             {format.date(today)}
           </Text>
+          <CrewButton />
         </Row>
         <Notices standing={standing} />
         {face}

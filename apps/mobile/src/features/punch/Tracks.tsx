@@ -7,7 +7,7 @@ import { Banner, SwipeTrack, toast } from '@/ui';
 import type { ShiftNote } from './use-note';
 import type { Standing } from './use-standing';
 
-const LOOKS = {
+export const TRACK_LOOKS = {
   in: { tone: 'success', icon: 'clockIn' },
   break_start: { tone: 'caution', icon: 'break' },
   break_end: { tone: 'success', icon: 'clockIn' },
@@ -54,7 +54,7 @@ const TracksOf = memo(({ state, onSwipe }: { state: WorkState; onSwipe: (type: P
   return allowedPunches(state).map((type) => (
     <SwipeTrack
       key={type}
-      {...LOOKS[type]}
+      {...TRACK_LOOKS[type]}
       label={t(`common:punchType.${type}`)}
       disabled={blocked}
       hint={blocked ? t('location.needed') : undefined}

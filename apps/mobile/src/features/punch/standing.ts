@@ -10,6 +10,8 @@ export interface LastPunch {
   place: { lat: number; lng: number; accuracyM: number | null } | 'locating' | 'corrected' | 'none';
   delivery: OutboxItem['delivery']['state'];
   held: boolean;
+  /** The lead who made it with their crew's. */
+  punchedBy?: string | null;
 }
 
 /** The latest of this device's punches and the server's. Where both have one, the server's word is the newer. */
@@ -18,12 +20,13 @@ export function lastPunchOf(items: readonly OutboxItem[], day: StoredDay | undef
   const served = stored
     .filter(({ voided }) => !voided)
     .map(
-      ({ type, deviceTime, lat, lng, accuracyM, source, state }): LastPunch => ({
+      ({ type, deviceTime, lat, lng, accuracyM, source, state, madeBy }): LastPunch => ({
         type,
         at: Date.parse(deviceTime),
         place: lat !== null && lng !== null ? { lat, lng, accuracyM } : source === 'correction' ? 'corrected' : 'none',
         delivery: 'synced',
         held: state === 'held',
+        punchedBy: source === 'crew' ? madeBy : undefined,
       }),
     );
   const local = items

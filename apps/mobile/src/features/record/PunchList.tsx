@@ -35,7 +35,7 @@ export function PunchList({ day, onPress }: PunchListProps) {
 }
 
 function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch }) {
-  const { t } = useTranslation(['record', 'common', 'imports', 'privacy']);
+  const { t } = useTranslation(['record', 'common', 'crew', 'imports', 'privacy']);
   const format = useFormat();
   const { record, timeZone } = day;
   const { id, type, at, state, fix } = punch;
@@ -65,6 +65,7 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
         </Stack>
       }
     >
+      {punch.source === 'crew' && <Text variant="small">{t('crew:punchedBy', { name: punch.madeBy })}</Text>}
       {fix && (
         <Text variant="caption" mono tone="muted">
           {`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}

@@ -1,4 +1,4 @@
-import type { Instant, PunchState, PunchType } from '@timekeeping/rules';
+import type { Instant, PunchSource, PunchState, PunchType } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { type DayKey, useOwnWorkspace, useRecord } from '@/data/record';
 import { type OutboxItem, useOutbox } from '@/sync';
@@ -16,7 +16,8 @@ export interface ShownPunch {
   note: string | null;
   /** The correction that added it. */
   correctionId?: string | null;
-  source?: string;
+  source?: PunchSource;
+  madeBy?: string | null;
 }
 
 /** Whether a correction can still change it. */

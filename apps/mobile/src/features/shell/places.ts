@@ -25,7 +25,7 @@ const PLACES = [
   { key: 'shifts', href: '/shifts', icon: 'calendar', group: 'mine', role: 'employee', tab: 5 },
   { key: 'leave', href: '/leave', icon: 'leave', group: 'mine', role: 'employee' },
   { key: 'alerts', href: '/alerts', icon: 'alerts', group: 'mine', role: 'employee', tab: 6 },
-  { key: 'team', href: '/team', icon: 'team', group: 'team', role: 'team_lead', tab: 3 },
+  { key: 'team', href: '/team', icon: 'team', group: 'team', role: 'team_lead', tab: 3, alsoAt: ['/crew'] },
   { key: 'schedule', href: '/schedule', icon: 'schedule', group: 'team', role: 'team_lead' },
   { key: 'inbox', href: '/inbox', icon: 'inbox', group: 'team', role: 'team_lead', tab: 4 },
   { key: 'timesheets', href: '/timesheets', icon: 'file', group: 'team', role: 'team_lead' },
@@ -52,4 +52,4 @@ export const ON_DEVICE_PLACES: readonly string[] = ['punch', 'history', 'export'
 export const isOpenTo = (role: Role, place: Place): boolean => rankOf(role) >= rankOf(place.role);
 
 export const placeAt = (pathname: string): Place | undefined =>
-  places.find(({ href }) => href === `/${pathname.split('/')[1]}`);
+  places.find(({ href, alsoAt = [] }) => [href, ...alsoAt].includes(`/${pathname.split('/')[1]}`));

@@ -1,6 +1,7 @@
 import { errorMessage, useTranslation } from '@/i18n';
 import { type OutboxItem, useOutbox } from '@/sync';
 import { Actions, Banner, Button, confirm, Face, Text, toast } from '@/ui';
+import { CrewRefusals } from '../crew/CrewRefusals';
 import { useItemName } from './use-item-name';
 
 const report = (error: unknown) => toast.error(errorMessage(error));
@@ -33,6 +34,7 @@ export function Refusals() {
           action={{ label: t('refused.retry'), onPress: () => retry().catch(report) }}
         />
       )}
+      <CrewRefusals />
       {others.map((item) => (
         <Face key={item.id} role="alert" padding={12} gap={8}>
           <Text strong tone="error">

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from '@/i18n';
 import { useOnSettled, useOutbox } from '@/sync';
+import { isPunch } from '@/sync/items';
 import { toast } from '@/ui';
 import { useItemName } from './use-item-name';
 
@@ -20,7 +21,7 @@ export function SyncNotices() {
 
   useOnSettled((settled) => {
     const waited = settled.filter(
-      ({ id, kind, at }) => kind === 'punch' && (delayed.delete(id) || Date.now() - at > PROMPT_MS),
+      (item) => isPunch(item) && (delayed.delete(item.id) || Date.now() - item.at > PROMPT_MS),
     );
     const refused = settled.find(({ delivery }) => delivery.state === 'failed');
     const held = settled.find(({ delivery }) => delivery.state === 'synced' && delivery.held);

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { POLL_MS, useTeamStatus } from '@/data/status';
 import { useTranslation } from '@/i18n';
 import { MasterDetail, QueryView, Screen, Stack, useIsSplit, useIsWide } from '@/ui';
+import { CrewButton } from '../crew/CrewButton';
 import { CountsReadout } from './CountsReadout';
 import { filterMembers, useFilter } from './filter';
 import { HubFilters, PlaceFilter } from './HubFilters';
@@ -46,7 +47,12 @@ export function TeamHubScreen() {
     <Screen
       title={t('title')}
       subtitle={t(`connection.${staleSince === null ? connection : 'stale'}`, { seconds: POLL_MS / 1000 })}
-      actions={<PlaceFilter />}
+      actions={
+        <>
+          <CrewButton />
+          <PlaceFilter />
+        </>
+      }
       scroll={!wide}
       width="full"
     >

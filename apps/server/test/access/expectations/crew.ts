@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ALL_MANAGERS, type Expectation, MANAGERS_IN_SCOPE } from '../world.ts';
 
 export const expectations: Record<string, Expectation> = {
-  'crew.list': { allowed: ALL_MANAGERS, input: ({ companyId, company }) => ({ companyId, branchId: company.branchId }) },
+  'crew.list': {
+    allowed: ALL_MANAGERS,
+    input: ({ companyId, company }) => ({ companyId, branchId: company.branchId }),
+  },
   'crew.punch': {
     allowed: MANAGERS_IN_SCOPE,
     input: ({ membershipId, freshDate }) => ({

@@ -2,6 +2,7 @@ import alerts from './alerts.json';
 import auth from './auth.json';
 import common from './common.json';
 import corrections from './corrections.json';
+import crew from './crew.json';
 import erp from './erp.json';
 import errors from './errors.json';
 import explain from './explain.json';
@@ -45,6 +46,7 @@ export const en = {
   export: payrollExport,
   imports,
   team,
+  crew,
   alerts,
   notifications,
   schedule,
