@@ -1,4 +1,4 @@
-import { DESKTOP, expect, expectAccessible, foundCompany, MADRID, swipe, test } from './support/index.ts';
+import { DESKTOP, expect, expectAccessible, foundCompany, MADRID, PHONE, swipe, test } from './support/index.ts';
 import { at, expectState, lastPunch, punchesOf } from './support/punching.ts';
 
 test('a lead clocks the crew in and out with no signal, and a worker sees who did', async ({
@@ -12,10 +12,12 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
   const zoe = await company.hire({ name: 'Zoë Müller' });
   await chen.upload('in', server.now());
 
-  const page = await deviceOf(lead);
+  const page = await deviceOf(lead, { ...PHONE, serviceWorkers: 'allow' });
   await expect(page.getByRole('button', { name: 'Crew punching' })).toBeVisible();
   await page.screenshot({ path: '/tmp/crew/0.png' }); // SHOT
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
+  await page.reload();
   await page.getByRole('button', { name: 'Crew punching' }).click();
   const rows = page.getByRole('list', { name: 'Crew' }).getByRole('listitem');
   await expect(rows).toHaveText([/Lena Lead \(you\)/, /Ben Ode.*Off/, /Chen Wu.*On shift/, /Zoë Müller.*Off/]);

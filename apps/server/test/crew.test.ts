@@ -51,6 +51,8 @@ describe('refusals', () => {
     const day = await company.owner.api.history.day({ ...ana.key, date: DATE });
     expect(day.findings).toMatchObject([{ kind: 'after_removal' }]);
     expect(await listed()).toMatchObject([{ name: 'Ben Ode' }]);
+    await company.owner.api.privacy.eraseFormer({ ...ana.key, reason: 'She asked by letter' });
+    expect(await send([entry(ana, 'out', '07:58')])).toEqual(['refused']);
   });
 });
 
@@ -83,7 +85,14 @@ it.each([
 
 it('judges the lead’s fix against the member’s geofence', async () => {
   const { company, ana, send } = await onSite();
-  await company.owner.api.branches.update({ id: company.branchId, name: 'Yard', timeZone: 'Europe/Madrid', lat: 41.39, lng: 2.17, radiusM: 100 });
+  await company.owner.api.branches.update({
+    id: company.branchId,
+    name: 'Yard',
+    timeZone: 'Europe/Madrid',
+    lat: 41.39,
+    lng: 2.17,
+    radiusM: 100,
+  });
   await send([entry(ana, 'in', '08:00')]);
   expect(await findingsOf(ana)).toEqual(['outside_geofence']);
 });

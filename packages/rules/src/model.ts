@@ -7,7 +7,7 @@ export type { Instant, LocalDate, LocalTime };
 export const PUNCH_TYPES = ['in', 'break_start', 'break_end', 'out'] as const;
 export type PunchType = (typeof PUNCH_TYPES)[number];
 
-/** `self` comes from the member's own device, so only it is expected to carry a fix and a true clock. */
+/** `self` and `crew` are swiped on the spot, by the member or their lead, so they are expected to carry a fix and a true clock. */
 export const PUNCH_SOURCES = ['self', 'crew', 'correction', 'import'] as const;
 export type PunchSource = (typeof PUNCH_SOURCES)[number];
 

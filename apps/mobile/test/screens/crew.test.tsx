@@ -9,11 +9,12 @@ const member = (name, state) => ({ membershipId: name, name, state, lastPunchAt:
 
 test('a swipe takes those whom it fits, names the others, and keeps a refused punch with Retry', async () => {
   const members = [member('Ben', 'off'), member('Chen', 'on_break')];
+  const routes = { '/companies/acme/crew': () => ({ members }) };
   await renderSignedIn(
     <GestureHandlerRootView>
       <CrewScreen />
     </GestureHandlerRootView>,
-    { '/companies/acme/crew': () => ({ members }) },
+    routes,
     'team_lead',
   );
   for (const name of [/Ben/, /Chen/]) await fireEvent.press(await screen.findByRole('checkbox', { name }));
@@ -24,6 +25,7 @@ test('a swipe takes those whom it fits, names the others, and keeps a refused pu
   for (const text of ['On shift', 'Pending']) expect(screen.getByText(text)).toBeOnTheScreen();
 
   answerWith({
+    ...routes,
     '/crew-punches': ({ punches }) => ({
       dataEpoch: '1',
       results: punches.map(({ id }) => ({ id, state: 'refused' })),

@@ -3,17 +3,19 @@ import { reachMember } from '../access/reach.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { mayCorrect } from '../corrections/permission.ts';
 import type { Db } from '../db/database.ts';
+import { isErased, selectRequests } from '../privacy/requests.ts';
 import { signedIn } from '../procedure.ts';
 import { type Admission, judgePunches, type Upload } from '../punches/judge.ts';
 
-/** A lead's phone that is offline does not know of a removal. What was punched before it is still wages. */
+/** An offline phone does not know of a removal. A punch from before it is still wages, unless the person was erased. */
 async function wasMemberAt(db: Db, { membershipId, deviceTime }: Upload): Promise<boolean> {
-  const { removedAt } = await db
+  const { removedAt, personId } = await db
     .selectFrom('memberships')
-    .select('removedAt')
+    .select(['removedAt', 'personId'])
     .where('id', '=', membershipId)
     .executeTakeFirstOrThrow();
-  return removedAt !== null && deviceTime <= removedAt;
+  if (removedAt === null || deviceTime > removedAt) return false;
+  return !(await selectRequests(db).where('r.personId', '=', personId).execute()).some(isErased);
 }
 
 async function admit(db: Db, viewer: Viewer, upload: Upload): Promise<Admission | undefined> {
