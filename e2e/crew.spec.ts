@@ -1,4 +1,4 @@
-import { DESKTOP, expect, expectAccessible, foundCompany, MADRID, PHONE, swipe, test } from './support/index.ts';
+import { expect, expectAccessible, foundCompany, MADRID, PHONE, swipe, test } from './support/index.ts';
 import { at, expectState, lastPunch, punchesOf } from './support/punching.ts';
 
 test('a lead clocks the crew in and out with no signal, and a worker sees who did', async ({
@@ -14,7 +14,6 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
 
   const page = await deviceOf(lead, { ...PHONE, serviceWorkers: 'allow' });
   await expect(page.getByRole('button', { name: 'Crew punching' })).toBeVisible();
-  await page.screenshot({ path: '/tmp/crew/0.png' }); // SHOT
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
   await page.reload();
@@ -30,10 +29,9 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
   await page.getByRole('searchbox').clear();
   await expect(rows).toHaveText([/Off$/, /On shift.*Pending/, /On shift$/, /On shift.*Pending/]);
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/crew/1.png' }); // SHOT
 
   await travelTo(at('12:00'));
-  await page.getByRole('radio', { name: 'Clock out' }).click();
+  await page.getByRole('radio', { name: 'Out', exact: true }).click();
   await swipe(page, 'Clock crew out');
   await expect(page.getByText(/Clock out at 12:0\d for 3 people/)).toBeVisible();
   expect(await punchesOf(ben)).toEqual([]);
@@ -45,14 +43,8 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
   await expectState(page, 'Off');
   await expect(lastPunch(page)).toHaveCount(0);
   await page.getByRole('link', { name: 'Team' }).click();
-  await page.waitForTimeout(1500);
-  await page.screenshot({ path: '/tmp/crew/2.png' }); // SHOT
   await page.getByRole('button', { name: 'Crew punching' }).click();
   await expect(rows).toHaveCount(4);
-  await page.setViewportSize(DESKTOP.viewport);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.waitForTimeout(1000);
-  await page.screenshot({ path: '/tmp/crew/3.png' }); // SHOT
 
   const worker = await deviceOf(ben);
   await expect(lastPunch(worker)).toContainText('Punched by Lena Lead');

@@ -86,12 +86,13 @@ it.each([
 it('judges the lead’s fix against the member’s geofence', async () => {
   const { company, ana, send } = await onSite();
   await company.owner.api.branches.update({
+    companyId: company.companyId,
     id: company.branchId,
     name: 'Yard',
     timeZone: 'Europe/Madrid',
-    lat: 41.39,
-    lng: 2.17,
-    radiusM: 100,
+    geofenceLat: 41.39,
+    geofenceLng: 2.17,
+    geofenceRadiusM: 100,
   });
   await send([entry(ana, 'in', '08:00')]);
   expect(await findingsOf(ana)).toEqual(['outside_geofence']);

@@ -14,7 +14,7 @@ import { useRoster } from './useRoster';
 const REFRESH_MS = 15_000;
 
 export function CrewScreen() {
-  const { t } = useTranslation(['crew', 'common']);
+  const { t } = useTranslation('crew');
   const format = useFormat();
   const { branchName, timeZone } = useWorkspace();
   const online = useOnline();
@@ -45,7 +45,7 @@ export function CrewScreen() {
               <LocationNotice running={type !== 'in'} />
               <Chips
                 label={t('what')}
-                options={PUNCH_TYPES.map((value) => ({ value, label: t(`common:punchType.${value}`) }))}
+                options={PUNCH_TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
                 value={type}
                 onChange={setType}
               />

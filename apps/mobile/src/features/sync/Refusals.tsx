@@ -1,5 +1,6 @@
 import { errorMessage, useTranslation } from '@/i18n';
 import { type OutboxItem, useOutbox } from '@/sync';
+import { isPunch } from '@/sync/items';
 import { Actions, Banner, Button, confirm, Face, Text, toast } from '@/ui';
 import { CrewRefusals } from '../crew/CrewRefusals';
 import { useItemName } from './use-item-name';
@@ -15,7 +16,7 @@ export function Refusals() {
   const [punch] = punches;
   // A note on a refused punch is retried with it.
   const others = failed.filter((item) =>
-    item.kind === 'note' ? !punches.some(({ id }) => id === item.punchId) : item.kind !== 'punch',
+    item.kind === 'note' ? !punches.some(({ id }) => id === item.punchId) : !isPunch(item),
   );
 
   async function giveUp(item: OutboxItem) {
