@@ -64,7 +64,7 @@ export function CrewPicker({ roster, chosenIds, onChange }: CrewPickerProps) {
     <Stack gap={wide ? 16 : 4}>
       <SearchField label={t('search')} value={search} onChange={setSearch} />
       {!wide && rows.length > 0 && (
-        <Stack style={{ paddingLeft: 17 }}>
+        <Stack style={{ paddingHorizontal: 17 }}>
           <Checkbox
             label={t(words.length > 0 ? 'allFound' : 'everyone', { count: rows.length })}
             value={keys.length === rows.length}
