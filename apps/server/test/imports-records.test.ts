@@ -125,6 +125,8 @@ it('undoes exactly what an import added', async () => {
   await undo(punches);
   await undo(planned);
   expect([await worked(), await shifts()]).toMatchObject([[60], [{ id: kept }]]);
+  const download = JSON.parse(await (await ana.api.privacy.download()).text());
+  expect(download.companies[0].punches).toHaveLength(2);
   expect(await refusal(undo(punches))).toBe('409 IMPORT_NOT_DONE');
   await schedule(ana, '2026-03-24', '10:00', '12:00');
   await run('punches', punchFile);

@@ -34,13 +34,13 @@ export const ENCODINGS = [
 ] as const;
 
 const WHO = ['email', 'employeeNumber', 'member'] as const;
-const SPAN = ['date', 'start', 'endDate', 'end', 'break', 'duration'] as const;
+const SPAN = ['date', 'start', 'endDate', 'end', 'break', 'duration', 'breakStart', 'breakEnd'] as const;
 
 /** What a column can hold, in each kind of file. */
 export const IMPORT_FIELDS = {
   members: ['email', 'employeeNumber', 'name', 'firstName', 'lastName'],
   shifts: [...WHO, ...SPAN],
-  punches: [...WHO, ...SPAN, 'breakStart', 'breakEnd', 'time', 'type'],
+  punches: [...WHO, ...SPAN, 'time', 'type'],
 } as const;
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 

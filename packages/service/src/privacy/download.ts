@@ -1,9 +1,13 @@
 import type { Instant } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
+import { PUNCH_COUNTS, SHIFT_COUNTS } from '../imports/published.ts';
 import type { TaskContext } from '../tasks.ts';
 import { belongsTo, entriesFor, loosely, type Subject } from './rows.ts';
 
 const NAMES_AN_INSTANT = /^(at|time|firstIn|lastOut)$|(At|Time)$/;
+
+/** An import's rows that are staged or undone would read as hours that were worked. */
+const COUNTING: Record<string, typeof PUNCH_COUNTS> = { punches: PUNCH_COUNTS, shifts: SHIFT_COUNTS };
 
 const withReadableTimes = (key: string, value: unknown) =>
   typeof value === 'number' && NAMES_AN_INSTANT.test(key) ? new Date(value).toISOString() : value;
@@ -16,7 +20,8 @@ async function tablesOf(db: Db, subject: Subject) {
     const { table, download, json = [] } = entry;
     if (!download[0]) continue;
     const query = loosely(db).selectFrom(table).select(download).where(belongsTo(entry, subject));
-    const rows = await query.orderBy(download[0]).execute();
+    const counts = COUNTING[table];
+    const rows = await (counts ? query.where(counts) : query).orderBy(download[0]).execute();
     for (const row of rows) for (const column of json) row[column] = JSON.parse(String(row[column]));
     if (rows.length > 0) tables[table] = [...(tables[table] ?? []), ...rows];
   }

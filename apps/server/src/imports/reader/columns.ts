@@ -17,14 +17,15 @@ const HEADINGS: Record<Field, string> = {
   endDate: 'enddate shiftenddate outdate clockoutdate stopdate',
   end: `endtime shiftendtime timesheetendtime outdatetime outtime timeout clockouttime clockout checkout lastout endlocal
     enddatetime shiftend finishtime stoptime end finish stop to out ende bis gehen salida fin`,
-  breakStart: 'breakstart breakstarttime mealbreakstart lunchstart',
-  breakEnd: 'breakend breakendtime mealbreakend lunchend',
+  breakStart: 'breakstart breakstarttime mealbreakstart mealstart lunchstart lunchout mealout breakout',
+  breakEnd: 'breakend breakendtime mealbreakend mealend lunchend lunchin mealin breakin',
   break: `breakmin breakmins breakminutes unpaidbreak unpaidbreaks unpaidbreakmin unpaidbreakminutes breakh breakhours
     totalmealbreak mealbreak mealbreaktotal breakduration break pause pausemin descanso`,
   duration: `durationh duration durationdecimal scheduledhours timesheettotaltime totaltime totalhours worked hours
     dauer stunden horas duree heures`,
   time: 'time timestamp datetime punchtime devicetime uhrzeit hora heure',
-  type: 'type punchtype direction inout event action state status',
+  type: `type punchtype clocktype checktype entrytype eventtype direction inout inoutmode punchstate attendancestatus event
+    action state status`,
 };
 
 export type Field = ImportField;
@@ -33,20 +34,34 @@ export type Columns = Partial<Record<Field, number>>;
 
 const NAMES = new Map(Object.entries(HEADINGS).map(([field, names]) => [field, names.split(/\s+/)]));
 
-/** Drops remarks in square brackets, as in "Email Address [Required]". */
+/** A break that is overlooked would be paid, so its many other headings are told by their parts. */
+const ANY_BREAK =
+  /^(timesheet|total|unpaid)*(meal|lunch|(meal|lunch)?break)s?(time|length|duration|total|unpaid|h|hrs?|hours?|mins?|minutes)*$/;
+
+/** Drops remarks in square brackets, as in "Email Address [Required]". A "#" alone counts rows, not people. */
 export const keyOf = (heading: string) =>
   foldForSearch(heading.slice(0, 80))
     .replace(/\[.*?\]/g, '')
-    .replace('#', 'number')
+    .replace(/(?<=\w.*)#|#(?=.*\w)/, 'number')
     .replace(/[^\p{Letter}\d]/gu, '');
 
 export function recognise(kind: Kind, headings: readonly string[]): Columns {
   const keys = headings.map(keyOf);
   const found = IMPORT_FIELDS[kind].map((field) => {
-    const name = NAMES.get(field)?.find((candidate) => keys.includes(candidate));
+    const usual = NAMES.get(field)?.find((candidate) => keys.includes(candidate));
+    const name = usual ?? (field === 'break' ? keys.find((key) => ANY_BREAK.test(key)) : undefined);
     return [field, name && keys.indexOf(name)] as const;
   });
   return Object.fromEntries(found.filter(([, index]) => index !== undefined));
+}
+
+/** Columns that repeat the heading of a time, as a card's second "In" or "Out 2" does. No field reads them. */
+export function furtherTimes(headings: readonly string[], columns: Columns): number[] {
+  const stems = headings.map((heading) => keyOf(heading).replace(/\d/g, ''));
+  const { start, end, time, breakStart, breakEnd } = columns;
+  const read = new Set([start, end, time, breakStart, breakEnd].map((column) => stems[column ?? -1]));
+  const taken = new Set(Object.values(columns));
+  return stems.flatMap((stem, column) => (stem && read.has(stem) && !taken.has(column) ? column : []));
 }
 
 /** What these columns lack for their kind of file, in a sentence; null if nothing. */

@@ -27,6 +27,9 @@ export function readDuration(cell: string, units: readonly number[]): Duration[]
 export const matches = (meanings: Duration[], ms: number) =>
   meanings.some((meaning) => Math.abs(meaning.ms - ms) <= meaning.slack);
 
+export const namesHours = (heading: string) =>
+  /(hours?|hrs?|(?<!lunc|lengt)h|decimal|stunden|horas|heures)$/.test(heading);
+
 /** The shortest break that a bare number of minutes is taken for, and so the end of those taken for hours. */
 const FEW = 5;
 
@@ -36,7 +39,7 @@ export function readBreak(cell: string, heading: string): number[] {
   const value = number(cell);
   const units = () => {
     if (/min/.test(heading)) return [MINUTE];
-    if (/h(ours)?$/.test(heading) || (value < FEW && !Number.isInteger(value))) return [HOUR];
+    if (namesHours(heading) || (value < FEW && !Number.isInteger(value))) return [HOUR];
     return value >= FEW || value === 0 ? [MINUTE] : [HOUR, MINUTE];
   };
   return readDuration(cell, units()).map(({ ms }) => ms);

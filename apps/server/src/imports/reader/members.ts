@@ -17,7 +17,13 @@ const NOTHING = /^(|-|n\/a|none|null)$/i;
 /** Also as a mail program writes it: "Ana Ruiz <ana@example.com>". */
 const emailIn = (cell: string) =>
   NOTHING.test(cell) ? null : checked(Email, cell.replace(/^mailto:|^[^<]*<|>$/gi, ''));
-const numberIn = (cell: string) => (NOTHING.test(cell) ? null : checked(PersonNumber, cell));
+
+function numberIn(cell: string) {
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
+    throw new Unreadable(`A spreadsheet has shortened the number ${quoted(cell)}. Store it as text.`);
+  }
+  return NOTHING.test(cell) ? null : checked(PersonNumber, cell);
+}
 
 const nobody = () => new Unreadable('The row has neither an e-mail address nor an employee number.');
 

@@ -1,7 +1,7 @@
 import { type ImportChoices, MAX_IMPORT_BYTES } from '@timekeeping/contract';
 import type { Reading } from '@timekeeping/service';
 import { hasDirections, readLogEntry, tidyLog } from './clock-log.ts';
-import { type Columns, keyOf, lacking } from './columns.ts';
+import { type Columns, furtherTimes, keyOf, lacking } from './columns.ts';
 import { provenOrder } from './dates.ts';
 import { memberReader } from './members.ts';
 import { splitMoment } from './moments.ts';
@@ -11,6 +11,7 @@ import {
   MAX_ROWS,
   type Problem,
   problemOf,
+  quoted,
   type Rows,
   tooManyRows,
   Unreadable,
@@ -48,7 +49,11 @@ function readRows(kind: Kind, table: Table, choices: Choices, problems: Problem[
   if (body.length > MAX_ROWS) throw tooManyRows();
   if (body.length === 0) throw new Unreadable('The file has headings and no rows.', { line: header.line });
   const dateOrder = choices.dateOrder ?? provenOrder(new Set(datesOf(body, columns)));
-  const context: Context = { timeZone, dateOrder, breakHeading: keyOf(header.cells[columns.break ?? -1] ?? '') };
+  const heading = (column = -1) => header.cells[column] ?? '';
+  const [breakHeading, durationHeading] = [keyOf(heading(columns.break)), keyOf(heading(columns.duration))];
+  const context: Context = { timeZone, dateOrder, breakHeading, durationHeading };
+  // Whoever has chosen the columns has seen the others.
+  const further = choices.columns ? [] : furtherTimes(header.cells, columns);
 
   const each = <Row>(read: (cells: Cells, line: number) => Row[]) =>
     body.flatMap((source) => {
@@ -58,6 +63,10 @@ function readRows(kind: Kind, table: Table, choices: Choices, problems: Problem[
           throw new Unreadable(
             'The row has more cells than there are headings. Put text with a separator in quotation marks.',
           );
+        }
+        const unread = further.find((column) => /\d/.test(cells[column] ?? ''));
+        if (unread !== undefined) {
+          throw new Unreadable(`The row has more times, under ${quoted(heading(unread))}. Give each pair its own row.`);
         }
         return read(cellsOf(source, columns), line).map((row) => ({ line, ...row }));
       } catch (error) {

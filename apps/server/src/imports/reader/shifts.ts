@@ -3,7 +3,16 @@ import { readBreak } from './durations.ts';
 import { memberIn } from './members.ts';
 import { instantsAt } from './moments.ts';
 import { type AtLine, type Problem, quoted, type Rows, Unreadable } from './reading.ts';
-import { borneOut, type Context, dated, instantsAfter, readMoment } from './spans.ts';
+import {
+  borneOut,
+  breakAfter,
+  breakOutside,
+  type Context,
+  dated,
+  instantsAfter,
+  readMoment,
+  refuseIfHalfUnclear,
+} from './spans.ts';
 import type { Cells } from './table.ts';
 
 type Shift = Rows['shifts'];
@@ -13,6 +22,7 @@ export function readShift(cells: Cells, context: Context): Shift[] {
   const member = memberIn(cells);
   const from = dated(readMoment(cells('start'), cells('date'), context));
   const [start] = instantsAt(from.date, from.clock, timeZone);
+  refuseIfHalfUnclear(from.clock, cells);
   const [end = start] = instantsAfter(
     start + 1,
     from.date,
@@ -29,12 +39,14 @@ export function readShift(cells: Cells, context: Context): Shift[] {
 
   // A schedule's hours are often those on the clock, which differ on a night when the clocks change.
   const onTheClock = shiftSpan({ id: '', branchId: '', breakMin: 0, ...shift }, 'UTC');
-  const breaks = readBreak(cells('break'), context.breakHeading);
+  const rest = breakAfter(start, from.date, cells, context);
+  if (rest && rest.end > end) throw breakOutside();
+  const breaks = rest && !cells('break') ? [rest.end - rest.start] : readBreak(cells('break'), context.breakHeading);
   const spans = breaks.flatMap((breakMs) => [
     { start, end, breakMs },
     { ...onTheClock, breakMs },
   ]);
-  const [{ breakMs }, ...others] = borneOut(spans, cells);
+  const [{ breakMs }, ...others] = borneOut(spans, cells, context);
   if (others.some((other) => other.breakMs !== breakMs)) {
     throw new Unreadable(`The break ${quoted(cells('break'))} could be hours or minutes. Write it like 1:00.`);
   }

@@ -1,6 +1,6 @@
 import { addDays, formatMinutes, HOUR, type Instant, type LocalDate, MINUTE } from '@timekeeping/rules';
 import { readDate } from './dates.ts';
-import { matches, readDuration } from './durations.ts';
+import { matches, namesHours, readDuration } from './durations.ts';
 import { type Clock, instantsAt, readClock, splitMoment } from './moments.ts';
 import { type DateOrder, quoted, Unreadable } from './reading.ts';
 import type { Cells } from './table.ts';
@@ -9,8 +9,9 @@ import type { Cells } from './table.ts';
 export interface Context {
   timeZone: string;
   dateOrder: DateOrder | undefined;
-  /** The heading of the break's column, which may name its unit. */
+  /** These headings may name a unit. */
   breakHeading: string;
+  durationHeading: string;
 }
 
 interface Moment {
@@ -40,18 +41,38 @@ export function instantsAfter(since: Instant, startDate: LocalDate, { date, cloc
   return on(addDays(startDate, 1));
 }
 
+/** "9:00" to "5:00" is eight hours or twenty, unless the row has an end date or a duration. */
+export function refuseIfHalfUnclear(start: Clock, cells: Cells) {
+  const end = cells('end');
+  if (cells('endDate') || cells('duration') || !/^([1-9]|1[01]):\d\d(:\d\d)?$/.test(end)) return;
+  if (start.sinceMidnight < 13 * HOUR && readClock(end).sinceMidnight < start.sinceMidnight) {
+    throw new Unreadable(`${quoted(end)} could be that afternoon or the next morning. Add AM or PM.`);
+  }
+}
+
 export interface Span {
   start: Instant;
   end: Instant;
   breakMs: number;
 }
 
+/** The break's own start and end, where the row has them. */
+export function breakAfter(start: Instant, date: LocalDate, cells: Cells, context: Context) {
+  if (!cells('breakStart') && !cells('breakEnd')) return null;
+  const after = (since: Instant, time: string) =>
+    instantsAfter(since, date, readMoment(time, '', context), context.timeZone)[0] ?? since;
+  const began = after(start, cells('breakStart'));
+  return { start: began, end: after(began, cells('breakEnd')) };
+}
+
+export const breakOutside = () => new Unreadable('The break is not between the start and the end.');
+
 /** Of the spans that a row's cells can mean, those that its duration bears out, with or without the break. */
-export function borneOut(spans: Span[], cells: Cells): [Span, ...Span[]] {
+export function borneOut(spans: Span[], cells: Cells, { durationHeading }: Context): [Span, ...Span[]] {
   const written = cells('duration');
   const [likeliest] = spans as [Span];
   if (!written) return spans as [Span];
-  const meanings = readDuration(written, [HOUR, MINUTE, 1000]);
+  const meanings = readDuration(written, namesHours(durationHeading) ? [HOUR] : [HOUR, MINUTE, 1000]);
   const net = spans.filter(({ start, end, breakMs }) => matches(meanings, end - start - breakMs));
   const fitting = net.length > 0 ? net : spans.filter(({ start, end }) => matches(meanings, end - start));
   if (fitting.length > 0) return fitting as [Span];

@@ -70,12 +70,23 @@ export const cellsOf =
   (field) =>
     tidy(cells[columns[field] ?? -1] ?? '');
 
+const ASIDE = /^(#( |$)|(grand )?totals?:?$|sum(me)?:?$)/i;
+
+/** A remark or a total. A record can begin alike, as with a task called "Total", but it says whose it is and more. */
+function isAside(row: Line, columns: Columns): boolean {
+  const first = row.cells.find(Boolean) ?? '';
+  if (!ASIDE.test(first)) return false;
+  const cells = cellsOf(row, columns);
+  const has = (...fields: Field[]) => fields.some((field) => cells(field) && cells(field) !== tidy(first));
+  const namesSomeone = has('email', 'employeeNumber', 'member');
+  const isMember = 'name' in columns || 'firstName' in columns;
+  return !(namesSomeone && (isMember ? has('email', 'name', 'lastName') : has('date', 'start', 'time')));
+}
+
 /** The rows below the headings, less repeated headings, remarks and totals. */
-export function bodyOf({ sheet, header }: Table): Line[] {
+export function bodyOf({ sheet, header, columns }: Table): Line[] {
   const headings = header.cells.join();
-  const isAside = ({ cells }: Line) => {
-    const first = cells.find(Boolean) ?? '';
-    return cells.join() === headings || /^(#( |$)|(grand )?totals?:?$|sum(me)?:?$)/i.test(first);
-  };
-  return sheet.lines().filter((row) => row.line > header.line && !isAside(row));
+  return sheet
+    .lines()
+    .filter((row) => row.line > header.line && row.cells.join() !== headings && !isAside(row, columns));
 }
