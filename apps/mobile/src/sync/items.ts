@@ -34,7 +34,7 @@ export interface PunchItem extends Queued {
 }
 
 /** A punch for someone else. Its `membershipId` is theirs. */
-export interface CrewItem extends Omit<PunchItem, 'kind'> {
+interface CrewItem extends Omit<PunchItem, 'kind'> {
   kind: 'crew';
   name: string;
 }
