@@ -6,6 +6,7 @@ import Database from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
 import { PRIVATE_TARGETS, sendDue } from './support/erp.ts';
 import { erpCrew, inBrief } from './support/erp-crew.ts';
+import { importer } from './support/imports.ts';
 import { MADRID, useServer } from './support/index.ts';
 import { at, correct, crew, MONDAY, move, TUESDAY } from './support/records.ts';
 
@@ -17,6 +18,15 @@ it('queues nothing for a company with no ERP', async () => {
   const { ana, companyId } = await crew(server);
   await ana.work(at('09:00'), at('17:00'));
   expect(await rowsOf(companyId)).toEqual([]);
+});
+
+it('takes back the punches of an import that is undone', async () => {
+  const { ana, company, owner, received } = await erpCrew(server);
+  const { run, undo } = importer(company, owner);
+  const job = await run('punches', ['email,date,start,end', `${ana.email},2026-02-23,09:00,17:00`]);
+  expect(inBrief(await received())).toEqual(['in counted', 'out counted', 'day 480']);
+  await undo(job);
+  expect(inBrief(await received())).toEqual(['in voided', 'out voided', 'day 0']);
 });
 
 it('sends each punch and day, signed and in order, and a repeated upload not at all', async () => {

@@ -21,14 +21,22 @@ const figuresOf = (day: Day | null): Figures => ({
   flags: day?.flags ?? [],
 });
 
+const punchesIn = (changes: DayChange[], side: 'before' | 'after') =>
+  changes.flatMap(
+    ({ membershipId, date, [side]: day }) => day?.punches.map((punch) => ({ membershipId, date, ...punch })) ?? [],
+  );
+
 /**
  * The punches that are new or count differently now, as when one is voided or a late arrival frees a held one. A
  * repeated swipe is left out, since an ERP would take it for a second punch.
  */
 function changedPunches(changes: DayChange[]): Entry[] {
-  const known = new Map(changes.flatMap(({ before }) => before?.punches ?? []).map(({ id, state }) => [id, state]));
-  return changes
-    .flatMap(({ membershipId, date, after }) => after?.punches.map((punch) => ({ membershipId, date, ...punch })) ?? [])
+  const [before, after] = [punchesIn(changes, 'before'), punchesIn(changes, 'after')];
+  const known = new Map(before.map(({ id, state }) => [id, state]));
+  const kept = new Set(after.map(({ id }) => id));
+  // Those of an undone import are on no day any more.
+  const withdrawn = before.filter(({ id, state }) => !kept.has(id) && state !== 'ignored');
+  return [...withdrawn.map((punch) => ({ ...punch, state: 'voided' as const })), ...after]
     .filter(({ id, state }) => known.get(id) !== state && (known.has(id) || state !== 'ignored'))
     .sort((a, b) => Number(b.state === 'voided') - Number(a.state === 'voided') || a.at - b.at)
     .map(({ membershipId, id, date, type, state }) => ({
