@@ -65,3 +65,22 @@ it('punches the lunch of a time card, and follows a log’s directions over midn
     times(await read('punches', 'Number,Time,Clock Type', '1,2026-03-02 22:00,In', '1,2026-03-03 06:00,Out')),
   ).toEqual(['in 02T22:00', 'out 03T06:00']);
 });
+
+it('invites nobody whom the file shows to have left', async () => {
+  const rows = ['a@x.test,Active', 'b@x.test,Suspended', 'c@x.test,Terminated'];
+  expect(await read('members', 'Email Address [Required],Status [READ ONLY]', ...rows)).toMatchObject({
+    rows: [{ email: 'a@x.test' }],
+    problems: [{ line: 3 }, { line: 4 }],
+  });
+});
+
+it('keeps a log’s order through the hour that repeats', async () => {
+  const log = ['24 22:00:00\t1\t0', '25 02:45:00\t1\t2', '25 02:15:00\t1\t3', '25 06:00:00\t1\t1'];
+  const file = Buffer.from(log.map((entry) => `7\t2026-10-${entry}`).join('\n'));
+  expect(times(await readImportFile('punches', file, { timeZone: 'Europe/Madrid' }))).toEqual([
+    'in 24T20:00',
+    'break_start 25T00:45',
+    'break_end 25T01:15',
+    'out 25T05:00',
+  ]);
+});

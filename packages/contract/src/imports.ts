@@ -38,7 +38,7 @@ const SPAN = ['date', 'start', 'endDate', 'end', 'break', 'duration', 'breakStar
 
 /** What a column can hold, in each kind of file. */
 export const IMPORT_FIELDS = {
-  members: ['email', 'employeeNumber', 'name', 'firstName', 'lastName'],
+  members: ['email', 'employeeNumber', 'name', 'firstName', 'lastName', 'status'],
   shifts: [...WHO, ...SPAN],
   punches: [...WHO, ...SPAN, 'time', 'type'],
 } as const;

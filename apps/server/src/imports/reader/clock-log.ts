@@ -1,4 +1,4 @@
-import { localDate, MINUTE, type PunchType } from '@timekeeping/rules';
+import { HOUR, instantsOf, localDate, localTime, MINUTE, type PunchType } from '@timekeeping/rules';
 import { keyOf } from './columns.ts';
 import { memberIn } from './members.ts';
 import { instantsAt } from './moments.ts';
@@ -35,11 +35,27 @@ export function readLogEntry(cells: Cells, context: Context, directed: boolean):
   return [{ member, type, time: instantsAt(date, clock, context.timeZone)[0] }];
 }
 
+/** In a log that runs forward, a person's time steps back within the hour that repeats when the clocks go back. */
+function pastRepeatedHour(entries: AtLine<Punch>[], timeZone: string): AtLine<Punch>[] {
+  if ((entries[0]?.time ?? 0) > (entries.at(-1)?.time ?? 0)) return entries;
+  const latest = new Map<string, number>();
+  return entries.map((entry) => {
+    let { time } = entry;
+    const back = (latest.get(entry.member) ?? time) - time;
+    if (back > MINUTE && back < 2 * HOUR) {
+      const [, again] = instantsOf(localDate(time, timeZone), localTime(time, timeZone), timeZone);
+      if (again) time = again + (time % MINUTE);
+    }
+    latest.set(entry.member, time);
+    return time === entry.time ? entry : { ...entry, time };
+  });
+}
+
 /** A finger pressed twice is one punch. With no directions, each person's punches of a day are in and out by turns. */
 export function tidyLog(entries: AtLine<Punch>[], directed: boolean, timeZone: string): AtLine<Punch>[] {
   const last = new Map<string, Punch>();
   const kept: AtLine<Punch>[] = [];
-  for (const entry of entries.toSorted((a, b) => a.time - b.time)) {
+  for (const entry of pastRepeatedHour(entries, timeZone).toSorted((a, b) => a.time - b.time)) {
     const before = last.get(entry.member);
     if (before && entry.time - before.time <= MINUTE && (!directed || before.type === entry.type)) continue;
     const closes =

@@ -11,6 +11,7 @@ const HEADINGS: Record<Field, string> = {
   name: 'name fullname displayname employeename teammember employee user nombrecompleto',
   firstName: 'firstname givenname forename vorname prenom nombre',
   lastName: 'lastname surname familyname nachname nom apellidos apellido',
+  status: 'employmentstatus employeestatus status',
   date: 'startdate shiftstartdate timesheetdate shiftdate indate clockindate punchdate date datum fecha day',
   start: `starttime shiftstarttime timesheetstarttime indatetime intime timein clockintime clockin checkin firstin
     startlocal startdatetime shiftstart start begin from in beginn von kommen entrada inicio debut`,

@@ -36,12 +36,19 @@ export function memberIn(cells: Cells): string {
   return member;
 }
 
+const HAS_LEFT = /^(terminated|suspended|inactive|archived|deactivated|disabled|deleted|former)\b/i;
+
 /** Reads members' rows one by one, and remembers who has been. */
 export function memberReader() {
   const seen = new Map<string, { line: number; row: string }>();
   return (cells: Cells, line: number): Rows['members'][] => {
     const [email, employeeNumber] = [emailIn(cells('email')), numberIn(cells('employeeNumber'))];
     if (!email && !employeeNumber) throw nobody();
+    if (HAS_LEFT.test(cells('status'))) {
+      throw new Unreadable(
+        `The status is ${quoted(cells('status'))}. Delete the row, or the status if they should join.`,
+      );
+    }
     const [first, last] = [cells('firstName'), cells('lastName')];
     // In German, "Name" beside "Vorname" is the surname.
     const whole = cells('name').includes(first) && !(first && last) ? cells('name') : '';
