@@ -1,5 +1,5 @@
 // Usage: node scripts/build/server.js OUTPUT_FOLDER
-import { copyFileSync, cpSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
@@ -38,8 +38,10 @@ for (const [file, { imports }] of Object.entries(inputs).filter(([file]) => !fil
   }
 }
 
-copyFileSync(new URL(import.meta.resolve('rapidoc')), `${process.argv[2]}/docs-viewer.js`);
+/** @param {string} specifier @param {string} name */
+const copyToBundle = (specifier, name) => cpSync(new URL(import.meta.resolve(specifier)), resolve(root, outdir, name));
 
+copyToBundle('rapidoc', 'docs-viewer.js');
 for (const file of ['400Regular/NotoSans_400Regular.ttf', '600SemiBold/NotoSans_600SemiBold.ttf', 'LICENSE_FONT']) {
-  cpSync(resolve(root, 'node_modules/@expo-google-fonts/noto-sans', file), resolve(root, outdir, basename(file)));
+  copyToBundle(`@expo-google-fonts/noto-sans/${file}`, basename(file));
 }

@@ -26,6 +26,7 @@ function tinyCheckout() {
     'packages/rules/src/index.ts': 'export const word = "one";',
     'apps/server/src/main.ts': MAIN,
     'apps/server/src/worker.ts': '',
+    'apps/server/src/backup-process.ts': '',
   });
   for (const path of ['bin', 'scripts', 'apps/server/src/paths.ts']) {
     cpSync(join(root, path), join(folder, path), { recursive: true });
