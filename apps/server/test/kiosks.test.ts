@@ -134,7 +134,10 @@ it('replaces a badge, makes a PIN, and takes both away', async () => {
   const [entry] = await roster();
   expect(lost).not.toBe(fresh);
   expect(pin).toMatch(/^\d{6}$/);
-  expect(entry).toMatchObject({ badgeDigest: digest(fresh), pin: { verifier: digest(saltedPin(entry.pin.salt, pin)) } });
+  expect(entry).toMatchObject({
+    badgeDigest: digest(fresh),
+    pin: { verifier: digest(saltedPin(entry.pin.salt, pin)) },
+  });
   await admin.clearKeys(ana.key);
   expect(await roster()).toEqual([]);
 });

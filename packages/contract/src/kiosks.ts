@@ -1,7 +1,7 @@
 import { WORK_STATES } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { problems } from './problem.ts';
-import { UploadAnswer, UploadRequest } from './punches.ts';
+import { PunchAnswers, PunchSending } from './punches.ts';
 import { openRoute, route } from './route.ts';
 import { Done, Id, InCompany, InstantOut, Name, OfMembership, Secret, text } from './values.ts';
 
@@ -74,7 +74,9 @@ export const kiosks = {
     .input(v.object({ ...OfMembership, pin: v.optional(Pin) }))
     .output(v.object({ pin: v.string() })),
   issueBadges: route('POST', '/companies/{companyId}/badges', 'Make badges, shown only this once; older ones stop')
-    .input(v.object({ ...InCompany, membershipIds: v.pipe(v.array(Id), v.nonEmpty(), v.maxLength(MAX_BADGES_AT_ONCE)) }))
+    .input(
+      v.object({ ...InCompany, membershipIds: v.pipe(v.array(Id), v.nonEmpty(), v.maxLength(MAX_BADGES_AT_ONCE)) }),
+    )
     .output(v.object({ badges: v.array(v.object({ ...Worker, badge: v.string() })) })),
   clearKeys: route('DELETE', '/memberships/{membershipId}/kiosk-keys', 'Take away a person’s PIN and badge')
     .input(v.object(OfMembership))
@@ -88,6 +90,6 @@ export const kiosks = {
     .input(v.object({ secret: Secret }))
     .output(v.object({ ...Posting, people: v.array(RosterEntry), dataEpoch: v.string() })),
   upload: openRoute('POST', '/kiosk/punches', 'Store punches made at this kiosk; each is judged alone')
-    .input(v.object({ secret: Secret, ...UploadRequest.entries }))
-    .output(UploadAnswer),
+    .input(v.object({ secret: Secret, ...PunchSending.entries }))
+    .output(PunchAnswers),
 };

@@ -42,7 +42,9 @@ export const roster = open.kiosks.roster.handler(async ({ input, context: { serv
   const { id, companyId, branchId } = kiosk;
   if (kiosk.revokedAt !== null) throw kioskProblem('KIOSK_REFUSED');
   if (service.now() - (kiosk.lastSeenAt ?? 0) >= SEEN_PRECISION) {
-    await write(service, (tx) => tx.db.updateTable('kiosks').set({ lastSeenAt: tx.now }).where('id', '=', id).execute());
+    await write(service, (tx) =>
+      tx.db.updateTable('kiosks').set({ lastSeenAt: tx.now }).where('id', '=', id).execute(),
+    );
   }
 
   const standings = await standingsAt(db, companyId, branchId);

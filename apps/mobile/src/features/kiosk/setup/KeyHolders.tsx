@@ -1,0 +1,87 @@
+import { foldForSearch, MAX_BADGES_AT_ONCE } from '@timekeeping/contract';
+import { useState } from 'react';
+import type { Company } from '@/data/company';
+import type { KeyHolder } from '@/data/kiosk/setup';
+import { nameOf } from '@/features/setup/parts';
+import { useAttempt } from '@/features/setup/useAttempt';
+import { useTranslation } from '@/i18n';
+import {
+  Badge,
+  Banner,
+  Button,
+  type Column,
+  DataTable,
+  EmptyState,
+  Row,
+  SearchField,
+  Section,
+  Stack,
+  Text,
+} from '@/ui';
+import { makeBadges } from './badge-sheet';
+import { KeysDialog } from './KeysDialog';
+
+export function KeyHolders({ company, people }: { company: Company; people: KeyHolder[] }) {
+  const { t } = useTranslation(['kiosk', 'common']);
+  const [search, setSearch] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  const { run, busy, failure } = useAttempt();
+  const branchOf = ({ branchId }: KeyHolder) => nameOf(company.branches, branchId) ?? '';
+  const detailOf = (holder: KeyHolder) => [holder.employeeNumber, branchOf(holder)].filter(Boolean).join(' · ');
+  const rows = people.filter((one) => foldForSearch(`${one.name} ${detailOf(one)}`).includes(foldForSearch(search)));
+  const badgeless = rows.filter(({ hasBadge }) => !hasBadge).slice(0, MAX_BADGES_AT_ONCE);
+  const open = people.find(({ membershipId }) => membershipId === openId);
+
+  const keysOf = ({ hasPin, hasBadge }: KeyHolder) => (
+    <Row gap={4}>
+      {hasPin && <Badge icon="key" label={t('keys.pin')} />}
+      {hasBadge && <Badge icon="qr" label={t('keys.badge')} />}
+      {!hasPin && !hasBadge && <Text tone="muted">{t('keys.neither')}</Text>}
+    </Row>
+  );
+  const columns: Column<KeyHolder>[] = [
+    { title: t('common:word.name'), flex: 1.6, render: ({ name }) => name, sortBy: ({ name }) => name },
+    { title: t('number'), mono: true, render: ({ employeeNumber }) => employeeNumber ?? '' },
+    { title: t('common:word.branch'), render: branchOf, sortBy: branchOf, optional: true },
+    { title: t('keys.has'), width: 150, render: keysOf },
+  ];
+
+  return (
+    <Section title={t('keys.title')} description={t('keys.description')}>
+      <Row wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 200 }}>
+          <SearchField label={t('keys.search')} value={search} onChange={setSearch} />
+        </Stack>
+        {badgeless.length > 0 && (
+          <Button
+            icon="qr"
+            label={t('keys.missingBadges', { count: badgeless.length })}
+            busy={busy}
+            onPress={() => run(() => makeBadges(company, badgeless))}
+          />
+        )}
+      </Row>
+      {failure && <Banner kind="error" message={failure} />}
+      <DataTable
+        label={t('keys.title')}
+        rows={rows}
+        keyOf={({ membershipId }) => membershipId}
+        columns={columns}
+        renderRow={(holder) => (
+          <Row>
+            <Stack grow gap={0}>
+              <Text strong>{holder.name}</Text>
+              <Text variant="small" tone="muted">
+                {detailOf(holder)}
+              </Text>
+            </Stack>
+            {keysOf(holder)}
+          </Row>
+        )}
+        onRowPress={({ membershipId }) => setOpenId(membershipId)}
+        empty={<EmptyState icon="search" title={t('keys.noMatch')} />}
+      />
+      {open && <KeysDialog company={company} holder={open} onClose={() => setOpenId(undefined)} />}
+    </Section>
+  );
+}

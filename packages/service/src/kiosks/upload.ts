@@ -1,0 +1,26 @@
+import { open } from '../procedure.ts';
+import { judgePunches } from '../punches/judge.ts';
+import { kioskOf } from './device.ts';
+
+/** A kiosk has no more to say of a punch than whose it is, what and when. */
+const BARE = { note: null, lat: null, lng: null, mocked: null };
+
+export const upload = open.kiosks.upload.handler(async ({ input, context: { service } }) => {
+  const { id: kioskId, companyId, branchId, revokedAt } = await kioskOf(service, input.secret);
+  const seats = service.store.db
+    .selectFrom('memberships')
+    .select(['id as membershipId', 'companyId', 'personId', 'branchId', 'status', 'removedAt'])
+    .where((eb) => eb.and({ companyId, branchId }));
+
+  return judgePunches(service, input, async ({ membershipId, deviceTime }) => {
+    const member = await seats.where('id', '=', membershipId).executeTakeFirst();
+    if (!member || (member.status !== 'active' && member.removedAt === null)) return undefined;
+    // A kiosk that is offline knows of neither end. What was punched before it is still wages, but is looked at.
+    const ends = [revokedAt, member.status === 'active' ? null : member.removedAt].filter((end) => end !== null);
+    if (ends.some((end) => deviceTime > end)) return undefined;
+    return {
+      member,
+      origin: { ...BARE, source: 'kiosk', kioskId, madeBy: member.personId, afterRemoval: ends.length > 0 },
+    };
+  });
+});
