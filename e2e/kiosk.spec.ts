@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { DESKTOP, expect, expectAccessible, foundCompany, test } from './support/index.ts';
 
 const TABLET = { viewport: { width: 1024, height: 768 }, hasTouch: true };
@@ -27,13 +26,13 @@ test('a kiosk is paired, takes punches online and offline, limits wrong PINs and
 
   await admin.goto('/workspace/kiosks');
   await admin.getByText('Ben <b>Okafor</b>').click();
-  const download = admin.waitForEvent('download');
-  await admin.getByRole('button', { name: /^Make a badge/ }).click();
-  const sheet = await device();
-  await sheet.setContent(readFileSync(await (await download).path(), 'utf8'));
-  await expect(sheet.getByRole('heading')).toHaveText('Ben <b>Okafor</b>');
-  const printed = (await sheet.locator('section').screenshot()).toString('base64');
-  await admin.keyboard.press('Escape');
+  await admin.evaluate(() => Object.assign(window, { print() {} }));
+  await press('Print a badge', admin);
+  await admin.emulateMedia({ media: 'print' });
+  await expect(admin.getByRole('article')).toHaveText('Ben <b>Okafor</b>Acme');
+  const printed = (await admin.getByRole('article').screenshot()).toString('base64');
+  await admin.emulateMedia({ media: 'screen' });
+  await press('Close', admin);
   await press('Add kiosk', admin);
   await admin.getByLabel('Name', { exact: true }).fill('Main gate');
   await press('Get the code', admin);
@@ -62,7 +61,7 @@ test('a kiosk is paired, takes punches online and offline, limits wrong PINs and
     const image = Object.assign(new Image(), { src: `data:image/png;base64,${png}` });
     await image.decode();
     const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
-    setInterval(() => canvas.getContext('2d').drawImage(image, 100, 100), 100);
+    setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 100);
     navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
   }, printed);
   await press('Scan a badge');

@@ -29,9 +29,11 @@ test('a device is paired, and a worker clocks in on its keypad', async () => {
   await renderSignedIn(<KioskScreen />, {
     '/kiosk/pair': () => ({ ...posting, secret: 'secret' }),
     '/kiosk/roster': () => ({ ...posting, people, dataEpoch: 'first' }),
+    '/kiosk/punches': ({ punches }) => ({ results: [{ id: punches[0].id, state: 'counted' }], dataEpoch: 'first' }),
   });
   await fireEvent.changeText(await screen.findByLabelText('Pairing code'), 'abcd-efgh');
   await press('Pair');
   for (const key of ['7', 'Enter', '1', '2', '3', '4', 'Enter', 'Clock in']) await press(key);
   expect(await screen.findByText(/^Clocked in/)).toBeTruthy();
+  expect(await screen.findByText('All punches sent')).toBeTruthy();
 });

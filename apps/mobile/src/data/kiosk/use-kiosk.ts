@@ -5,7 +5,7 @@ import type { PunchType } from '@timekeeping/rules';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { newId } from '@/platform/ids';
-import { onForeground, onReconnect } from '@/platform/signals';
+import { onForeground, onReconnect, useOnline } from '@/platform/signals';
 import { openOutbox } from '@/sync/current-outbox';
 import { ackedThrough, type Items, isFailed, isPending, type PunchItem, queuedAfter } from '@/sync/items';
 import type { Outbox } from '@/sync/outbox';
@@ -51,6 +51,7 @@ export type Kiosk = ReturnType<typeof useKiosk>;
 export function useKiosk(pairing: Pairing) {
   const { outbox } = connect(pairing);
   const { items, loaded } = useStore(outbox.items);
+  const online = useOnline();
   const refresh = useQuery({
     queryKey: ['kiosk roster', pairing.secret],
     queryFn: () => refreshRoster(pairing),
@@ -72,7 +73,7 @@ export function useKiosk(pairing: Pairing) {
     refused: items.filter(isFailed).length,
     retry: () => outbox.retry(),
     /** The roster may be out of date. */
-    offline: refresh.isError,
+    offline: !online || refresh.isError,
     refresh: () => refresh.refetch(),
     standingOf: (worker: Worker) => standingOf(worker, known(items), Date.now()),
 

@@ -1,7 +1,7 @@
 import { type Pairing, usePairing } from '@/data/kiosk/pairing';
 import { useKiosk } from '@/data/kiosk/use-kiosk';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, EmptyState, Loading, Row, Screen, Stack, useIsWide } from '@/ui';
+import { Banner, Button, EmptyState, Loading, Screen, Stack, useIsWide } from '@/ui';
 import { KioskPanel } from './KioskPanel';
 import { PairScreen } from './PairScreen';
 import { Turn } from './Turn';
@@ -27,17 +27,16 @@ function Paired({ pairing }: { pairing: Pairing }) {
     );
   }
 
-  const Frame = wide ? Row : Stack;
   const retry = <Button label={t('retry')} onPress={kiosk.refresh} />;
   return (
     <Screen bare title={t('title')}>
-      <Frame gap={wide ? 32 : 12} align="stretch" style={{ flexGrow: 1 }}>
+      <Stack gap={wide ? 32 : 12} style={{ flexGrow: 1, flexDirection: wide ? 'row' : 'column' }}>
         <KioskPanel kiosk={kiosk} />
         <Stack justify="center" style={wide ? { flex: 1 } : { flexGrow: 1 }}>
           {people && <Turn kiosk={kiosk} people={people} />}
           {!people && (offline ? <EmptyState icon="offline" title={t('noRoster')} action={retry} /> : <Loading />)}
         </Stack>
-      </Frame>
+      </Stack>
     </Screen>
   );
 }

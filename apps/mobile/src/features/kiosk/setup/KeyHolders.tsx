@@ -18,8 +18,8 @@ import {
   Stack,
   Text,
 } from '@/ui';
-import { makeBadges } from './badge-sheet';
 import { KeysDialog } from './KeysDialog';
+import { canPrint, printBadges } from './print-badges';
 
 export function KeyHolders({ company, people }: { company: Company; people: KeyHolder[] }) {
   const { t } = useTranslation(['kiosk', 'common']);
@@ -36,7 +36,11 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
     <Row gap={4}>
       {hasPin && <Badge icon="key" label={t('keys.pin')} />}
       {hasBadge && <Badge icon="qr" label={t('keys.badge')} />}
-      {!hasPin && !hasBadge && <Text tone="muted">{t('keys.neither')}</Text>}
+      {!hasPin && !hasBadge && (
+        <Text variant="small" tone="muted">
+          {t('keys.neither')}
+        </Text>
+      )}
     </Row>
   );
   const columns: Column<KeyHolder>[] = [
@@ -52,12 +56,12 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
         <Stack style={{ flexGrow: 1, flexBasis: 200 }}>
           <SearchField label={t('keys.search')} value={search} onChange={setSearch} />
         </Stack>
-        {badgeless.length > 0 && (
+        {canPrint && badgeless.length > 0 && (
           <Button
             icon="qr"
             label={t('keys.missingBadges', { count: badgeless.length })}
             busy={busy}
-            onPress={() => run(() => makeBadges(company, badgeless))}
+            onPress={() => run(() => printBadges(company, badgeless))}
           />
         )}
       </Row>

@@ -6,7 +6,7 @@ import { clearKeys, type KeyHolder, setPin } from '@/data/kiosk/setup';
 import { useAttempt } from '@/features/setup/useAttempt';
 import { useTranslation } from '@/i18n';
 import { Banner, confirm, Dialog, Face, FormDialog, ListRow, TextField, useForm } from '@/ui';
-import { makeBadges } from './badge-sheet';
+import { canPrint, printBadges } from './print-badges';
 import { ShownOnce } from './ShownOnce';
 
 interface KeysDialogProps {
@@ -28,7 +28,7 @@ export function KeysDialog({ company, holder, onClose }: KeysDialogProps) {
   async function newBadge() {
     const question = { title: t('keys.replaceBadge'), message: t('keys.replaceEffect') };
     if (hasBadge && !(await confirm({ ...question, confirmLabel: t('keys.replace') }))) return;
-    await makeBadges(company, [holder]);
+    await printBadges(company, [holder]);
   }
 
   async function clear() {
@@ -66,8 +66,8 @@ export function KeysDialog({ company, holder, onClose }: KeysDialogProps) {
         <ListRow
           icon="qr"
           title={t(hasBadge ? 'keys.replaceBadge' : 'keys.makeBadge')}
-          subtitle={t('keys.badgeHint')}
-          onPress={() => run(newBadge)}
+          subtitle={canPrint ? undefined : t('keys.inBrowser')}
+          onPress={canPrint ? () => run(newBadge) : undefined}
         />
         {(hasPin || hasBadge) && (
           <ListRow icon="void" tone="error" title={t('keys.clear')} onPress={() => run(clear)} />
