@@ -6,6 +6,7 @@ const PUBLISHED_AS_MODULES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@formatjs',
+  '@noble',
   '@orpc',
   'burnt',
   'kysely',

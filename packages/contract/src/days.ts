@@ -108,6 +108,7 @@ export const StoredPunch = v.object({
   source: v.picklist(PUNCH_SOURCES),
   /** The name of whoever made it, where that was not the member. */
   madeBy: v.nullable(v.string()),
+  kioskName: v.nullable(v.string()),
   state: v.picklist(PUNCH_STATES),
   voided: v.boolean(),
   restart: v.boolean(),

@@ -11,6 +11,7 @@ import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { holidays } from './holidays.ts';
 import { imports } from './imports.ts';
+import { kiosks } from './kiosks.ts';
 import { leave } from './leave.ts';
 import { invites, members } from './members.ts';
 import { notifications } from './notifications.ts';
@@ -40,6 +41,7 @@ export * from './exports.ts';
 export * from './history.ts';
 export * from './holidays.ts';
 export * from './imports.ts';
+export * from './kiosks.ts';
 export * from './leave.ts';
 export * from './members.ts';
 export * from './notifications.ts';
@@ -76,6 +78,7 @@ export const contract = {
   members,
   punches,
   crew,
+  kiosks,
   history,
   corrections,
   review,

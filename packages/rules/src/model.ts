@@ -8,7 +8,7 @@ export const PUNCH_TYPES = ['in', 'break_start', 'break_end', 'out'] as const;
 export type PunchType = (typeof PUNCH_TYPES)[number];
 
 /** `self` and `crew` are swiped on the spot, by the member or their lead, so they are expected to carry a fix and a true clock. */
-export const PUNCH_SOURCES = ['self', 'crew', 'correction', 'import'] as const;
+export const PUNCH_SOURCES = ['self', 'kiosk', 'crew', 'correction', 'import'] as const;
 export type PunchSource = (typeof PUNCH_SOURCES)[number];
 
 export const PUNCH_STATES = ['counted', 'ignored', 'held', 'voided'] as const;

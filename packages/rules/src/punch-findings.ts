@@ -38,10 +38,11 @@ export function punchFindings(sheet: DaySheet): Finding[] {
     if (punch.geofenceResult === 'outside') findings.push({ kind: 'outside_geofence', punchId });
     if (punch.mocked) findings.push({ kind: 'mock_location', punchId });
     if (punch.afterRemoval) findings.push({ kind: 'after_removal', punchId });
-    if (punch.source !== 'self' && punch.source !== 'crew') continue;
+    if (punch.source !== 'self' && punch.source !== 'crew' && punch.source !== 'kiosk') continue;
     const clock = clockFinding(punch);
     if (clock) findings.push({ kind: clock, punchId });
-    if (!punch.hasFix && (punch.type === 'in' || punch.type === 'out')) findings.push({ kind: 'no_location', punchId });
+    const needsFix = punch.source !== 'kiosk' && (punch.type === 'in' || punch.type === 'out');
+    if (needsFix && !punch.hasFix) findings.push({ kind: 'no_location', punchId });
     if (state !== 'ignored' && crossedCorrection(punch, corrections)) {
       findings.push({ kind: 'after_correction', punchId });
     }

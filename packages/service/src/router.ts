@@ -17,6 +17,7 @@ import { exportFiles } from './exports/operations.ts';
 import { history } from './history/operations.ts';
 import { holidays } from './holidays/operations.ts';
 import { imports } from './imports/operations.ts';
+import { kiosks } from './kiosks/operations.ts';
 import { leave } from './leave/operations.ts';
 import { invites } from './members/invites.ts';
 import { members } from './members/operations.ts';
@@ -52,6 +53,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   members,
   punches,
   crew,
+  kiosks,
   history,
   corrections,
   review,

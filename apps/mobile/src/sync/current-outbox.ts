@@ -1,4 +1,5 @@
 import { createORPCClient } from '@orpc/client';
+import type { Link } from '@/data/http-link';
 import { session } from '@/data/session';
 import type { Account } from '@/data/session-store';
 import { newId } from '@/platform/ids';
@@ -21,12 +22,12 @@ const timing: Timing = {
   },
 };
 
+export const openOutbox = (owner: string, link: Link): Outbox =>
+  createOutbox({ owner, api: createORPCClient(link), storage, tabs, timing, newId, takeFix });
+
 /** It calls through the account's own link, so one user's items can never go up under another's name. */
 export function outboxOf(account: Account): Outbox {
-  const { owner, link } = account;
-  const outbox =
-    outboxes.get(account) ??
-    createOutbox({ owner, api: createORPCClient(link), storage, tabs, timing, newId, takeFix });
+  const outbox = outboxes.get(account) ?? openOutbox(account.owner, account.link);
   outboxes.set(account, outbox);
   return outbox;
 }

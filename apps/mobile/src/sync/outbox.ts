@@ -108,6 +108,7 @@ export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix
     progress: scheduler.store,
     onSettled: queue.onSettled,
     syncNow: scheduler.wake,
+    change,
     retry: (id?: string) => change((items) => requeueFailed(items, id)),
     discard: (id: string) => change((items) => discardFailed(items, id)),
     hearEpoch: (dataEpoch: string) => uploader.hearEpoch(dataEpoch).then(scheduler.wake),

@@ -19,7 +19,10 @@ export const restoreCommand = new Command('restore')
   .argument('[FILE]', 'the backup, which may be encrypted')
   .addOption(dataOption())
   .option('--from-bucket', 'fetch FILE, or without it the latest backup, from the configured bucket')
-  .option('--revoke-access', 'end every session, API key, invitation and calendar link in the backup')
+  .option(
+    '--revoke-access',
+    'end every session, API key, kiosk, PIN, badge, invitation and calendar link in the backup',
+  )
   .action(async (file: string | undefined, { data, fromBucket, revokeAccess }: Options) => {
     exitOnSignal();
     const [{ fileOrigin, restore }, { readSettings }] = await Promise.all([

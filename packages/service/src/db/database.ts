@@ -11,6 +11,7 @@ import type { ErpTables } from '../erp/tables.ts';
 import type { ExportTables } from '../exports/tables.ts';
 import type { HolidayTables } from '../holidays/tables.ts';
 import type { ImportTables } from '../imports/tables.ts';
+import type { KioskTables } from '../kiosks/tables.ts';
 import type { LeaveTables } from '../leave/tables.ts';
 import type { MemberTables } from '../members/tables.ts';
 import type { NotificationTables } from '../notifications/tables.ts';
@@ -37,6 +38,7 @@ export interface Database
     ExportTables,
     HolidayTables,
     ImportTables,
+    KioskTables,
     LeaveTables,
     MemberTables,
     NotificationTables,

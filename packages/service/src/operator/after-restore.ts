@@ -12,13 +12,16 @@ export const resetAfterRestore = (store: Store, { revokeAccess }: RestoreOptions
     await db.deleteFrom('server_state').where('name', '=', 'dataEpoch').execute();
     // A one-time link may have been used since.
     await db.deleteFrom('account_links').execute();
+    await db.deleteFrom('kiosks').where('codeExpiresAt', 'is not', null).execute();
     // A phone may have changed hands since, and what waited has been sent. Apps register again when they start.
     for (const table of ['push_devices', 'notifications', 'letters'] as const) await db.deleteFrom(table).execute();
     // Their files are not in a backup. Made again now, they would lack the punches that devices have yet to send.
     await db.deleteFrom('exports').execute();
     await db.deleteFrom('backup_targets').execute();
     if (!revokeAccess) return;
-    for (const table of ['sessions', 'api_keys', 'invites', 'calendar_links'] as const) {
+    // Kept, so that the punches which they hold are still taken, for review.
+    await db.updateTable('kiosks').set({ revokedAt: Date.now() }).where('revokedAt', 'is', null).execute();
+    for (const table of ['sessions', 'api_keys', 'invites', 'calendar_links', 'kiosk_keys'] as const) {
       await db.deleteFrom(table).execute();
     }
   });

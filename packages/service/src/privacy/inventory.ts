@@ -21,6 +21,7 @@ export const INVENTORY: Inventory = {
   companies: NOBODYS,
   branches: NOBODYS,
   sites: NOBODYS,
+  kiosks: NOBODYS,
   departments: NOBODYS,
   teams: NOBODYS,
   policy_changes: NOBODYS,
@@ -59,6 +60,7 @@ export const INVENTORY: Inventory = {
     { ...DROPPED, whose: ['person', 'createdBy'], download: ['createdAt', 'name', 'lastUsedAt', 'revokedAt'] },
   ],
   invites: [{ ...DROPPED, whose: ['membership', 'membershipId'], download: ['membershipId', 'expiresAt'] }],
+  kiosk_keys: [{ ...DROPPED, whose: ['person', 'personId'] }],
   calendar_links: [{ ...DROPPED, whose: ['person', 'personId'], download: ['createdAt'] }],
   exports: [
     { ...DROPPED, whose: ['person', 'requestedBy'], erase: 'apart', download: ['format', 'from', 'to', 'createdAt'] },

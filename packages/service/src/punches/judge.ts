@@ -13,7 +13,10 @@ type Result = v.InferOutput<typeof PunchAnswers>['results'][number];
 /** Whose punch it is, and what the route says of it over what the device sent. */
 export interface Admission {
   member: MemberKeys & { branchId: string };
-  origin: Pick<NewPunch, 'source' | 'madeBy' | 'afterRemoval' | 'note' | 'restart'>;
+  origin: Pick<
+    NewPunch,
+    'source' | 'madeBy' | 'kioskId' | 'afterRemoval' | 'note' | 'restart' | 'lat' | 'lng' | 'mocked'
+  >;
 }
 
 interface Admitted extends Admission {

@@ -14,6 +14,7 @@ export interface NewPunch extends Pick<Row, 'id' | 'type' | 'deviceTime' | 'sour
   serverTime?: number;
   clockOffsetMs?: number | null;
   correctionId?: string;
+  kioskId?: string;
   restart?: boolean | null;
   afterRemoval?: boolean;
   lat?: number | null;
@@ -29,7 +30,7 @@ const insertPunch = prepared((db, row: Row) =>
     .values({
       ...columnsOf(row, 'id', 'companyId', 'personId', 'membershipId', 'type', 'deviceTime', 'serverTime'),
       ...columnsOf(row, 'clockOffsetMs', 'source', 'madeBy', 'correctionId', 'restart', 'afterRemoval'),
-      ...columnsOf(row, 'hasFix', 'mocked', 'geofenceResult'),
+      ...columnsOf(row, 'hasFix', 'mocked', 'geofenceResult', 'kioskId'),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id'),
@@ -59,6 +60,7 @@ export async function storePunch(tx: Tx, member: MemberKeys & { branchId: string
     source,
     madeBy,
     correctionId: punch.correctionId ?? null,
+    kioskId: punch.kioskId ?? null,
     restart: bit(punch.restart),
     afterRemoval: bit(punch.afterRemoval),
     hasFix: bit(fix !== null),

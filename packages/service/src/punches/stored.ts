@@ -11,9 +11,10 @@ export async function storedPunches(db: Db, shown: Day['punches']) {
       .innerJoin('people as maker', 'maker.id', 'punches.madeBy')
       .leftJoin('punch_details as details', 'details.punchId', 'punches.id')
       .leftJoin('punch_voids as void', 'void.punchId', 'punches.id')
+      .leftJoin('kiosks', 'kiosks.id', 'punches.kioskId')
       .selectAll('punches')
       .select(['details.lat', 'details.lng', 'details.accuracyM', 'details.note'])
-      .select(['maker.name as makerName', 'void.correctionId as voidedBy'])
+      .select(['maker.name as makerName', 'kiosks.name as kioskName', 'void.correctionId as voidedBy'])
       .where(
         'punches.id',
         'in',

@@ -13,6 +13,7 @@ export interface PunchTables {
     source: PunchSource;
     /** A person's id. */
     madeBy: string;
+    kioskId?: string | null;
     correctionId: string | null;
     /** It counts only while that import is published: see `PUNCH_COUNTS`. */
     importId?: string | null;

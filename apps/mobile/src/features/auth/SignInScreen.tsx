@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useServerOffer } from '@/data/account';
 import { canChooseServer, useSession } from '@/data/session';
+import { KioskOffer } from '@/features/kiosk/KioskOffer';
 import { DeviceModeOffer } from '@/features/local/DeviceModeOffer';
 import { ForgotPasswordDialog } from '@/features/notifications/ForgotPasswordDialog';
 import { KeptStatusLink } from '@/features/privacy/KeptStatusLink';
@@ -60,6 +61,7 @@ export function SignInScreen() {
         {offer.data?.signUpOpen && (
           <Button variant="quiet" label={t('signUp.title')} onPress={() => setStep('signUp')} />
         )}
+        <KioskOffer />
       </Row>
       <KeptStatusLink />
       {account ? <LeaveLink /> : <DeviceModeOffer />}

@@ -35,7 +35,7 @@ export function PunchList({ day, onPress }: PunchListProps) {
 }
 
 function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch }) {
-  const { t } = useTranslation(['record', 'common', 'crew', 'imports', 'privacy']);
+  const { t } = useTranslation(['record', 'kiosk', 'common', 'crew', 'imports', 'privacy']);
   const format = useFormat();
   const { record, timeZone } = day;
   const { id, type, at, state, fix } = punch;
@@ -66,6 +66,7 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
       }
     >
       {punch.source === 'crew' && <Text variant="small">{t('crew:punchedBy', { name: punch.madeBy })}</Text>}
+      {punch.kioskName && <Text variant="small">{t('kiosk:madeAt', { name: punch.kioskName })}</Text>}
       {fix && (
         <Text variant="caption" mono tone="muted">
           {`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}

@@ -13,6 +13,7 @@ export interface ShownPunch {
   restart: boolean;
   fix: { lat: number; lng: number; accuracyM: number | null } | null;
   locationErased?: boolean;
+  kioskName?: string | null;
   note: string | null;
   /** The correction that added it. */
   correctionId?: string | null;

@@ -6,6 +6,7 @@ export const SECTIONS = [
   { key: 'teams', icon: 'team', group: 'people' },
   { key: 'branches', icon: 'pin', group: 'work' },
   { key: 'jobs', icon: 'job', group: 'work' },
+  { key: 'kiosks', icon: 'device', group: 'work' },
   { key: 'policy', icon: 'clock', group: 'work' },
   { key: 'leave', icon: 'leave', group: 'work' },
   { key: 'holidays', icon: 'flag', group: 'work' },

@@ -21,7 +21,7 @@ function flagsOf({ geofenceResult, mocked }: NonNullable<MemberStatus['lastPunch
 
 /** A member's status, and the punch that it comes from. */
 export function LastPunch({ member, now, tiles }: LastPunchProps) {
-  const { t } = useTranslation(['team', 'common', 'privacy']);
+  const { t } = useTranslation(['team', 'common', 'privacy', 'kiosk']);
   const format = useFormat();
   const { lastPunch: punch, timeZone } = member;
   const state = member.active ? (
@@ -65,7 +65,9 @@ export function LastPunch({ member, now, tiles }: LastPunchProps) {
         <Text variant="small" tone="muted">
           {punch.locationErased
             ? t('privacy:locationErased')
-            : t(punch.source === 'correction' ? 'member.byCorrection' : 'member.noFix')}
+            : punch.kioskName
+              ? t('kiosk:madeAt', { name: punch.kioskName })
+              : t(punch.source === 'correction' ? 'member.byCorrection' : 'member.noFix')}
         </Text>
       )}
     </Face>

@@ -9,6 +9,7 @@ import { createErpTables } from './erp.ts';
 import { createExportTables } from './exports.ts';
 import { createFileTables } from './files.ts';
 import { createImportTables } from './imports.ts';
+import { createKioskTables } from './kiosks.ts';
 import { createLeaveTables } from './leave.ts';
 import { createMemberTables } from './members.ts';
 import { createNotificationTables } from './notifications.ts';
@@ -34,6 +35,7 @@ const STEPS = [
   createContractHoursTables,
   createLeaveTables,
   createWorkJobTables,
+  createKioskTables,
   createBackupTables,
   createSecurityTables,
   createErpTables,

@@ -11,6 +11,7 @@ import history from './history.json';
 import imports from './imports.json';
 import inbox from './inbox.json';
 import jobs from './jobs.json';
+import kiosk from './kiosk.json';
 import leave from './leave.json';
 import local from './local.json';
 import nav from './nav.json';
@@ -56,6 +57,7 @@ export const en = {
   corrections,
   inbox,
   setup,
+  kiosk,
   erp,
   local,
   sync,
