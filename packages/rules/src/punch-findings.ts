@@ -1,9 +1,10 @@
 import type { DaySheet } from './day-sheet.ts';
 import { MINUTE } from './durations.ts';
-import type { Finding, FindingKind, Instant, Punch } from './model.ts';
+import type { Finding, FindingKind, Instant, Punch, PunchSource } from './model.ts';
 import { countWhile } from './sorted.ts';
 
 const CLOCK_TOLERANCE_MS = 10 * MINUTE;
+const FROM_A_DEVICE: PunchSource[] = ['self', 'kiosk', 'crew'];
 
 /** A phone that was offline is told apart from one whose clock is wrong, since only the second casts doubt on hours. */
 function clockFinding({ deviceTime, serverTime, clockOffsetMs }: Punch): FindingKind | null {
@@ -38,7 +39,7 @@ export function punchFindings(sheet: DaySheet): Finding[] {
     if (punch.geofenceResult === 'outside') findings.push({ kind: 'outside_geofence', punchId });
     if (punch.mocked) findings.push({ kind: 'mock_location', punchId });
     if (punch.afterRemoval) findings.push({ kind: 'after_removal', punchId });
-    if (punch.source !== 'self' && punch.source !== 'crew' && punch.source !== 'kiosk') continue;
+    if (!FROM_A_DEVICE.includes(punch.source)) continue;
     const clock = clockFinding(punch);
     if (clock) findings.push({ kind: clock, punchId });
     const needsFix = punch.source !== 'kiosk' && (punch.type === 'in' || punch.type === 'out');

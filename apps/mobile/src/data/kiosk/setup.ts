@@ -8,7 +8,6 @@ const WATCH_MS = 3000;
 
 export type ListedKiosk = Outputs['kiosks']['list']['kiosks'][number];
 export type KeyHolder = Outputs['kiosks']['people']['people'][number];
-export type IssuedBadge = Outputs['kiosks']['issueBadges']['badges'][number];
 
 /** While a code waits for its device, it watches for the pairing. */
 export function useKiosks() {

@@ -59,6 +59,7 @@ export function useKiosk(pairing: Pairing) {
     networkMode: 'always',
     retry: false,
     staleTime: 0,
+    gcTime: 0,
     refetchOnReconnect: true,
     refetchInterval: REFRESH_MS,
   });
