@@ -126,6 +126,16 @@ it('drops a removed member from the roster, and takes only their earlier punches
   expect(await punch(ana, 'out', '07:07')).toMatchObject({ state: 'refused' });
 });
 
+it('takes no punch for someone who was erased, and keeps no PIN of theirs', async () => {
+  const { owner, punch, ana, companyId } = await workplace();
+  server.setClock(at('07:05'));
+  await owner.api.members.remove(ana.key);
+  await owner.api.privacy.eraseFormer({ ...ana.key, reason: 'She asked by letter' });
+  expect(await punch(ana, 'in', '07:04')).toMatchObject({ state: 'refused' });
+  const keys = server.service.store.db.selectFrom('kiosk_keys').selectAll().where('companyId', '=', companyId);
+  await expect.poll(() => keys.execute(), { timeout: 20_000 }).toEqual([]);
+});
+
 it('replaces a badge, makes a PIN, and takes both away', async () => {
   const { admin, companyId, ana, roster } = await workplace();
   const issue = async () => (await admin.issueBadges({ companyId, membershipIds: [ana.membershipId] })).badges[0].badge;

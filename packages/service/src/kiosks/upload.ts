@@ -1,3 +1,4 @@
+import { isErased, selectRequests } from '../privacy/requests.ts';
 import { open } from '../procedure.ts';
 import { judgePunches } from '../punches/judge.ts';
 import { kioskOf } from './device.ts';
@@ -7,7 +8,8 @@ const BARE = { note: null, lat: null, lng: null, mocked: null };
 
 export const upload = open.kiosks.upload.handler(async ({ input, context: { service } }) => {
   const { id: kioskId, companyId, branchId, revokedAt } = await kioskOf(service, input.secret);
-  const seats = service.store.db
+  const { db } = service.store;
+  const seats = db
     .selectFrom('memberships')
     .select(['id as membershipId', 'companyId', 'personId', 'branchId', 'status', 'removedAt'])
     .where((eb) => eb.and({ companyId, branchId }));
@@ -18,6 +20,8 @@ export const upload = open.kiosks.upload.handler(async ({ input, context: { serv
     // A kiosk that is offline knows of neither end. What was punched before it is still wages, but is looked at.
     const ends = [revokedAt, member.status === 'active' ? null : member.removedAt].filter((end) => end !== null);
     if (ends.some((end) => deviceTime > end)) return undefined;
+    const requests = selectRequests(db).where('r.personId', '=', member.personId);
+    if (member.status !== 'active' && (await requests.execute()).some(isErased)) return undefined;
     return {
       member,
       origin: { ...BARE, source: 'kiosk', kioskId, madeBy: member.personId, afterRemoval: ends.length > 0 },
