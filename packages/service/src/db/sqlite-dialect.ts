@@ -21,6 +21,16 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/**
+ * Where the value of a bare `?` could change a plan, SQLite compiles the statement again each time that it runs, which
+ * costs ten times what a short query does. The plus sign changes no value, and keeps the planner from looking at it.
+ */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder() {
+    return '+?';
+  }
+}
+
 export function sqliteDialect(sqlite: SqliteConnection): Dialect {
   const connection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: CompiledQuery) =>
@@ -34,7 +44,7 @@ export function sqliteDialect(sqlite: SqliteConnection): Dialect {
   return {
     createAdapter: () => new TransactionalAdapter(),
     createIntrospector: (db) => new SqliteIntrospector(db),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new PlanOnceCompiler(),
     createDriver: () => ({
       init: nothing,
       acquireConnection: async () => connection,
