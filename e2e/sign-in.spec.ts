@@ -2,6 +2,11 @@ import { DESKTOP, expect, expectAccessible, foundCompany, PASSWORD, signIn, swip
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+async function openSettings(phone) {
+  await button(phone, 'More').click();
+  await phone.getByRole('link', { name: 'Settings' }).click();
+}
+
 async function submitPassword(page, password, submit = 'Sign in') {
   await page.getByLabel('Password', { exact: true }).fill(password);
   await button(page, submit).click();
@@ -31,7 +36,7 @@ test('a wrong password is refused, and the right one leads to the page that was 
   await expect(page.getByRole('heading', { name: 'Not for your role' })).toBeVisible();
   await page.getByRole('link', { name: 'History' }).click();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await openSettings(page);
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
@@ -64,7 +69,7 @@ test('a reset link works once, and a device that it signs out keeps punching', a
   await submitPassword(phone, 'a brand new password');
   await expect(phone.getByText('Synced', { exact: true })).toBeVisible();
 
-  await phone.getByRole('link', { name: 'Settings' }).click();
+  await openSettings(phone);
   await button(phone, 'Change password').click();
   await phone.getByLabel('Current password').fill('a brand new password');
   await phone.getByLabel('New password').fill(PASSWORD);
@@ -84,7 +89,7 @@ test('signing out keeps a waiting punch for its owner and shows the next person 
   await page.route('**/api/v1/punches', (route) => route.abort());
   await swipe(page, 'Clock in');
   await expect(button(page, 'Clock out')).toBeVisible();
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await openSettings(page);
   await button(page, 'Sign out').click();
   await expect(page.getByText('1 punch or request has not been sent')).toBeVisible();
   await button(page, 'Sign out anyway').click();
@@ -97,7 +102,7 @@ test('signing out keeps a waiting punch for its owner and shows the next person 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Secret Works|Ana Ruiz/);
   expect(await ana.days('2026-03-02')).toEqual([]);
 
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await openSettings(page);
   await button(page, 'Sign out').click();
   await signIn(page, ana);
   await expect.poll(() => ana.days('2026-03-02')).toHaveLength(1);

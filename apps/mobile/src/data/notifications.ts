@@ -2,6 +2,7 @@ import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import type { Inputs } from '@timekeeping/contract';
 import { HOUR } from '@timekeeping/rules';
 import { api, openApi, query } from './api';
+import { useIsOnDevice } from './on-device';
 import { queryClient } from './query-client';
 import { useSession } from './session';
 
@@ -10,10 +11,11 @@ type Choice = Inputs['notifications']['choose'];
 /** The channels of the server chosen on Sign-in. */
 export function useChannels() {
   const { server } = useSession();
+  const onDevice = useIsOnDevice();
   return useQuery({
     queryKey: ['channels', server],
     queryFn: () => openApi.notifications.offer(),
-    enabled: server !== null,
+    enabled: server !== null && !onDevice,
     staleTime: HOUR,
   });
 }

@@ -63,3 +63,4 @@ export { DataTable } from './table/DataTable';
 export { mix, radius, size, type Tone, tint, useIsSplit, useIsWide, useTheme } from './theme';
 export { toast } from './toast';
 export { UiProvider } from './UiProvider';
+export { useAttempt } from './useAttempt';

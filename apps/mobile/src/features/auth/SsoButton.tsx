@@ -1,8 +1,7 @@
 import { useServerOffer } from '@/data/account';
 import { type SsoIntent, startSso } from '@/data/sso';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useTranslation } from '@/i18n';
-import { Banner, Button } from '@/ui';
+import { Banner, Button, useAttempt } from '@/ui';
 
 /** Shows nothing on a server that has no provider. */
 export function SsoButton({ linking, inviteToken, next }: SsoIntent) {

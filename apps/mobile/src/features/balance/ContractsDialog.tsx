@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { type Contract, removeContract, useContracts } from '@/data/contract-hours';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Button, confirm, Dialog, EmptyState, Face, IconButton, ListRow, QueryView } from '@/ui';
+import { Banner, Button, confirm, Dialog, EmptyState, Face, IconButton, ListRow, QueryView, useAttempt } from '@/ui';
 import { signedMinutes } from '../explain/figures';
-import { useAttempt } from '../setup/useAttempt';
 import { ContractForm } from './ContractForm';
 
 interface ContractsDialogProps {

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { type ErpConnection, replayErp, useErpLog } from '@/data/erp';
 import { useWorkspace } from '@/data/me';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Chips, EmptyState, QueryView, Section, toast } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, Chips, EmptyState, QueryView, Section, toast, useAttempt } from '@/ui';
 import { LogTable } from './LogTable';
 
 const FILTERS = ['error', 'retrying', 'pending', 'sent'] as const;

@@ -1,8 +1,21 @@
 import type { ImportChoices } from '@timekeeping/contract';
 import { chooseForImport, discardImport, type Import, startImport } from '@/data/imports';
 import { useFormat, useTranslation } from '@/i18n';
-import { Actions, Banner, Button, Columns, Face, Figure, ListRow, Loading, Readout, Section, Stack, Text } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import {
+  Actions,
+  Banner,
+  Button,
+  Columns,
+  Face,
+  Figure,
+  ListRow,
+  Loading,
+  Readout,
+  Section,
+  Stack,
+  Text,
+  useAttempt,
+} from '@/ui';
 import { ColumnChoices, Questions } from './Choices';
 import { Sample } from './Sample';
 

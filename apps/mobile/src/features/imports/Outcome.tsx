@@ -1,7 +1,6 @@
 import { type Import, isRunning, undoImport } from '@/data/imports';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Button, confirm, ProgressBar, Text } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, confirm, ProgressBar, Text, useAttempt } from '@/ui';
 import { PrintInvitations } from './PrintInvitations';
 
 /** An import that has started: its progress, and then what can be done with it. */

@@ -3,8 +3,7 @@ import { invitationsOf } from '@/data/imports';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { printCards } from '@/platform/print-cards';
-import { Banner, Button, drawQrCode, Text, toast } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, drawQrCode, Text, toast, useAttempt } from '@/ui';
 
 export function PrintInvitations({ importId }: { importId: string }) {
   const { t } = useTranslation('imports');

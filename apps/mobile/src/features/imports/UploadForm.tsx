@@ -5,10 +5,9 @@ import { saveTemplate, uploadImport } from '@/data/imports';
 import { useWorkspace } from '@/data/me';
 import { useTranslation } from '@/i18n';
 import { pickFile } from '@/platform/pick-file';
-import { Actions, Banner, Button, Chips, Columns, Face, Select, Text } from '@/ui';
+import { Actions, Banner, Button, Chips, Columns, Face, Select, Text, useAttempt } from '@/ui';
 import { onlyTeamAt } from '../setup/members/PlaceFields';
 import { optionsOf } from '../setup/parts';
-import { useAttempt } from '../setup/useAttempt';
 
 export function UploadForm({ company }: { company: Company }) {
   const { t } = useTranslation(['imports', 'setup', 'common']);

@@ -2,8 +2,7 @@ import { Decision } from '@timekeeping/contract';
 import { useState } from 'react';
 import { decideLeave, type LeaveRequest } from '@/data/leave';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, FormDialog, Row, TextField, toast, useForm } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, FormDialog, Row, TextField, toast, useAttempt, useForm } from '@/ui';
 import { useLeaveWords } from './useLeaveWords';
 
 interface DecideProps {

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { cancelLeave, type LeaveRequest, withdrawLeave } from '@/data/leave';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, DateField, FormDialog, Text, toast, useForm } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, DateField, FormDialog, Text, toast, useAttempt, useForm } from '@/ui';
 import { useLeaveWords } from './useLeaveWords';
 
 const AT_START = { alignSelf: 'flex-start' } as const;

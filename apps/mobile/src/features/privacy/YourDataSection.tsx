@@ -1,8 +1,7 @@
 import { useWorkspace } from '@/data/me';
 import { type OwnDeletionRequest, requestDeletion, useOwnDeletionRequests, withdrawDeletion } from '@/data/privacy';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { errorMessage, useTranslation } from '@/i18n';
-import { Actions, Banner, Button, CopyField, confirm, Face, ListRow, Section } from '@/ui';
+import { Actions, Banner, Button, CopyField, confirm, Face, ListRow, Section, useAttempt } from '@/ui';
 import { DownloadRow } from './DownloadRow';
 import { OutcomeCard } from './OutcomeCard';
 

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { type PunchChange, withdrawRequest } from '@/data/corrections';
 import type { Correction } from '@/data/record';
 import { useChangeLines } from '@/features/corrections/useChangeLines';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { errorMessage, useFormat, useTranslation } from '@/i18n';
 import { useOutbox } from '@/sync';
-import { Actions, Badge, Banner, Button, Face, Section, Stack, Text, type Tone } from '@/ui';
+import { Actions, Badge, Banner, Button, Face, Section, Stack, Text, type Tone, useAttempt } from '@/ui';
 import type { QueuedRequest } from './unheard';
 import type { ShownDay } from './useShownDay';
 

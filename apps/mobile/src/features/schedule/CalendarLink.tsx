@@ -4,8 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { useWorkspace } from '@/data/me';
 import { useCalendarLink } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Button, CopyField, confirm, Face, Icon, QueryView, Row, Text, toast } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, CopyField, confirm, Face, Icon, QueryView, Row, Text, toast, useAttempt } from '@/ui';
 
 export function CalendarLink() {
   const { t } = useTranslation('schedule');

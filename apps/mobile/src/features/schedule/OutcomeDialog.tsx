@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { type BulkOutcome, type PlannedMember, useScheduleChanges } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
-import { Actions, Badge, Banner, Button, Dialog, Face, ListRow, Stack, Text, toast } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Actions, Badge, Banner, Button, Dialog, Face, ListRow, Stack, Text, toast, useAttempt } from '@/ui';
 
 interface OutcomeDialogProps {
   outcome: BulkOutcome;

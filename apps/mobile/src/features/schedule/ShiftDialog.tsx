@@ -1,8 +1,7 @@
 import { ShiftFields } from '@timekeeping/contract';
 import { useScheduleChanges } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Button, confirm, DateField, FormDialog, Row, useForm } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { Banner, Button, confirm, DateField, FormDialog, Row, useAttempt, useForm } from '@/ui';
 import { WarningLines } from '../warnings/WarningLines';
 import { dayOf, OFFICE_HOURS, type ShiftTimes, type Slot, timesOf, usualTimes } from './plan';
 import { TimesFields } from './TimesFields';

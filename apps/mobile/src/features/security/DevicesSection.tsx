@@ -1,10 +1,9 @@
 import { MINUTE } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { type Security, signOutDevice, signOutOthers } from '@/data/security';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
-import { Badge, Banner, Button, confirm, Face, IconButton, ListRow, Section, toast } from '@/ui';
+import { Badge, Banner, Button, confirm, Face, IconButton, ListRow, Section, toast, useAttempt } from '@/ui';
 
 export function DevicesSection({ devices }: Pick<Security, 'devices'>) {
   const { t } = useTranslation('security');

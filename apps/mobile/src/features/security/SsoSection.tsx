@@ -1,9 +1,8 @@
 import type { Security } from '@/data/security';
 import { unlinkSso } from '@/data/sso';
 import { SsoButton } from '@/features/auth/SsoButton';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, confirm, Face, ListRow, Section } from '@/ui';
+import { Banner, Button, confirm, Face, ListRow, Section, useAttempt } from '@/ui';
 
 export function SsoSection({ sso, hasPassword }: { sso: NonNullable<Security['sso']>; hasPassword: boolean }) {
   const { t } = useTranslation('security');

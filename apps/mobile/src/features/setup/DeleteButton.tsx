@@ -1,6 +1,5 @@
 import { useTranslation } from '@/i18n';
-import { Banner, Button, confirm, toast } from '@/ui';
-import { useAttempt } from './useAttempt';
+import { Banner, Button, confirm, toast, useAttempt } from '@/ui';
 
 interface DeleteButtonProps {
   kind: 'branch' | 'site' | 'team' | 'department' | 'holiday' | 'job';

@@ -4,8 +4,20 @@ import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 import { answerTimesheet, type Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { Actions, Banner, Button, Face, FormDialog, Row, Stack, Text, TextField, toast, useForm } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import {
+  Actions,
+  Banner,
+  Button,
+  Face,
+  FormDialog,
+  Row,
+  Stack,
+  Text,
+  TextField,
+  toast,
+  useAttempt,
+  useForm,
+} from '@/ui';
 import { AnswerMark, ApprovalMark } from './marks';
 import { awaitsApproval } from './standing';
 import { useApproval, useOwnIds } from './useApproval';

@@ -3,8 +3,7 @@ import { useMemo } from 'react';
 import { useMe } from '@/data/me';
 import { approveTimesheets, type Timesheet } from '@/data/periods';
 import { useTranslation } from '@/i18n';
-import { confirm, toast } from '@/ui';
-import { useAttempt } from '../setup/useAttempt';
+import { confirm, toast, useAttempt } from '@/ui';
 import { isDisputed } from './standing';
 
 export function useOwnIds(): string[] {

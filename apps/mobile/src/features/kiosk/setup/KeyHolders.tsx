@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { Company } from '@/data/company';
 import type { KeyHolder } from '@/data/kiosk/setup';
 import { nameOf } from '@/features/setup/parts';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useTranslation } from '@/i18n';
 import {
   Badge,
@@ -17,6 +16,7 @@ import {
   Section,
   Stack,
   Text,
+  useAttempt,
 } from '@/ui';
 import { KeysDialog } from './KeysDialog';
 import { canPrint, printBadges } from './print-badges';

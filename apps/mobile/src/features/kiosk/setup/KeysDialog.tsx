@@ -3,9 +3,8 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import type { Company } from '@/data/company';
 import { clearKeys, type KeyHolder, setPin } from '@/data/kiosk/setup';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useTranslation } from '@/i18n';
-import { Banner, confirm, Dialog, Face, FormDialog, ListRow, TextField, useForm } from '@/ui';
+import { Banner, confirm, Dialog, Face, FormDialog, ListRow, TextField, useAttempt, useForm } from '@/ui';
 import { canPrint, printBadges } from './print-badges';
 import { ShownOnce } from './ShownOnce';
 

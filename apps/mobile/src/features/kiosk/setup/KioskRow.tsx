@@ -2,10 +2,9 @@ import { MINUTE } from '@timekeeping/rules';
 import type { Company } from '@/data/company';
 import { type ListedKiosk, revokeKiosk } from '@/data/kiosk/setup';
 import { nameOf } from '@/features/setup/parts';
-import { useAttempt } from '@/features/setup/useAttempt';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
-import { Badge, Banner, Button, confirm, ListRow } from '@/ui';
+import { Badge, Banner, Button, confirm, ListRow, useAttempt } from '@/ui';
 
 export function KioskRow({ company, kiosk }: { company: Company; kiosk: ListedKiosk }) {
   const { id, name, branchId, lastSeenAt, revokedAt } = kiosk;

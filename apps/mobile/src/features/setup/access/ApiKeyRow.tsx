@@ -4,8 +4,7 @@ import { useWorkspace } from '@/data/me';
 import { type ApiKey, revokeApiKey } from '@/data/security';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
-import { Badge, Banner, Button, confirm, ListRow, Row, Text, toast } from '@/ui';
-import { useAttempt } from '../useAttempt';
+import { Badge, Banner, Button, confirm, ListRow, Row, Text, toast, useAttempt } from '@/ui';
 
 export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }) {
   const { id, name, ending, scopes, madeBy, createdAt, expiresAt, lastUsedAt, revokedAt } = apiKey;

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useWorkspace } from '@/data/me';
 import { setTwoStepRule, useSecurity, useTwoStepRule } from '@/data/security';
 import { useTranslation } from '@/i18n';
-import { Avatar, Badge, Banner, confirm, Face, ListRow, QueryView, Section, Switch, toast } from '@/ui';
+import { Avatar, Badge, Banner, confirm, Face, ListRow, QueryView, Section, Switch, toast, useAttempt } from '@/ui';
 import { SectionScreen } from '../SectionScreen';
-import { useAttempt } from '../useAttempt';
 
 export function TwoStepRuleScreen() {
   const { t } = useTranslation(['security', 'setup']);

@@ -3,8 +3,7 @@ import * as v from 'valibot';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { takeFix } from '@/platform/location';
-import { Banner, Button, Columns, MapView, NumberField, Stack, Text } from '@/ui';
-import { useAttempt } from '../useAttempt';
+import { Banner, Button, Columns, MapView, NumberField, Stack, Text, useAttempt } from '@/ui';
 import { Fence, USUAL_RADIUS_M } from './fences';
 
 interface Bound {

@@ -1,8 +1,7 @@
 import type { LocalDate, Policy } from '@timekeeping/rules';
 import { changePolicy, usePolicyPreview } from '@/data/policy';
 import { useFormat, useTranslation } from '@/i18n';
-import { Actions, Banner, Button, Dialog, QueryView, Stack, Text, toast } from '@/ui';
-import { useAttempt } from '../useAttempt';
+import { Actions, Banner, Button, Dialog, QueryView, Stack, Text, toast, useAttempt } from '@/ui';
 import { MonthComparison } from './MonthComparison';
 import { type Owner, rulesIn } from './rules';
 import { useRuleWords } from './useRuleWords';
