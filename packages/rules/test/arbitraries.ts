@@ -45,7 +45,7 @@ const zone = pick(
 
 /** The clocks change in most of those zones within four weeks of each. */
 const firstDate = pick('2026-03-02', '2026-03-20', '2026-10-14');
-export const SPAN_DAYS = 28;
+const SPAN_DAYS = 28;
 
 const swipe = fc.record({
   type: pick(...PUNCH_TYPES),

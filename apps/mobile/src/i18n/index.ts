@@ -1,4 +1,4 @@
 export { useTranslation } from 'react-i18next';
 export { errorMessage } from './errorMessage';
-export { deviceTimeZone, type Format, useFormat } from './format';
+export { deviceTimeZone, useFormat } from './format';
 export { i18n, LANGUAGES, type Language, setLanguage } from './i18n';

@@ -20,7 +20,7 @@ export interface ClockSnapshot {
   ackedThrough: Instant;
 }
 
-export interface OpenStint {
+interface OpenStint {
   stint: Stint;
   /** It may be another of the person's branches than the active one. */
   membershipId: string;

@@ -41,13 +41,13 @@ interface CrewItem extends Omit<PunchItem, 'kind'> {
 
 export type AnyPunch = PunchItem | CrewItem;
 
-export interface NoteItem extends Queued {
+interface NoteItem extends Queued {
   kind: 'note';
   punchId: string;
   note: string;
 }
 
-export interface JobItem extends Queued {
+interface JobItem extends Queued {
   kind: 'job';
   jobId: string | null;
   /** From when it holds, which may be before it was chosen. */

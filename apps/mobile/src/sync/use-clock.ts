@@ -13,8 +13,6 @@ import { expectedEnd } from './forgotten';
 import type { PunchOptions } from './outbox';
 import { useOwnOutbox } from './use-outbox';
 
-export type Clock = ReturnType<typeof useClock>;
-
 /** Where the user stands in the active workspace's company, online or not, and the ways to change that. */
 export function useClock() {
   const workspace = useWorkspace();

@@ -28,7 +28,7 @@ export { FormDialog } from './fields/FormDialog';
 export { MultiSelect } from './fields/MultiSelect';
 export { NumberField } from './fields/NumberField';
 export { OptionsDialog } from './fields/OptionsDialog';
-export type { Option } from './fields/options';
+
 export { SearchField } from './fields/SearchField';
 export { Select } from './fields/Select';
 export { Switch } from './fields/Switch';
@@ -38,7 +38,7 @@ export { TimeZoneField } from './fields/TimeZoneField';
 export { useForm } from './fields/useForm';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { Lamp, type LampState, STATE_TONES } from './Lamp';
+export { Lamp, STATE_TONES } from './Lamp';
 export { ListRow } from './ListRow';
 export { Loading } from './Loading';
 export { Logo } from './Logo';

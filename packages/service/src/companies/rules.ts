@@ -7,7 +7,7 @@ import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
 import type { Tx } from '../write.ts';
 import { partsOfCompany } from './parts.ts';
 
-export interface Branch extends BranchRules {
+interface Branch extends BranchRules {
   /** The branch's own fence and its sites. */
   fences: { name: string; lat: number; lng: number; radiusM: number }[];
   holidays: Map<LocalDate, string>;

@@ -6,7 +6,7 @@ import type { Whose } from './adjustments.ts';
 /** Findings that put the hours themselves in doubt. Where someone stood, or when their phone had signal, does not. */
 const BLOCKING: FindingKind[] = ['missing_punch', 'held_punch', 'long_break', 'short_gap', 'long_stint', 'wrong_clock'];
 
-export interface OpenPoint {
+interface OpenPoint {
   membershipId: string;
   date: LocalDate;
   kind: FindingKind | 'open_stint' | 'pending_request' | 'pending_leave';

@@ -1,7 +1,7 @@
 import type { IconName } from '@/ui';
 
 /** Each section is the route `/workspace/<key>`, and has its words under `section.<key>` in the setup namespace. */
-export const SECTIONS = [
+const SECTIONS = [
   { key: 'members', icon: 'user', group: 'people' },
   { key: 'teams', icon: 'team', group: 'people' },
   { key: 'branches', icon: 'pin', group: 'work' },

@@ -13,7 +13,7 @@ export function isDisputed({ answer, approval }: Timesheet): boolean {
 }
 
 /** What the list can be narrowed to, the most pressing first. */
-export const FILTERS = {
+const FILTERS = {
   all: () => true,
   unresolved: ({ unresolved }) => unresolved.length > 0,
   disputed: isDisputed,

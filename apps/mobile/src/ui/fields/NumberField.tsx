@@ -21,7 +21,7 @@ interface NumberFieldProps extends FieldProps, Pick<InputProps, 'unit' | 'placeh
   kind?: keyof typeof KINDS;
 }
 
-export function parseNumber(text: string): number | null {
+function parseNumber(text: string): number | null {
   const value = Number.parseFloat(text.replace(',', '.'));
   return Number.isNaN(value) ? null : value;
 }

@@ -41,7 +41,7 @@ export function project({ lat, lng }: Place): Point {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 
-export function unproject({ x, y }: Point): Place {
+function unproject({ x, y }: Point): Place {
   return { lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS, lng: wrapped(x - 0.5) * 360 };
 }
 
