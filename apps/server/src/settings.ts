@@ -28,6 +28,7 @@ const Environment = v.object({
   TIMEKEEPING_SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'Use at least 32 random characters'))),
   TIMEKEEPING_ACCEPT_NEW_KEY: Switch,
   TIMEKEEPING_ALLOW_PRIVATE_TARGETS: Switch,
+  TIMEKEEPING_MAX_BACKLOG: v.optional(v.pipe(v.string(), v.transform(Number), wholeNumber(8, 1_000_000)), '2000'),
   TIMEKEEPING_METRICS_PORT: v.optional(v.pipe(v.string(), v.transform(Number), wholeNumber(1, 65_535))),
   TIMEKEEPING_METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
   TIMEKEEPING_TRUSTED_PROXIES: v.optional(
@@ -59,6 +60,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     acceptNewKey: env.TIMEKEEPING_ACCEPT_NEW_KEY,
     allowPrivateTargets: env.TIMEKEEPING_ALLOW_PRIVATE_TARGETS,
     metrics: env.TIMEKEEPING_METRICS_PORT && { host: env.TIMEKEEPING_METRICS_HOST, port: env.TIMEKEEPING_METRICS_PORT },
+    maxBacklog: env.TIMEKEEPING_MAX_BACKLOG,
     trustedProxies: env.TIMEKEEPING_TRUSTED_PROXIES,
     logLevel: env.TIMEKEEPING_LOG_LEVEL,
     backup: readBackupSettings(given),

@@ -1,7 +1,7 @@
 import { ORPCError } from '@orpc/contract';
 import * as v from 'valibot';
 
-type Status = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
+type Status = 400 | 401 | 403 | 404 | 408 | 409 | 413 | 429 | 431 | 503;
 
 /** Turns a feature's table of errors into a function that makes them. The key is the error's stable `code`. */
 export function problems<Code extends string>(table: Record<Code, readonly [Status, string]>) {

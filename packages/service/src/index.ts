@@ -7,6 +7,7 @@ export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
 export { chunksOf } from './db/chunks.ts';
 export type { Database, Db } from './db/database.ts';
+export { type Outage, outageOf } from './db/outages.ts';
 export { createPostgresStore } from './db/postgres-store.ts';
 export { type SqliteConnection, sqliteDialect } from './db/sqlite-dialect.ts';
 export { createSqliteStore } from './db/sqlite-store.ts';

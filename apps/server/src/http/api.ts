@@ -2,7 +2,7 @@ import cookie from '@fastify/cookie';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, onError } from '@orpc/server';
 import { API_KEY_PREFIX, API_PREFIX, COOKIE_SESSION_HEADER, problem } from '@timekeeping/contract';
-import { type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
+import { outageOf, type RequestContext, router, SESSION_IDLE_LIFETIME } from '@timekeeping/service';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { uploadRoute } from '../imports/upload-route.ts';
 import type { Installation } from '../installation.ts';
@@ -10,9 +10,10 @@ import { observed, operationRuns } from '../observed.ts';
 import { addSsoCallback } from '../sso/callback.ts';
 import { addApiDocs } from './api-docs.ts';
 import { deviceNameOf } from './device-name.ts';
-import { SERVER_FAULT, sendProblem } from './errors.ts';
+import { type Problem, retryAfterOf, SERVER_FAULT, sendProblem } from './errors.ts';
 import { tendEventStreams } from './event-streams.ts';
 import { asMeant } from './input.ts';
+import type { Pressure } from './pressure.ts';
 import { addProbes } from './probes.ts';
 
 type HttpContext = RequestContext & { urlPath: string };
@@ -33,34 +34,33 @@ function sessionCookie(request: FastifyRequest, reply: FastifyReply, publicUrl: 
   };
 }
 
-export async function apiRoutes(app: FastifyInstance, { service }: { service: Installation }) {
+export async function apiRoutes(
+  app: FastifyInstance,
+  { service, pressure }: { service: Installation; pressure: Pressure },
+) {
   await app.register(cookie, { hook: false });
   tendEventStreams(app);
-
-  // Many clients name JSON as the type of a request that has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null, {}),
-  );
 
   const handler = new OpenAPIHandler<HttpContext>(router, {
     customErrorResponseBodyEncoder: ({ status, code, message, data }) =>
       status === 500 ? { ...SERVER_FAULT, status, defined: false } : { code, message, data, status, defined: false },
     clientInterceptors: [
-      ({ next, path }) => observed(operationRuns, path.join('.'), next),
+      ({ next, path }) => {
+        const operation = path.join('.');
+        return observed(operationRuns, operation, () => pressure.admit(operation, next));
+      },
       ({ next, ...call }) => next({ ...call, input: asMeant(call.procedure, call.context.urlPath, call.input) }),
       onError((err, { path }) => {
-        if (err instanceof ORPCError && err.status < 500) return;
+        if ((err instanceof ORPCError && err.status < 500) || outageOf(err)) return;
         app.log.error({ err, operation: path.join('.') }, 'An operation failed');
       }),
     ],
     rootInterceptors: [
       async ({ next }) => {
         const result = await next();
-        const wait =
-          result.response?.status === 429 && (result.response.body as ORPCError<string, { retryAfterSec?: number }>);
-        if (wait && result.response) result.response.headers['retry-after'] = String(wait.data?.retryAfterSec ?? 60);
+        const { response } = result;
+        const wait = response && response.status >= 429 && retryAfterOf(response.body as Problem);
+        if (wait) response.headers['retry-after'] = wait;
         return result;
       },
     ],

@@ -1,25 +1,27 @@
 import helmet from '@fastify/helmet';
 import { API_PREFIX } from '@timekeeping/contract';
 import { TILE_ORIGINS } from '@timekeeping/service';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
 import type { Installation } from '../installation.ts';
 import type { Settings } from '../settings.ts';
 import { apiRoutes } from './api.ts';
 import { sendError } from './errors.ts';
+import { limitInput, SERVER_LIMITS } from './limits.ts';
+import { createPressure } from './pressure.ts';
 import { webApp } from './web.ts';
-
-/** Room for a full upload of punches, each with the longest note. */
-const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 export async function createHttpApp(service: Installation, settings: Settings, log: FastifyBaseLogger) {
   const app = Fastify({
     // Quiet below warnings: a line for each request would cost more than the request.
     loggerInstance: log.child({}, { level: settings.logLevel === 'info' ? 'warn' : settings.logLevel }),
-    bodyLimit: MAX_BODY_BYTES,
+    ...SERVER_LIMITS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: sendError,
   });
-  app.setErrorHandler(sendError);
+  const pressure = createPressure(settings.maxBacklog, app.log);
+  app.setErrorHandler<FastifyError>((error, request, reply) =>
+    sendError(pressure.refusalFor(error) ?? error, request, reply),
+  );
 
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -36,7 +38,8 @@ export async function createHttpApp(service: Installation, settings: Settings, l
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
   });
-  await app.register(apiRoutes, { prefix: API_PREFIX, service });
+  limitInput(app);
+  await app.register(apiRoutes, { prefix: API_PREFIX, service, pressure });
   await app.register(webApp);
   return app;
 }
