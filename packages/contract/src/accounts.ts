@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { problems } from './problem.ts';
 import { openRoute, route } from './route.ts';
-import { Done, Email, InstantOut, Name, OfMembership, Role, Secret } from './values.ts';
+import { Done, Email, InstantOut, Name, OfMembership, Role, RoleOrAuditor, Secret } from './values.ts';
 
 export const accountProblem = problems({
   SIGN_IN_FAILED: [401, 'Sign-in failed, try again'],
@@ -57,6 +57,7 @@ const HeldRefreshToken = v.optional(v.object({ refreshToken: v.optional(Secret) 
 export const MapTiles = v.object({ url: v.string(), size: v.picklist([256, 512]), attribution: v.string() });
 
 const Workspace = v.object({
+  /** An auditor has no membership, and this is their id as an auditor. */
   membershipId: v.string(),
   companyId: v.string(),
   companyName: v.string(),
@@ -64,12 +65,23 @@ const Workspace = v.object({
   branchName: v.string(),
   timeZone: v.string(),
   teamId: v.nullable(v.string()),
-  role: Role,
+  role: RoleOrAuditor,
   /** The highest role in any branch of the company: a manager's scope is not bound to the chosen branch. */
   companyRole: Role,
   /** The company requires two-step sign-in of this manager. Until they have it, both roles are `employee`. */
   heldBack: v.boolean(),
   tiles: v.nullable(MapTiles),
+  /** An auditor's terms. They manage nobody, so their `companyRole` is `employee`. */
+  auditor: v.optional(
+    v.object({
+      endsAt: InstantOut,
+      lastDate: v.string(),
+      /** The workspace's branch is then only the first of them. */
+      wholeCompany: v.boolean(),
+      seesCoordinates: v.boolean(),
+      seesPayrollDetails: v.boolean(),
+    }),
+  ),
 });
 
 export const accounts = {
@@ -102,6 +114,8 @@ export const accounts = {
       workspaces: v.array(Workspace),
       /** Branches that the caller has left, in companies where they still work. Their history stays readable. */
       formerWorkspaces: v.array(Workspace),
+      /** Companies where the caller's access as an auditor ended in the last 90 days. */
+      endedAudits: v.array(v.object({ companyId: v.string(), companyName: v.string(), lastDate: v.string() })),
       /** Changes when the server is restored from a backup. Devices then send their recent punches again. */
       dataEpoch: v.string(),
     }),

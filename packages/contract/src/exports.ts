@@ -13,6 +13,8 @@ export const exportProblem = problems({
 export const MAX_EXPORT_DAYS = 93;
 export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'jobs', 'gusto', 'adp', 'paychex'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+/** Those that pay people, and so need their payroll ids and kinds of leave. */
+export const PAYROLL_FORMATS: readonly ExportFormat[] = ['summary', 'gusto', 'adp', 'paychex'];
 export const EXPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
 
 /** Each stops a file that would pay the wrong person, or nobody. */

@@ -2,6 +2,7 @@ import type { ContractRouterClient, InferContractRouterInputs, InferContractRout
 import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
 import { apiKeys } from './api-keys.ts';
+import { auditors } from './auditors.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
 import { contractHours } from './contract-hours.ts';
 import { corrections } from './corrections.ts';
@@ -31,6 +32,7 @@ import { workJobs } from './work-jobs.ts';
 export * from './accounts.ts';
 export * from './alerts.ts';
 export * from './api-keys.ts';
+export * from './auditors.ts';
 export * from './calculate.ts';
 export * from './companies.ts';
 export * from './contract-hours.ts';
@@ -76,6 +78,7 @@ export const contract = {
   policies,
   invites,
   members,
+  auditors,
   punches,
   crew,
   kiosks,
@@ -101,5 +104,7 @@ export const contract = {
 };
 
 export type Api = ContractRouterClient<typeof contract>;
+/** Such as `members.list`. */
+export type Operation = { [Group in keyof Api]: `${Group}.${keyof Api[Group] & string}` }[keyof Api];
 export type Inputs = InferContractRouterInputs<typeof contract>;
 export type Outputs = InferContractRouterOutputs<typeof contract>;

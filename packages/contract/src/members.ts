@@ -1,7 +1,19 @@
 import * as v from 'valibot';
 import { problems } from './problem.ts';
 import { openRoute, route } from './route.ts';
-import { Done, Email, Id, InCompany, InstantOut, Name, OfMembership, Role, Secret, text } from './values.ts';
+import {
+  Done,
+  Email,
+  Id,
+  InCompany,
+  InstantOut,
+  Name,
+  OfMembership,
+  Role,
+  RoleOrAuditor,
+  Secret,
+  text,
+} from './values.ts';
 
 export const memberProblem = problems({
   INVITE_FOR_SOMEONE_ELSE: [403, 'This invitation is for another account. Sign in with that one.'],
@@ -53,17 +65,18 @@ export const Member = v.object({
   status: v.picklist(MEMBERSHIP_STATUSES),
 });
 
-/** Both are null unless an admin asks. */
+/** Both are null unless an admin or an auditor asks. */
 const numbers = { employeeNumber: v.nullable(v.string()), payrollId: v.nullable(v.string()) };
 
-const Invitation = v.object({
-  membershipId: v.string(),
+export const InvitationLink = v.object({
   inviteToken: v.string(),
   url: v.string(),
   expiresAt: InstantOut,
   /** The link also goes out by e-mail. */
   mailed: v.boolean(),
 });
+
+const Invitation = v.object({ membershipId: v.string(), ...InvitationLink.entries });
 
 export const NewMember = v.object({
   name: Name,
@@ -84,8 +97,9 @@ export const invites = {
     .output(
       v.object({
         companyName: v.string(),
-        branchName: v.string(),
-        role: Role,
+        /** Null for an auditor of the whole company. */
+        branchName: v.nullable(v.string()),
+        role: RoleOrAuditor,
         email: v.nullable(v.string()),
         /** The person already uses an account in this company, and must accept with it. */
         hasAccount: v.boolean(),

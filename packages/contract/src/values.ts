@@ -31,6 +31,7 @@ export const Note = text(NOTE_MAX_LENGTH);
 export const Reason = v.pipe(text(500), v.minLength(5, 'Give a reason of at least 5 characters'));
 
 export const Role = v.picklist(ROLES, `Use one of ${ROLES.join(', ')}`);
+export const RoleOrAuditor = v.picklist([...ROLES, 'auditor']);
 export const PunchType = v.picklist(PUNCH_TYPES, `Use one of ${PUNCH_TYPES.join(', ')}`);
 
 // A phone whose clock has been reset says 1970, which west of Greenwich begins on the day before.

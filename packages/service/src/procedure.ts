@@ -3,6 +3,7 @@ import { contract, describeIssue, problem } from '@timekeeping/contract';
 import type * as v from 'valibot';
 import { loadViewer } from './access/viewer.ts';
 import { loadKeyViewer } from './api-keys/key-viewer.ts';
+import { auditorGate } from './auditors/gate.ts';
 import type { RequestContext } from './ports.ts';
 
 const MAX_ISSUES_TOLD = 5;
@@ -24,7 +25,10 @@ export const open = implement(contract)
 export const signedIn = open.use(async ({ context: { service, sessionId, apiKey }, path, next }) => {
   const { db } = service.store;
   const viewer = await (apiKey ? loadKeyViewer(service, apiKey, path.join('.')) : loadViewer(db, sessionId));
-  return next({ context: { db, viewer } });
+  if (!viewer.grants) return next({ context: { db, viewer } });
+  const gate = auditorGate(viewer, path.join('.'), service.now());
+  const result = await next({ context: { db, viewer: gate.viewer } });
+  return { ...result, output: gate.release(result.output) };
 });
 
 export const DONE = { ok: true } as const;

@@ -4,6 +4,7 @@ import { accounts } from './accounts/operations.ts';
 import { security } from './accounts/security.ts';
 import { alerts } from './alerts/operations.ts';
 import { apiKeys } from './api-keys/operations.ts';
+import { auditors } from './auditors/operations.ts';
 import { branches } from './companies/branches.ts';
 import { departments } from './companies/departments.ts';
 import { companies } from './companies/operations.ts';
@@ -51,6 +52,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   policies,
   invites,
   members,
+  auditors,
   punches,
   crew,
   kiosks,

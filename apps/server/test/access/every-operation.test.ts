@@ -1,10 +1,11 @@
 import { isContractProcedure } from '@orpc/contract';
 import { contract, KEY_SCOPES } from '@timekeeping/contract';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { clientFor, startTestServer } from '../support/index.ts';
+import { clientFor, MADRID, startTestServer } from '../support/index.ts';
 import { startProvider } from '../support/oidc.ts';
 import { OPEN_TO_SCOPE } from './key-scopes.ts';
-import { ACTORS, buildWorld, type Expectation, SELF_AND_MANAGERS, type World } from './world.ts';
+import { OPEN_TO_AUDITOR } from './open-to-auditors.ts';
+import { ACTORS, type Actor, buildWorld, type Expectation, SELF_AND_MANAGERS, type World } from './world.ts';
 
 const operationsOf = (node, path: string[] = []): string[] =>
   isContractProcedure(node)
@@ -38,6 +39,15 @@ async function textOf(output) {
   for await (const event of output) return JSON.stringify(event);
 }
 
+const COORDINATE = new RegExp(`${MADRID.lat}|${MADRID.lng}|(lat|lng|accuracyM)\\W*:-?\\d`, 'i');
+
+function leaksTo(actor: Actor, text: string) {
+  const { name, email } = world.self;
+  if (actor in OPEN_TO_AUDITOR && (COORDINATE.test(text) || text.includes(email))) return true;
+  const seesSelf = actor === 'auditor' || SELF_AND_MANAGERS.includes(actor);
+  return !seesSelf && [name, email, world.membershipId].some((mark) => text.includes(mark));
+}
+
 it('has an expectation for each operation, and no others', () => {
   expect(Object.keys(expectations).sort()).toEqual(operationsOf(contract).sort());
 });
@@ -53,10 +63,7 @@ it.each(Object.keys(expectations))('%s answers only those who may call it', asyn
       operation,
     )(given).then(
       async (output) => {
-        const text = await textOf(output);
-        const leaks =
-          text.includes(world.self.name) || text.includes(world.self.email) || text.includes(world.membershipId);
-        if (leaks && !SELF_AND_MANAGERS.includes(actor)) return 'leaked';
+        if (leaksTo(actor, await textOf(output))) return 'leaked';
         return refusedIf?.(output) ? 'refused' : 'allowed';
       },
       (error) => ([401, 403, 404].includes(error.status) ? 'refused' : `${error.status} ${error.message}`),
@@ -64,9 +71,8 @@ it.each(Object.keys(expectations))('%s answers only those who may call it', asyn
     if (outcomes[actor] === 'refused' && (await auditSize()) !== audited)
       outcomes[actor] = 'refused, but changed something';
   }
-  expect(outcomes).toEqual(
-    Object.fromEntries(ACTORS.map((actor) => [actor, allowed.includes(actor) ? 'allowed' : 'refused'])),
-  );
+  const mayCall = (actor: Actor) => allowed.includes(actor) || OPEN_TO_AUDITOR[actor]?.includes(operation);
+  expect(outcomes).toEqual(Object.fromEntries(ACTORS.map((actor) => [actor, mayCall(actor) ? 'allowed' : 'refused'])));
 });
 
 const needingSignIn = Object.keys(expectations).filter((name) => !expectations[name].allowed.includes('anonymous'));

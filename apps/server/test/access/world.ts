@@ -14,6 +14,9 @@ export const ACTORS = [
   'manager',
   'otherDepartmentsManager',
   'admin',
+  'auditor',
+  'otherBranchsAuditor',
+  'expiredAuditor',
 ] as const;
 export type Actor = (typeof ACTORS)[number];
 
@@ -32,6 +35,10 @@ export async function buildWorld(server: TestServer, provider: Awaited<ReturnTyp
   const company = await foundCompany(server);
   const elsewhere = await company.addTeam({ departmentId: await company.addDepartment() });
   const farBranchId = await company.addBranch();
+  const today = server.now();
+  server.setClock('2026-03-01T23:58:00+01:00');
+  const expiredAuditor = await company.addAuditor({ lastDate: '2026-03-01', seesCoordinates: true });
+  server.setClock(today);
   const actors = {
     anonymous: server.anonymous,
     stranger: await signUp(server),
@@ -49,6 +56,9 @@ export async function buildWorld(server: TestServer, provider: Awaited<ReturnTyp
     }),
     otherDepartmentsManager: await company.hire({ role: 'dept_manager', teamId: elsewhere }),
     admin: company.owner,
+    auditor: await company.addAuditor({ lastDate: '2027-03-01' }),
+    otherBranchsAuditor: await company.addAuditor({ lastDate: '2027-03-01', branchId: farBranchId }),
+    expiredAuditor,
   };
   await company.owner.api.members.remove(actors.removedAdmin.key);
 

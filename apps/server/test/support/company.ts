@@ -73,6 +73,12 @@ export async function foundCompany(server: TestServer, { timeZone = 'Europe/Madr
       await member.api.invites.accept({ inviteToken });
       return asMember(server, member, membershipId);
     },
+    /** A new account that audits; by default the whole company, for a month. */
+    async addAuditor({ name = 'Ida Inspector', email = uniqueEmail(name), ...terms } = {}) {
+      const lastDate = new Date(server.now() + 30 * 86_400_000).toISOString().slice(0, 10);
+      const { id, inviteToken } = await owner.api.auditors.invite({ companyId, name, email, lastDate, ...terms });
+      return { id, ...asMember(server, await signUp(server, { name, email, inviteToken }), id) };
+    },
     addBranch: async (fields = {}) =>
       (await owner.api.branches.create({ companyId, name: 'North', timeZone, ...fields })).id,
     addDepartment: async (name = 'Field') => (await owner.api.departments.create({ companyId, name })).id,

@@ -2,7 +2,7 @@ import { problem } from '@timekeeping/contract';
 import { type Role, rankOf, roleOver, scopeOf } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
 import { findMember, type Member, selectMembers } from '../members/member.ts';
-import { type Standing, standingIn } from './standing.ts';
+import { type Standing, seesBranch, standingIn } from './standing.ts';
 import type { Viewer } from './viewer.ts';
 
 /** How the caller stands to one member. */
@@ -23,6 +23,10 @@ export async function reachMember(db: Db, viewer: Viewer, membershipId: string, 
   const member = await findMember(db, membershipId);
   if (!member) throw problem('NOT_FOUND');
   const standing = standingIn(viewer, member.companyId);
+  if (standing.auditor) {
+    if (!seesBranch(standing, member.branchId)) throw problem('NOT_FOUND');
+    return { standing, member, own: false, role: null };
+  }
   const own = standing.personId === member.personId;
   const role = roleOver(standing.seats, member);
   if (!own && !role) throw problem('NOT_FOUND');
@@ -34,9 +38,12 @@ export async function reachMember(db: Db, viewer: Viewer, membershipId: string, 
  * Every list, stream and file starts here: the members whom `reachMember` would allow, as a query over
  * `memberships`, `people` and `teams`. With `atLeast`, only seats of that role or higher count.
  */
-export function membersInScope(db: Db, { companyId, personId, seats }: Standing, atLeast?: Role) {
+export function membersInScope(db: Db, { companyId, personId, seats, auditor }: Standing, atLeast?: Role) {
   const { everyone, teamIds, departmentIds } = scopeOf(seats, atLeast);
-  if (everyone) return selectMembers(db).where('memberships.companyId', '=', companyId);
+  if (everyone || auditor) {
+    const all = selectMembers(db).where('memberships.companyId', '=', companyId);
+    return auditor?.branchId ? all.where('memberships.branchId', '=', auditor.branchId) : all;
+  }
   // These ids are all the company's own. Naming it too would make SQLite walk the whole company.
   return selectMembers(db).where(({ eb, or, selectFrom }) => {
     const departmentTeams = selectFrom('teams as t').select('t.id').where('t.departmentId', 'in', departmentIds);

@@ -1,6 +1,7 @@
 import { problem } from '@timekeeping/contract';
 import type { Instant, Seat } from '@timekeeping/rules';
 import type { InferResult } from 'kysely';
+import { type Grant, grantsOf } from '../auditors/grants.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
@@ -22,6 +23,10 @@ export interface Viewer {
   isOperator: boolean;
   /** In every company, active or not. */
   memberships: OwnMembership[];
+  /** Only for someone who is or was an auditor. They open nothing, except through `enterAsAuditor`. */
+  grants?: Grant[];
+  /** Set by `auditorGate`. It throws where the grant does not open this operation now. */
+  enterAsAuditor?(companyId: string): Grant | undefined;
 }
 
 /** A row for each membership of an account, or one row of nulls. */
@@ -67,12 +72,18 @@ export const ownMemberships = (rows: InferResult<ReturnType<typeof selectAccount
     });
 
 const selectViewer = prepared((db, { sessionId }: { sessionId: string }) =>
-  selectAccounts(db).innerJoin('sessions', 'sessions.userId', 'users.id').where('sessions.id', '=', sessionId),
+  selectAccounts(db)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .leftJoin('auditors', 'auditors.personId', 'people.id')
+    .select('auditors.acceptedAt as auditorSince')
+    .where('sessions.id', '=', sessionId),
 );
 
 export async function loadViewer(db: Db, sessionId: string | null): Promise<Viewer> {
   const rows = sessionId ? await selectViewer(db, { sessionId }) : [];
   const [first] = rows;
   if (!sessionId || !first) throw problem('NOT_SIGNED_IN');
-  return { userId: first.userId, sessionId, isOperator: first.isOperator === 1, memberships: ownMemberships(rows) };
+  const { userId } = first;
+  const grants = rows.some(({ auditorSince }) => auditorSince !== null) ? await grantsOf(db, userId) : undefined;
+  return { userId, sessionId, isOperator: first.isOperator === 1, memberships: ownMemberships(rows), grants };
 }

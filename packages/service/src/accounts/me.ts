@@ -1,4 +1,5 @@
 import { allStandings, standingIn } from '../access/standing.ts';
+import { auditedBy } from '../auditors/workspaces.ts';
 import { mayCreateCompany } from '../companies/create.ts';
 import { mapTilesOf } from '../companies/map-tiles.ts';
 import { signedIn } from '../procedure.ts';
@@ -28,11 +29,14 @@ export const me = signedIn.accounts.me.handler(async ({ context: { service, db, 
     companyRole: standingIn(viewer, row.companyId).role,
     tiles: mapTilesOf(row),
   }));
+  const grants = viewer.grants?.filter(({ companyId }) => !employers.has(companyId)) ?? [];
+  const audited = await auditedBy(db, grants, service.now());
   return {
     user: await userOf(db, viewer.userId),
     canCreateCompany: mayCreateCompany(service, viewer),
-    workspaces: workspaces.filter(({ membershipId }) => active.includes(membershipId)),
+    workspaces: [...workspaces.filter(({ membershipId }) => active.includes(membershipId)), ...audited.workspaces],
     formerWorkspaces: workspaces.filter(({ membershipId }) => former.includes(membershipId)),
+    endedAudits: audited.ended,
     dataEpoch: service.dataEpoch,
   };
 });

@@ -1,6 +1,4 @@
-import { type Api, KEY_SCOPES, type KeyScope } from '@timekeeping/contract';
-
-type Operation = { [Group in keyof Api]: `${Group}.${keyof Api[Group] & string}` }[keyof Api];
+import { KEY_SCOPES, type KeyScope, type Operation } from '@timekeeping/contract';
 
 /** Every key has to look up the ids that it works with. */
 const DIRECTORY: Operation[] = ['companies.get', 'members.list'];

@@ -12,14 +12,20 @@ export const companies = {
   progress,
 
   get: signedIn.companies.get.handler(async ({ input: { companyId }, context: { db, viewer } }) => {
-    const scope = scopeOf(standingIn(viewer, companyId, 'team_lead').seats);
+    const standing = standingIn(viewer, companyId, 'team_lead');
+    const { auditor } = standing;
+    const scope = { ...scopeOf(standing.seats), ...(auditor && { everyone: auditor.branchId === null }) };
     const company = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
 
-    const teams = (await partsOfCompany(db, 'teams', companyId)).filter(({ id, departmentId }) =>
-      covers(scope, { teamId: id, departmentId }),
+    const teams = (await partsOfCompany(db, 'teams', companyId)).filter(
+      ({ id, departmentId, branchId }) => covers(scope, { teamId: id, departmentId }) || branchId === auditor?.branchId,
     );
     const ownBranchIds = viewer.memberships.filter(({ active }) => active).map(({ branchId }) => branchId);
-    const inScope = new Set([...ownBranchIds, ...teams.flatMap((team) => [team.branchId, team.departmentId])]);
+    const inScope = new Set([
+      auditor?.branchId,
+      ...ownBranchIds,
+      ...teams.flatMap((team) => [team.branchId, team.departmentId]),
+    ]);
     const shown = (id: string) => scope.everyone || inScope.has(id);
     return {
       ...company,

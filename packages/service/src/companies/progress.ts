@@ -8,7 +8,8 @@ export const progress = signedIn.companies.progress.handler(
     standingIn(viewer, companyId, 'admin');
     const branches = [...(await companyRules(db, companyId)).values()];
     const changes = await policyChangesOf(db, companyId);
-    const people = await db.selectFrom('people').select('id').where('companyId', '=', companyId).limit(2).execute();
+    const members = db.selectFrom('memberships').select('personId').distinct().where('companyId', '=', companyId);
+    const people = await members.limit(2).execute();
     const punched = await db
       .selectFrom('statuses')
       .select('membershipId')

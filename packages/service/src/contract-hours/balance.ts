@@ -1,5 +1,6 @@
 import { addDays, balanceWeeks, type Instant, type LocalDate, localDate, policyOn, roleOver } from '@timekeeping/rules';
 import type { Reach } from '../access/reach.ts';
+import { seesBranch } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
 import type { DateRange } from '../days/range.ts';
 import type { PersonKey } from '../days/timesheet.ts';
@@ -61,7 +62,9 @@ async function lastCounted(db: Db, { personId }: PersonKey, now: Instant, timeZo
 async function seesWholePerson(db: Db, { own, standing, member }: Reach): Promise<boolean> {
   if (own) return true;
   const members = await selectMembers(db).where('memberships.personId', '=', member.personId).execute();
-  return members.every((each) => roleOver(standing.seats, each));
+  return members.every((each) =>
+    standing.auditor ? seesBranch(standing, each.branchId) : roleOver(standing.seats, each),
+  );
 }
 
 export async function balanceOf(db: Db, reach: Reach, now: Instant, weekCount: number) {

@@ -3,6 +3,7 @@ import type { AccountTables } from '../accounts/tables.ts';
 import type { AlertTables } from '../alerts/tables.ts';
 import type { ApiKeyTables } from '../api-keys/tables.ts';
 import type { AuditTables } from '../audit/tables.ts';
+import type { AuditorTables } from '../auditors/tables.ts';
 import type { CompanyTables } from '../companies/tables.ts';
 import type { ContractHoursTables } from '../contract-hours/tables.ts';
 import type { CorrectionTables } from '../corrections/tables.ts';
@@ -29,6 +30,7 @@ export interface Database
   extends AccountTables,
     AlertTables,
     ApiKeyTables,
+    AuditorTables,
     AuditTables,
     CompanyTables,
     ContractHoursTables,

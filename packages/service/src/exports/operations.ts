@@ -1,6 +1,6 @@
 import { exportProblem, MAX_EXPORT_DAYS, problem } from '@timekeeping/contract';
 import { covers, scopeOf } from '@timekeeping/rules';
-import { type Standing, standingIn } from '../access/standing.ts';
+import { type Standing, seesBranch, standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
 import { partOfCompany } from '../companies/parts.ts';
@@ -12,6 +12,7 @@ import { write } from '../write.ts';
 import { exportableIds } from './coverage.ts';
 import { FORMATS } from './formats.ts';
 import { payrollSettingsOf, saveSettings, settings } from './settings.ts';
+import { fileSightOf, isWithin } from './sight.ts';
 import type { ExportRow } from './tables.ts';
 import { timesheet } from './timesheet-file.ts';
 
@@ -21,14 +22,16 @@ const present = (row: ExportRow) => ({
   fileName: FORMATS[row.format].fileName(row, fromJson(row.settings)),
 });
 
-/** A file is for admins, and for whoever asked for it while they may still export everyone in it. */
+/** A file is for admins, and for whoever asked for it while they may still export everyone and everything in it. */
 async function onlyReadable(db: Db, standing: Standing, rows: ExportRow[]) {
   if (standing.role === 'admin') return rows;
   const reached = new Set(await exportableIds(db, standing));
-  return rows.filter(
-    ({ requestedBy, membershipIds }) =>
-      requestedBy === standing.personId && membershipIds && fromJson(membershipIds).every((id) => reached.has(id)),
-  );
+  return rows
+    .filter((row) => isWithin(row, standing))
+    .filter(
+      ({ requestedBy, membershipIds }) =>
+        requestedBy === standing.personId && membershipIds && fromJson(membershipIds).every((id) => reached.has(id)),
+    );
 }
 
 async function reachExport(db: Db, viewer: Viewer, id: string): Promise<ExportRow> {
@@ -45,9 +48,12 @@ export const exportFiles = {
     checkRange(input, MAX_EXPORT_DAYS);
     if (branchId) await partOfCompany(db, 'branches', { companyId, id: branchId });
     const team = teamId && (await partOfCompany(db, 'teams', { companyId, id: teamId }));
-    if (team && !covers(scopeOf(by.seats, 'dept_manager'), { ...team, teamId })) throw problem('NOT_PERMITTED');
+    const reachesTeam =
+      !team ||
+      (by.auditor ? seesBranch(by, team.branchId) : covers(scopeOf(by.seats, 'dept_manager'), { ...team, teamId }));
+    if (!reachesTeam || (branchId && !seesBranch(by, branchId))) throw problem('NOT_PERMITTED');
     const request = { format, from, to, branchId, teamId };
-    const layout = { language, settings: toJson(await payrollSettingsOf(db, companyId)) };
+    const layout = { ...fileSightOf(by, format), language, settings: toJson(await payrollSettingsOf(db, companyId)) };
     const membershipIds = by.role === 'admin' ? null : toJson(await exportableIds(db, by, request));
 
     return write(service, async (tx) => {

@@ -8,8 +8,9 @@ import type { TaskContext } from '../tasks.ts';
 import type { Payee } from './coverage.ts';
 import { Notices } from './notices.ts';
 import { readSheets, type Sheet } from './sheets.ts';
+import { type FileSight, withoutPayrollDetails, withUnnamedLeave } from './sight.ts';
 
-export interface FileRequest extends Whose, Period {
+export interface FileRequest extends Whose, Period, FileSight {
   language: string;
   settings: PayrollSettings;
   createdAt: Instant;
@@ -41,8 +42,10 @@ export interface ServerWriters {
 export async function openSource(
   { db, writers }: TaskContext,
   request: FileRequest,
-  members: Payee[],
+  payees: Payee[],
 ): Promise<ExportSource> {
+  const members = request.seesPayrollDetails ? payees : payees.map(withoutPayrollDetails);
+  const sheets = readSheets(db, request, members, request);
   const branches = await partsOfCompany(db, 'branches', request.companyId);
   const names = new Map(branches.map(({ id, name }) => [id, name]));
   return {
@@ -52,7 +55,7 @@ export async function openSource(
     members,
     rules: await companyRules(db, request.companyId),
     branchName: (branchId) => names.get(branchId) ?? '',
-    sheets: readSheets(db, request, members, request),
+    sheets: request.seesPayrollDetails ? sheets : withUnnamedLeave(sheets),
     notices: new Notices(),
   };
 }

@@ -1,8 +1,9 @@
 import type { EXPORT_STATUSES, ExportFormat, ExportNotice, PayrollSettings } from '@timekeeping/contract';
 import type { Instant, LocalDate } from '@timekeeping/rules';
 import type { Json } from '../db/columns.ts';
+import type { FileSight } from './sight.ts';
 
-export interface ExportRow {
+export interface ExportRow extends FileSight {
   id: string;
   companyId: string;
   requestedBy: string;

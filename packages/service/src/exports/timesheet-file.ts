@@ -6,6 +6,7 @@ import { signedIn } from '../procedure.ts';
 import type { TaskContext } from '../tasks.ts';
 import { selectPayees } from './coverage.ts';
 import { FORMATS } from './formats.ts';
+import { fileSightOf } from './sight.ts';
 import { type FileRequest, openSource } from './source.ts';
 
 export async function readTimesheetFile(task: TaskContext, request: FileRequest & { membershipId: string }) {
@@ -20,9 +21,17 @@ export async function readTimesheetFile(task: TaskContext, request: FileRequest 
 
 /** One member's PDF is small, so it is made at once and not kept. */
 export const timesheet = signedIn.exports.timesheet.handler(async ({ input, context: { service, db, viewer } }) => {
-  const { companyId, personId } = (await reachMember(db, viewer, input.membershipId)).member;
+  const { member, standing } = await reachMember(db, viewer, input.membershipId);
+  const { companyId, personId } = member;
   checkRange(input, MAX_EXPORT_DAYS);
-  const request = { ...input, companyId, personId, settings: DEFAULT_PAYROLL_SETTINGS, createdAt: service.now() };
+  const request = {
+    ...input,
+    ...fileSightOf(standing, 'pdf'),
+    companyId,
+    personId,
+    settings: DEFAULT_PAYROLL_SETTINGS,
+    createdAt: service.now(),
+  };
   const { fileName, type } = FORMATS.pdf;
   return new File(await service.runTask('readTimesheetFile', request), fileName(input), { type });
 });

@@ -2,6 +2,7 @@ import { accountProblem, memberProblem } from '@timekeeping/contract';
 import { DAY, type Instant } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { linkTo } from '../accounts/links.ts';
+import { beginAudit, invitedAuditor } from '../auditors/invitation.ts';
 import type { Db } from '../db/database.ts';
 import { queueLetter } from '../notifications/letters.ts';
 import type { Service } from '../ports.ts';
@@ -11,8 +12,9 @@ import { type Member, selectMembers } from './member.ts';
 import { addPerson, setIdentity } from './people.ts';
 import { refuseIfSeated, seatPerson } from './seats.ts';
 
-const INVITE_LIFETIME = 14 * DAY;
+export const INVITE_LIFETIME = 14 * DAY;
 
+/** Whom a link invites: a member or an auditor. */
 export async function invitedMember(db: Db, tokenHash: string, now: Instant) {
   const member = await selectMembers(db)
     .innerJoin('invites', 'invites.membershipId', 'memberships.id')
@@ -22,8 +24,9 @@ export async function invitedMember(db: Db, tokenHash: string, now: Instant) {
     .where('invites.tokenHash', '=', tokenHash)
     .where('invites.expiresAt', '>', now)
     .executeTakeFirst();
-  if (!member) throw accountProblem('LINK_EXPIRED');
-  return member;
+  const invited = member ?? (await invitedAuditor(db, tokenHash, now));
+  if (!invited) throw accountProblem('LINK_EXPIRED');
+  return invited;
 }
 
 /** The link is the proof, whatever address the account has. It never hands over a person who has another account. */
@@ -46,6 +49,7 @@ export async function acceptInvite(tx: Tx, tokenHash: string, userId: string): P
     throw memberProblem('INVITE_FOR_SOMEONE_ELSE');
   }
 
+  if (member.role === 'auditor') return beginAudit(tx, member);
   await tx.db.deleteFrom('invites').where('tokenHash', '=', tokenHash).execute();
   return seatPerson(tx, member, { ...member, status: 'active' });
 }
@@ -68,6 +72,20 @@ export async function storeInvite(
   return { membershipId, inviteToken, url: linkTo(service, 'invite', inviteToken), expiresAt: link.expiresAt, mailed };
 }
 
+/** The person whom the company knows by an address, or else a new one. */
+export async function personInvitedAs(tx: Tx, companyId: string, { email, name }: { email: string; name?: string }) {
+  const known = await tx.db
+    .selectFrom('people')
+    .select(['id', 'userId'])
+    .where('companyId', '=', companyId)
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // The address stands in for the name until the account that accepts gives one.
+  const identity = { name: name ?? email, email };
+  if (known && !known.userId && name) await setIdentity(tx, known.id, identity);
+  return known?.id ?? addPerson(tx, companyId, { ...identity, userId: null });
+}
+
 export const invites = {
   create: signedIn.invites.create.handler(({ input, context: { service, viewer } }) => {
     const { companyId, email, branchId, role, teamId = null } = input;
@@ -76,16 +94,7 @@ export const invites = {
 
     return write(service, async (tx) => {
       await tx.lock('company', companyId);
-      const known = await tx.db
-        .selectFrom('people')
-        .select(['id', 'userId'])
-        .where('companyId', '=', companyId)
-        .where('email', '=', email)
-        .executeTakeFirst();
-      // The address stands in for the name until the account that accepts gives one.
-      const identity = { name: input.name ?? email, email };
-      const personId = known?.id ?? (await addPerson(tx, companyId, { ...identity, userId: null }));
-      if (known && !known.userId && input.name) await setIdentity(tx, personId, identity);
+      const personId = await personInvitedAs(tx, companyId, input);
       await refuseIfSeated(tx, personId, branchId);
 
       const membershipId = await seatPerson(tx, standing, { personId, branchId, teamId, role, status: 'invited' });

@@ -27,7 +27,7 @@ export const members = {
     if (input.branchId) query = query.where('memberships.branchId', '=', input.branchId);
     const found = await query.orderBy('people.searchKey').execute();
     const rows = found.map((row) => ({ ...row, hasAccount: row.userId !== null }));
-    if (standing.role === 'admin') return { members: rows };
+    if (standing.role === 'admin' || standing.auditor) return { members: rows };
     return { members: rows.map((row) => ({ ...row, employeeNumber: null, payrollId: null })) };
   }),
 

@@ -3,6 +3,7 @@ import { addDays, localDate } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
 import { refuseIfBeyondKey, revokeKeysOfFormerAdmin } from '../api-keys/seats.ts';
 import { audit } from '../audit/audit.ts';
+import { refuseIfAuditor } from '../auditors/apart.ts';
 import { partOfCompany } from '../companies/parts.ts';
 import { takeLeaveAlong } from '../leave/departure.ts';
 import { changeShifts } from '../shifts/change.ts';
@@ -18,6 +19,7 @@ export async function seatPerson(tx: Tx, by: Actor, placement: Placement): Promi
   const { companyId } = by;
   const { personId, branchId, teamId, role, status } = placement;
   await refuseIfBeyondKey(tx, by, placement);
+  await refuseIfAuditor(tx, personId);
   await partOfCompany(tx.db, 'branches', { companyId, id: branchId });
   if (teamId && (await partOfCompany(tx.db, 'teams', { companyId, id: teamId })).branchId !== branchId) {
     throw companyProblem('TEAM_NOT_IN_BRANCH');

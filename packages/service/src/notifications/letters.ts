@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@timekeeping/rules';
 import { countRequest } from '../accounts/attempts.ts';
 import { linkTo } from '../accounts/links.ts';
+import { invitedAuditor } from '../auditors/invitation.ts';
 import type { Db } from '../db/database.ts';
 import { needed, type Service } from '../ports.ts';
 import { DONE, open } from '../procedure.ts';
@@ -49,14 +50,22 @@ const selectUser = (db: Db) =>
 /** Nothing for an invitation that has since been accepted, replaced or withdrawn. */
 async function writeInvitation(service: Service, { inviteToken, inviterId }: Invitation) {
   const { db } = service.store;
+  const tokenHash = service.credentials.digest(inviteToken);
   const company = await db
     .selectFrom('invites')
     .innerJoin('companies', 'companies.id', 'invites.companyId')
     .select('companies.name')
-    .where('tokenHash', '=', service.credentials.digest(inviteToken))
+    .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   const inviter = await selectUser(db).where('users.id', '=', inviterId).executeTakeFirst();
-  return company && inviter && invitationMail(inviter, company.name, linkTo(service, 'invite', inviteToken));
+  const name = company?.name ?? (await invitedAuditor(db, tokenHash, service.now()))?.companyName;
+  if (!name || !inviter) return undefined;
+  return invitationMail(
+    inviter,
+    company ? 'invitation' : 'auditorInvitation',
+    name,
+    linkTo(service, 'invite', inviteToken),
+  );
 }
 
 /** Anyone can ask for one, so it leaves the account's other links alone, and gives no password where there was none. */

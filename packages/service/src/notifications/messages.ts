@@ -46,10 +46,11 @@ export function alertMail({ settings: { publicUrl } }: Service, alerts: Alerts) 
 
 export function invitationMail(
   inviter: { displayName: string; language: string | null },
+  kind: 'invitation' | 'auditorInvitation',
   company: string,
   url: string,
 ) {
-  const { title, body } = wordsIn(inviter.language).invitation;
+  const { title, body } = wordsIn(inviter.language)[kind];
   return { title: fill(title, { company }), body: fill(body, { name: inviter.displayName, company, url }) };
 }
 

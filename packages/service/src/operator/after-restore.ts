@@ -1,3 +1,4 @@
+import { NO_LINK } from '../auditors/invitation.ts';
 import type { Store } from '../db/store.ts';
 
 interface RestoreOptions {
@@ -21,6 +22,7 @@ export const resetAfterRestore = (store: Store, { revokeAccess }: RestoreOptions
     if (!revokeAccess) return;
     // Kept, so that the punches which they hold are still taken, for review.
     await db.updateTable('kiosks').set({ revokedAt: Date.now() }).where('revokedAt', 'is', null).execute();
+    await db.updateTable('auditors').set(NO_LINK).execute();
     for (const table of ['sessions', 'api_keys', 'invites', 'calendar_links', 'kiosk_keys'] as const) {
       await db.deleteFrom(table).execute();
     }

@@ -1,6 +1,6 @@
 import { problem } from '@timekeeping/contract';
 import { addDays, instantOf, type LocalDate, localDate, policyOn } from '@timekeeping/rules';
-import { standingIn } from '../access/standing.ts';
+import { seesBranch, standingIn } from '../access/standing.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
@@ -45,9 +45,11 @@ export const policies = {
 
   get: signedIn.policies.get.handler(async ({ input, context: { service, db, viewer } }) => {
     const { companyId, branchId = null } = input;
-    standingIn(viewer, companyId, 'admin');
+    const standing = standingIn(viewer, companyId, 'admin');
+    const shown = (id: string | null) => id === null || seesBranch(standing, id);
+    if (!shown(branchId)) throw problem('NOT_FOUND');
     const timeZone = await timeZoneOf(db, companyId, branchId);
-    const changes = await policyChangesOf(db, companyId);
+    const changes = (await policyChangesOf(db, companyId)).filter((change) => shown(change.branchId));
     const date = input.date ?? localDate(service.now(), timeZone);
     return {
       policy: policyOn({ timeZone, policies: layerPolicies(changes, branchId) }, date),

@@ -59,6 +59,13 @@ export const INVENTORY: Inventory = {
   api_keys: [
     { ...DROPPED, whose: ['person', 'createdBy'], download: ['createdAt', 'name', 'lastUsedAt', 'revokedAt'] },
   ],
+  auditors: [
+    {
+      ...DROPPED,
+      whose: ['person', 'personId'],
+      download: ['acceptedAt', 'endsAt', 'seesCoordinates', 'seesPayrollDetails'],
+    },
+  ],
   invites: [{ ...DROPPED, whose: ['membership', 'membershipId'], download: ['membershipId', 'expiresAt'] }],
   kiosk_keys: [{ ...DROPPED, whose: ['person', 'personId'] }],
   calendar_links: [{ ...DROPPED, whose: ['person', 'personId'], download: ['createdAt'] }],

@@ -22,7 +22,7 @@ export async function crewOf(db: Db, standing: Standing, { branchId, teamId, mem
   if (teamId) query = query.where('memberships.teamId', '=', teamId);
   // A manager may read their own membership in someone else's team, but not plan it.
   const scope = scopeOf(standing.seats);
-  const crew = (await query.execute()).filter((member) => covers(scope, member));
+  const crew = (await query.execute()).filter((member) => standing.auditor || covers(scope, member));
   if (!membershipIds) return crew;
 
   const named = new Set(membershipIds);

@@ -22,7 +22,8 @@ export interface Reader {
 }
 
 /** The same for all who see the same members. */
-export function scopeKeyOf({ companyId, personId, seats }: Standing): string {
+export function scopeKeyOf({ companyId, personId, seats, auditor }: Standing): string {
+  if (auditor) return auditor.branchId ?? companyId;
   const { everyone, teamIds, departmentIds } = scopeOf(seats);
   return everyone ? companyId : [personId, ...teamIds.sort(), ...departmentIds.sort()].join(' ');
 }

@@ -1,6 +1,7 @@
 import { STATUS_HEARTBEAT_MS } from '@timekeeping/contract';
 import { type Standing, standingIn } from '../access/standing.ts';
 import { loadViewer } from '../access/viewer.ts';
+import { auditorGate } from '../auditors/gate.ts';
 import type { Service } from '../ports.ts';
 import { createBell } from './bell.ts';
 import { joinFeed, scopeKeyOf } from './feed.ts';
@@ -55,9 +56,10 @@ export async function* streamStatuses(service: Service, sessionId: string, first
   while (!signal?.aborted) {
     const scope = scopeKeyOf(standing);
     for await (const event of eventsOf(service, standing, signal)) {
-      standing = standingIn(await loadViewer(service.store.db, sessionId), first.companyId, 'team_lead');
+      const gate = auditorGate(await loadViewer(service.store.db, sessionId), 'status.stream', service.now());
+      standing = standingIn(gate.viewer, first.companyId, 'team_lead');
       if (scopeKeyOf(standing) !== scope) break;
-      yield event;
+      yield gate.release(event);
     }
   }
 }

@@ -12,6 +12,8 @@ export async function createExportTables(schema: Schema) {
     .addColumn('language', 'text', required)
     .addColumn('settings', 'text', required)
     .addColumn('membershipIds', 'text')
+    .addColumn('seesCoordinates', 'integer', required)
+    .addColumn('seesPayrollDetails', 'integer', required)
     .addColumn('status', 'text', required)
     .addColumn('percentDone', 'integer', required)
     .addColumn('tries', 'integer', required)

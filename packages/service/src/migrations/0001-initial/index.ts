@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely/migration';
 import { createAccountTables } from './accounts.ts';
+import { createAuditorTables } from './auditors.ts';
 import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
 import { createCompanyTables } from './companies.ts';
@@ -24,6 +25,7 @@ const STEPS = [
   createAccountTables,
   createCompanyTables,
   createMemberTables,
+  createAuditorTables,
   createRecordTables,
   createDayTables,
   createOutputTables,

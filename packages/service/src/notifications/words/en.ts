@@ -43,6 +43,10 @@ export const en = {
     title: 'Join {company} to record your working time',
     body: '{name} invites you to {company} on Timekeeping. Open this link to join:\n\n{url}\n\nThe link is yours alone. It works once, for 14 days.',
   },
+  auditorInvitation: {
+    title: 'Read the time records of {company}',
+    body: '{name} invites you to read the time records of {company} on Timekeeping, as an auditor. Open this link to accept:\n\n{url}\n\nThe link is yours alone. It works once, for at most 14 days.',
+  },
   reset: {
     title: 'Set a new password for Timekeeping',
     body: 'Open this link to set a new password:\n\n{url}\n\nIt works once, for an hour. If you did not ask for it, ignore this message: your password stays as it is.',
