@@ -1,7 +1,7 @@
 import { Slot } from 'expo-router';
 import { DataProvider } from '@/data/DataProvider';
 import { silenceOnSignOut } from '@/features/notifications/switches';
-import { restoreLanguage } from '@/features/settings/language';
+import { restoreLanguage, useLanguageIsReady } from '@/features/settings/language';
 import { UiProvider } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
@@ -10,11 +10,10 @@ restoreLanguage();
 silenceOnSignOut();
 
 export default function RootLayout() {
+  const languageIsReady = useLanguageIsReady();
   return (
     <UiProvider>
-      <DataProvider>
-        <Slot />
-      </DataProvider>
+      <DataProvider>{languageIsReady && <Slot />}</DataProvider>
     </UiProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { i18n } from './i18n';
+import { translateSentence } from './languages';
 
 // Each runtime words a failed fetch differently: Chromium, Firefox, Safari, React Native and expo/fetch.
 const FETCH_FAILURE = /failed to fetch|networkerror|load failed|network request|fetch failed/i;
@@ -10,5 +11,5 @@ export function errorMessage(error: unknown): string {
   const translated: unknown = typeof code === 'string' && i18n.t(`errors:${code}`, { defaultValue: '' });
   if (translated && typeof translated === 'string') return translated;
   if (name === 'TimeoutError' || name === 'AbortError' || FETCH_FAILURE.test(own)) return i18n.t('errors:network');
-  return own || i18n.t('errors:unknown');
+  return translateSentence(own) || i18n.t('errors:unknown');
 }

@@ -1,7 +1,8 @@
 import { formatMinutes, type Instant, type LocalDate, type LocalTime, localDate, localTime } from '@timekeeping/rules';
-import { getCalendars, getLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useClockChoice } from './clock';
+import { deviceUses24Hours, localeOf } from './device';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
@@ -25,8 +26,6 @@ export const twoDigits = (value: number): string => String(value).padStart(2, '0
 /** A date's noon on the device's own clock, which formats and picks as that date with no zone arithmetic. */
 export const noonOf = (date: LocalDate): Date => new Date(`${date}T12:00:00`);
 
-export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
-
 export function createFormat(t: TFunction, locale: string, uses24Hours: boolean) {
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
@@ -47,7 +46,11 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
   const time = (at: Instant, timeZone: string) => clock(localTime(at, timeZone));
 
   return {
+    locale,
     uses24Hours,
+    /** The locale and the clock in one tag, for the server's files and the system's pickers. */
+    languageTag: `${locale}-u-hc-${uses24Hours ? 'h23' : 'h12'}`,
+    decimalSign: numbers.format(1.5).charAt(1),
     date,
     clock,
     time,
@@ -60,6 +63,12 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
     /** Minutes as H:MM. */
     duration: formatMinutes,
     number: (value: number) => numbers.format(value),
+
+    /** "Ana, Ben and Eva". Hermes has no Intl.ListFormat. */
+    list: (items: readonly string[]): string =>
+      items.length < 2
+        ? items.join('')
+        : t('format.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) }),
 
     /** An hour of the day, short enough for a scale. */
     hour(hour: number): string {
@@ -91,20 +100,20 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
 
 export type Format = ReturnType<typeof createFormat>;
 
-function deviceFormat(language: string): Format {
-  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  // Browsers do not tell the system's clock setting, so there the locale's habit decides.
-  const uses24Hours =
-    getCalendars()[0].uses24hourClock ?? !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
-  return createFormat(i18n.getFixedT(language), locale, uses24Hours);
-}
-
 // Intl formatters are slow to make, and every row of a table asks for them.
 const formats = new Map<string, Format>();
 
 export function useFormat(): Format {
   const { language } = useTranslation().i18n;
-  const format = formats.get(language) ?? deviceFormat(language);
-  formats.set(language, format);
+  const clock = useClockChoice();
+  const key = `${language} ${clock}`;
+  const format =
+    formats.get(key) ??
+    createFormat(
+      i18n.getFixedT(language),
+      localeOf(language),
+      clock === 'device' ? deviceUses24Hours() : clock === 'h23',
+    );
+  formats.set(key, format);
   return format;
 }

@@ -1,4 +1,7 @@
 export { useTranslation } from 'react-i18next';
+export { CLOCKS, type Clock, useClockChoice } from './clock';
+export { deviceLanguage, deviceTimeZone } from './device';
 export { errorMessage } from './errorMessage';
-export { deviceTimeZone, useFormat } from './format';
-export { i18n, LANGUAGES, type Language, setLanguage } from './i18n';
+export { useFormat } from './format';
+export { i18n } from './i18n';
+export { setLanguage, translateSentence } from './languages';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { LanguageButton } from '@/features/settings/LanguageChoice';
 import { useTranslation } from '@/i18n';
 import { Logo, Readout, Row, Screen, Stack, Text, useIsSplit, useIsWide } from '@/ui';
 import { Dial } from './Dial';
@@ -47,6 +48,7 @@ export function EntryFrame({ title, subtitle, children }: { title: string; subti
             {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
           </Stack>
           {children}
+          <LanguageButton />
         </Stack>
       </Screen>
     </Row>

@@ -7,7 +7,7 @@ import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { usePolicy } from '@/data/policy';
 import { useWorkJobs } from '@/data/work-jobs';
-import { useTranslation } from '@/i18n';
+import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
 import { periodsOn } from './periods';
 import { QuickRanges } from './QuickRanges';
@@ -20,7 +20,8 @@ const lengthOf = ({ from, to }: { from: string; to: string }) =>
   isLocalDate(from) && isLocalDate(to) ? daysBetween(from, to) + 1 : null;
 
 export function ExportForm({ range, onQueued }: { range: Period | undefined; onQueued: (id: string) => void }) {
-  const { t, i18n } = useTranslation(['export', 'common']);
+  const { languageTag } = useFormat();
+  const { t } = useTranslation(['export', 'common']);
   const onDevice = useIsOnDevice();
   const { companyId, timeZone, branchId: ownBranchId } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
@@ -48,7 +49,7 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
   const form = useForm(
     schema,
     { ...(range ?? periods.thisMonth), format: 'csv', branchId: null, teamId: null },
-    async (request) => onQueued((await createExport({ companyId, ...request, language: i18n.language })).id),
+    async (request) => onQueued((await createExport({ companyId, ...request, language: languageTag })).id),
   );
   const Frame = useIsWide() ? Face : Stack;
   const { format = 'csv', branchId, teamId } = form.values;

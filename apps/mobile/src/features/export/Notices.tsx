@@ -2,7 +2,7 @@ import type { ExportNotice } from '@timekeeping/contract';
 import { router } from 'expo-router';
 import type { Export } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
-import { useTranslation } from '@/i18n';
+import { translateSentence, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
 
 const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | null> = {
@@ -23,6 +23,7 @@ export function Notices({ file, onLeave }: { file: Export; onLeave: () => void }
   const isAdmin = useWorkspace().companyRole === 'admin';
   return file.notices.map(({ reason, count, names }) => {
     const section = FIXED_IN[reason];
+    const about = reason === 'no_pay_code' ? names.map(translateSentence) : names;
     const more = count > names.length ? [t('notice.more', { count: count - names.length })] : [];
     const action = section && {
       label: t(`open.${section}`),
@@ -36,7 +37,7 @@ export function Notices({ file, onLeave }: { file: Export; onLeave: () => void }
         key={reason}
         kind={file.status === 'failed' ? 'error' : 'caution'}
         title={t(`notice.${reason}.title`)}
-        message={`${[...names, ...more].join(' · ')}\n${t(`notice.${reason}.advice`)}`}
+        message={`${[...about, ...more].join(' · ')}\n${t(`notice.${reason}.advice`)}`}
         action={(isAdmin && action) || undefined}
       />
     );

@@ -1,6 +1,6 @@
 import type { ImportChoices } from '@timekeeping/contract';
 import { chooseForImport, discardImport, type Import, startImport } from '@/data/imports';
-import { useFormat, useTranslation } from '@/i18n';
+import { translateSentence, useFormat, useTranslation } from '@/i18n';
 import {
   Actions,
   Banner,
@@ -80,7 +80,7 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
               <Face rows>
                 {preview.problems.map(({ line, message }) => (
                   <ListRow key={line} icon="warning" title={t('draft.line', { line })}>
-                    <Text variant="small">{message}</Text>
+                    <Text variant="small">{translateSentence(message)}</Text>
                   </ListRow>
                 ))}
               </Face>

@@ -1,17 +1,18 @@
-import { LANGUAGES, type Language, useTranslation } from '@/i18n';
+import { CLOCKS, useClockChoice, useTranslation } from '@/i18n';
 import { Section, Select } from '@/ui';
-import { chooseLanguage } from './language';
+import { LanguageSelect } from './LanguageChoice';
+import { chooseClock } from './language';
 
 export function LanguageSection() {
-  const { t, i18n } = useTranslation('settings');
+  const { t } = useTranslation('settings');
   return (
-    <Section title={t('language')}>
+    <Section title={t('languageAndTime')}>
+      <LanguageSelect />
       <Select
-        hideLabel
-        label={t('language')}
-        options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
-        value={i18n.language as Language}
-        onChange={chooseLanguage}
+        label={t('clock.label')}
+        options={CLOCKS.map((value) => ({ value, label: t(`clock.${value}`) }))}
+        value={useClockChoice()}
+        onChange={chooseClock}
       />
     </Section>
   );

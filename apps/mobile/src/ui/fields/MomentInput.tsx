@@ -72,6 +72,7 @@ export function MomentInput({ mode, aria, value, onChange, min, max, disabled }:
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={draft}
+            locale={format.languageTag}
             accentColor={colors.action}
             onValueChange={(_, at) => setDraft(at)}
             style={{ alignSelf: 'center' }}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useFormat } from '@/i18n';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
@@ -38,6 +39,7 @@ export function NumberField({
 }: NumberFieldProps) {
   // What was typed stays as it is ("1,", "-") for as long as it means the value.
   const [typed, setTyped] = useState('');
+  const { decimalSign } = useFormat();
   const { pattern, keypad } = KINDS[kind];
 
   function type(text: string) {
@@ -54,7 +56,7 @@ export function NumberField({
           {...keypad}
           {...props}
           mono
-          value={parseNumber(typed) === value ? typed : String(value ?? '')}
+          value={parseNumber(typed) === value ? typed : String(value ?? '').replace('.', decimalSign)}
           onChangeText={type}
           onSubmitEditing={() => onSubmit?.()}
         />

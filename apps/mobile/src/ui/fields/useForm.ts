@@ -9,7 +9,7 @@ import {
   useForm as useHookForm,
 } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
-import { errorMessage, i18n } from '@/i18n';
+import { errorMessage, i18n, translateSentence } from '@/i18n';
 
 /** What `FormActions` and `FormDialog` need of any form. */
 export interface Submittable {
@@ -31,7 +31,7 @@ function problemsIn(errors: object, path: string[] = []): { path: string; messag
 
 /** A rule with no sentence of its own gets valibot's, which is written for programmers. */
 function inWords(message: string, value: unknown): string {
-  if (!/^Invalid [\w-]+: (Expected|Received)/.test(message)) return message;
+  if (!/^Invalid [\w-]+: (Expected|Received)/.test(message)) return translateSentence(message);
   return i18n.t(value === null || value === undefined || value === '' ? 'form.required' : 'form.invalid');
 }
 

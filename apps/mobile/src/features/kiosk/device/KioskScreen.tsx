@@ -1,5 +1,6 @@
 import { type Pairing, usePairing } from '@/data/kiosk/pairing';
 import { useKiosk } from '@/data/kiosk/use-kiosk';
+import { LanguageButton } from '@/features/settings/LanguageChoice';
 import { useTranslation } from '@/i18n';
 import { Banner, Button, EmptyState, Loading, Screen, Stack, useIsWide } from '@/ui';
 import { KioskPanel } from './KioskPanel';
@@ -35,6 +36,7 @@ function Paired({ pairing }: { pairing: Pairing }) {
         <Stack justify="center" style={wide ? { flex: 1 } : { flexGrow: 1 }}>
           {people && <Turn kiosk={kiosk} people={people} />}
           {!people && (offline ? <EmptyState icon="offline" title={t('noRoster')} action={retry} /> : <Loading />)}
+          <LanguageButton />
         </Stack>
       </Stack>
     </Screen>
