@@ -17,19 +17,14 @@ const SUPERVISOR = `
   trap '' PIPE
   echo "$PASSWORD" > password
   "$BIN/initdb" -D data -U postgres --pwfile password -A password -E UTF8 --no-locale --no-sync >&2 || exit
-  "$BIN/pg_ctl" start -w -D data -l log -o "-p $PORT $SETTINGS" >&2 || { cat log >&2; exit 1; }
-  echo ready
-  read -r _
-  "$BIN/pg_ctl" stop -w -D data -m immediate > /dev/null
+  start() { "$BIN/pg_ctl" start -w -D data -l log -o "-p $PORT $SETTINGS" >&2 || { cat log >&2; exit 1; }; }
+  crash() { "$BIN/pg_ctl" stop -w -D data -m immediate > /dev/null; }
+  start
+  while echo ready; read -r order; do $order; done
+  crash
 `;
-const SETTINGS = [
-  'listen_addresses=127.0.0.1',
-  'unix_socket_directories=',
-  'max_connections=300',
-  'fsync=off',
-  'synchronous_commit=off',
-  'full_page_writes=off',
-];
+const SETTINGS = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', 'max_connections=300'];
+const NOT_DURABLE = ['fsync=off', 'synchronous_commit=off', 'full_page_writes=off'];
 
 /** The folder of PostgreSQL's server programs: Debian's (which are not on PATH), those on PATH, or conda-forge's. */
 async function findPostgres() {
@@ -48,7 +43,7 @@ async function findPostgres() {
 }
 
 /** Starts a throwaway PostgreSQL server on a free loopback port. */
-export async function startPostgres() {
+export async function startPostgres({ durable = false } = {}) {
   const bin = await findPostgres();
   const owner = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   const folder = mkdtempSync(join(tmpdir(), 'timekeeping-postgres-'));
@@ -67,7 +62,7 @@ export async function startPostgres() {
       FOLDER: folder,
       PASSWORD: password,
       PORT: String(port),
-      SETTINGS: SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+      SETTINGS: [...SETTINGS, ...(durable ? [] : NOT_DURABLE)].map((setting) => `-c ${setting}`).join(' '),
     },
   });
   let log = '';
@@ -78,7 +73,17 @@ export async function startPostgres() {
   const started = await Promise.race([once(supervisor.stdout, 'data').then(() => true), closed.then(() => false)]);
   if (!started) throw new Error(`PostgreSQL did not start:\n${log}`);
 
+  /** @param {'start' | 'crash'} order */
+  async function give(order) {
+    supervisor.stdin.write(`${order}\n`);
+    await once(supervisor.stdout, 'data');
+  }
+
   return {
+    owner,
+    /** Stops it with no checkpoint, so that `start` has to recover from the log. */
+    crash: () => give('crash'),
+    start: () => give('start'),
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     async stop() {
       supervisor.stdin.end();

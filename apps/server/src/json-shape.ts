@@ -1,4 +1,5 @@
-export const MAX_JSON_DEPTH = 16;
+const MAX_JSON_DEPTH = 16;
+export const TOO_DEEP = `The JSON nests deeper than ${MAX_JSON_DEPTH} levels.`;
 
 /**
  * How deep a JSON text nests and about how many values it has, found without building any. Parsing and validating a

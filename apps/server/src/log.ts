@@ -17,8 +17,17 @@ function describeError(error: unknown, depth = 0): Described {
   return { name, code, message, stack, causes: told };
 }
 
+const MAX_UNWRITTEN_BYTES = 1024 * 1024;
+
+/** A log on a full disk must not end the server. Its lines wait for room, up to a limit. */
+function standardError() {
+  const stream = destination({ dest: 2, sync: true, maxLength: MAX_UNWRITTEN_BYTES });
+  // A line that is dropped tries no write, so without the empty one the log would never resume.
+  return stream.on('error', () => {}).on('drop', () => stream.write(''));
+}
+
 /** JSON lines on standard error. A request is logged by its route alone, since some addresses hold a secret. */
-export const createLog = (level: string, stream: DestinationStream = destination(2)) =>
+export const createLog = (level: string, stream: DestinationStream = standardError()) =>
   pino(
     {
       level,

@@ -11,6 +11,9 @@ export interface ServerOptions extends InstallationOptions {
   port: number;
 }
 
+/** Past Node's 511, a whole shift that connects at once would wait seconds for the kernel to try again. */
+const WAITING_CONNECTIONS = 4096;
+
 function urlOf({ address, family, port }: AddressInfo): string {
   if (address === '0.0.0.0' || address === '::') return `http://localhost:${port}`;
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
@@ -36,7 +39,7 @@ export async function startServer({ host, port, ...options }: ServerOptions) {
     if (settings.metrics) stops.push(await (await import('./metrics.ts')).serveMetrics(service, settings.metrics));
     const app = await createHttpApp(service, settings, log);
     stops.push(() => app.close());
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
     const url = urlOf(app.server.address() as AddressInfo);
     service.settings.publicUrl = settings.publicUrl ?? url;
     stops.push(startJobs(service, JOBS, log));

@@ -1,5 +1,5 @@
 import type { MessagePort } from 'node:worker_threads';
-import { type ImportReader, TASKS } from '@timekeeping/service';
+import { type ImportReader, outageOf, TASKS } from '@timekeeping/service';
 import { readSnapshot } from './database/open.ts';
 import { writers } from './exports/writers.ts';
 import type { TaskOrder } from './platform/task-runner.ts';
@@ -22,4 +22,7 @@ const readImportFile: ImportReader = async (...order) =>
 export default ({ location, name, input, progress }: TaskOrder) =>
   readSnapshot<unknown>(location, (db, files) =>
     TASKS[name]({ db, files, writers, readImportFile, report: reporterTo(progress) }, input as never),
-  );
+  ).catch((error) => {
+    const outage = outageOf(error);
+    throw outage ? new Error(error.message, { cause: outage }) : error;
+  });

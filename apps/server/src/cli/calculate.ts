@@ -4,6 +4,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CalculationJob, calculate, describeIssue } from '@timekeeping/contract';
 import { Command } from 'commander';
 import * as v from 'valibot';
+import { shapeOfJson, TOO_DEEP } from '../json-shape.ts';
 
 const MAX_FILE_MIB = 64;
 const MAX_FILE_BYTES = MAX_FILE_MIB * 2 ** 20;
@@ -14,7 +15,9 @@ async function readJobs(file: string) {
   // Reads one byte past the limit and no more, which also bounds a pipe.
   const bytes = await buffer(createReadStream(file, { end: MAX_FILE_BYTES }));
   if (bytes.length > MAX_FILE_BYTES) throw new Error(`Larger than ${MAX_FILE_MIB} MiB. Split its jobs over files.`);
-  const jobs = v.safeParse(Jobs, JSON.parse(legacyHookDecode(bytes)), { abortEarly: true });
+  const text = legacyHookDecode(bytes);
+  if (shapeOfJson(text).isTooDeep) throw new Error(TOO_DEEP);
+  const jobs = v.safeParse(Jobs, JSON.parse(text), { abortEarly: true });
   if (!jobs.success) throw new Error(describeIssue(jobs.issues[0]));
   return jobs.output;
 }

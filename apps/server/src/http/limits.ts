@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { problem, problems } from '@timekeeping/contract';
 import type { ConnectionError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { MAX_JSON_DEPTH, shapeOfJson } from '../json-shape.ts';
+import { shapeOfJson, TOO_DEEP } from '../json-shape.ts';
 import { type Problem, sendProblem } from './errors.ts';
 
 /** A full upload of punches has about 6,500. */
@@ -63,7 +63,7 @@ function refusalOfQuery({ url, query }: FastifyRequest) {
 
 function refusalOfJson(text: string) {
   const { isTooDeep, values } = shapeOfJson(text);
-  if (isTooDeep) return problem('BAD_INPUT', { message: `The JSON nests deeper than ${MAX_JSON_DEPTH} levels.` });
+  if (isTooDeep) return problem('BAD_INPUT', { message: TOO_DEEP });
   if (values > MAX_JSON_VALUES) return problem('TOO_LARGE', { message: 'The JSON has over 20,000 values.' });
   return undefined;
 }

@@ -1,6 +1,8 @@
 import { problem } from '@timekeeping/contract';
 import { DAY } from '@timekeeping/rules';
-import type { Db } from '../db/database.ts';
+import type { ExpressionBuilder } from 'kysely';
+import type { Database, Db } from '../db/database.ts';
+import { unlessStorageFull } from '../db/outages.ts';
 import type { RequestContext } from '../ports.ts';
 import { DONE, open } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
@@ -66,17 +68,27 @@ export const refresh = open.accounts.refresh.handler(async ({ input, context }) 
   const presentedHash = credentials.digest(presented);
 
   // Replies get lost, so the old token works, and gives the same new one, until the new one has been used.
-  const session = await write(context.service, (tx) =>
+  const { store, now } = context.service;
+  const isLive = (eb: ExpressionBuilder<Database, 'sessions'>) =>
+    eb.and([
+      eb('tokenHash', '=', presentedHash).or('previousTokenHash', '=', presentedHash),
+      eb('refreshedAt', '>', now() - SESSION_IDLE_LIFETIME),
+    ]);
+  const columns = ['id as sessionId', 'userId'] as const;
+  const rotated = await write(context.service, (tx) =>
     tx.db
       .updateTable('sessions')
       .set({ previousTokenHash: presentedHash, tokenHash: credentials.digest(refreshToken), refreshedAt: tx.now })
-      .where((eb) => eb('tokenHash', '=', presentedHash).or('previousTokenHash', '=', presentedHash))
-      .where('refreshedAt', '>', tx.now - SESSION_IDLE_LIFETIME)
-      .returning(['id as sessionId', 'userId'])
+      .where(isLive)
+      .returning(columns)
       .executeTakeFirst(),
-  );
+  ).catch(unlessStorageFull);
+  if (rotated) return handOver(context, { ...rotated, refreshToken });
+
+  // On a full disk the device keeps the token that it has, or nobody could read anything after 15 minutes.
+  const session = await store.db.selectFrom('sessions').select(columns).where(isLive).executeTakeFirst();
   if (!session) throw problem('NOT_SIGNED_IN');
-  return handOver(context, { ...session, refreshToken });
+  return handOver(context, { ...session, refreshToken: presented });
 });
 
 export const signOut = open.accounts.signOut.handler(async ({ input, context: { service, cookie } }) => {

@@ -2,6 +2,7 @@ import { keyProblem } from '@timekeeping/contract';
 import { MINUTE } from '@timekeeping/rules';
 import { ownMemberships, selectAccounts, type Viewer } from '../access/viewer.ts';
 import { fromJson } from '../db/columns.ts';
+import { unlessStorageFull } from '../db/outages.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Service } from '../ports.ts';
 import { write } from '../write.ts';
@@ -31,7 +32,7 @@ export async function loadKeyViewer(service: Service, secret: string, operation:
   if ((key.lastUsedAt ?? 0) + USE_NOTED_EVERY <= now) {
     await write(service, (tx) =>
       tx.db.updateTable('api_keys').set({ lastUsedAt: now }).where('id', '=', apiKeyId).execute(),
-    );
+    ).catch(unlessStorageFull);
   }
   const held = fromJson(key.scopes);
   if (!scopesOpening(operation).some((scope) => held.includes(scope))) throw keyProblem('OUTSIDE_KEY_SCOPE');

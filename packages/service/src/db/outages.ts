@@ -17,3 +17,11 @@ export function outageOf(error: unknown): Outage | undefined {
   const found = SIGNS.find(([outage, sign]) => cause === outage || sign.test(code ?? message));
   return found?.[0] ?? (Array.isArray(errors) ? outageOf(errors[0]) : undefined);
 }
+
+/** A job that meets one keeps its claim, and is taken up again. A full disk is not one: the job may be what fills it. */
+export const isBriefOutage = (error: unknown): boolean => ['BUSY', 'DATABASE_DOWN'].includes(outageOf(error) ?? '');
+
+/** For a write that a read can do without, since reads go on while the disk is full. */
+export function unlessStorageFull(error: unknown): undefined {
+  if (outageOf(error) !== 'STORAGE_FULL') throw error;
+}

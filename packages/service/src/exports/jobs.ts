@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@timekeeping/rules';
 import { catchUpDays } from '../days/catch-up.ts';
+import { isBriefOutage } from '../db/outages.ts';
 import type { Service } from '../ports.ts';
 import { write } from '../write.ts';
 import type { ExportRow } from './tables.ts';
@@ -38,7 +39,7 @@ async function runExport(service: Service, id: string): Promise<void> {
     await catchUpDays(service, request.companyId);
     await update(service, id, { ...(await service.runTask('writeExportFile', request, progress)), dueAt: null });
   } catch (error) {
-    await update(service, id, { status: 'failed', dueAt: null });
+    if (!isBriefOutage(error)) await update(service, id, { status: 'failed', dueAt: null });
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { HOUR } from '@timekeeping/rules';
 import { toJson } from '../db/columns.ts';
+import { isBriefOutage } from '../db/outages.ts';
 import type { Service } from '../ports.ts';
 import { write } from '../write.ts';
 import { DRAFT_STATUSES } from './permission.ts';
@@ -42,7 +43,8 @@ async function readAndPublish(service: Service, job: ImportRow): Promise<boolean
   } catch (error) {
     // A commit can succeed though its answer is lost. The next run then finishes the import.
     const stored = service.store.db.selectFrom('imports').select('publishedAt').where('id', '=', job.id);
-    if (error instanceof Overtaken || (await stored.executeTakeFirst())?.publishedAt) throw error;
+    if (error instanceof Overtaken || isBriefOutage(error) || (await stored.executeTakeFirst())?.publishedAt)
+      throw error;
     await unstage(service, job);
     await step(service, job, {});
     await service.files.remove(job.id);
