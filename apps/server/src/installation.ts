@@ -1,12 +1,14 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Instant } from '@timekeeping/rules';
-import { createEventBus, loadDataEpoch, type Service } from '@timekeeping/service';
+import { createEventBus, declareRestore, loadDataEpoch, type Service } from '@timekeeping/service';
 import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { filesOf, openStore } from './database/open.ts';
 import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
 import { createWebhooks } from './erp/webhooks.ts';
+import { openNotary } from './evidence/notary.ts';
+import { ensureSigningKey } from './evidence/signing-keys.ts';
 import { createAddressGuard } from './outbound/guard.ts';
 import { createCredentials, type ServerCredentials } from './platform/credentials.ts';
 import { loadSecretKey } from './platform/secret-key.ts';
@@ -42,15 +44,18 @@ export async function openInstallation({
     await store.close();
     throw error;
   });
+  const vault = createVault(secretKey);
+  await ensureSigningKey(store, vault);
   const events = createEventBus();
   const sharedEvents = settings.databaseUrl
     ? await (await import('./database/postgres-events.ts')).bridgeEvents(events, settings.databaseUrl)
     : undefined;
   const tasks = startTaskRunner(location);
-  return {
+  const installation: Installation = {
     store,
     credentials: createCredentials(secretKey),
-    vault: createVault(secretKey),
+    vault,
+    notary: await openNotary(store.db, secretKey),
     webhooks: createWebhooks(createAddressGuard(settings.allowPrivateTargets)),
     events: sharedEvents ?? events,
     files: filesOf(location, store.db),
@@ -68,4 +73,6 @@ export async function openInstallation({
     },
     close: () => Promise.all([tasks.close(), sharedEvents?.close()]).then(store.close),
   };
+  await declareRestore(installation);
+  return installation;
 }

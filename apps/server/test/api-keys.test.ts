@@ -98,10 +98,10 @@ it('is stored only as a hash, shows its last use, and is named in the audit trai
 
   const { db } = server.service.store;
   expect(JSON.stringify(await db.selectFrom('api_keys').selectAll().execute())).not.toContain(key.slice(3));
-  const trail = await db.selectFrom('audit_entries').selectAll().orderBy('id').execute();
+  const trail = await db.selectFrom('audit_entries').selectAll().orderBy('action').execute();
   expect(trail.filter((entry) => JSON.stringify(entry).includes(id)).map(({ action }) => action)).toEqual([
     'api_key.created',
-    'member.placed',
     'api_key.revoked',
+    'member.placed',
   ]);
 });

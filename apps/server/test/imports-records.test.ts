@@ -72,9 +72,10 @@ it('imports punches once, also from another file, drops empty stints, and alerts
     .selectFrom('audit_entries')
     .select('action')
     .where('companyId', '=', companyId);
-  expect(await entries.where('subjectId', '=', job.id).orderBy('id').execute()).toEqual([
-    { action: 'import.published' },
+  expect(await entries.where('subjectId', '=', job.id).orderBy('action').execute()).toEqual([
     { action: 'import.added' },
+    { action: 'import.published' },
+    { action: 'import.staged' },
   ]);
 });
 

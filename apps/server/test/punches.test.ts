@@ -91,9 +91,9 @@ describe('counting', () => {
 
   it('changes nothing when an id comes again, whatever it says now', async () => {
     const { owner } = await foundCompany(server);
-    const { id } = await owner.punch('in', at('08:00'), { note: 'first' });
+    const { id, receipt } = await owner.punch('in', at('08:00'), { note: 'first' });
     const before = await owner.day('2026-03-02');
-    expect(await owner.punch('out', at('09:00'), { id, note: 'second' })).toEqual({ id, state: 'counted' });
+    expect(await owner.punch('out', at('09:00'), { id, note: 'second' })).toEqual({ id, state: 'counted', receipt });
     expect(await owner.day('2026-03-02')).toEqual(before);
   });
 

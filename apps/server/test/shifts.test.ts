@@ -120,7 +120,7 @@ describe('an edit', () => {
     await shifts.update({ id, ...plan('2026-03-03', '10:00', '14:00') });
     await shifts.remove({ id });
     const entries = server.service.store.db.selectFrom('audit_entries').selectAll().where('subjectId', '=', id);
-    const told = (await entries.orderBy('id').execute()).map(
+    const told = (await entries.orderBy('seq').execute()).map(
       (entry) => `${entry.action} ${JSON.parse(entry.data).startLocal}`,
     );
     expect(told).toEqual(['shift.added 09:00', 'shift.removed 09:00', 'shift.added 10:00', 'shift.removed 10:00']);

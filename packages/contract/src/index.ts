@@ -8,6 +8,7 @@ import { contractHours } from './contract-hours.ts';
 import { corrections } from './corrections.ts';
 import { crew } from './crew.ts';
 import { erp } from './erp.ts';
+import { evidence } from './evidence.ts';
 import { exportFiles } from './exports.ts';
 import { history } from './history.ts';
 import { holidays } from './holidays.ts';
@@ -39,6 +40,7 @@ export * from './contract-hours.ts';
 export * from './corrections.ts';
 export * from './days.ts';
 export * from './erp.ts';
+export * from './evidence.ts';
 export * from './exports.ts';
 export * from './history.ts';
 export * from './holidays.ts';
@@ -99,6 +101,7 @@ export const contract = {
   periods,
   reports,
   exports: exportFiles,
+  evidence,
   imports,
   erp,
   privacy,

@@ -66,6 +66,8 @@ const PunchResult = v.object({
   /** Why it was held or refused. */
   code: v.optional(v.picklist(['NOT_ALLOWED_NOW', 'NOT_PERMITTED', 'MALFORMED'])),
   message: v.optional(v.string()),
+  /** For each stored punch: a compact JWS whose payload is a `Receipt`. */
+  receipt: v.optional(v.string()),
 });
 
 export const PunchSending = v.object({

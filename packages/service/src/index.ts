@@ -3,6 +3,8 @@ export { recoveryLink } from './accounts/passwords.ts';
 export { loadDataEpoch, settledValue } from './accounts/server-state.ts';
 export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
 export { scopesOpening } from './api-keys/scopes.ts';
+export type { Notary } from './audit/notary.ts';
+export { declareRestore } from './audit/restores.ts';
 export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
 export { chunksOf } from './db/chunks.ts';

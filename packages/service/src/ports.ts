@@ -1,5 +1,6 @@
 import { problem } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
+import type { Notary } from './audit/notary.ts';
 import type { Store } from './db/store.ts';
 import type { Webhooks } from './erp/port.ts';
 import type { EventBus } from './events.ts';
@@ -41,6 +42,7 @@ export interface Service {
   credentials: Credentials;
   files: Files;
   vault?: Vault;
+  notary?: Notary;
   sso?: IdentityProvider;
   webhooks?: Webhooks;
   holidayCalendars?(): Promise<HolidayCalendars>;

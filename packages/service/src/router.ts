@@ -4,6 +4,7 @@ import { accounts } from './accounts/operations.ts';
 import { security } from './accounts/security.ts';
 import { alerts } from './alerts/operations.ts';
 import { apiKeys } from './api-keys/operations.ts';
+import { evidence } from './audit/operations.ts';
 import { auditors } from './auditors/operations.ts';
 import { branches } from './companies/branches.ts';
 import { departments } from './companies/departments.ts';
@@ -71,6 +72,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   periods,
   reports,
   exports: exportFiles,
+  evidence,
   imports,
   erp,
   privacy,

@@ -1,4 +1,5 @@
 import type { Instant } from '@timekeeping/rules';
+import type { Notary } from './audit/notary.ts';
 import type { Db } from './db/database.ts';
 import type { Lockable } from './db/store.ts';
 import type { ServiceEvent } from './events.ts';
@@ -8,6 +9,7 @@ export interface Tx {
   db: Db;
   now: Instant;
   newId(): string;
+  notary: Notary | undefined;
   /** Published once the transaction is on disk, and never if it fails. */
   emit(event: ServiceEvent): void;
   /** Makes other writers of this row wait for the commit. Take a company before its people. */
@@ -23,12 +25,18 @@ export async function write<Result>(service: Service, body: (tx: Tx) => Promise<
   let events: ServiceEvent[] = [];
   const result = await store.transact((db) => {
     events = [];
+    const held = new Set<string>();
     return body({
       db,
       now: service.now(),
       newId: service.newId,
+      notary: service.notary,
       emit: (event) => events.push(event),
-      lock: (what, id) => store.lock(db, what, id),
+      async lock(what, id) {
+        if (held.has(what + id)) return;
+        held.add(what + id);
+        await store.lock(db, what, id);
+      },
     });
   });
   for (const event of events) service.events.publish(event);

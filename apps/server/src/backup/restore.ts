@@ -11,7 +11,8 @@ import { kindOfFile } from './file-kind.ts';
 import { BadBackup, checkNotNewer, damaged, foreign, type Manifest } from './manifest.ts';
 import { hasTables, loadPostgres } from './postgres.ts';
 
-type RestoreOptions = Parameters<typeof resetAfterRestore>[1];
+type Reset = Parameters<typeof resetAfterRestore>[1];
+type RestoreOptions = Omit<Reset, 'backupMadeAt'>;
 
 /** A backup to restore. `fetch` gives the path of its file, which it may first put in `scratch`. */
 export interface Origin {
@@ -52,10 +53,10 @@ async function plainBytesOf(file: string, passphrase: string | undefined) {
 }
 
 /** Also brings an older backup's schema up to date. */
-async function prepareForUse(location: DataLocation, options: RestoreOptions, keyToStore?: string): Promise<void> {
+async function prepareForUse(location: DataLocation, reset: Reset, keyToStore?: string): Promise<void> {
   const store = await openStore(location);
   try {
-    await resetAfterRestore(store, options);
+    await resetAfterRestore(store, reset);
     if (keyToStore) await settledValue(store, 'secretKey', keyToStore);
   } finally {
     await store.close();
@@ -93,14 +94,15 @@ async function restoreThrough(
   }
   // A key that the operator keeps in the settings stays there alone.
   const keyToStore = settings.secretKey ? undefined : secretKey;
+  const reset = { ...options, backupMadeAt: manifest.createdAt };
 
   if (databaseUrl) {
     await loadPostgres(databaseUrl, unpacked, manifest.postgresVersion);
-    await prepareForUse({ dataDir, databaseUrl }, options, keyToStore).catch((error: Error) => {
+    await prepareForUse({ dataDir, databaseUrl }, reset, keyToStore).catch((error: Error) => {
       throw new Error(`The restore did not finish. Empty the database and try again. ${error.message}`);
     });
   } else {
-    await prepareForUse({ dataDir: scratch, databaseUrl: undefined }, options);
+    await prepareForUse({ dataDir: scratch, databaseUrl: undefined }, reset);
     await intoFolder(scratch, dataDir, keyToStore);
   }
   return manifest;

@@ -38,7 +38,10 @@ export async function loadSecretKey(store: Store, dataDir: string, settings: Set
 
   // With another key the server would seem to work, while every stored secret had become unreadable.
   const digest = digestOfKey(key);
-  if (settings.acceptNewKey) await forget('secretKeyDigest');
+  if (settings.acceptNewKey && (await settledValue(store, 'secretKeyDigest', digest)) !== digest) {
+    await (await import('../evidence/reseal.ts')).resealTrail(store, key);
+    await forget('secretKeyDigest');
+  }
   if ((await settledValue(store, 'secretKeyDigest', digest)) !== digest) {
     if (!settings.secretKey) await forget('secretKey');
     throw new Error(

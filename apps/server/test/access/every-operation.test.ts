@@ -30,7 +30,7 @@ afterAll(() => Promise.all([world.server.close(), world.provider.close()]));
 const callOf = ({ api }, operation: string) => operation.split('.').reduce((node, key) => node[key], api);
 
 const auditSize = async () =>
-  (await world.server.service.store.db.selectFrom('audit_entries').select('id').execute()).length;
+  (await world.server.service.store.db.selectFrom('audit_entries').select('seq').execute()).length;
 
 /** An answer as text, whether it is JSON, a file or the first event of a stream. */
 async function textOf(output) {

@@ -50,7 +50,7 @@ export const tablesOf = (location) =>
       if (name === 'backup_targets') continue;
       const rows = await db.selectFrom(name).selectAll().execute();
       tables[name] = rows
-        .filter((row) => row.name !== 'dataEpoch')
+        .filter((row) => row.name !== 'dataEpoch' && row.name !== 'restoredFrom')
         .map((row) => JSON.stringify(row))
         .sort();
     }

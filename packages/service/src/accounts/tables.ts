@@ -2,7 +2,7 @@ import type { Instant } from '@timekeeping/rules';
 import type { Bit } from '../db/columns.ts';
 
 export interface AccountTables {
-  server_state: { name: 'dataEpoch' | 'secretKey' | 'secretKeyDigest' | 'vapidKeys'; value: string };
+  server_state: { name: 'dataEpoch' | 'restoredFrom' | 'secretKey' | 'secretKeyDigest' | 'vapidKeys'; value: string };
   users: {
     id: string;
     email: string;

@@ -1,10 +1,13 @@
-import type { Instant } from '@timekeeping/rules';
+import type { Instant, LocalDate } from '@timekeeping/rules';
 import type { Json } from '../db/columns.ts';
+import type { RecordChange } from './records.ts';
 
 export interface AuditTables {
-  /** Only ever added to. */
+  /** Only ever added to. docs/evidence.md has the format. */
   audit_entries: {
-    id: string;
+    /** The person whom it concerns, or else the company. */
+    chainId: string;
+    seq: number;
     companyId: string;
     at: Instant;
     /** `subject.verb`, such as `punch.recorded`. */
@@ -15,5 +18,17 @@ export interface AuditTables {
     personId: string | null;
     subjectId: string;
     data: Json<object>;
+    records: Json<RecordChange[]>;
+    /** The dates that it bears on. */
+    from: LocalDate;
+    to: LocalDate;
+    /** The latest `to` of the chain so far, so that a pack can leave out the part that lies before its range. */
+    reach: LocalDate;
+    /** These three are empty on a device that keeps its own records. */
+    salt: string;
+    hash: string;
+    seal: string;
   };
+  /** `sealed` holds the private key of the current one. For the others it shows that the server itself made the row. */
+  signing_keys: { publicKey: string; position: number; sealed: string };
 }

@@ -2,6 +2,8 @@ import { type BranchFields, companyProblem } from '@timekeeping/contract';
 import { PRESETS } from '@timekeeping/rules';
 import type * as v from 'valibot';
 import { audit } from '../audit/audit.ts';
+import { branchRecord, holidayRecord, standingKey } from '../audit/company-records.ts';
+import { deleted } from '../audit/records.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
 import { refuseIfBranchLocked } from '../periods/locks.ts';
 import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
@@ -25,7 +27,8 @@ export const branches = {
         .insertInto('branches')
         .values({ id, companyId: by.companyId, ...columns })
         .execute();
-      await audit(tx, { by, action: 'branch.created', subjectId: id, data: columns });
+      const records = [branchRecord({ id, ...columns })];
+      await audit(tx, { by, action: 'branch.created', subjectId: id, data: columns, records });
       if (input.preset)
         await addPolicyChange(tx, by, { branchId: id, effectiveFrom: ALWAYS, fields: PRESETS[input.preset] });
       await rulesChanged(tx, by.companyId);
@@ -39,7 +42,8 @@ export const branches = {
       const before = await partOfCompany(tx.db, 'branches', input);
       const columns = branchColumns(input);
       await tx.db.updateTable('branches').set(columns).where('id', '=', id).execute();
-      await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns });
+      const records = [branchRecord({ id, ...columns })];
+      await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns, records });
       await rulesChanged(tx, companyId);
       if (before.timeZone === input.timeZone) return;
       await refuseIfBranchLocked(tx.db, companyId, id);
@@ -57,11 +61,16 @@ export const branches = {
           tx.db.selectFrom(table).select('id').where('companyId', '=', by.companyId).where('branchId', '=', id),
         );
       }
-      for (const table of ['sites', 'policy_changes'] as const) {
-        await tx.db.deleteFrom(table).where('branchId', '=', id).execute();
-      }
+      await tx.db.deleteFrom('sites').where('branchId', '=', id).execute();
+      const policies = await tx.db.deleteFrom('policy_changes').where('branchId', '=', id).returning('id').execute();
+      const holidays = await tx.db.deleteFrom('holidays').where('branchId', '=', id).returningAll().execute();
       await tx.db.deleteFrom('branches').where('id', '=', id).execute();
-      await audit(tx, { by, action: 'branch.deleted', subjectId: id });
+      const gone = [
+        standingKey('branch', id),
+        ...policies.map((policy) => standingKey('policy', policy.id)),
+        ...holidays.map(holidayRecord),
+      ];
+      await audit(tx, { by, action: 'branch.deleted', subjectId: id, records: gone.map(deleted) });
       await rulesChanged(tx, by.companyId);
       return DONE;
     }),

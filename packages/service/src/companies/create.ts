@@ -3,6 +3,7 @@ import { PRESETS } from '@timekeeping/rules';
 import type { Viewer } from '../access/viewer.ts';
 import { userOf } from '../accounts/sessions.ts';
 import { audit } from '../audit/audit.ts';
+import { branchRecord } from '../audit/company-records.ts';
 import { addPerson } from '../members/people.ts';
 import { seatPerson } from '../members/seats.ts';
 import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
@@ -31,7 +32,8 @@ export const create = signedIn.companies.create.handler(({ input, context: { ser
     const { displayName, email } = await userOf(db, viewer.userId);
     const personId = await addPerson(tx, companyId, { name: displayName, email, userId: viewer.userId });
     const by = { companyId, personId };
-    await audit(tx, { by, action: 'company.created', subjectId: companyId, data: { timeZone, branchId } });
+    const records = [branchRecord({ id: branchId, timeZone })];
+    await audit(tx, { by, action: 'company.created', subjectId: companyId, data: { timeZone, branchId }, records });
     await addPolicyChange(tx, by, { branchId: null, effectiveFrom: ALWAYS, fields: PRESETS[preset] });
     const membershipId = await seatPerson(tx, by, { personId, branchId, teamId, role: 'admin', status: 'active' });
     return { id: companyId, branchId, departmentId, teamId, membershipId };

@@ -4,7 +4,8 @@ import { nearestManagers } from '../access/managers.ts';
 import { reachMember } from '../access/reach.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { raiseAlert } from '../alerts/raise.ts';
-import { audit } from '../audit/audit.ts';
+import { audit, saltFor } from '../audit/audit.ts';
+import { correctionRecord } from '../audit/person-records.ts';
 import { toJson } from '../db/columns.ts';
 import type { Tx } from '../write.ts';
 import { readChange } from './change.ts';
@@ -29,11 +30,22 @@ export async function createCorrection(tx: Tx, viewer: Viewer, input: v.InferOut
   const change = await readChange(tx.db, member, input, tx.now);
   const { date } = await tryChange(tx.db, member, change, tx.now);
   const request = { change: toJson(change), reason: input.reason, requestedBy: by.personId, requestedAt: tx.now };
-  await tx.db
+  const row = await tx.db
     .insertInto('corrections')
-    .values({ id, companyId, personId, membershipId, date, status: 'pending', ...request })
-    .execute();
-  await audit(tx, { by, action: 'correction.requested', subjectId: id, personId, data: change });
+    .values({
+      id,
+      companyId,
+      personId,
+      membershipId,
+      date,
+      status: 'pending',
+      ...request,
+      reasonSalt: saltFor(tx, input.reason),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const records = [correctionRecord(row)];
+  await audit(tx, { by, action: 'correction.requested', subjectId: id, personId, data: change, records });
 
   const deciders = own ? await nearestManagers(tx.db, member) : [];
   if (deciders.length === 0) return settle(tx, reach, { id, status: 'approved' });

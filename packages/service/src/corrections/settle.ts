@@ -2,7 +2,8 @@ import { correctionProblem, type Decision } from '@timekeeping/contract';
 import type * as v from 'valibot';
 import type { Reach } from '../access/reach.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
-import { audit } from '../audit/audit.ts';
+import { audit, saltFor } from '../audit/audit.ts';
+import { decisionRecord, punchChange } from '../audit/person-records.ts';
 import { rederive } from '../days/rederive.ts';
 import { fromJson } from '../db/columns.ts';
 import { storePunch } from '../punches/store.ts';
@@ -15,12 +16,14 @@ export type Verdict = v.InferOutput<typeof Decision> & { id: string };
 type Withdrawal = { id: string; status: 'withdrawn'; comment?: undefined };
 
 async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
-  const { obstacle, voidedIds } = await tryChange(tx.db, member, change, tx.now);
+  const { obstacle, voided } = await tryChange(tx.db, member, change, tx.now);
   if (obstacle) throw correctionProblem(obstacle);
   const { companyId, personId } = member;
-  for (const punchId of voidedIds) {
+  for (const punch of voided) {
+    const punchId = punch.id;
     await tx.db.insertInto('punch_voids').values({ punchId, companyId, correctionId }).execute();
-    await audit(tx, { by, action: 'punch.voided', subjectId: punchId, personId, data: { correctionId } });
+    const records = [punchChange(punch, { voidedBy: correctionId })];
+    await audit(tx, { by, action: 'punch.voided', subjectId: punchId, personId, data: { correctionId }, records });
   }
   for (const { type, time, restart } of change.adds) {
     const origin = { source: 'correction', madeBy: by.personId, correctionId } as const;
@@ -34,14 +37,21 @@ export async function settle(tx: Tx, reach: Reach, { id, status, comment }: Verd
   const { member, standing: by, own } = reach;
   const correction = await tx.db
     .updateTable('corrections')
-    .set({ status, comment: comment || null, decidedBy: by.personId, decidedAt: tx.now })
+    .set({
+      status,
+      comment: comment || null,
+      commentSalt: saltFor(tx, comment),
+      decidedBy: by.personId,
+      decidedAt: tx.now,
+    })
     .where('id', '=', id)
     .where('status', '=', 'pending')
-    .returning(['date', 'change'])
+    .returningAll()
     .executeTakeFirst();
   if (!correction) throw correctionProblem('ALREADY_DECIDED');
 
-  await audit(tx, { by, action: `correction.${status}`, subjectId: id, personId: member.personId });
+  const records = [decisionRecord(correction)];
+  await audit(tx, { by, action: `correction.${status}`, subjectId: id, personId: member.personId, records });
   if (status === 'approved') await applyChange(tx, reach, id, fromJson(correction.change));
 
   const about = { date: correction.date, subjectId: id };

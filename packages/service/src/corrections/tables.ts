@@ -21,5 +21,7 @@ export interface CorrectionTables {
     decidedBy: string | null;
     decidedAt: Instant | null;
     comment: string | null;
+    reasonSalt: string | null;
+    commentSalt: string | null;
   };
 }

@@ -75,7 +75,7 @@ export async function tryChange(db: Db, member: Member, change: Change, now: Ins
   return {
     before: here(before),
     after: here(after),
-    voidedIds,
+    voided: timesheet.punches.filter(({ id }) => voidedIds.has(id)),
     obstacle: obstacle(),
     date: shownUnder ?? localDate(earliestOf(change), timesheet.rulebook.get(branchId).timeZone),
   };

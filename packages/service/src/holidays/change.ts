@@ -1,4 +1,7 @@
 import { earliestStartOf, type Instant, type LocalDate, localDate, periodHolding } from '@timekeeping/rules';
+import { audit } from '../audit/audit.ts';
+import { holidayRecord } from '../audit/company-records.ts';
+import { deleted } from '../audit/records.ts';
 import { companyRules, rulesChanged } from '../companies/rules.ts';
 import { markDaysOutdated } from '../days/catch-up.ts';
 import { wholeYear, yearOf } from '../leave/balance.ts';
@@ -27,7 +30,7 @@ export function calendarHolidays(library: HolidayCalendars, calendar: CalendarKe
   return years.flatMap((year) => library.holidaysIn(calendar, year));
 }
 
-/** Replaces a branch's holidays from a year on, but for locked dates and those that an admin added. */
+/** Replaces a branch's holidays from a year on, but for locked dates and those that an admin added. Returns the changes, to audit. */
 export async function replaceHolidays(
   tx: Tx,
   { companyId, branchId }: BranchKey,
@@ -60,6 +63,8 @@ export async function replaceHolidays(
   const after = rows.map(({ date }) => date);
   const changed = [...before, ...after].filter((date) => before.includes(date) !== after.includes(date));
   await holidaysChanged(tx, { companyId, branchId }, changed);
+  const records = changed.map((date) => holidayRecord({ branchId, date }));
+  return records.map((record) => (after.includes(record.from) ? record : deleted(record)));
 }
 
 /** Each new year brings one more year of each branch's calendar. */
@@ -77,7 +82,14 @@ export async function extendHolidays(service: Service): Promise<void> {
         .where((eb) => eb.and(calendar))
         .returning('branchId')
         .executeTakeFirst();
-      if (unchanged) await replaceHolidays(tx, calendar, fromYear, holidays);
+      if (!unchanged) return;
+      await audit(tx, {
+        by: { companyId: calendar.companyId, personId: null },
+        action: 'holiday_calendar.extended',
+        subjectId: calendar.branchId,
+        data: { throughYear },
+        records: await replaceHolidays(tx, calendar, fromYear, holidays),
+      });
     });
   }
 }

@@ -3,6 +3,8 @@ import { addDays, localDate } from '@timekeeping/rules';
 import { type Standing, standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
+import { holidayRecord } from '../audit/company-records.ts';
+import { deleted } from '../audit/records.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import { catchUpDays } from '../days/catch-up.ts';
@@ -73,12 +75,12 @@ export const holidays = {
       await tx.db.deleteFrom('holiday_calendars').where('branchId', '=', branch.branchId).execute();
       const calendar = country && { ...branch, country, region, throughYear };
       if (calendar) await tx.db.insertInto('holiday_calendars').values(calendar).execute();
-      await replaceHolidays(tx, branch, year, found);
       await audit(tx, {
         by,
         action: 'holiday_calendar.changed',
         subjectId: branch.branchId,
         data: { country, region },
+        records: await replaceHolidays(tx, branch, year, found),
       });
     });
   }),
@@ -92,7 +94,8 @@ export const holidays = {
         .values({ ...branch, date, name, source: 'admin' })
         .onConflict((conflict) => conflict.columns(['companyId', 'branchId', 'date']).doUpdateSet({ name }))
         .execute();
-      await audit(tx, { by, action: 'holiday.saved', subjectId: branch.branchId, data: { date, name } });
+      const records = [holidayRecord({ ...branch, date })];
+      await audit(tx, { by, action: 'holiday.saved', subjectId: branch.branchId, data: { date, name }, records });
       await holidaysChanged(tx, branch, isNew ? [date] : []);
     }),
   ),
@@ -106,7 +109,8 @@ export const holidays = {
         .returning('date')
         .executeTakeFirst();
       if (!removed) throw problem('NOT_FOUND');
-      await audit(tx, { by, action: 'holiday.removed', subjectId: branch.branchId, data: { date } });
+      const records = [deleted(holidayRecord({ ...branch, date }))];
+      await audit(tx, { by, action: 'holiday.removed', subjectId: branch.branchId, data: { date }, records });
       await holidaysChanged(tx, branch, [date]);
     }),
   ),

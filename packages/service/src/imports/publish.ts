@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { audit } from '../audit/audit.ts';
+import { importRecord } from '../audit/company-records.ts';
 import type { Tx } from '../write.ts';
 import { actorOf, peopleOf } from './step.ts';
 import type { ImportRow } from './tables.ts';
@@ -82,5 +83,11 @@ export async function publish(tx: Tx, job: ImportRow, checkedAt: number) {
   if (job.kind === 'members') await addMembers(tx, job);
   await unsettle(tx, job);
   const { kind, branchId, newCount: count } = job;
-  await audit(tx, { by: actorOf(job), action: 'import.published', subjectId: job.id, data: { kind, branchId, count } });
+  await audit(tx, {
+    by: actorOf(job),
+    action: 'import.published',
+    subjectId: job.id,
+    data: { kind, branchId, count },
+    records: [importRecord(job)],
+  });
 }

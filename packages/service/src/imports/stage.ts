@@ -1,12 +1,16 @@
+import { audit } from '../audit/audit.ts';
+import { punchChange, punchRecord, shiftRecord } from '../audit/person-records.ts';
+import { deleted, type RecordChange } from '../audit/records.ts';
 import { companyRules } from '../companies/rules.ts';
 import { chunksOf } from '../db/chunks.ts';
+import type { Database } from '../db/database.ts';
 import { findMember, type Member } from '../members/member.ts';
 import { identityColumns } from '../members/people.ts';
 import type { Service } from '../ports.ts';
 import { fitShifts } from '../shifts/fit.ts';
 import type { Tx } from '../write.ts';
 import { BATCH_ROWS, type NewMember, type NewPunch, type NewShift, type Part } from './draft.ts';
-import { peopleOf, step } from './step.ts';
+import { actorOf, peopleOf, step } from './step.ts';
 import type { ImportRow } from './tables.ts';
 
 /** Staged people are `settled` until they are published, since nothing has changed for them. */
@@ -30,6 +34,17 @@ async function notePeople(tx: Tx, job: ImportRow, parts: Part<unknown>[]) {
   if (rows.length > 0) await tx.db.insertInto('import_people').values(rows).execute();
 }
 
+/** The rows go on the chain as they are written, since a lock can take them in as soon as they are published. */
+const auditRows = (tx: Tx, job: ImportRow, personId: string, action: 'staged' | 'cleared', records: RecordChange[]) =>
+  audit(tx, {
+    by: actorOf(job),
+    action: `import.${action}`,
+    subjectId: job.id,
+    personId,
+    data: { kind: job.kind, count: records.length },
+    records,
+  });
+
 /** `fitShifts` sees staged shifts, so from here on nobody can plan another shift in their time. */
 async function stageShifts(tx: Tx, job: ImportRow, parts: Part<NewShift>[]) {
   await tx.lock('company', job.companyId);
@@ -43,13 +58,16 @@ async function stageShifts(tx: Tx, job: ImportRow, parts: Part<NewShift>[]) {
       endLocal,
       breakMin,
     }));
-    const { misfits } = await fitShifts(tx.db, rules, (await findMember(tx.db, membershipId)) as Member, shifts);
+    const member = (await findMember(tx.db, membershipId)) as Member;
+    const { misfits } = await fitShifts(tx.db, rules, member, shifts);
     if (misfits.length > 0) throw new Error(`The schedule changed during import ${job.id}`);
     const keys = { ...keysOf(job), personId, membershipId, updatedBy: job.requestedBy, updatedAt: tx.now };
     await tx.db
       .insertInto('shifts')
       .values(shifts.map((shift) => ({ ...shift, ...keys })))
       .execute();
+    const records = shifts.map((shift) => shiftRecord({ ...shift, branchId: member.branchId, importId: job.id }));
+    await auditRows(tx, job, personId, 'staged', records);
   }
 }
 
@@ -58,10 +76,14 @@ const PLAIN = { source: 'import', restart: 0, hasFix: 0, mocked: 0, geofenceResu
 async function stagePunches(tx: Tx, job: ImportRow, parts: Part<NewPunch>[]) {
   await notePeople(tx, job, parts);
   const origin = { ...keysOf(job), ...PLAIN, madeBy: job.requestedBy, serverTime: tx.now };
-  const punches = parts.flatMap(({ personId, membershipId, rows }) =>
-    rows.map(({ type, time }) => ({ id: tx.newId(), personId, membershipId, type, deviceTime: time, ...origin })),
-  );
-  await tx.db.insertInto('punches').values(punches).execute();
+  for (const { personId, membershipId, rows } of parts) {
+    const keys = { personId, membershipId, ...origin };
+    const punches = rows.map(({ type, time }) => ({ id: tx.newId(), type, deviceTime: time, ...keys }));
+    await tx.db.insertInto('punches').values(punches).execute();
+    const { branchId } = (await findMember(tx.db, membershipId)) as Member;
+    const records = punches.map((punch) => punchRecord({ ...punch, branchId }));
+    await auditRows(tx, job, personId, 'staged', records);
+  }
 }
 
 const STAGE = { members: stageMembers, shifts: stageShifts, punches: stagePunches };
@@ -87,7 +109,16 @@ export async function deleteRowsOf(service: Service, job: ImportRow, personId: s
     (await staged.execute()).map(({ id }) => id),
     BATCH_ROWS,
   )) {
-    await step(service, job, {}, (tx) => tx.db.deleteFrom(table).where('id', 'in', ids).execute());
+    await step(service, job, {}, async (tx) => {
+      await tx.lock('person', personId);
+      // A shift that has been edited meanwhile is no longer the import's.
+      const removal = tx.db.deleteFrom(table).where('id', 'in', ids).where('importId', '=', job.id);
+      const rows = (await removal.returningAll().execute()) as (Database['punches'] | Database['shifts'])[];
+      const records = rows.map((row) =>
+        'deviceTime' in row ? punchChange(row, {}) : shiftRecord({ ...row, branchId: '' }),
+      );
+      await auditRows(tx, job, personId, 'cleared', records.map(deleted));
+    });
   }
 }
 

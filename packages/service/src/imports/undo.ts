@@ -2,6 +2,8 @@ import { importProblem, problem } from '@timekeeping/contract';
 import { MAX_STINT_MS } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
+import { importRecord } from '../audit/company-records.ts';
+import { deleted } from '../audit/records.ts';
 import type { Db } from '../db/database.ts';
 import { selectMembers } from '../members/member.ts';
 import type { Tx } from '../write.ts';
@@ -83,5 +85,11 @@ export async function withdraw(tx: Tx, by: Standing, job: ImportRow) {
   if (job.kind === 'punches') await refuseIfWorkedOn(tx, job);
   if (job.kind === 'members') await withdrawMembers(tx, job);
   await unsettle(tx, job);
-  await audit(tx, { by, action: 'import.undone', subjectId: job.id, data: { kind: job.kind, count: job.newCount } });
+  await audit(tx, {
+    by,
+    action: 'import.undone',
+    subjectId: job.id,
+    data: { kind: job.kind, count: job.newCount },
+    records: [deleted(importRecord(job))],
+  });
 }

@@ -1,6 +1,8 @@
 import { addDays, earliestStartOf, type LocalDate, laterOf } from '@timekeeping/rules';
 import { nearestManagers } from '../access/managers.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
+import { audit } from '../audit/audit.ts';
+import { leaveKey } from '../audit/person-records.ts';
 import { rederive } from '../days/rederive.ts';
 import { type Member, selectMembers } from '../members/member.ts';
 import { locksOf } from '../periods/locks.ts';
@@ -10,7 +12,7 @@ import { type Actor, cutLeave, settleLeave } from './settle.ts';
 import type { LeaveRequest } from './tables.ts';
 
 /** Files leave at another branch from one of its dates on, worth what it was. Earlier dates stay where they are paid. */
-async function refile(tx: Tx, request: LeaveRequest, from: LocalDate, { membershipId }: Member) {
+async function refile(tx: Tx, by: Actor, request: LeaveRequest, from: LocalDate, { membershipId, branchId }: Member) {
   const original = tx.db.updateTable('leave_requests').where('id', '=', request.id);
   const id = from === request.from ? request.id : tx.newId();
   if (id === request.id) {
@@ -22,16 +24,20 @@ async function refile(tx: Tx, request: LeaveRequest, from: LocalDate, { membersh
       .values({ ...request, id, from, membershipId })
       .execute();
   }
-  await tx.db
+  const moved = await tx.db
     .updateTable('leave_days')
     .set({ membershipId, requestId: id })
     .where((eb) => eb.and({ personId: request.personId, requestId: request.id }))
     .where('date', '>=', from)
+    .returning(['date', 'part'])
     .execute();
+  const { personId, to } = request;
+  const records = moved.map((day) => ({ ...leaveKey(day), fields: { branchId } }));
+  await audit(tx, { by, action: 'leave.moved', subjectId: id, personId, data: { from, to, branchId }, records });
 }
 
-async function passOn(tx: Tx, request: LeaveRequest, next: Member) {
-  await refile(tx, request, request.from, next);
+async function passOn(tx: Tx, by: Actor, request: LeaveRequest, next: Member) {
+  await refile(tx, by, request, request.from, next);
   const cause = { kind: 'leave_requested', date: request.from, subjectId: request.id } as const;
   await resolveAlert(tx, request, cause);
   await raiseAlert(tx, next, cause, await nearestManagers(tx.db, next));
@@ -64,9 +70,9 @@ export async function takeLeaveAlong(tx: Tx, by: Actor, member: Member, movedTo?
     const { id, status, to } = request;
     const from = laterOf(request.from, firstGone);
     if (status === 'pending') {
-      await (next ? passOn(tx, request, next) : settleLeave(tx, by, member, { id, status: 'rejected' }));
+      await (next ? passOn(tx, by, request, next) : settleLeave(tx, by, member, { id, status: 'rejected' }));
     } else if (status === 'approved' && to >= firstGone) {
-      await (next ? refile(tx, request, from, next) : cutLeave(tx, by, request, from));
+      await (next ? refile(tx, by, request, from, next) : cutLeave(tx, by, request, from));
     }
   }
   if (next && requests.length > 0) await rederive(tx, member, earliestStartOf(today));

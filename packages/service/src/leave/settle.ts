@@ -3,6 +3,8 @@ import { addDays, earliestStartOf, type LocalDate } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
+import { leaveKey, leaveRecord } from '../audit/person-records.ts';
+import { deleted } from '../audit/records.ts';
 import { rederive } from '../days/rederive.ts';
 import { bit } from '../db/columns.ts';
 import type { Member } from '../members/member.ts';
@@ -22,6 +24,7 @@ async function fixDays(tx: Tx, member: Member, request: LeaveRequest) {
   const rows = (await priceLeave(tx.db, member, request)).map((day) => ({ ...keys, ...day }));
   await tx.db.insertInto('leave_days').values(rows).execute();
   await rederive(tx, member, earliestStartOf(request.from));
+  return rows.map((row) => leaveRecord({ ...row, branchId: member.branchId }));
 }
 
 /** Decides a pending request, whose dates no lock can hold while it waits. The caller has locked the person. */
@@ -36,8 +39,8 @@ export async function settleLeave(tx: Tx, by: Actor, member: Member, { id, statu
     .executeTakeFirst();
   if (!request) throw correctionProblem('ALREADY_DECIDED');
 
-  await audit(tx, { by, action: `leave.${status}`, subjectId: id, personId });
-  if (status === 'approved') await fixDays(tx, member, request);
+  const records = status === 'approved' ? await fixDays(tx, member, request) : [];
+  await audit(tx, { by, action: `leave.${status}`, subjectId: id, personId, records });
 
   const about = { date: request.from, subjectId: id };
   await resolveAlert(tx, member, { kind: 'leave_requested', ...about });
@@ -51,12 +54,14 @@ export async function cutLeave(tx: Tx, by: Actor, request: LeaveRequest, from: L
   await refuseIfLocked(tx.db, companyId, { from, to });
   const left = from === request.from ? { status: 'cancelled' as const } : { to: addDays(from, -1) };
   await tx.db.updateTable('leave_requests').set(left).where('id', '=', id).execute();
-  await tx.db
+  const gone = await tx.db
     .deleteFrom('leave_days')
     .where((eb) => eb.and({ personId, requestId: id }))
     .where('date', '>=', from)
+    .returning(['date', 'part'])
     .execute();
-  await audit(tx, { by, action: 'leave.cancelled', subjectId: id, personId, data: { from, to } });
+  const records = gone.map((day) => deleted(leaveKey(day)));
+  await audit(tx, { by, action: 'leave.cancelled', subjectId: id, personId, data: { from, to }, records });
   await rederive(tx, request, earliestStartOf(from));
   return { id, status: left.status ?? request.status };
 }

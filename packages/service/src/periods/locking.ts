@@ -2,6 +2,8 @@ import { MAX_PERIOD_DAYS, periodProblem, problem } from '@timekeeping/contract';
 import { instantOf, type Period, totalsOf } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
+import { reopeningRecord } from '../audit/company-records.ts';
+import { auditLock } from '../audit/lock-entry.ts';
 import { writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
 import { catchUpDays } from '../days/catch-up.ts';
@@ -49,9 +51,10 @@ export const lock = signedIn.periods.lock.handler(async ({ input: { companyId, .
     const adjustments = await adjustmentsIn(tx.db, { companyId }, period);
 
     const id = tx.newId();
+    const row = { id, companyId, ...period, lockedBy: by.personId, lockedAt: tx.now };
     await tx.db
       .insertInto('period_locks')
-      .values({ id, companyId, ...period, lockedBy: by.personId, lockedAt: tx.now })
+      .values({ ...row, signature: await auditLock(tx, by, row) })
       .execute();
     for (const some of chunksOf(adjustments)) {
       const rows = some.map(({ personId, membershipId, date, postedOn, ...minutes }) => ({
@@ -61,7 +64,6 @@ export const lock = signedIn.periods.lock.handler(async ({ input: { companyId, .
       }));
       await tx.db.insertInto('paid_adjustments').values(rows).execute();
     }
-    await audit(tx, { by, action: 'period.locked', subjectId: id, data: period });
     await rulesChanged(tx, companyId);
     return { id };
   });
@@ -92,7 +94,8 @@ export const reopen = signedIn.periods.reopen.handler(({ input: { companyId, id,
       .deleteFrom('paid_adjustments')
       .where((eb) => eb.and({ companyId, lockId: id }))
       .execute();
-    await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period });
+    const records = [reopeningRecord({ id, ...period, reopenedBy: by.personId, reopenedAt: tx.now })];
+    await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period, records });
     await rulesChanged(tx, companyId);
     for (const person of await within('days').where('liveRecord', 'is not', null).execute()) {
       await rederive(tx, person, instantOf(period.from, '00:00', 'UTC'));

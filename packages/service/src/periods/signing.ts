@@ -5,7 +5,8 @@ import { nearestManagers } from '../access/managers.ts';
 import { type Reach, reachMember } from '../access/reach.ts';
 import { standingIn } from '../access/standing.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
-import { audit } from '../audit/audit.ts';
+import { audit, saltFor } from '../audit/audit.ts';
+import { approvalRecord } from '../audit/person-records.ts';
 import { checkRange } from '../days/range.ts';
 import { toJson } from '../db/columns.ts';
 import { leaveAsSigned, leaveOfMember } from '../leave/read.ts';
@@ -22,14 +23,22 @@ async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, to
   const { companyId, personId, membershipId } = member;
   const key = { companyId, from, to, personId, membershipId, side: own ? 'worker' : 'manager' } as const;
   const signed = { totals: toJson(totals), leave: leaveAsSigned(await leaveOfMember(tx.db, member, { from, to })) };
-  const word = { status, comment: comment || null, ...signed, signedBy: by.personId, signedAt: tx.now };
+  const word = {
+    status,
+    comment: comment || null,
+    commentSalt: saltFor(tx, comment),
+    ...signed,
+    signedBy: by.personId,
+    signedAt: tx.now,
+  };
   await tx.db
     .insertInto('timesheet_signatures')
     .values({ ...key, ...word })
     .onConflict((conflict) => conflict.columns(Object.keys(key) as (keyof typeof key)[]).doUpdateSet(word))
     .execute();
   const action = `timesheet.${own ? status : 'approved'}` as const;
-  await audit(tx, { by, action, subjectId: membershipId, personId, data: { from, to, totals } });
+  const records = [approvalRecord({ ...key, ...word, branchId: member.branchId })];
+  await audit(tx, { by, action, subjectId: membershipId, personId, data: { from, to, totals }, records });
 
   // Confirming after all, or a manager's approval, settles a dispute.
   const cause = { kind: 'timesheet_disputed', date: from, subjectId: to } as const;

@@ -13,6 +13,8 @@ export interface PeriodTables {
     reopenedBy: string | null;
     reopenedAt: Instant | null;
     reason: string | null;
+    /** A JWS of the company's chain as the lock left it. */
+    signature: string | null;
   };
   /** The adjustments that a locked period has paid. Those still owed are worked out from `days`. */
   paid_adjustments: MemberKeys & { lockId: string; date: LocalDate; postedOn: LocalDate; minutes: Json<Minutes> };
@@ -22,6 +24,7 @@ export interface PeriodTables {
       side: 'worker' | 'manager';
       status: 'confirmed' | 'disputed';
       comment: string | null;
+      commentSalt: string | null;
       totals: Json<Minutes>;
       /** The period's leave when it was signed. */
       leave: string;

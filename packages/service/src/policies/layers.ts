@@ -1,5 +1,6 @@
 import { type BranchRules, DEFAULT_POLICY, type LocalDate, type Policy } from '@timekeeping/rules';
 import { type AuditEntry, audit } from '../audit/audit.ts';
+import { policyRecord } from '../audit/company-records.ts';
 import { fromJson, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Tx } from '../write.ts';
@@ -29,7 +30,7 @@ export async function policyChangesOf(db: Db, companyId: string): Promise<Requir
 
 export async function addPolicyChange(tx: Tx, by: AuditEntry['by'], change: PolicyChange): Promise<void> {
   const id = tx.newId();
-  await tx.db
+  const row = await tx.db
     .insertInto('policy_changes')
     .values({
       id,
@@ -38,8 +39,9 @@ export async function addPolicyChange(tx: Tx, by: AuditEntry['by'], change: Poli
       fields: toJson(change.fields),
       inherit: toJson(change.inherit ?? []),
     })
-    .execute();
-  await audit(tx, { by, action: 'policy.changed', subjectId: id, data: change });
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await audit(tx, { by, action: 'policy.changed', subjectId: id, data: change, records: [policyRecord(row)] });
 }
 
 /** A branch's policy on each date of change: the company's fields, under those that the branch has set for itself. */

@@ -4,6 +4,7 @@ import { chunksOf } from '../db/chunks.ts';
 import type { Service } from '../ports.ts';
 import type { TaskContext } from '../tasks.ts';
 import { write } from '../write.ts';
+import { NO_PLACE } from './inventory.ts';
 import { ROWS_AT_ONCE } from './sweep.ts';
 
 /** Bounds the memory of a first run over years of punches. */
@@ -33,11 +34,7 @@ export async function eraseOldCoordinates(service: Service): Promise<void> {
   const ids = await service.runTask('findOldCoordinates', { now });
   for (const chunk of chunksOf(ids, ROWS_AT_ONCE)) {
     await write(service, ({ db }) =>
-      db
-        .updateTable('punch_details')
-        .set({ lat: null, lng: null, accuracyM: null })
-        .where('punchId', 'in', chunk)
-        .execute(),
+      db.updateTable('punch_details').set(NO_PLACE).where('punchId', 'in', chunk).execute(),
     );
   }
   if (ids.length === FOUND_AT_ONCE) return service.events.publish({ type: 'work', job: 'oldCoordinates' });

@@ -1,7 +1,12 @@
 import { MINUTE_FIELDS } from '@timekeeping/rules';
 import type { Handling, Inventory } from './handling.ts';
 
-const ERASED = '[erased]';
+export const ERASED = '[erased]';
+
+// The audit trail keeps a salted digest of each of these. Without the salt, nobody can test a guess against it.
+export const NO_PLACE = { lat: null, lng: null, accuracyM: null, placeSalt: null };
+const NO_REASON = { reason: ERASED, reasonSalt: null };
+const NO_COMMENT = { comment: null, commentSalt: null };
 
 const NOBODYS: [] = [];
 /** Goes at once. */
@@ -17,6 +22,7 @@ const STAYS = { erase: 'keep', purge: 'keep', download: [] } satisfies Partial<H
  */
 export const INVENTORY: Inventory = {
   server_state: NOBODYS,
+  signing_keys: NOBODYS,
   backup_targets: NOBODYS,
   companies: NOBODYS,
   branches: NOBODYS,
@@ -106,11 +112,11 @@ export const INVENTORY: Inventory = {
     {
       ...RETAINED,
       whose: ['person', 'personId'],
-      erase: { comment: null },
+      erase: NO_COMMENT,
       download: ['from', 'to', 'side', 'status', 'comment', 'totals', 'signedAt'],
       json: ['totals'],
     },
-    { ...STAYS, whose: ['person', 'signedBy'], erase: { comment: null } },
+    { ...STAYS, whose: ['person', 'signedBy'], erase: NO_COMMENT },
   ],
 
   leave_allowances: [{ ...RETAINED, whose: ['person', 'personId'], download: ['allowanceHalves'] }],
@@ -161,7 +167,7 @@ export const INVENTORY: Inventory = {
       ...RETAINED,
       whose: ['punch', 'punchId'],
       // Emptied rows stay where they are. Deleting them would make SQLite move their neighbours, which leaves copies.
-      erase: { lat: null, lng: null, accuracyM: null, note: null },
+      erase: { ...NO_PLACE, note: null, noteSalt: null },
       download: ['punchId', 'lat', 'lng', 'accuracyM', 'note'],
       batchBy: 'punchId',
     },
@@ -178,15 +184,15 @@ export const INVENTORY: Inventory = {
     {
       ...RETAINED,
       whose: ['person', 'personId'],
-      erase: { reason: ERASED, comment: null },
+      erase: { ...NO_REASON, ...NO_COMMENT },
       download: ['requestedAt', 'id', 'date', 'change', 'reason', 'status', 'decidedAt', 'comment'],
       json: ['change'],
     },
-    { ...STAYS, whose: ['person', 'requestedBy'], erase: { reason: ERASED } },
-    { ...STAYS, whose: ['person', 'decidedBy'], erase: { comment: null } },
+    { ...STAYS, whose: ['person', 'requestedBy'], erase: NO_REASON },
+    { ...STAYS, whose: ['person', 'decidedBy'], erase: NO_COMMENT },
   ],
   audit_entries: [
-    { ...RETAINED, whose: ['person', 'personId'], download: ['at', 'action', 'data'], json: ['data'], batchBy: 'id' },
+    { ...RETAINED, whose: ['person', 'chainId'], download: ['at', 'action', 'data'], json: ['data'], batchBy: 'seq' },
   ],
 
   memberships: [

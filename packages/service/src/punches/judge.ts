@@ -1,6 +1,7 @@
 import type { PunchAnswers, PunchSending, PunchUpload } from '@timekeeping/contract';
 import type { PunchState } from '@timekeeping/rules';
 import type * as v from 'valibot';
+import { entriesOfPunches, type PunchEntry, receiptFor } from '../audit/receipts.ts';
 import { rederive } from '../days/rederive.ts';
 import type { MemberKeys } from '../members/tables.ts';
 import type { Service } from '../ports.ts';
@@ -38,19 +39,26 @@ async function recordPunches(tx: Tx, person: MemberKeys, batch: Admitted[], devi
   const { personId } = person;
   await tx.lock('person', personId);
   let changedAt = tx.now;
+  const entries = new Map<string, PunchEntry>();
+  const sentBefore: string[] = [];
   for (const { upload, member, origin } of batch) {
     const clockOffsetMs = upload.aheadMs ? upload.aheadMs + (deviceOffsetMs ?? 0) : deviceOffsetMs;
-    const stored = (await storePunch(tx, member, { ...upload, ...origin, clockOffsetMs }))
+    const head = await storePunch(tx, member, { ...upload, ...origin, clockOffsetMs });
+    const stored = head
       ? upload
       : await tx.db
           .selectFrom('punches')
           .select('deviceTime')
           .where((eb) => eb.and({ id: upload.id, personId }))
           .executeTakeFirst();
-    if (stored) changedAt = Math.min(changedAt, stored.deviceTime);
+    if (!stored) continue;
+    changedAt = Math.min(changedAt, stored.deviceTime);
+    if (head) entries.set(upload.id, { ...head, at: tx.now });
+    else sentBefore.push(upload.id);
   }
+  for (const [id, entry] of await entriesOfPunches(tx.db, personId, sentBefore)) entries.set(id, entry);
   const days = await rederive(tx, person, changedAt);
-  return new Map(days.flatMap((day) => day.punches.map(({ id, state }) => [id, state] as const)));
+  return { entries, stored: new Map(days.flatMap((day) => day.punches.map((punch) => [punch.id, punch] as const))) };
 }
 
 /** Answers each punch from a device alone. What `admit` does not place is refused and not stored. */
@@ -77,11 +85,15 @@ export async function judgePunches(
   }
 
   for (const batch of byPerson.values()) {
-    const states = await write(service, (tx) => recordPunches(tx, batch[0].member, batch, clockOffsetMs));
+    const { member } = batch[0];
+    const { stored, entries } = await write(service, (tx) => recordPunches(tx, member, batch, clockOffsetMs));
     for (const { upload, index } of batch) {
       // An id that is another person's is not among this person's punches, and stays refused.
-      const state = states.get(upload.id);
-      if (state) results[index] = { id: upload.sentId, ...ANSWERS[state] };
+      const punch = stored.get(upload.id);
+      if (!punch) continue;
+      const entry = entries.get(upload.id);
+      const receipt = entry && receiptFor(service, member, punch, entry);
+      results[index] = { id: upload.sentId, ...ANSWERS[punch.state], receipt };
     }
   }
   return { results, dataEpoch: service.dataEpoch };

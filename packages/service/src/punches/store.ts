@@ -1,5 +1,7 @@
+import type { ChainHead } from '@timekeeping/contract';
 import { judgeGeofence } from '@timekeeping/rules';
-import { audit } from '../audit/audit.ts';
+import { audit, saltFor } from '../audit/audit.ts';
+import { punchRecord } from '../audit/person-records.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import { bit } from '../db/columns.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
@@ -37,18 +39,24 @@ const insertPunch = prepared((db, row: Row) =>
 );
 
 const insertDetails = prepared((db, row: Omit<Details, 'noteEditedAt'>) =>
-  db.insertInto('punch_details').values(columnsOf(row, 'punchId', 'companyId', 'lat', 'lng', 'accuracyM', 'note')),
+  db
+    .insertInto('punch_details')
+    .values(columnsOf(row, 'punchId', 'companyId', 'lat', 'lng', 'accuracyM', 'note', 'placeSalt', 'noteSalt')),
 );
 
 /**
- * Adds every punch, whatever its source, and is false where the id is already taken. The caller has locked the person
- * and calls `rederive` afterwards.
+ * Adds every punch, whatever its source, and returns its place on the chain, or null where the id is already taken. The
+ * caller has locked the person and calls `rederive` afterwards.
  */
-export async function storePunch(tx: Tx, member: MemberKeys & { branchId: string }, punch: NewPunch): Promise<boolean> {
+export async function storePunch(
+  tx: Tx,
+  member: MemberKeys & { branchId: string },
+  punch: NewPunch,
+): Promise<ChainHead | null> {
   const { companyId, personId, membershipId } = member;
   const { id, type, deviceTime, source, madeBy, lat = null, lng = null, accuracyM = null } = punch;
   const fix = lat === null || lng === null ? null : { lat, lng };
-  const inserted = await insertPunch(tx.db, {
+  const row: Row = {
     id,
     companyId,
     personId,
@@ -66,12 +74,21 @@ export async function storePunch(tx: Tx, member: MemberKeys & { branchId: string
     hasFix: bit(fix !== null),
     mocked: bit(punch.mocked),
     geofenceResult: fix ? judgeGeofence(fix, (await branchRulesOf(tx.db, member)).fences) : 'none',
-  });
-  if (inserted.length === 0) return false;
+  };
+  if ((await insertPunch(tx.db, row)).length === 0) return null;
 
   const note = punch.note || null;
-  if (fix || note) await insertDetails(tx.db, { punchId: id, companyId, lat, lng, accuracyM, note });
+  const salts = { placeSalt: saltFor(tx, fix), noteSalt: saltFor(tx, note) };
+  const details = fix || note ? { punchId: id, companyId, lat, lng, accuracyM, note, ...salts } : undefined;
+  if (details) await insertDetails(tx.db, details);
   const by = { companyId, personId: madeBy };
-  await audit(tx, { by, action: 'punch.recorded', subjectId: id, personId, data: { type, deviceTime, source } });
-  return true;
+  const records = [punchRecord({ ...row, branchId: member.branchId }, details)];
+  return audit(tx, {
+    by,
+    action: 'punch.recorded',
+    subjectId: id,
+    personId,
+    data: { type, deviceTime, source },
+    records,
+  });
 }

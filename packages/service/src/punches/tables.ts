@@ -32,6 +32,8 @@ export interface PunchTables {
     accuracyM: number | null;
     note: string | null;
     noteEditedAt: Instant | null;
+    placeSalt: string | null;
+    noteSalt: string | null;
   };
   punch_voids: { punchId: string; companyId: string; correctionId: string };
 }

@@ -2,6 +2,8 @@ import { memberProblem, shiftProblem } from '@timekeeping/contract';
 import { shiftSpan } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
+import { shiftRecord } from '../audit/person-records.ts';
+import { deleted } from '../audit/records.ts';
 import { companyRules } from '../companies/rules.ts';
 import { rederive } from '../days/rederive.ts';
 import { chunksOf } from '../db/chunks.ts';
@@ -50,7 +52,9 @@ export async function changeShifts(
   async function record(action: 'shift.added' | 'shift.removed', shift: PlannedShift) {
     const { branchId } = member;
     changedAt = Math.min(changedAt, shiftSpan({ ...shift, branchId }, rules.get(branchId).timeZone).start);
-    await audit(tx, { by, action, subjectId: shift.id, personId, data: { membershipId, ...planOf(shift) } });
+    const planned = shiftRecord({ id: shift.id, branchId, ...planOf(shift) });
+    const records = [action === 'shift.added' ? planned : deleted(planned)];
+    await audit(tx, { by, action, subjectId: shift.id, personId, data: { membershipId, ...planOf(shift) }, records });
   }
 
   const removed: PlannedShift[] = [];

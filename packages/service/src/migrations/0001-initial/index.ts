@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely/migration';
 import { createAccountTables } from './accounts.ts';
+import { createAuditTables } from './audit.ts';
 import { createAuditorTables } from './auditors.ts';
 import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
@@ -27,6 +28,7 @@ const STEPS = [
   createMemberTables,
   createAuditorTables,
   createRecordTables,
+  createAuditTables,
   createDayTables,
   createOutputTables,
   createExportTables,

@@ -21,6 +21,7 @@ export async function createPeriodTables(schema: Schema) {
     .addColumn('reopenedBy', 'text', mayReferTo('people'))
     .addColumn('reopenedAt', 'bigint')
     .addColumn('reason', 'text')
+    .addColumn('signature', 'text')
     .execute();
   await index(schema, 'period_locks', 'companyId').execute();
 
@@ -38,6 +39,7 @@ export async function createPeriodTables(schema: Schema) {
     .addColumn('side', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('comment', 'text')
+    .addColumn('commentSalt', 'text')
     .addColumn('totals', 'text', required)
     .addColumn('leave', 'text', required)
     .addColumn('signedBy', 'text', refersTo('people'))

@@ -29,6 +29,8 @@ export async function createRecordTables(schema: Schema) {
     .addColumn('decidedBy', 'text', mayReferTo('people'))
     .addColumn('decidedAt', 'bigint')
     .addColumn('comment', 'text')
+    .addColumn('reasonSalt', 'text')
+    .addColumn('commentSalt', 'text')
     .execute();
   await index(schema, 'corrections', 'membershipId', 'date').execute();
   await index(schema, 'corrections', 'companyId', 'status', 'date').execute();
@@ -55,6 +57,8 @@ export async function createRecordTables(schema: Schema) {
     .addColumn('accuracyM', 'double precision')
     .addColumn('note', 'text')
     .addColumn('noteEditedAt', 'bigint')
+    .addColumn('placeSalt', 'text')
+    .addColumn('noteSalt', 'text')
     .execute();
 
   await besidePunch('punch_voids').addColumn('correctionId', 'text', refersTo('corrections')).execute();
@@ -65,15 +69,5 @@ export async function createRecordTables(schema: Schema) {
     .addColumn('acceptedBy', 'text', refersTo('people'))
     .addColumn('acceptedAt', 'bigint', required)
     .addPrimaryKeyConstraint('acceptances_key', ['punchId', 'kind'])
-    .execute();
-
-  await companyTable(schema, 'audit_entries')
-    .addColumn('id', 'text', key)
-    .addColumn('at', 'bigint', required)
-    .addColumn('action', 'text', required)
-    .addColumn('actorId', 'text', mayReferTo('people'))
-    .addColumn('personId', 'text', mayReferTo('people'))
-    .addColumn('subjectId', 'text', required)
-    .addColumn('data', 'text', required)
     .execute();
 }
