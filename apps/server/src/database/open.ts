@@ -14,7 +14,7 @@ export const sqliteFileIn = (dataDir: string) => join(dataDir, 'timekeeping.db')
 
 async function connect({ dataDir, databaseUrl }: DataLocation, readonly: boolean): Promise<Db> {
   if (!databaseUrl) return connectSqlite(sqliteFileIn(dataDir), { readonly });
-  return (await import('./postgres.ts')).connectPostgres(databaseUrl);
+  return (await import('./postgres.ts')).connectPostgres(databaseUrl, { forWrites: !readonly });
 }
 
 export const filesOf = ({ dataDir, databaseUrl }: DataLocation, db: Db): Files =>

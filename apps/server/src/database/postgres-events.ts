@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chunksOf, type EventBus, type ServiceEvent } from '@timekeeping/service';
 import pg from 'pg';
+import { CONNECTION } from './postgres.ts';
 
 const CHANNEL = 'timekeeping_events';
 /** NOTIFY takes a lock of the whole database, so events go in batches, outside the transactions that made them. */
@@ -21,7 +22,7 @@ export async function bridgeEvents(local: EventBus, connectionString: string) {
 
   async function connect() {
     if (closed) return;
-    const attempt = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 });
+    const attempt = new pg.Client({ ...CONNECTION, connectionString });
     client = attempt;
     attempt.on('error', () => {}).once('end', () => setTimeout(connect, RECONNECT_MS).unref());
     attempt.on('notification', ({ payload = '' }) => {
