@@ -1,9 +1,17 @@
 import { ORPCError } from '@orpc/client';
+import { MINUTE } from '@timekeeping/rules';
 
 /** An error of the API that may carry the server's `Retry-After`. */
 export class HttpError extends ORPCError<string, unknown> {
   retryAfterMs = 0;
 }
+
+/** A wrong header must not hold punches for days. */
+const MAX_RETRY_AFTER_MS = 30 * MINUTE;
+
+/** At least the server's `Retry-After` and at most twice that, so that all who were sent away do not return together. */
+export const waitAfter = (error: unknown, random: () => number = Math.random): number =>
+  error instanceof HttpError ? Math.min(Math.max(error.retryAfterMs, 0) * (1 + random()), MAX_RETRY_AFTER_MS) : 0;
 
 /** No answer from this app's server: no network, a timeout, or a proxy or a Wi-Fi sign-in page in between. */
 export const unreachable = (cause?: unknown) =>

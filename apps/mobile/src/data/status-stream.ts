@@ -1,5 +1,6 @@
 import { STATUS_HEARTBEAT_MS } from '@timekeeping/contract';
 import { api } from './api';
+import { waitAfter } from './errors';
 import type { StatusEvent } from './status-board';
 
 /** A proxy that holds events back would else leave the hub empty. */
@@ -41,11 +42,11 @@ export function followStatuses(companyId: string, { onEvent, onDown }: Listeners
 
   async function connect() {
     // Whatever went wrong, the polling that takes over meets it too, and shows it.
-    await listen().catch(() => {});
+    const failure = await listen().catch((error: unknown) => error);
     if (stopped) return;
     onDown();
     // At random, so that all hubs do not return to a restarted server at once.
-    schedule(connect, wait * (1 + Math.random()));
+    schedule(connect, waitAfter(failure) + wait * (1 + Math.random()));
     wait = Math.min(wait * 2, RETRY_MS.longest);
   }
 

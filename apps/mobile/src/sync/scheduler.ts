@@ -1,11 +1,9 @@
 import { type Instant, MINUTE } from '@timekeeping/rules';
 import { createStore } from 'zustand/vanilla';
-import { HttpError } from '@/data/errors';
+import { waitAfter } from '@/data/errors';
 
 const FIRST_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 2 * MINUTE;
-/** A wrong header must not hold punches for days. */
-const MAX_RETRY_AFTER_MS = 30 * MINUTE;
 
 export interface Timing {
   now(): Instant;
@@ -31,7 +29,7 @@ export function createScheduler(round: () => Promise<number | null>, { now, rand
 
   // The jitter spreads out a workplace's phones, which all lost the server at the same moment.
   function backOff(problem: unknown): void {
-    const asked = problem instanceof HttpError ? Math.min(Math.max(problem.retryAfterMs, 0), MAX_RETRY_AFTER_MS) : 0;
+    const asked = waitAfter(problem, random);
     const ceiling = Math.min(FIRST_BACKOFF_MS * 2 ** failures++, MAX_BACKOFF_MS);
     quiet = { from: now(), until: now() + asked };
     runIn(asked + (ceiling * (1 + random())) / 2);

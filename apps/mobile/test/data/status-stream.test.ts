@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { HttpError } from '../../src/data/errors';
 import { applyEvent } from '../../src/data/status-board';
 import { followStatuses } from '../../src/data/status-stream';
 
@@ -44,4 +45,14 @@ it('gives up on a stream that is held back or falls silent, and tries again unti
   stop();
   await vi.advanceTimersByTimeAsync(120_000);
   expect(heard).toHaveLength(4);
+});
+
+it('stays away for as long as a busy server asks', async () => {
+  stream.mockReset().mockRejectedValue(Object.assign(new HttpError('BUSY', { status: 503 }), { retryAfterMs: 30_000 }));
+  const stop = followStatuses('acme', { onEvent() {}, onDown() {} });
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(stream).toHaveBeenCalledOnce();
+  await vi.advanceTimersByTimeAsync(32_000);
+  expect(stream).toHaveBeenCalledTimes(2);
+  stop();
 });

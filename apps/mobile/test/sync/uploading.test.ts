@@ -168,7 +168,8 @@ test.each([
   await tab.punch(ana, 'in');
   await tab.sync();
   device.network = NETWORKS.up;
-  server.pass(299_000);
+  // The device's dice always say a half, so it waits half as long again.
+  server.pass(449_000);
   await tab.sync();
   expect(tab.states()).toEqual(['pending']);
   server.pass(nextTimer(tab).ms);
