@@ -1,20 +1,13 @@
 import { MINUTE } from '@timekeeping/rules';
-import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { allowedAt } from '@/sync/clock-view';
+import { picker } from '../../../server/test/faults/support/dice.ts';
 import { FIX, NETWORKS, never } from './device';
 import { PLATFORMS } from './disks';
 import { atWork } from './workplace';
 
 const ROUNDS = 120;
 const NETWORK_NAMES = ['up', 'up', 'up', ...Object.keys(NETWORKS)];
-
-/** Returns a function that picks one of its arguments, the same way for the same seed. */
-async function picker(seed) {
-  const draws = await fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 10_000 });
-  let next = 0;
-  return (...choices) => choices[draws[next++ % draws.length] % choices.length];
-}
 
 describe.each(PLATFORMS)('a %s under random kills, outages, lost replies and clock changes', (platform) => {
   test.each([1, 2, 3])('gets every swipe to the server exactly once, in order (seed %i)', async (seed) => {

@@ -66,7 +66,7 @@ export async function apiRoutes(
     ],
   });
 
-  addProbes(app, service);
+  addProbes(app, service, pressure);
   if (service.sso) addSsoCallback(app, service);
   addApiDocs(app);
 

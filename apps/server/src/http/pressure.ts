@@ -10,6 +10,8 @@ const outageProblem = problems({
 const RETRY_AFTER_SEC: Record<Outage, number> = { BUSY: 5, DATABASE_DOWN: 5, STORAGE_FULL: 30 };
 /** One line says as much as thousands. */
 const LOG_EVERY_MS = 10_000;
+/** Longer than a phone waits between its tries. */
+const FULL_TOLD_FOR_MS = 3 * 60_000;
 
 /** A device needs a fresh token before it can send its punches. */
 const PUNCHES = ['punches.upload', 'crew.punch', 'kiosks.upload', 'accounts.refresh'];
@@ -31,6 +33,7 @@ export type Pressure = ReturnType<typeof createPressure>;
  */
 export function createPressure(maxBacklog: number, log: FastifyBaseLogger) {
   const loggedAt = new Map<Outage, number>();
+  const sinceLogged = (outage: Outage) => performance.now() - (loggedAt.get(outage) ?? -Infinity);
   let backlog = 0;
   let finished = 0;
 
@@ -41,7 +44,7 @@ export function createPressure(maxBacklog: number, log: FastifyBaseLogger) {
   }
 
   function refusal(outage: Outage, err?: unknown) {
-    if (performance.now() - (loggedAt.get(outage) ?? -Infinity) >= LOG_EVERY_MS) {
+    if (sinceLogged(outage) >= LOG_EVERY_MS) {
       loggedAt.set(outage, performance.now());
       log.error({ err, outage, backlog }, 'Requests are being refused with 503');
     }
@@ -56,6 +59,7 @@ export function createPressure(maxBacklog: number, log: FastifyBaseLogger) {
 
   return {
     refusalFor,
+    wasJustFull: () => sinceLogged('STORAGE_FULL') < FULL_TOLD_FOR_MS,
     async admit<Result>(operation: string, run: () => Promise<Result>): Promise<Result> {
       if (backlog >= maxBacklog * (SHARES.get(operation) ?? 1 / 2)) throw refusal('BUSY');
       backlog++;

@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { freePort } from '../../../../scripts/testing/postgres.js';
+import { foundCompany } from '../support/index.ts';
+import { report, sized, TIME_LIMIT } from './support/form.ts';
+import { expectNothingLost } from './support/nothing-lost.ts';
+import { hireMany, keepPunching } from './support/phones.ts';
+import { freshLocation, serve } from './support/processes.ts';
+
+const KILLS = sized(2, 50);
+
+it('loses and repeats no punch through kill -9 under load', TIME_LIMIT, async () => {
+  const location = await freshLocation();
+  const port = await freePort();
+  let server = await serve(location, { port });
+  const phones = keepPunching(await hireMany(await foundCompany(server), sized(8, 32)), server.url);
+
+  for (let kill = 0; kill < KILLS; kill++) {
+    await phones.progress(9);
+    await server.kill();
+    server = await serve(location, { port });
+  }
+
+  const acknowledged = await phones.finish();
+  expect(Object.keys(phones.outcomes).sort()).toEqual(['counted', 'no answer']);
+  await expectNothingLost(location, acknowledged);
+  report(`${KILLS} kills, ${acknowledged.length} punches`);
+});

@@ -1,0 +1,39 @@
+import { derive } from '@timekeeping/rules';
+import { expect, vi } from 'vitest';
+import { loadTimesheet } from '../../../../../packages/service/src/days/timesheet.ts';
+import { readSnapshot } from '../../../src/database/open.ts';
+import { PATIENCE } from './form.ts';
+
+const sorted = async (query) => (await query.execute()).map(({ id }) => id).sort();
+
+async function expectDaysAsDerived(db, person, now: number) {
+  const fresh = derive(await loadTimesheet(db, person, 0, now));
+  const ofPerson = (table: string) => db.selectFrom(table).where('personId', '=', person.personId);
+  const days = await ofPerson('days').select(['record', 'liveRecord']).orderBy('date').execute();
+  expect(days.flatMap((day) => JSON.parse(day.liveRecord ?? day.record) ?? [])).toEqual(fresh.days);
+  const status = ofPerson('memberships').innerJoin('statuses', 'membershipId', 'memberships.id').select('state');
+  expect((await status.executeTakeFirst())?.state ?? 'off').toBe(fresh.status.state);
+}
+
+/**
+ * What must hold after any fault: the devices' punches in the database are the acknowledged ones, each once and with
+ * one audit entry, and everyone's cached days and status are what all their punches derive to.
+ */
+export async function expectNothingLost(location, acknowledged: string[], now = Date.now) {
+  const due = (db) => db.selectFrom('day_checks').select('personId').where('dueAt', '<=', now()).executeTakeFirst();
+  await vi.waitUntil(async () => !(await readSnapshot(location, due)), PATIENCE);
+
+  await readSnapshot(location, async (db) => {
+    const fromDevices = db.selectFrom('punches').select('id').where('source', 'in', ['self', 'crew', 'kiosk']);
+    const audited = db
+      .selectFrom('audit_entries')
+      .select('subjectId as id')
+      .where('action', '=', 'punch.recorded')
+      .where('subjectId', 'in', fromDevices);
+    expect(await sorted(fromDevices)).toEqual(acknowledged.toSorted());
+    expect(await sorted(audited)).toEqual(acknowledged.toSorted());
+    for (const person of await db.selectFrom('people').select(['id as personId', 'companyId']).execute()) {
+      await expectDaysAsDerived(db, person, now());
+    }
+  });
+}
