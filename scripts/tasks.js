@@ -28,6 +28,7 @@ export const tasks = {
     await install();
     await runTool('biome', ['check', '--error-on-warnings']);
     for (const project of TYPESCRIPT_PROJECTS) await runTool('tsc', ['-p', project]);
+    await runTool('node', ['scripts/checks/words.js']);
     await runTool('depcruise', ['--config', 'scripts/checks/imports.js', 'apps', 'packages', 'bin']);
   },
 

@@ -40,7 +40,12 @@
     </style>
   </head>
   <body>
-    <noscript>Timekeeping needs JavaScript. Turn it on and reload this page.</noscript>
+    <noscript>
+      <p>Timekeeping needs JavaScript. Turn it on and reload this page.</p>
+      <p lang="es">Timekeeping necesita JavaScript. Actívalo y recarga esta página.</p>
+      <p lang="de">Timekeeping braucht JavaScript. Schalten Sie es ein und laden Sie diese Seite neu.</p>
+      <p lang="fr">Timekeeping a besoin de JavaScript. Activez-le et rechargez cette page.</p>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -28,7 +28,7 @@ describe('files that cannot be read', () => {
     ['half a workbook', workbook({ A: [['x']] }).subarray(0, 200), 'damaged'],
     ['over 50 MB', new Uint8Array(50 * 2 ** 20 + 1), 'larger than 50 MB'],
     ['over 50 MB once unpacked', zipSync({ big: new Uint8Array(51 * 2 ** 20) }, { level: 1 }), 'when unpacked'],
-    ['over 500,000 rows', `Number,Time\n${'1,x\n'.repeat(500_001)}`, 'more than 500,000 rows'],
+    ['over 500,000 rows', `Number,Time\n${'1,x\n'.repeat(500_001)}`, 'more than 500000 rows'],
   ])('%s', async (_, file, words) => {
     expect(brief(await read('punches', file))).toEqual([problem(1, words)]);
   });

@@ -2,7 +2,19 @@ import * as v from 'valibot';
 import { Preset } from './policies.ts';
 import { problems } from './problem.ts';
 import { route } from './route.ts';
-import { Created, Done, Id, InCompany, Latitude, Longitude, Name, RadiusM, TimeZone, text } from './values.ts';
+import {
+  Created,
+  Done,
+  Id,
+  InCompany,
+  LanguageTag,
+  Latitude,
+  Longitude,
+  Name,
+  RadiusM,
+  TimeZone,
+  text,
+} from './values.ts';
 
 export const companyProblem = problems({
   INCOMPLETE_FENCE: [400, 'A fence needs a latitude, a longitude and a radius.'],
@@ -58,7 +70,8 @@ const Company = v.object({
 
 export const companies = {
   create: route('POST', '/companies', 'Create a company, with the caller as its admin')
-    .input(NewCompany)
+    // The language is that of the first branch's, team's and leave types' names.
+    .input(v.object({ ...NewCompany.entries, language: LanguageTag }))
     .output(
       v.object({
         id: v.string(),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { PayrollSettings } from './payroll.ts';
 import { problems } from './problem.ts';
 import { route } from './route.ts';
-import { Done, Id, InCompany, InstantOut, LocalDate, OfMembership, text } from './values.ts';
+import { Done, Id, InCompany, InstantOut, LanguageTag, LocalDate, OfMembership } from './values.ts';
 
 export * from './payroll.ts';
 
@@ -36,16 +36,13 @@ const ExportNotice = v.object({
 });
 export type ExportNotice = v.InferOutput<typeof ExportNotice>;
 
-/** Of a PDF's words. One that the server does not have gives English. */
-const Language = v.optional(text(35), 'en');
-
 export const NewExport = v.object({
   from: LocalDate,
   to: LocalDate,
   branchId: v.nullish(Id),
   teamId: v.nullish(Id),
   format: v.optional(v.picklist(EXPORT_FORMATS, `Use one of ${EXPORT_FORMATS.join(', ')}`), 'csv'),
-  language: Language,
+  language: LanguageTag,
 });
 
 const Export = v.object({
@@ -78,7 +75,7 @@ export const exportFiles = {
   get: route('GET', '/exports/{id}', 'An export’s status').input(ById).output(Export),
   file: route('GET', '/exports/{id}/file', 'An export’s file').input(ById).output(v.file()),
   timesheet: route('GET', '/memberships/{membershipId}/timesheet-file', 'One member’s timesheet as a PDF to sign')
-    .input(v.object({ ...OfMembership, from: LocalDate, to: LocalDate, language: Language }))
+    .input(v.object({ ...OfMembership, from: LocalDate, to: LocalDate, language: LanguageTag }))
     .output(v.file()),
   settings: route('GET', '/companies/{companyId}/payroll-settings', 'The summary’s columns, and the payroll codes')
     .input(v.object(InCompany))

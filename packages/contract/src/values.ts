@@ -44,6 +44,8 @@ export const LocalDate = v.pipe(
 );
 export const LocalTime = v.pipe(v.string('Choose a time'), v.isoTime('Use a time like 09:30'));
 export const TimeZone = v.pipe(text(64), v.check(isTimeZone, 'Use a time zone like Europe/Madrid'));
+/** Such as `de`, `en-GB` or `en-US-u-hc-h12`. One that the server does not have gives English. */
+export const LanguageTag = v.optional(text(35), 'en');
 
 /** A reset clock starts at local midnight, which east of Greenwich is still 1969 in UTC. */
 const EARLIEST_INSTANT = -DAY;

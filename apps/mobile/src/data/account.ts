@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Inputs } from '@timekeeping/contract';
+import { i18n } from '@/i18n';
 import { api, openApi } from './api';
 import { chooseWorkspace, refreshMe } from './me';
 import { useSession } from './session';
@@ -31,7 +32,7 @@ export function useAcceptInvite(inviteToken: string, onJoined: () => void) {
 }
 
 export const createCompany = async (company: Inputs['companies']['create']) =>
-  openNewWorkspace(await api.companies.create(company));
+  openNewWorkspace(await api.companies.create({ ...company, language: i18n.language }));
 
 export const changePassword = (passwords: Inputs['accounts']['changePassword']) =>
   api.accounts.changePassword(passwords);

@@ -4,11 +4,13 @@ import type { Viewer } from '../access/viewer.ts';
 import { userOf } from '../accounts/sessions.ts';
 import { audit } from '../audit/audit.ts';
 import { branchRecord } from '../audit/company-records.ts';
+import { nameLeaveTypes } from '../leave/setup.ts';
 import { addPerson } from '../members/people.ts';
 import { seatPerson } from '../members/seats.ts';
 import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
 import type { Service } from '../ports.ts';
 import { signedIn } from '../procedure.ts';
+import { wordsIn } from '../words/index.ts';
 import { write } from '../write.ts';
 
 export const mayCreateCompany = (service: Service, viewer: Viewer) => viewer.isOperator || service.settings.signUpOpen;
@@ -16,6 +18,7 @@ export const mayCreateCompany = (service: Service, viewer: Viewer) => viewer.isO
 export const create = signedIn.companies.create.handler(({ input, context: { service, viewer } }) => {
   if (!mayCreateCompany(service, viewer)) throw problem('NOT_PERMITTED');
   const { name, timeZone, preset } = input;
+  const { names } = wordsIn(input.language);
 
   return write(service, async (tx) => {
     const { db, newId } = tx;
@@ -25,9 +28,10 @@ export const create = signedIn.companies.create.handler(({ input, context: { ser
       .insertInto('companies')
       .values({ id: companyId, name, timeZone, mapProvider: 'none', rulesVersion: newId(), ...created })
       .execute();
-    await db.insertInto('branches').values({ id: branchId, companyId, name: 'Main', timeZone }).execute();
-    await db.insertInto('departments').values({ id: departmentId, companyId, name: 'General' }).execute();
-    await db.insertInto('teams').values({ id: teamId, companyId, branchId, departmentId, name: 'Team' }).execute();
+    await db.insertInto('branches').values({ id: branchId, companyId, name: names.branch, timeZone }).execute();
+    await db.insertInto('departments').values({ id: departmentId, companyId, name: names.department }).execute();
+    await db.insertInto('teams').values({ id: teamId, companyId, branchId, departmentId, name: names.team }).execute();
+    await nameLeaveTypes(db, companyId, names.leave);
 
     const { displayName, email } = await userOf(db, viewer.userId);
     const personId = await addPerson(tx, companyId, { name: displayName, email, userId: viewer.userId });

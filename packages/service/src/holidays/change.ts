@@ -6,8 +6,9 @@ import { companyRules, rulesChanged } from '../companies/rules.ts';
 import { markDaysOutdated } from '../days/catch-up.ts';
 import { wholeYear, yearOf } from '../leave/balance.ts';
 import { needed, type Service } from '../ports.ts';
+import { wordsOfCompany } from '../words/stored.ts';
 import { type Tx, write } from '../write.ts';
-import type { CalendarKey, HolidayCalendars } from './port.ts';
+import type { CalendarKey } from './port.ts';
 
 export interface BranchKey {
   companyId: string;
@@ -25,9 +26,16 @@ export async function holidaysChanged(tx: Tx, branch: BranchKey, dates: LocalDat
   if (first && earliestStartOf(first) <= tx.now) await markDaysOutdated(tx, branch, earliestStartOf(first));
 }
 
-export function calendarHolidays(library: HolidayCalendars, calendar: CalendarKey, fromYear: number, toYear: number) {
+export async function calendarHolidays(
+  service: Service,
+  calendar: CalendarKey & BranchKey,
+  fromYear: number,
+  toYear: number,
+) {
+  const library = await needed(service.holidayCalendars)();
+  const { language } = await wordsOfCompany(service.store.db, calendar.companyId);
   const years = Array.from({ length: toYear - fromYear + 1 }, (_, index) => fromYear + index);
-  return years.flatMap((year) => library.holidaysIn(calendar, year));
+  return years.flatMap((year) => library.holidaysIn(calendar, year, language));
 }
 
 /** Replaces a branch's holidays from a year on, but for locked dates and those that an admin added. Returns the changes, to audit. */
@@ -73,7 +81,7 @@ export async function extendHolidays(service: Service): Promise<void> {
   const behind = service.store.db.selectFrom('holiday_calendars').selectAll().where('throughYear', '<', throughYear);
   for (const calendar of await behind.execute()) {
     const fromYear = calendar.throughYear + 1;
-    const holidays = calendarHolidays(await needed(service.holidayCalendars)(), calendar, fromYear, throughYear);
+    const holidays = await calendarHolidays(service, calendar, fromYear, throughYear);
     await write(service, async (tx) => {
       await tx.lock('company', calendar.companyId);
       const unchanged = await tx.db

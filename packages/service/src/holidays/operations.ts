@@ -13,6 +13,7 @@ import { yearOf } from '../leave/balance.ts';
 import { refuseIfLocked } from '../periods/locks.ts';
 import { needed, type Service } from '../ports.ts';
 import { DONE, signedIn } from '../procedure.ts';
+import { wordsOfUser } from '../words/stored.ts';
 import type { Tx } from '../write.ts';
 import { type BranchKey, calendarHolidays, holidaysChanged, lastYearAt, replaceHolidays } from './change.ts';
 import type { CalendarKey } from './port.ts';
@@ -35,12 +36,12 @@ async function changeHolidays(
   return DONE;
 }
 
-async function lookUp(service: Service, calendar: CalendarKey, fromYear: number, toYear: number) {
+async function lookUp(service: Service, calendar: CalendarKey & BranchKey, fromYear: number, toYear: number) {
   const library = await needed(service.holidayCalendars)();
   const { country, region } = calendar;
-  const regions = library.countries.find(({ code }) => code === country)?.regions;
+  const regions = library.countriesIn('en').find(({ code }) => code === country)?.regions;
   if (!regions || (region && !regions.some(({ code }) => code === region))) throw holidayProblem('UNKNOWN_CALENDAR');
-  return calendarHolidays(library, calendar, fromYear, toYear);
+  return calendarHolidays(service, calendar, fromYear, toYear);
 }
 
 export const holidays = {
@@ -60,7 +61,8 @@ export const holidays = {
     standingIn(viewer, input.companyId, 'admin');
     const { timeZone } = await branchOf(db, input);
     const library = await service.holidayCalendars?.();
-    return { countries: library?.countries ?? [], suggested: library?.suggest(timeZone) ?? NO_CALENDAR };
+    const { language } = await wordsOfUser(db, viewer.userId);
+    return { countries: library?.countriesIn(language) ?? [], suggested: library?.suggest(timeZone) ?? NO_CALENDAR };
   }),
 
   follow: signedIn.holidays.follow.handler(async ({ input: { country, region, ...branch }, context }) => {
@@ -69,7 +71,7 @@ export const holidays = {
     // In January, December is still to be paid.
     const year = yearOf(addDays(localDate(service.now(), (await branchOf(db, branch)).timeZone), -31));
     const throughYear = lastYearAt(service.now());
-    const found = country ? await lookUp(service, { country, region }, year, throughYear) : [];
+    const found = country ? await lookUp(service, { ...branch, country, region }, year, throughYear) : [];
 
     return changeHolidays(context, branch, async (tx, by) => {
       await tx.db.deleteFrom('holiday_calendars').where('branchId', '=', branch.branchId).execute();

@@ -1,3 +1,4 @@
+import type { Language } from '@timekeeping/contract';
 import type { LocalDate } from '@timekeeping/rules';
 
 export interface CalendarKey {
@@ -12,7 +13,7 @@ interface Place {
 
 /** The world's public holidays. */
 export interface HolidayCalendars {
-  countries: (Place & { regions: Place[] })[];
+  countriesIn(language: Language): (Place & { regions: Place[] })[];
   suggest(timeZone: string): CalendarKey | null;
-  holidaysIn(calendar: CalendarKey, year: number): { date: LocalDate; name: string }[];
+  holidaysIn(calendar: CalendarKey, year: number, language: Language): { date: LocalDate; name: string }[];
 }

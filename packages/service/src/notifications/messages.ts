@@ -1,7 +1,7 @@
-import { alertPath } from '@timekeeping/contract';
+import { alertPath, fill } from '@timekeeping/contract';
 import type { Service } from '../ports.ts';
+import { wordsIn } from '../words/index.ts';
 import type { LiveAlert } from './relevance.ts';
-import { wordsIn } from './words/index.ts';
 
 /** One reader's, newest first. */
 type Alerts = [LiveAlert, ...LiveAlert[]];
@@ -11,14 +11,11 @@ const LISTED = { push: 3, mail: 20 };
 /** A name can neither start a line of its own nor turn the text around it. */
 const oneLine = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
 
-const fill = (template: string, values: Record<string, string>) =>
-  template.replace(/{(\w+)}/g, (_, name) => oneLine(values[name] ?? ''));
-
 function headline({ language, kind, outcome, name, personId, recipientId }: LiveAlert): string {
-  const words = wordsIn(language);
+  const words = wordsIn(language).alerts;
   // Only the person whose request it is hears of a decision.
   if (outcome && (kind === 'correction_decided' || kind === 'leave_decided')) return words[outcome][kind];
-  return fill(words[personId === recipientId ? 'own' : 'other'][kind], { name });
+  return fill(words[personId === recipientId ? 'own' : 'other'][kind], { name: oneLine(name) });
 }
 
 function whenAndWhere({ language, date, companyName }: LiveAlert): string {
@@ -27,7 +24,7 @@ function whenAndWhere({ language, date, companyName }: LiveAlert): string {
 }
 
 const titleOf = ([newest, ...older]: Alerts) =>
-  older.length === 0 ? headline(newest) : fill(wordsIn(newest.language).several, { count: String(older.length + 1) });
+  older.length === 0 ? headline(newest) : fill(wordsIn(newest.language).alerts.several, { count: older.length + 1 });
 
 export function alertPush(alerts: Alerts) {
   const title = titleOf(alerts);
@@ -36,12 +33,12 @@ export function alertPush(alerts: Alerts) {
 }
 
 export function alertMail({ settings: { publicUrl } }: Service, alerts: Alerts) {
-  const words = wordsIn(alerts[0].language);
+  const words = wordsIn(alerts[0].language).alerts;
   const paragraphs = alerts
     .slice(0, LISTED.mail)
     .map((alert) => `${headline(alert)}\n${whenAndWhere(alert)}\n${publicUrl}${alertPath(alert)}`);
-  if (alerts.length > LISTED.mail) paragraphs.push(`${words.allAlerts}\n${publicUrl}/alerts`);
-  return { title: titleOf(alerts), body: [...paragraphs, `${words.chooseAlerts}\n${publicUrl}/settings`].join('\n\n') };
+  if (alerts.length > LISTED.mail) paragraphs.push(`${words.seeAll}\n${publicUrl}/alerts`);
+  return { title: titleOf(alerts), body: [...paragraphs, `${words.choose}\n${publicUrl}/settings`].join('\n\n') };
 }
 
 export function invitationMail(
@@ -51,7 +48,8 @@ export function invitationMail(
   url: string,
 ) {
   const { title, body } = wordsIn(inviter.language)[kind];
-  return { title: fill(title, { company }), body: fill(body, { name: inviter.displayName, company, url }) };
+  const values = { name: oneLine(inviter.displayName), company: oneLine(company), url };
+  return { title: fill(title, values), body: fill(body, values) };
 }
 
 export function resetMail(language: string | null, url: string) {

@@ -1,4 +1,4 @@
-import { privacyProblem } from '@timekeeping/contract';
+import { fill, privacyProblem } from '@timekeeping/contract';
 import { sql } from 'kysely';
 import type { Standing } from '../access/standing.ts';
 import type { PersonKey } from '../days/timesheet.ts';
@@ -7,11 +7,13 @@ import { selectMembers } from '../members/member.ts';
 import { setIdentity } from '../members/people.ts';
 import { refuseIfNoAdminLeft, unseat } from '../members/seats.ts';
 import type { Service } from '../ports.ts';
+import { wordsOfCompany } from '../words/stored.ts';
 import type { Tx } from '../write.ts';
 import { sweepAccount, sweepPerson } from './sweep.ts';
 
 /** The end of an id is random, so it says nothing of the person, and still tells two erased people apart. */
-const pseudonymOf = (id: string) => `Former member ${id.slice(-6).toUpperCase()}`;
+const pseudonymOf = async ({ db }: Tx, companyId: string, id: string) =>
+  fill((await wordsOfCompany(db, companyId)).names.formerMember, { id: id.slice(-6).toUpperCase() });
 
 /** Their keys are words, among which is the address that was tried. */
 const forgetFailedAttempts = (tx: Tx, email: string) =>
@@ -55,7 +57,7 @@ export async function beginErasure(tx: Tx, by: Standing, personId: string): Prom
   await refuseIfNoAdminLeft(tx, by.companyId);
 
   const { userId, email } = seats[0] ?? {};
-  await setIdentity(tx, personId, { name: pseudonymOf(personId), email: null });
+  await setIdentity(tx, personId, { name: await pseudonymOf(tx, by.companyId, personId), email: null });
   await tx.db.updateTable('people').set({ userId: null }).where('id', '=', personId).execute();
   if (userId) await eraseAccountUnlessNeeded(tx, userId);
   // An address that has an account keeps its count, or an erasure would buy more guesses at that account's password.

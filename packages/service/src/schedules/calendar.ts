@@ -1,8 +1,9 @@
-import { problem } from '@timekeeping/contract';
+import { fill, problem } from '@timekeeping/contract';
 import { DAY, HOUR, MINUTE } from '@timekeeping/rules';
 import ical from 'ical-generator';
 import type { Db } from '../db/database.ts';
 import { open } from '../procedure.ts';
+import { wordsOfUser } from '../words/stored.ts';
 import { ownShifts } from './own-shifts.ts';
 
 const PAST_DAYS = 31;
@@ -14,7 +15,8 @@ const subscriberOf = (db: Db, tokenHash: string) =>
     .selectFrom('calendar_links')
     .innerJoin('memberships', 'memberships.personId', 'calendar_links.personId')
     .innerJoin('companies', 'companies.id', 'calendar_links.companyId')
-    .select(['calendar_links.personId', 'companies.name as companyName'])
+    .innerJoin('people', 'people.id', 'calendar_links.personId')
+    .select(['calendar_links.personId', 'people.userId', 'companies.name as companyName'])
     .where('tokenHash', '=', tokenHash)
     .where('memberships.status', '=', 'active')
     .executeTakeFirst();
@@ -26,14 +28,15 @@ export const calendar = open.schedules.calendar.handler(async ({ input, context:
   const { db } = service.store;
   const subscriber = await subscriberOf(db, service.credentials.digest(input.token));
   if (!subscriber) throw problem('NOT_FOUND');
-  const companyName = printable(subscriber.companyName);
+  const company = printable(subscriber.companyName);
+  const words = (await wordsOfUser(db, subscriber.userId)).calendar;
   const now = service.now();
   const shifts = await ownShifts(db, subscriber.personId, now - PAST_DAYS * DAY, now + COMING_DAYS * DAY);
 
   const feed = ical({
     prodId: { company: 'Timekeeping', product: 'Shifts' },
     // The library escapes the events' text, but not the calendar's name.
-    name: `${companyName.replace(/[\\;,]/g, '\\$&')} shifts`,
+    name: fill(words.name, { company }).replace(/[\\;,]/g, '\\$&'),
     ttl: HOUR / 1000,
     events: shifts.map((shift) => ({
       id: shift.id,
@@ -43,9 +46,9 @@ export const calendar = open.schedules.calendar.handler(async ({ input, context:
       lastModified: new Date(shift.updatedAt),
       start: new Date(shift.start),
       end: new Date(shift.end),
-      summary: `Shift at ${companyName}`,
+      summary: fill(words.shift, { company }),
       location: printable(shift.branchName),
-      description: shift.breakMin > 0 ? `Break: ${shift.breakMin} min` : null,
+      description: shift.breakMin > 0 ? fill(words.break, { minutes: shift.breakMin }) : null,
     })),
   });
   return new File([`${feed}\r\n`], 'shifts.ics', { type: 'text/calendar; charset=utf-8' });

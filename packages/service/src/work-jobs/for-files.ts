@@ -33,12 +33,12 @@ export class JobTotals {
   }
 
   /** By person and then by the job's name, with no job last. */
-  async lines({ db, request }: ExportSource) {
+  async lines({ db, request }: ExportSource, noJobName = '(no job)') {
     const jobs = await partsOfCompany(db, 'work_jobs', request.companyId);
     const byId = new Map<string | null, { rank: number; name: string; code: string | null }>(
       jobs.map(({ id, name, code }, rank) => [id, { rank, name, code }]),
     );
-    const noJob = { rank: jobs.length, name: '(no job)', code: null };
+    const noJob = { rank: jobs.length, name: noJobName, code: null };
     return [...this.people.values()].flatMap(({ person, jobs: hoursOn }) =>
       [...hoursOn]
         .map(([jobId, hours]) => ({ person, job: byId.get(jobId) ?? noJob, hours }))

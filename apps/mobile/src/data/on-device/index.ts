@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Inputs } from '@timekeeping/contract';
+import { i18n } from '@/i18n';
 import { api } from '../api';
 import { refreshMe } from '../me';
 import { session, useSession } from '../session';
@@ -22,7 +23,7 @@ export function useDeviceDatabase() {
 }
 
 export async function setUpDevice(personName: string, company: Inputs['companies']['create']): Promise<void> {
-  const { id: companyId, branchId, membershipId } = await api.companies.create(company);
+  const { id: companyId, branchId, membershipId } = await api.companies.create({ ...company, language: i18n.language });
   await Promise.all([
     api.members.update({ membershipId, name: personName }),
     api.branches.update({ companyId, id: branchId, name: company.name, timeZone: company.timeZone }),

@@ -11,8 +11,8 @@ export function addLeaveTable(pages: Pages, words: Words, lines: Lines, { leave 
   pages.paragraph(words.leave, 'heading');
   pages.table(
     [
-      { heading: words.date, width: 60 },
-      { heading: words.leaveType, width: WIDTH - 260 },
+      { heading: words.date, width: 66 },
+      { heading: words.leaveType, width: WIDTH - 266 },
       { heading: words.payCode, width: 140 },
       { heading: words.hours, width: 60, align: 'right' },
     ],

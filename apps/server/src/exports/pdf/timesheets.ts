@@ -1,12 +1,12 @@
-import { ALL_KINDS, HOUR_KINDS } from '@timekeeping/contract';
+import { ALL_KINDS, fill, HOUR_KINDS } from '@timekeeping/contract';
 import { formatMinutes, type Minutes, totalsOf } from '@timekeeping/rules';
 import { type ExportSource, hasRecords, type SignableSheet, signableDetails } from '@timekeeping/service';
 import { addLeaveTable } from './leave.ts';
 import { type Lines, linesIn, oneLine } from './lines.ts';
 import { type Column, Pages, WIDTH } from './pages.ts';
-import { type Words, wordsIn } from './words.ts';
+import { pdfWords, type Words } from './words.ts';
 
-const DATE_WIDTH = 60;
+const DATE_WIDTH = 66;
 const HOURS_WIDTH = 47;
 
 function addHours(pages: Pages, words: Words, lines: Lines, { days, adjustments }: SignableSheet) {
@@ -50,7 +50,7 @@ function addCorrections(pages: Pages, words: Words, lines: Lines, { corrections 
 /** A timesheet for each person and branch. A file of one member has theirs even if it is empty. */
 export async function* pdfTimesheets(source: ExportSource): AsyncGenerator<Uint8Array> {
   const { request, members, rules, branchName } = source;
-  const words = wordsIn(request.language);
+  const words = pdfWords(request.language);
   const { companyName, lockedAt, detailsOf } = await signableDetails(source);
   const asOf = lockedAt ?? request.createdAt;
   const pages = new Pages({ lang: words.locale, info: { Title: words.title, CreationDate: new Date(asOf) } });
@@ -63,14 +63,14 @@ export async function* pdfTimesheets(source: ExportSource): AsyncGenerator<Uint8
     const { name, employeeNumber, branchId } = sheet.member;
     const lines = linesAt.get(branchId) as Lines;
     const period = `${lines.fullDate(request.from)} – ${lines.fullDate(request.to)}`;
-    const standing = (lockedAt === null ? words.notLocked : words.locked)(lines.moment(asOf));
+    const standing = fill(lockedAt === null ? words.notLocked : words.locked, { when: lines.moment(asOf) });
     const facts = [
-      employeeNumber && words.employeeNumber(employeeNumber),
-      words.timesIn(sheet.timeZone.replaceAll('_', ' ')),
+      employeeNumber && fill(words.employeeNumber, { number: employeeNumber }),
+      fill(words.timesIn, { zone: sheet.timeZone.replaceAll('_', ' ') }),
       standing,
     ];
 
-    pages.begin((page) => [oneLine(name), period, words.page(page)].join(' · '));
+    pages.begin((page) => [oneLine(name), period, fill(words.page, { page })].join(' · '));
     pages.paragraph(oneLine(`${companyName} · ${branchName(branchId)}`), 'muted');
     pages.paragraph(oneLine(name), 'title');
     pages.paragraph(`${words.title} · ${period}`, 'heading');
@@ -85,7 +85,7 @@ export async function* pdfTimesheets(source: ExportSource): AsyncGenerator<Uint8
   }
 
   if (isEmpty) {
-    pages.begin(words.page);
+    pages.begin((page) => fill(words.page, { page }));
     pages.paragraph(words.noHours, 'body');
   }
   pages.document.end();

@@ -13,7 +13,7 @@ export const STYLES = {
   duration: { format: 166, code: '[h]:mm' },
   total: { format: 166, bold: true },
   // Excel shows a negative duration as #####. The value stays true, so sums hold, and is shown as a number of days.
-  belowZero: { format: 167, code: '[h]:mm;\\-0.000\\ &quot;days&quot;' },
+  belowZero: { format: 167, code: '[h]:mm;\\-0.000\\ &quot;{{daysUnit}}&quot;' },
 } satisfies Record<string, CellStyle>;
 
 export interface CellStyle {

@@ -1,4 +1,5 @@
 // The XLSX libraries either hold the whole workbook in memory or write without waiting for the disk.
+import { fill } from '@timekeeping/contract';
 import { type ZipEntry, zip } from '../zip.ts';
 import { type Cell, type CellStyle, STYLES, type Style, text } from './cells.ts';
 
@@ -39,7 +40,7 @@ async function* sheetXml({ columns, rows }: Worksheet) {
   yield '</sheetData><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>';
 }
 
-function stylesXml() {
+function stylesXml(daysUnit: string) {
   const styles: CellStyle[] = Object.values(STYLES);
   const list = (tag: string, items: string[]) => `<${tag} count="${items.length}">${items.join('')}</${tag}>`;
   const styleXml = ({ format, bold, align = 'general', indent = 0 }: CellStyle) =>
@@ -48,7 +49,9 @@ function stylesXml() {
     `${XML}<styleSheet ${MAIN}>`,
     list(
       'numFmts',
-      styles.flatMap(({ format, code }) => (code ? `<numFmt numFmtId="${format}" formatCode="${code}"/>` : [])),
+      styles.flatMap(({ format, code }) =>
+        code ? `<numFmt numFmtId="${format}" formatCode="${fill(code, { daysUnit })}"/>` : [],
+      ),
     ),
     list(
       'fonts',
@@ -71,7 +74,7 @@ const relationsXml = (parts: { type: string; path: string }[]) => [
   '</Relationships>',
 ];
 
-async function* entriesOf(sheets: AsyncIterable<Worksheet>): AsyncGenerator<ZipEntry> {
+async function* entriesOf(sheets: AsyncIterable<Worksheet>, daysUnit: string): AsyncGenerator<ZipEntry> {
   const tabs = [];
   const parts = [];
   for await (const sheet of sheets) {
@@ -82,7 +85,7 @@ async function* entriesOf(sheets: AsyncIterable<Worksheet>): AsyncGenerator<ZipE
     yield [`xl/${path}`, sheetXml(sheet)];
   }
   parts.push({ type: 'styles', path: 'styles.xml' });
-  yield ['xl/styles.xml', stylesXml()];
+  yield ['xl/styles.xml', stylesXml(daysUnit)];
   yield [
     'xl/workbook.xml',
     [
@@ -106,4 +109,4 @@ async function* entriesOf(sheets: AsyncIterable<Worksheet>): AsyncGenerator<ZipE
   ];
 }
 
-export const workbook = (sheets: AsyncIterable<Worksheet>) => zip(entriesOf(sheets));
+export const workbook = (sheets: AsyncIterable<Worksheet>, daysUnit: string) => zip(entriesOf(sheets, daysUnit));

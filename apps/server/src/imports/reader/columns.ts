@@ -21,9 +21,10 @@ const HEADINGS: Record<Field, string> = {
   breakStart: 'breakstart breakstarttime mealbreakstart mealstart lunchstart lunchout mealout breakout',
   breakEnd: 'breakend breakendtime mealbreakend mealend lunchend lunchin mealin breakin',
   break: `breakmin breakmins breakminutes unpaidbreak unpaidbreaks unpaidbreakmin unpaidbreakminutes breakh breakhours
-    totalmealbreak mealbreak mealbreaktotal breakduration break pause pausemin descanso`,
+    totalmealbreak mealbreak mealbreaktotal breakduration break pause pausemin descanso
+    pausa pausas pausen pauses`,
   duration: `durationh duration durationdecimal scheduledhours timesheettotaltime totaltime totalhours worked hours
-    dauer stunden horas duree heures`,
+    dauer stunden horas duree heures trabajado gearbeitet travaille`,
   time: 'time timestamp datetime punchtime devicetime uhrzeit hora heure',
   type: `type punchtype clocktype checktype entrytype eventtype direction inout inoutmode punchstate attendancestatus event
     action state status`,

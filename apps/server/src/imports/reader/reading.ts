@@ -28,5 +28,4 @@ export function problemOf(error: unknown, line: number): Problem {
 
 export const quoted = (text: string) => `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
 
-export const tooManyRows = () =>
-  new Unreadable(`The file has more than ${MAX_ROWS.toLocaleString('en')} rows. Split it.`);
+export const tooManyRows = () => new Unreadable(`The file has more than ${MAX_ROWS} rows. Split it.`);
