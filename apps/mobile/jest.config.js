@@ -8,6 +8,7 @@ const PUBLISHED_AS_MODULES = [
   '@formatjs',
   '@noble',
   '@orpc',
+  '@scure',
   'burnt',
   'kysely',
   'lucide-react-native',

@@ -1,5 +1,6 @@
 import { PUNCH_TYPES } from '@timekeeping/rules';
 import * as v from 'valibot';
+import { ownPunches } from './own-punches.ts';
 import { route } from './route.ts';
 
 /** The `typ` in the header of each signed statement, so that one kind cannot pass for another. */
@@ -37,6 +38,7 @@ export const SigningKey = v.object({
 export type SigningKey = v.InferOutput<typeof SigningKey>;
 
 export const evidence = {
+  ownPunches,
   keys: route(
     'GET',
     '/signing-keys',

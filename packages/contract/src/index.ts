@@ -51,6 +51,7 @@ export * from './leave.ts';
 export * from './members.ts';
 export * from './notifications.ts';
 export * from './operator.ts';
+export * from './own-punches.ts';
 export * from './periods.ts';
 export * from './policies.ts';
 export * from './privacy.ts';

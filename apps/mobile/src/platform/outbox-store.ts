@@ -1,36 +1,16 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { createLocks } from './locks';
+import type { SQLiteDatabase } from 'expo-sqlite';
 import type { OutboxStore, Row } from './ports';
 import { rowChanges } from './row-changes';
+import { openSqliteFile } from './sqlite-file';
 
-/** Only ever append: an update of the app finds punches waiting in the old schema. */
 const MIGRATIONS = [
   `create table outbox (
     owner text not null, id text not null, seq integer not null, item text not null, primary key (owner, id)
   ) strict`,
 ];
 
-async function open(name: string): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync(name);
-  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full');
-  const version = (await db.getFirstAsync<{ user_version: number }>('pragma user_version'))?.user_version ?? 0;
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await db.withTransactionAsync(() => db.execAsync(`${migration}; pragma user_version = ${index + 1}`));
-  }
-  return db;
-}
-
 export function openOutboxStore<Item extends Row>(name: string): OutboxStore<Item> {
-  const withLock = createLocks();
-  let connection: SQLiteDatabase | undefined;
-
-  // A transaction takes in every statement run on its connection meanwhile, so calls must not overlap.
-  const inTurn = <Result>(task: (db: SQLiteDatabase) => Promise<Result>) =>
-    withLock(name, async () => {
-      connection ??= await open(name);
-      return task(connection);
-    });
+  const inTurn = openSqliteFile(name, MIGRATIONS);
 
   async function read(db: SQLiteDatabase, owner: string): Promise<Item[]> {
     const rows = await db.getAllAsync<{ item: string }>('select item from outbox where owner = ? order by seq', owner);

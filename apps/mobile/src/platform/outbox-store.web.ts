@@ -1,4 +1,5 @@
-import { type IDBPDatabase, openDB, unwrap } from 'idb';
+import { type IDBPDatabase, unwrap } from 'idb';
+import { openIndexedDb } from './indexed-db';
 import type { OutboxStore, Row } from './ports';
 import { rowChanges } from './row-changes';
 
@@ -11,11 +12,7 @@ function upgrade(db: IDBPDatabase, oldVersion: number): void {
 export function openOutboxStore<Item extends Row>(name: string): OutboxStore<Item> {
   const inOrder = (rows: { item: Item }[]) => rows.map(({ item }) => item).sort((a, b) => a.seq - b.seq);
 
-  // Safari drops the connections of a tab in the background, and an open one would block a newer tab's upgrade.
-  async function connected<Result>(task: (db: IDBPDatabase) => Promise<Result>): Promise<Result> {
-    const db = await openDB(name, 1, { upgrade });
-    return task(db).finally(() => db.close());
-  }
+  const connected = openIndexedDb(name, 1, upgrade);
 
   return {
     read: (owner) => connected(async (db) => inOrder(await db.getAllFromIndex(STORE, 'owner', owner))),

@@ -6,9 +6,11 @@ import { newId } from '@/platform/ids';
 import { takeFix } from '@/platform/location';
 import { openOutboxStore } from '@/platform/outbox-store';
 import { tabs } from '@/platform/tabs';
+import { receiptStore } from '@/receipts/device-store';
 import { isPending, type OutboxItem } from './items';
 import { createOutbox, type Outbox } from './outbox';
 import type { Timing } from './scheduler';
+import type { KeepReceipts } from './uploader';
 
 const storage = openOutboxStore<OutboxItem>('timekeeping-outbox');
 const outboxes = new WeakMap<Account, Outbox>();
@@ -22,12 +24,13 @@ const timing: Timing = {
   },
 };
 
-export const openOutbox = (owner: string, link: Link): Outbox =>
-  createOutbox({ owner, api: createORPCClient(link), storage, tabs, timing, newId, takeFix });
+export const openOutbox = (owner: string, link: Link, keepReceipts?: KeepReceipts): Outbox =>
+  createOutbox({ owner, api: createORPCClient(link), storage, tabs, timing, newId, takeFix, keepReceipts });
 
 /** It calls through the account's own link, so one user's items can never go up under another's name. */
 export function outboxOf(account: Account): Outbox {
-  const outbox = outboxes.get(account) ?? openOutbox(account.owner, account.link);
+  const { owner, link } = account;
+  const outbox = outboxes.get(account) ?? openOutbox(owner, link, (receipts) => receiptStore.put(owner, receipts));
   outboxes.set(account, outbox);
   return outbox;
 }

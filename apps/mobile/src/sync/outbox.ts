@@ -18,7 +18,7 @@ import { attachFix, discardFailed, requeueFailed } from './ledger';
 import { createQueue } from './queue';
 import { createScheduler, type Timing } from './scheduler';
 import { timeAfter, timeOfSwipe } from './swipe';
-import { createUploader } from './uploader';
+import { createUploader, type KeepReceipts } from './uploader';
 
 const CLOCK_FIX: FixRequest = { withinMs: FIX_TIMEOUT_MS, mayAsk: true };
 const BREAK_FIX: FixRequest = { withinMs: 3000, mayAsk: false };
@@ -33,6 +33,8 @@ export interface OutboxPorts {
   timing: Timing;
   newId(): string;
   takeFix(request: FixRequest): Promise<Fix | null>;
+  /** A kiosk has none: its receipts are other people's. */
+  keepReceipts?: KeepReceipts | undefined;
 }
 
 export interface PunchOptions {
@@ -58,10 +60,10 @@ const isUsable = (fix: Fix, punch: AnyPunch) =>
   v.is(PunchUpload, { ...punch, ...fix, deviceTime: new Date(punch.at).toISOString() });
 
 /** One user's queue on one server. A change resolves once it is on disk, and is uploaded afterwards. */
-export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix }: OutboxPorts) {
+export function createOutbox({ owner, api, storage, tabs, timing, newId, takeFix, keepReceipts }: OutboxPorts) {
   const { now } = timing;
   const queue = createQueue(owner, storage, tabs);
-  const uploader = createUploader(queue, api, now);
+  const uploader = createUploader(queue, api, now, keepReceipts);
   const scheduler = createScheduler(() => tabs.withLock(queue.topic, uploader.drain), timing);
 
   // The other tab may be closed before it has sent what it stored.

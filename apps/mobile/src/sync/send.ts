@@ -1,6 +1,7 @@
 import type { Api } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import { isRefusal, unreachable } from '@/data/errors';
+import type { KeptReceipt } from '@/receipts/kept';
 import type { AnyPunch, OutboxItem } from './items';
 import type { Verdict } from './ledger';
 
@@ -31,7 +32,13 @@ export async function sendPunches(api: Api, batch: readonly AnyPunch[], now: Ins
     const { state, code = 'NOT_PERMITTED', message = '' } = result;
     return state === 'refused' ? { id, code, message } : { id, held: state === 'held' };
   });
-  return { verdicts, dataEpoch: answer.dataEpoch };
+  const { dataEpoch } = answer;
+  const receipts = batch.flatMap(({ kind, id, type, at, companyId, membershipId, restart }): KeptReceipt[] => {
+    const jws = results.get(id)?.receipt;
+    const swipe = { companyId, membershipId, restart };
+    return jws && kind === 'punch' ? [{ jws, punchId: id, type, at, dataEpoch, swipe }] : [];
+  });
+  return { verdicts, receipts, dataEpoch };
 }
 
 type Single = Exclude<OutboxItem, AnyPunch>;

@@ -1,6 +1,7 @@
 import type { Api } from '@timekeeping/contract';
 import type { Instant } from '@timekeeping/rules';
 import { hasStatus } from '@/data/errors';
+import type { KeptReceipt } from '@/receipts/kept';
 import { type AnyPunch, awaitsFix, type Items, isPending, isPunch } from './items';
 import { lastEpoch, mayBeLost, requeueLost, settle } from './ledger';
 import type { Queue } from './queue';
@@ -20,11 +21,15 @@ function leadingPunches(waiting: Items, now: Instant): AnyPunch[] {
   return batch;
 }
 
-export function createUploader(queue: Queue, api: Api, now: () => Instant) {
+export type KeepReceipts = (receipts: KeptReceipt[]) => Promise<void>;
+
+export function createUploader(queue: Queue, api: Api, now: () => Instant, keepReceipts?: KeepReceipts) {
   let heardEpoch: string | undefined;
 
   async function uploadPunches(batch: AnyPunch[]): Promise<void> {
-    const { verdicts, dataEpoch } = await sendPunches(api, batch, now());
+    const { verdicts, receipts, dataEpoch } = await sendPunches(api, batch, now());
+    // Before the acknowledgement, so that after a crash the punch goes again and brings its receipt again.
+    if (receipts.length > 0) await keepReceipts?.(receipts);
     heardEpoch = dataEpoch;
     // After a restore the batch was judged without the punches before it, so it goes again behind those.
     await queue.update((items) =>

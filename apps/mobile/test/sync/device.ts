@@ -43,6 +43,7 @@ export function createDevice(platform, server) {
     clockAheadMs: 0,
     diskFull: false,
     takeFix: async () => FIX,
+    receiptStore: undefined,
     /** Called before and after each of the app's dealings with the disk and the network. */
     atEachStep: (_tab) => {},
     launch,
@@ -128,7 +129,17 @@ export function createDevice(platform, server) {
       if (!account) return;
       const api = createORPCClient(account.link);
       const takeFix = (request) => step(() => device.takeFix(request));
-      outbox = createOutbox({ ...account, api, storage, tabs, timing, takeFix, newId: () => crypto.randomUUID() });
+      const keepReceipts = device.receiptStore && ((all) => step(() => device.receiptStore.put(account.owner, all)));
+      outbox = createOutbox({
+        ...account,
+        api,
+        storage,
+        tabs,
+        timing,
+        takeFix,
+        keepReceipts,
+        newId: () => crypto.randomUUID(),
+      });
       Object.assign(tab, { api, outbox });
     }
     followAccount(session.store.getState());

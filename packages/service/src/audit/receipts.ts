@@ -9,18 +9,18 @@ import { isoTime } from './records.ts';
 export type PunchEntry = ChainHead & { at: Instant };
 
 /** By punch, for at most 500 of the person's own. It reads the chain from its end, where such punches mostly are. */
-export async function entriesOfPunches(db: Db, personId: string, punchIds: string[]): Promise<Map<string, PunchEntry>> {
-  if (punchIds.length === 0) return new Map();
+export async function entriesOfPunches(db: Db, personId: string, punchIds: string[]) {
+  if (punchIds.length === 0) return [];
   const entries = await db
     .selectFrom('audit_entries')
-    .select(['subjectId', 'seq', 'hash', 'at'])
+    .select(['subjectId', 'seq', 'hash', 'at', 'data'])
     .where('chainId', '=', personId)
     .where('action', '=', 'punch.recorded')
     .where('subjectId', 'in', punchIds)
     .orderBy('seq', 'desc')
     .limit(new Set(punchIds).size)
     .execute();
-  return new Map(entries.map(({ subjectId, ...entry }) => [subjectId, entry]));
+  return entries.map(({ subjectId, ...entry }) => [subjectId, entry] as const);
 }
 
 /** Call it after the commit, with the punch as it is stored. A punch that is sent again gets the same receipt. */
