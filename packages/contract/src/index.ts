@@ -2,6 +2,7 @@ import type { ContractRouterClient, InferContractRouterInputs, InferContractRout
 import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
 import { apiKeys } from './api-keys.ts';
+import { audit } from './audit.ts';
 import { auditors } from './auditors.ts';
 import { branches, companies, departments, sites, teams } from './companies.ts';
 import { contractHours } from './contract-hours.ts';
@@ -33,6 +34,8 @@ import { workJobs } from './work-jobs.ts';
 export * from './accounts.ts';
 export * from './alerts.ts';
 export * from './api-keys.ts';
+export * from './audit.ts';
+export * from './audit-actions.ts';
 export * from './auditors.ts';
 export * from './calculate.ts';
 export * from './companies.ts';
@@ -101,6 +104,7 @@ export const contract = {
   contractHours,
   periods,
   reports,
+  audit,
   exports: exportFiles,
   evidence,
   imports,

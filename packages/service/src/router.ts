@@ -5,6 +5,7 @@ import { security } from './accounts/security.ts';
 import { alerts } from './alerts/operations.ts';
 import { apiKeys } from './api-keys/operations.ts';
 import { evidence } from './audit/operations.ts';
+import { auditLog } from './audit-log/operations.ts';
 import { auditors } from './auditors/operations.ts';
 import { branches } from './companies/branches.ts';
 import { departments } from './companies/departments.ts';
@@ -71,6 +72,7 @@ export const router = implement(contract).$context<RequestContext>().router({
   contractHours,
   periods,
   reports,
+  audit: auditLog,
   exports: exportFiles,
   evidence,
   imports,

@@ -1,3 +1,5 @@
+import { readTrailTable } from './audit-log/files.ts';
+import { readAuditReport } from './audit-log/report.ts';
 import type { Db } from './db/database.ts';
 import type { ServerWriters } from './exports/source.ts';
 import { readTimesheetFile } from './exports/timesheet-file.ts';
@@ -27,6 +29,7 @@ export interface TaskContext {
 export const TASKS = {
   findOldCoordinates,
   planImport,
+  readAuditReport,
   readBatchKeys,
   readOutlook,
   readOwnData,
@@ -34,6 +37,7 @@ export const TASKS = {
   previewPolicy,
   readTimesheetFile,
   readTimesheets,
+  readTrailTable,
   writeExportFile,
 };
 

@@ -16,8 +16,9 @@ export type Verdict = v.InferOutput<typeof Decision> & { id: string };
 type Withdrawal = { id: string; status: 'withdrawn'; comment?: undefined };
 
 async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
-  const { obstacle, voided } = await tryChange(tx.db, member, change, tx.now);
+  const { obstacle, voided, measureEffect } = await tryChange(tx.db, member, change, tx.now);
   if (obstacle) throw correctionProblem(obstacle);
+  await tx.db.updateTable('corrections').set({ effectMin: measureEffect() }).where('id', '=', correctionId).execute();
   const { companyId, personId } = member;
   for (const punch of voided) {
     const punchId = punch.id;

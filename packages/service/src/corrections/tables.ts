@@ -23,5 +23,7 @@ export interface CorrectionTables {
     comment: string | null;
     reasonSalt: string | null;
     commentSalt: string | null;
+    /** What it did to the person's worked time at the moment it applied. */
+    effectMin: number | null;
   };
 }

@@ -4,6 +4,7 @@ import { loadTimesheet } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
 import { earliestOf } from './change.ts';
+import { effectOf } from './effect.ts';
 import type { Change } from './tables.ts';
 
 const NO_EVIDENCE = {
@@ -34,29 +35,29 @@ function withRepeats(ids: string[], days: Day[]): Set<string> {
 export async function tryChange(db: Db, member: Member, change: Change, now: Instant) {
   const { branchId } = member;
   const timesheet = await loadTimesheet(db, member, earliestOf(change), now);
-  const daysOf = (punches: readonly Punch[]) =>
-    derive({ ...timesheet, punches }).days.filter(({ date }) => date >= timesheet.fromDate);
-  const before = daysOf(timesheet.punches);
+  const outcomeOf = (punches: readonly Punch[]) => ({ punches, ...derive({ ...timesheet, punches }) });
+  const daysOf = ({ days }: { days: Day[] }) => days.filter(({ date }) => date >= timesheet.fromDate);
+  const unchanged = outcomeOf(timesheet.punches);
+  const before = daysOf(unchanged);
+  const proposed = { ...NO_EVIDENCE, serverTime: now, source: 'correction', voided: false } as const;
   const voidedIds = withRepeats(
     change.voids.map(({ id }) => id),
     before,
   );
   const added = change.adds.map(
     ({ type, time, restart }, index): Punch => ({
-      ...NO_EVIDENCE,
+      ...proposed,
       // Sorts after any stored id, so that a proposed twin of a stored punch is the one that is ignored.
       id: `proposed-${index}`,
       branchId,
       type,
       deviceTime: time,
-      serverTime: now,
-      source: 'correction',
       restart,
-      voided: false,
     }),
   );
   const kept = timesheet.punches.map((punch) => (voidedIds.has(punch.id) ? { ...punch, voided: true } : punch));
-  const after = daysOf([...kept, ...added]);
+  const changed = outcomeOf([...kept, ...added]);
+  const after = daysOf(changed);
   const [was, is] = [placesOf(before), placesOf(after)];
 
   const voidedPlaces = change.voids.map(({ id }) => was.get(id));
@@ -72,11 +73,13 @@ export async function tryChange(db: Db, member: Member, change: Change, now: Ins
   };
   const here = (days: Day[]) => days.filter((day) => day.branchId === branchId);
   const shownUnder = (voidedPlaces[0] ?? addedPlaces[0])?.day.date;
+  const clockOut = { ...proposed, id: 'proposed-end', type: 'out', deviceTime: now, restart: false } as const;
   return {
     before: here(before),
     after: here(after),
     voided: timesheet.punches.filter(({ id }) => voidedIds.has(id)),
     obstacle: obstacle(),
+    measureEffect: () => effectOf(timesheet, unchanged, changed, clockOut),
     date: shownUnder ?? localDate(earliestOf(change), timesheet.rulebook.get(branchId).timeZone),
   };
 }

@@ -17,10 +17,10 @@ export interface PolicyChange {
 }
 
 /** By date, and within a date in the order made. */
-export async function policyChangesOf(db: Db, companyId: string): Promise<Required<PolicyChange>[]> {
+export async function policyChangesOf(db: Db, companyId: string): Promise<(Required<PolicyChange> & { id: string })[]> {
   const rows = await db
     .selectFrom('policy_changes')
-    .select(['branchId', 'effectiveFrom', 'fields', 'inherit'])
+    .select(['id', 'branchId', 'effectiveFrom', 'fields', 'inherit'])
     .where('companyId', '=', companyId)
     .orderBy('effectiveFrom')
     .orderBy('id')

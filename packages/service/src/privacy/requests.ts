@@ -57,8 +57,10 @@ export async function addRequest(service: Service, tx: Tx, { companyId, personId
   return selectRequests(tx.db).where('r.id', '=', id).executeTakeFirstOrThrow();
 }
 
+type Verdict = Pick<Row, 'reason'> & { status: Exclude<Row['status'], 'open'> };
+
 /** Of a withdrawal and a decision at the same moment, one fails. */
-export async function closeRequest(tx: Tx, by: PersonKey, request: Row, verdict: Pick<Row, 'status' | 'reason'>) {
+export async function closeRequest(tx: Tx, by: PersonKey, request: Row, verdict: Verdict) {
   const { id, personId } = request;
   const closed = await tx.db
     .updateTable('deletion_requests')
@@ -68,5 +70,6 @@ export async function closeRequest(tx: Tx, by: PersonKey, request: Row, verdict:
     .executeTakeFirst();
   if (!closed) throw privacyProblem('DELETION_CLOSED');
   await resolveAlert(tx, request, { kind: 'deletion_requested', ...alertAbout(request) });
-  await audit(tx, { by, action: `deletion.${isErased(verdict) ? 'done' : verdict.status}`, subjectId: id, personId });
+  const outcome = verdict.status === 'erasing' ? 'done' : verdict.status;
+  await audit(tx, { by, action: `deletion.${outcome}`, subjectId: id, personId });
 }

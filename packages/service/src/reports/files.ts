@@ -5,7 +5,7 @@ import type { Outlook } from './outlook.ts';
 import type { Summary } from './summary.ts';
 
 /** A file's columns, by their headings. */
-type Columns<Row> = Record<string, (row: Row) => string | null>;
+export type Columns<Row> = Record<string, (row: Row) => string | null>;
 
 const duration =
   <Field extends string>(field: Field) =>
@@ -36,7 +36,7 @@ const PUNCTUALITY: Columns<Tally> = {
   days_absent: ({ absent }) => String(absent),
 };
 
-function tableOf<Row>(rows: readonly Row[], ...parts: Columns<NoInfer<Row>>[]): string[][] {
+export function tableOf<Row>(rows: readonly Row[], ...parts: Columns<NoInfer<Row>>[]): string[][] {
   const columns = parts.flatMap((part) => Object.entries(part));
   return [columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row) ?? ''))];
 }

@@ -11,7 +11,7 @@ import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
 export function HistoryScreen() {
-  const { t } = useTranslation(['history', 'common']);
+  const { t } = useTranslation(['history', 'common', 'audit']);
   const active = useWorkspace();
   const former = useMe().data?.formerWorkspaces?.filter(({ companyId }) => companyId === active.companyId) ?? [];
   const [chosenId, setChosenId] = useState<string>();
@@ -19,8 +19,11 @@ export function HistoryScreen() {
   const split = useIsSplit();
   const [date, setDate] = useState<LocalDate | null>(null);
   const close = () => setDate(null);
-  const timesheet = !useIsOnDevice() && (
-    <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
+  const links = !useIsOnDevice() && (
+    <>
+      <IconButton icon="shield" label={t('audit:own.title')} onPress={() => router.push('/changes')} />
+      <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
+    </>
   );
 
   // A branch that the user has left is not among their workspaces, so this is the only way to its days.
@@ -41,7 +44,7 @@ export function HistoryScreen() {
 
   if (!split) {
     return (
-      <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
+      <Screen title={t('title')} subtitle={branchName} actions={links} onRefresh={refreshHistory}>
         {branchPicker}
         <HistoryView membershipId={membershipId} />
       </Screen>
@@ -68,7 +71,7 @@ export function HistoryScreen() {
     </>
   );
   return (
-    <Screen title={t('title')} subtitle={branchName} actions={timesheet} scroll={false}>
+    <Screen title={t('title')} subtitle={branchName} actions={links} scroll={false}>
       <MasterDetail master={list} detail={record} detailWidth="40%" onClose={close} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Migration } from 'kysely/migration';
 import { createAccountTables } from './accounts.ts';
 import { createAuditTables } from './audit.ts';
+import { createAuditLogIndexes } from './audit-log.ts';
 import { createAuditorTables } from './auditors.ts';
 import { createBackupTables } from './backups.ts';
 import { createCalendarTables } from './calendars.ts';
@@ -29,6 +30,7 @@ const STEPS = [
   createAuditorTables,
   createRecordTables,
   createAuditTables,
+  createAuditLogIndexes,
   createDayTables,
   createOutputTables,
   createExportTables,

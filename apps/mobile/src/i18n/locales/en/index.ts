@@ -1,4 +1,5 @@
 import alerts from './alerts.json';
+import audit from './audit.json';
 import auth from './auth.json';
 import common from './common.json';
 import corrections from './corrections.json';
@@ -43,6 +44,7 @@ export const en = {
   explain,
   timesheets,
   reports,
+  audit,
   settings,
   export: payrollExport,
   imports,

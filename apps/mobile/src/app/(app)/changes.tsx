@@ -1,0 +1,1 @@
+export { OwnTrailScreen as default } from '@/features/audit/OwnTrailScreen';

@@ -1,0 +1,24 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { refreshAudit } from '@/data/audit';
+import { useTranslation } from '@/i18n';
+import { Screen, Tabs } from '@/ui';
+import { CorrectionReport } from './CorrectionReport';
+import { TeamTrail } from './TeamTrail';
+
+const VIEWS = ['trail', 'report'] as const;
+
+/** The choices are in the address, so that what was found can be bookmarked and sent on. */
+export function AuditScreen() {
+  const { t } = useTranslation('audit');
+  const view = useLocalSearchParams<{ view?: string }>().view === 'report' ? 'report' : 'trail';
+  return (
+    <Screen title={t('title')} onRefresh={refreshAudit}>
+      <Tabs
+        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+        value={view}
+        onChange={(chosen) => router.setParams({ view: chosen })}
+      />
+      {view === 'trail' ? <TeamTrail /> : <CorrectionReport />}
+    </Screen>
+  );
+}
