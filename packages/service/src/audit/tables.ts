@@ -1,3 +1,4 @@
+import type { AuditAction } from '@timekeeping/contract';
 import type { Instant, LocalDate } from '@timekeeping/rules';
 import type { Json } from '../db/columns.ts';
 import type { RecordChange } from './records.ts';
@@ -10,8 +11,7 @@ export interface AuditTables {
     seq: number;
     companyId: string;
     at: Instant;
-    /** `subject.verb`, such as `punch.recorded`. */
-    action: `${string}.${string}`;
+    action: AuditAction;
     /** The person who acted; null for the server itself. */
     actorId: string | null;
     /** The person whom it concerns; null for the company as a whole. */
