@@ -1,4 +1,4 @@
-# Two servers on PostgreSQL behind Caddy. Untried: no container engine has run this file yet.
+# Two servers on PostgreSQL behind Caddy. `docker compose config` accepts it, but no engine has run it yet.
 # Set DOMAIN, POSTGRES_PASSWORD (letters and digits) and TIMEKEEPING_SECRET_KEY in .env.
 x-server: &server
   build: .

@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -16,7 +16,7 @@ const SUPERVISOR = `
   trap 'rm -rf "$FOLDER"' EXIT
   trap '' PIPE
   echo "$PASSWORD" > password
-  "$BIN/initdb" -D data -U postgres --pwfile password -A password -E UTF8 --no-locale --no-sync >&2 || exit
+  [ -d data ] || "$BIN/initdb" -D data -U postgres --pwfile password -A password -E UTF8 --no-locale --no-sync >&2 || exit
   start() { "$BIN/pg_ctl" start -w -D data -l log -o "-p $PORT $SETTINGS" >&2 || { cat log >&2; exit 1; }; }
   crash() { "$BIN/pg_ctl" stop -w -D data -m immediate > /dev/null; }
   start
@@ -42,14 +42,20 @@ async function findPostgres() {
   return dirname(realpathSync(initdb));
 }
 
-/** Starts a throwaway PostgreSQL server on a free loopback port. */
-export async function startPostgres({ durable = false } = {}) {
+/**
+ * Starts a throwaway PostgreSQL server on a free loopback port. A `durable` one waits for the disk, as PostgreSQL does
+ * by default. With `copyOf`, it starts from what another's `saveAs` wrote.
+ * @param {{ durable?: boolean, copyOf?: string }} [options]
+ */
+export async function startPostgres({ durable = false, copyOf } = {}) {
   const bin = await findPostgres();
   const owner = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   const folder = mkdtempSync(join(tmpdir(), 'timekeeping-postgres-'));
-  if (owner) chownSync(folder, owner.uid, owner.gid);
+  if (copyOf) cpSync(copyOf, folder, { recursive: true });
+  execFileSync('chmod', ['-R', 'go=', folder]);
+  if (owner) execFileSync('chown', ['-R', `${owner.uid}:${owner.gid}`, folder]);
   const port = await freePort();
-  const password = randomUUID();
+  const password = copyOf ? readFileSync(join(copyOf, 'password'), 'utf8') : randomUUID();
 
   const supervisor = spawn('sh', ['-c', SUPERVISOR], {
     ...owner,
@@ -79,12 +85,19 @@ export async function startPostgres({ durable = false } = {}) {
     await once(supervisor.stdout, 'data');
   }
 
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
   return {
+    url,
+    pid: () => Number.parseInt(readFileSync(join(folder, 'data/postmaster.pid'), 'utf8'), 10),
+    /** @param {string} target */
+    saveAs(target) {
+      execFileSync(join(bin, 'pg_basebackup'), ['-d', url, '-D', join(target, 'data'), '-c', 'fast', '--no-sync']);
+      writeFileSync(join(target, 'password'), password);
+    },
     owner,
     /** Stops it with no checkpoint, so that `start` has to recover from the log. */
     crash: () => give('crash'),
     start: () => give('start'),
-    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     async stop() {
       supervisor.stdin.end();
       await closed;

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { JOBS } from '@timekeeping/service';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { moveToPostgres } from '../src/database/move-to-postgres.ts';
@@ -67,6 +68,28 @@ describe.runIf(process.env.TEST_POSTGRES_URL)('on PostgreSQL', () => {
     await company.schedule(ana, '2026-03-02', '08:00', '16:00');
     await Promise.all([1, 2, 3].map(() => first.travelTo('2026-03-02T08:06:00+01:00')));
     expect(await ana.alerts()).toMatchObject([{ kind: 'no_show' }]);
+  });
+
+  it('honours at once an API key that the other server made or revoked', async () => {
+    const { second, company } = await pair();
+    const { owner, companyId } = company;
+    const { id, key } = await owner.api.apiKeys.create({ companyId, name: 'Payroll', scopes: ['timesheets'] });
+    const read = () => refusal(second.as({ token: key }).status.member(owner.key));
+    expect(await read()).toBe('not refused');
+    await owner.api.apiKeys.revoke({ companyId, id });
+    expect(await read()).toMatch(/^401/);
+  });
+
+  it('writes each export once, though both look for it', async () => {
+    const { first, second, company } = await pair();
+    const { owner, companyId } = company;
+    await Promise.all([owner.api, second.as(owner), owner.api].map((api) => api.exports.create({ companyId, ...DAY })));
+    await Promise.all([first, second].map(({ service }) => JOBS.exports.run(service)));
+    const exports = first.service.store.db.selectFrom('exports').select(['status', 'tries']);
+    await vi.waitFor(
+      async () => expect(await exports.execute()).toEqual(Array(3).fill({ status: 'ready', tries: 1 })),
+      20_000,
+    );
   });
 
   it('takes over a SQLite installation whole, once that has stopped', async () => {
