@@ -1,6 +1,9 @@
-import type { Job, Service } from '@timekeeping/service';
+import { type Job, type Outage, outageOf, type Service } from '@timekeeping/service';
 import type { Logger } from 'pino';
 import { jobRuns, observed } from './observed.ts';
+
+/** So that an hourly job which meets an outage does not lose its hour. */
+const OUTAGE_RETRY_MS = 60_000;
 
 /** Runs each job in a loop of its own, so that a slow one holds up no other. Returns the way to stop them all. */
 export function startJobs(service: Service, jobs: Record<string, Job>, log: Logger): () => Promise<void> {
@@ -8,23 +11,32 @@ export function startJobs(service: Service, jobs: Record<string, Job>, log: Logg
     let stopped = false;
     let wanted = false;
     let wake = () => {};
+    let outage: Outage | undefined;
     const unsubscribe = service.events.subscribe((event) => {
       if (event.type !== 'work' || event.job !== name) return;
       wanted = true;
       wake();
     });
 
+    async function runOnce() {
+      const known = outage;
+      outage = undefined;
+      await observed(jobRuns, name, () => job.run(service)).catch((err) => {
+        outage = outageOf(err);
+        // An outage is logged as it begins, and not again every second.
+        if (!outage || outage !== known) log.error({ err, job: name }, 'A job failed, and will run again');
+      });
+    }
+
     async function loop() {
       while (!stopped) {
         wanted = false;
-        await observed(jobRuns, name, () => job.run(service)).catch((err) =>
-          log.error({ err, job: name }, 'A job failed, and will run again'),
-        );
+        await runOnce();
         if (wanted || stopped) continue;
         let timer: NodeJS.Timeout | undefined;
         await new Promise<void>((resolve) => {
           wake = resolve;
-          timer = setTimeout(resolve, job.everyMs);
+          timer = setTimeout(resolve, outage ? Math.min(job.everyMs, OUTAGE_RETRY_MS) : job.everyMs);
         });
         clearTimeout(timer);
       }

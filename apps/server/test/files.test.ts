@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
+import { filesFolderIn } from '../src/platform/files.ts';
 import { useServer } from './support/index.ts';
 
 const server = useServer();
@@ -31,3 +34,12 @@ it.runIf(process.env.TEST_POSTGRES_URL)(
     await expect(file.arrayBuffer()).rejects.toThrow();
   },
 );
+
+it.skipIf(process.env.TEST_POSTGRES_URL)('removes with a file what a killed server left of it', async () => {
+  const { files } = server.service;
+  const folder = filesFolderIn(server.dataDir);
+  await files.write('cut', threeMegabytes());
+  writeFileSync(join(folder, 'cut.part'), 'Ana Ruiz,2026-03-02');
+  await files.remove('cut');
+  expect(readdirSync(folder).filter((name) => name.startsWith('cut'))).toEqual([]);
+});

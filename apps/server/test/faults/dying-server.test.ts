@@ -6,14 +6,14 @@ import { PRIVATE_TARGETS, startErp } from '../support/erp.ts';
 import { importer } from '../support/imports.ts';
 import { clientFor, foundCompany } from '../support/index.ts';
 import { csvOf } from '../support/payroll.ts';
-import { IS_LONG, PATIENCE, report, TIME_LIMIT } from './support/form.ts';
+import { IS_LONG, PATIENCE, report, sized, TIME_LIMIT } from './support/form.ts';
 import { holdLock } from './support/locks.ts';
 import { expectNothingLost } from './support/nothing-lost.ts';
 import { hireMany } from './support/phones.ts';
 import { freshLocation, serve } from './support/processes.ts';
 
-/** Two people's punches on these dates fill two of an import's transactions. */
-const DATES = Array.from({ length: 100 }, (_, index) => addDays('2025-01-01', index));
+/** In the long form, an import of these dates for two people has stored some of its rows when it is held up. */
+const DATES = Array.from({ length: sized(5, 100) }, (_, index) => addDays('2025-01-01', index));
 const ALERT = /^(?!Join)/;
 
 /** Ana comes half an hour late, now. */

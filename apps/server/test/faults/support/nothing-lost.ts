@@ -17,7 +17,7 @@ async function expectDaysAsDerived(db, person, now: number) {
 
 /**
  * What must hold after any fault: the devices' punches in the database are the acknowledged ones, each once and with
- * one audit entry, and everyone's cached days and status are what all their punches derive to.
+ * one audit entry, no chain has a gap, and everyone's cached days and status are what all their punches derive to.
  */
 export async function expectNothingLost(location, acknowledged: string[], now = Date.now) {
   const due = (db) => db.selectFrom('day_checks').select('personId').where('dueAt', '<=', now()).executeTakeFirst();
@@ -32,6 +32,8 @@ export async function expectNothingLost(location, acknowledged: string[], now = 
       .where('subjectId', 'in', fromDevices);
     expect(await sorted(fromDevices)).toEqual(acknowledged.toSorted());
     expect(await sorted(audited)).toEqual(acknowledged.toSorted());
+    const chains = db.selectFrom('audit_entries').select('chainId as id').groupBy('chainId');
+    expect(await sorted(chains.having(({ eb, fn }) => eb(fn.countAll(), '!=', fn.max('seq'))))).toEqual([]);
     for (const person of await db.selectFrom('people').select(['id as personId', 'companyId']).execute()) {
       await expectDaysAsDerived(db, person, now());
     }
