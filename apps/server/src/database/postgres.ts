@@ -1,6 +1,7 @@
 import type { Database, Db } from '@timekeeping/service';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './postgres-statements.ts';
 
 /** Each side soon notices that the other's machine has gone. The kernel's default is two hours. */
 export const CONNECTION = { keepAlive: true, keepAliveInitialDelayMillis: 15_000, connectionTimeoutMillis: 10_000 };
@@ -16,6 +17,9 @@ export function connectPostgres(connectionString: string, { forWrites = false } 
   // A broken connection fails its query and leaves the pool. Its error event, unheard, would end the process.
   const ignore = () => {};
   const onConnect = (client: pg.ClientBase) => client.on('error', ignore).query(setUp);
-  const pool = new pg.Pool({ ...CONNECTION, connectionString, types, onConnect }).on('error', ignore);
+  const pool = new pg.Pool({ ...CONNECTION, Client: PreparingClient, connectionString, types, onConnect }).on(
+    'error',
+    ignore,
+  );
   return new Kysely<Database>({ dialect: new PostgresDialect({ pool }) });
 }
