@@ -1,9 +1,11 @@
 import type { ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { WholeTextEncoderStream } from './text-encoder-stream.ts';
 
 /** Asks proxies to pass events on at once, and cuts the streams at shutdown, which would else wait for them for ever. */
 export function tendEventStreams(app: FastifyInstance) {
+  globalThis.TextEncoderStream = WholeTextEncoderStream;
   const streams = new Set<ServerResponse>();
   const sockets = new Set<Socket>();
   let closing = false;

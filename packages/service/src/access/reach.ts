@@ -1,6 +1,7 @@
 import { problem } from '@timekeeping/contract';
 import { type Role, rankOf, roleOver, scopeOf } from '@timekeeping/rules';
-import type { Db } from '../db/database.ts';
+import type { ExpressionBuilder } from 'kysely';
+import type { Database, Db } from '../db/database.ts';
 import { findMember, type Member, selectMembers } from '../members/member.ts';
 import { type Standing, seesBranch, standingIn } from './standing.ts';
 import type { Viewer } from './viewer.ts';
@@ -45,12 +46,16 @@ export function membersInScope(db: Db, { companyId, personId, seats, auditor }: 
     return auditor?.branchId ? all.where('memberships.branchId', '=', auditor.branchId) : all;
   }
   // These ids are all the company's own. Naming it too would make SQLite walk the whole company.
-  return selectMembers(db).where(({ eb, or, selectFrom }) => {
-    const departmentTeams = selectFrom('teams as t').select('t.id').where('t.departmentId', 'in', departmentIds);
-    return or([
+  const isNear = (eb: ExpressionBuilder<Database, 'memberships'>) =>
+    eb.or([
       eb('memberships.personId', '=', personId),
       ...(teamIds.length > 0 ? [eb('memberships.teamId', 'in', teamIds)] : []),
-      ...(departmentIds.length > 0 ? [eb('memberships.teamId', 'in', departmentTeams)] : []),
     ]);
-  });
+  if (departmentIds.length === 0) return selectMembers(db).where(isNear);
+  // A union, since a subquery under `or` would make PostgreSQL walk the whole company.
+  const ids = db.selectFrom('memberships').select('memberships.id');
+  const inDepartments = ids
+    .innerJoin('teams', 'teams.id', 'memberships.teamId')
+    .where('teams.departmentId', 'in', departmentIds);
+  return selectMembers(db).where('memberships.id', 'in', ids.where(isNear).unionAll(inDepartments));
 }

@@ -72,6 +72,7 @@ export function createBoard({ store, events, now }: Service, standing: Standing,
         return absorb(entries.keys(), await activeStatuses(store.db, standing).execute());
       } finally {
         unsubscribe();
+        for (const id of outdated) if (!entries.has(id)) outdated.delete(id);
       }
     },
 

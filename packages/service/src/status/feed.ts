@@ -16,7 +16,7 @@ const rosterGapMs = (members: number) => members / 5;
 const staggerMs = (feeds: number) => Math.random() * feeds * 10;
 
 export interface Reader {
-  /** First called after a full read that began after the reader joined. */
+  /** First called after a read that began after the reader joined. */
   hear(changedIds: string[]): void;
   fail(error: unknown): void;
 }
@@ -31,8 +31,8 @@ export function scopeKeyOf({ companyId, personId, seats, auditor }: Standing): s
 type Join = (reader: Reader) => { board: ReturnType<typeof createBoard>; leave(): void };
 
 /**
- * Keeps a board up to date for as long as it has readers. It reads the whole scope for a new reader, after a change
- * of the roster, and now and then to find what other servers wrote.
+ * Keeps a board up to date for as long as it has readers. It reads the whole scope for a new reader unless it has
+ * only just done so, after a change of the roster, and now and then to find what other servers wrote.
  */
 function startFeed(service: Service, standing: Standing, feeds: Map<string, Join>): Join {
   const bell = createBell();
@@ -40,11 +40,13 @@ function startFeed(service: Service, standing: Standing, feeds: Map<string, Join
   const readers = new Set<Reader>();
   const newcomers = new Set<Reader>();
   let rosterChanged = false;
+  let rosterIsRead = false;
   let lastFullRead = 0;
   let nextFullRead = 0;
 
   const unsubscribe = service.events.subscribe(() => {
     rosterChanged = true;
+    rosterIsRead = false;
     const soonest = Math.max(performance.now(), lastFullRead + rosterGapMs(board.size()));
     nextFullRead = Math.min(nextFullRead, soonest + staggerMs(feeds.size));
     bell.ring();
@@ -55,8 +57,10 @@ function startFeed(service: Service, standing: Standing, feeds: Map<string, Join
     // After a change of the roster each reader checks its own scope, even if none of its members changed.
     const wakeAll = rosterChanged;
     rosterChanged = false;
-    const readAll = waiting.size > 0 || performance.now() >= nextFullRead;
+    const isFresh = rosterIsRead && performance.now() < lastFullRead + rosterGapMs(board.size());
+    const readAll = (waiting.size > 0 && !isFresh) || performance.now() >= nextFullRead;
     if (readAll) {
+      rosterIsRead = true;
       lastFullRead = performance.now();
       nextFullRead = lastFullRead + sweepGapMs(board.size(), feeds.size) + staggerMs(feeds.size);
     }
