@@ -64,9 +64,12 @@ describe('timekeeping demo', () => {
     await withoutDurability(server.service, server.dataDir, (quick) =>
       createDemoCompany(quick, server.now(), () => {}),
     );
-    const [owner, , lead, employee] = await Promise.all(SIGN_INS.map((account) => signIn(server.url, account)));
+    const [owner, , lead, employee, auditor] = await Promise.all(
+      SIGN_INS.map((account) => signIn(server.url, account)),
+    );
     await expectBusyNow(owner);
     await expectBusyNow(lead);
+    await expectBusyNow(auditor);
     expect(await employee.api.punches.clock({ membershipId: employee.workspaces[0].membershipId })).toMatchObject({
       state: 'off',
     });

@@ -28,7 +28,7 @@ export const WORKSPACE = {
 export const accountRoutes = (workspaces = [WORKSPACE]) => ({
   '/auth/sign-in': () => GRANT,
   '/auth/sign-out': () => ({ ok: true }),
-  '/me': () => ({ user: USER, canCreateCompany: false, workspaces, dataEpoch: '1' }),
+  '/me': () => ({ user: USER, canCreateCompany: false, workspaces, endedAudits: [], dataEpoch: '1' }),
 });
 
 /** Renders a screen as Ana, signed in with this role, against a table of answers such as `{ '/alerts': () => … }`. */

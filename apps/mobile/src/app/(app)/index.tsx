@@ -1,1 +1,1 @@
-export { PunchScreen as default } from '@/features/punch/PunchScreen';
+export { HomeScreen as default } from '@/features/shell/HomeScreen';

@@ -22,7 +22,7 @@ export function InviteScreen() {
 }
 
 function Invitation({ inviteToken }: { inviteToken: string }) {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['auth', 'common', 'auditor']);
   const { account, expired, server } = useSession();
   const preview = useInvitePreview(inviteToken);
   const accept = useAcceptInvite(inviteToken, toPunch);
@@ -48,7 +48,11 @@ function Invitation({ inviteToken }: { inviteToken: string }) {
   return (
     <EntryFrame
       title={t('invite.title', { companyName })}
-      subtitle={t('invite.subtitle', { branchName, role: t(`common:role.${role}`) })}
+      subtitle={
+        role === 'auditor'
+          ? t('auditor:invitation')
+          : t('invite.subtitle', { branchName, role: t(`common:role.${role}`) })
+      }
     >
       <ServerLine server={server} />
       {accept.error && <Banner kind="error" message={errorMessage(accept.error)} />}

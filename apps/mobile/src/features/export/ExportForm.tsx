@@ -1,4 +1,4 @@
-import { EXPORT_FORMATS, MAX_EXPORT_DAYS, NewExport } from '@timekeeping/contract';
+import { EXPORT_FORMATS, MAX_EXPORT_DAYS, NewExport, PAYROLL_FORMATS } from '@timekeeping/contract';
 import { daysBetween, isLocalDate, localDate, type Period } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { useCompany } from '@/data/company';
@@ -23,10 +23,13 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
   const { languageTag } = useFormat();
   const { t } = useTranslation(['export', 'common']);
   const onDevice = useIsOnDevice();
-  const { companyId, timeZone, branchId: ownBranchId } = useWorkspace();
+  const { companyId, timeZone, branchId: ownBranchId, auditor } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
   const hasJobs = Boolean(useWorkJobs(!onDevice).data?.jobs.length);
-  const formats = onDevice ? ON_DEVICE_FORMATS : EXPORT_FORMATS.filter((format) => hasJobs || format !== 'jobs');
+  const granted = EXPORT_FORMATS.filter(
+    (format) => auditor?.seesPayrollDetails !== false || !PAYROLL_FORMATS.includes(format),
+  );
+  const formats = onDevice ? ON_DEVICE_FORMATS : granted.filter((format) => hasJobs || format !== 'jobs');
   const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
   const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
 

@@ -87,12 +87,14 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
         }}
       </QueryView>
       {!history.data && <WaitingList items={unsent} />}
-      <Button
-        icon="calendar"
-        label={t('missed.action')}
-        onPress={() => setChoosingDay(true)}
-        style={{ alignSelf: 'flex-start' }}
-      />
+      {!workspace.auditor && (
+        <Button
+          icon="calendar"
+          label={t('missed.action')}
+          onPress={() => setChoosingDay(true)}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
       <TimesheetFileButton membershipId={membershipId} period={range} />
       {choosingDay && <OpenDayDialog today={today} onOpen={open} onClose={() => setChoosingDay(false)} />}
     </Stack>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { HOUR } from '@timekeeping/rules';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useWorkspace } from '@/data/me';
 import { reportLanguage, useChannels } from '@/data/notifications';
 import { useSession } from '@/data/session';
 import { useFormat } from '@/i18n';
@@ -44,6 +45,7 @@ function ReportLanguage() {
 /** Works behind the signed-in screens, and draws nothing. */
 export function Notifier() {
   const { expired } = useSession();
+  const { auditor } = useWorkspace();
   const offer = useChannels().data;
   const [wantsReminders] = useDeviceSwitch('reminders');
   useEffect(() => push.onOpened((path) => PAGE_OF_THE_APP.test(path) && router.navigate(path)), []);
@@ -56,7 +58,7 @@ export function Notifier() {
           webPushKey={offer.webPushKey}
         />
       )}
-      {reminders && wantsReminders && <ShiftReminders />}
+      {reminders && wantsReminders && !auditor && <ShiftReminders />}
     </>
   );
 }

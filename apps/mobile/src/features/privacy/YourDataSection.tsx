@@ -13,7 +13,7 @@ const standing = (requests: OwnDeletionRequest[]) =>
 
 export function YourDataSection() {
   const { t } = useTranslation(['privacy', 'common']);
-  const { companyId, companyName: company } = useWorkspace();
+  const { companyId, companyName: company, auditor } = useWorkspace();
   const own = useOwnDeletionRequests();
   const attempt = useAttempt();
   const requests = standing(own.data ?? []);
@@ -33,7 +33,7 @@ export function YourDataSection() {
     <Section title={t('yourData')}>
       <Face rows>
         <DownloadRow />
-        {!waiting && (
+        {!waiting && !auditor && (
           <ListRow icon="trash" title={t('ask.title')} subtitle={t('ask.subtitle', { company })} onPress={ask} />
         )}
       </Face>

@@ -1,5 +1,6 @@
 import { addDays, isLocalDate } from '@timekeeping/rules';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWorkspace } from '@/data/me';
 import { type DayKey, refreshRecords, useOwnWorkspace, useRecord } from '@/data/record';
 import { DeadEnd } from '@/features/shell/DeadEnd';
 import { useTranslation } from '@/i18n';
@@ -14,12 +15,13 @@ export function RecordScreen() {
 function Day(key: DayKey) {
   const { t } = useTranslation('record');
   const own = useOwnWorkspace(key.membershipId);
+  const others = useWorkspace().auditor ? '/team' : '/inbox';
   const name = useRecord(key).data?.member.name;
   const turn = (days: number) => router.setParams({ date: addDays(key.date, days) });
   return (
     <Screen
       title={own ? t('ownTitle') : (name ?? t('title'))}
-      back={own ? '/history' : '/inbox'}
+      back={own ? '/history' : others}
       onRefresh={refreshRecords}
       actions={
         <>

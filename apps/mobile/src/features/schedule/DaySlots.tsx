@@ -11,7 +11,7 @@ import { dayOf, isOvernight, type Slot } from './plan';
 interface DaySlotsProps {
   member: PlannedMember;
   date: LocalDate;
-  onPress: (slot: Slot) => void;
+  onPress?: (slot: Slot) => void;
 }
 
 /** One person's day: its shifts, or else the place to add one. */
@@ -32,7 +32,7 @@ export function DaySlots({ member, date, onPress }: DaySlotsProps) {
       </Stack>
     );
   }
-  if (awayOn(member, date) === 'whole') return <AwayBadge member={member} date={date} />;
+  if (!onPress || awayOn(member, date) === 'whole') return <AwayBadge member={member} date={date} />;
   if (member.removed) return null;
   return (
     <>
@@ -73,22 +73,17 @@ function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: P
   const [from, to] = [short(shift.startLocal), short(shift.endLocal)];
   const range = t('common:format.range', { from, to });
   const times = overnight ? t('shift.overnight', { times: range }) : range;
-  return (
-    <Touchable
-      aria-label={t('shift.describe', { name: member.name, date: format.date(date), times })}
-      onPress={() => onPress({ member, date, shift })}
-      fill={colors.ground}
-      style={{
-        minHeight: size.target,
-        justifyContent: 'center',
-        gap: 4,
-        paddingHorizontal: 6,
-        paddingVertical: 6,
-        borderRadius: radius.face,
-        borderWidth: 1,
-        borderColor: colors.line,
-      }}
-    >
+  const frame = {
+    minHeight: size.target,
+    justifyContent: 'center',
+    gap: 4,
+    padding: 6,
+    borderRadius: radius.face,
+    borderWidth: 1,
+    borderColor: colors.line,
+  } as const;
+  const content = (
+    <>
       <Row wrap gap={0}>
         <Text variant="small" mono strong style={struck}>
           {from}–
@@ -110,6 +105,17 @@ function ShiftBlock({ member, date, shift, onPress }: DaySlotsProps & { shift: P
           </Row>
         )}
       </Row>
+    </>
+  );
+  if (!onPress) return <Stack style={[frame, { backgroundColor: colors.ground }]}>{content}</Stack>;
+  return (
+    <Touchable
+      aria-label={t('shift.describe', { name: member.name, date: format.date(date), times })}
+      onPress={() => onPress({ member, date, shift })}
+      fill={colors.ground}
+      style={frame}
+    >
+      {content}
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWorkspace } from '@/data/me';
 import type { Week } from '@/data/schedule';
 import { useTranslation } from '@/i18n';
 import { useOnline } from '@/platform/signals';
@@ -25,6 +26,7 @@ import { WeekPicker } from './WeekPicker';
 export function ScheduleScreen() {
   const { t } = useTranslation(['schedule', 'common']);
   const wide = useIsWide();
+  const plans = !useWorkspace().auditor;
   const online = useOnline();
   const { query, week, today, isCurrent, date, setDate, filter, setFilter, branch, team } = useShownWeek();
   const [open, setOpen] = useState<{ task: Task; week: Week } | null>(null);
@@ -46,15 +48,17 @@ export function ScheduleScreen() {
   const add = { icon: 'plus', label: t('fill.title'), disabled, onPress: () => begin({ kind: 'fill' }) } as const;
   const toToday = { label: t('week.current'), onPress: () => setDate(today) };
   const actions = wide ? (
-    <>
-      {weekActions}
-      <Button variant="primary" {...add} />
-    </>
+    plans && (
+      <>
+        {weekActions}
+        <Button variant="primary" {...add} />
+      </>
+    )
   ) : (
     <>
       {!isCurrent && <IconButton outlined icon="calendar" {...toToday} />}
       <IconButton outlined icon="more" label={t('filter.more')} onPress={() => setShowsMore(true)} />
-      <IconButton outlined tone="action" {...add} />
+      {plans && <IconButton outlined tone="action" {...add} />}
     </>
   );
   const search = filter.search.trim();
@@ -89,7 +93,11 @@ export function ScheduleScreen() {
             />
           ) : (
             <Stack grow aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.6 }}>
-              <WeekView week={shown} today={today} onPress={(slot) => begin({ kind: 'shift', slot })} />
+              <WeekView
+                week={shown}
+                today={today}
+                onPress={plans ? (slot) => begin({ kind: 'shift', slot }) : undefined}
+              />
             </Stack>
           )
         }
@@ -97,8 +105,8 @@ export function ScheduleScreen() {
       <Dialog open={showsMore} title={t('filter.more')} onClose={() => setShowsMore(false)}>
         {filters}
         <Button variant="primary" label={t('common:action.done')} onPress={() => setShowsMore(false)} />
-        <Divider />
-        <Stack gap={8}>{weekActions}</Stack>
+        {plans && <Divider />}
+        {plans && <Stack gap={8}>{weekActions}</Stack>}
       </Dialog>
       {open && <ScheduleDialogs {...open} today={today} onNext={(task) => setOpen(task && { ...open, task })} />}
     </Screen>

@@ -13,7 +13,8 @@ import { type Slot, totalOf, totalOn } from './plan';
 export interface WeekViewProps {
   week: Week;
   today: LocalDate;
-  onPress: (slot: Slot) => void;
+  /** Left out for someone who only reads. */
+  onPress?: (slot: Slot) => void;
 }
 
 /** Below this the grid scrolls sideways. */

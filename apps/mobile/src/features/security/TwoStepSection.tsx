@@ -11,8 +11,8 @@ import { RecoveryCodesDialog } from './RecoveryCodesDialog';
 const FEW_CODES = 3;
 
 export function TwoStepSection({ twoStep, hasPassword }: Pick<Security, 'twoStep' | 'hasPassword'>) {
-  const { t } = useTranslation('security');
-  const { heldBack, companyName, timeZone } = useWorkspace();
+  const { t } = useTranslation(['security', 'auditor']);
+  const { heldBack, companyName, timeZone, auditor } = useWorkspace();
   const format = useFormat();
   const [open, setOpen] = useState<'enrol' | 'renew' | 'turnOff' | { recoveryCodes: string[] }>();
   const close = () => setOpen(undefined);
@@ -25,7 +25,9 @@ export function TwoStepSection({ twoStep, hasPassword }: Pick<Security, 'twoStep
 
   return (
     <Section title={t('twoStep.title')} description={t('twoStep.description')}>
-      {heldBack && <Banner kind="caution" message={t('heldBack.message', { companyName })} />}
+      {heldBack && (
+        <Banner kind="caution" message={t(auditor ? 'auditor:heldBack' : 'heldBack.message', { companyName })} />
+      )}
       <Face rows>
         {twoStep ? (
           <ListRow

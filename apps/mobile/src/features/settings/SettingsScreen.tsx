@@ -1,3 +1,4 @@
+import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useIsOperator } from '@/data/operator';
 import { DeviceSection } from '@/features/local/DeviceSection';
@@ -13,6 +14,7 @@ import { WorkspaceSection } from './WorkspaceSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
+  const { auditor } = useWorkspace();
   return (
     <Screen title={t('title')} width="medium">
       {useIsOnDevice() ? (
@@ -21,7 +23,7 @@ export function SettingsScreen() {
         <>
           <WorkspaceSection />
           <AccountSection />
-          <NotificationsSection />
+          {!auditor && <NotificationsSection />}
           <YourDataSection />
         </>
       )}

@@ -5,13 +5,13 @@ import { Face, ListRow, Section } from '@/ui';
 
 export function WorkspaceSection() {
   const { t } = useTranslation(['settings', 'common', 'workspaces']);
-  const { companyName, branchName, role, timeZone } = useWorkspace();
+  const { companyName, branchName, role, timeZone, auditor } = useWorkspace();
   return (
     <Section title={t('workspace')}>
       <Face rows>
         <ListRow
           icon="company"
-          title={t('workspaces:name', { companyName, branchName })}
+          title={auditor?.wholeCompany ? companyName : t('workspaces:name', { companyName, branchName })}
           subtitle={`${t(`common:role.${role}`)} · ${timeZone.replaceAll('_', ' ')}`}
         />
         <ListRow icon="switch" title={t('common:shell.switchWorkspace')} onPress={() => router.push('/workspaces')} />

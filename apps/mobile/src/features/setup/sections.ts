@@ -4,6 +4,7 @@ import type { IconName } from '@/ui';
 const SECTIONS = [
   { key: 'members', icon: 'user', group: 'people' },
   { key: 'teams', icon: 'team', group: 'people' },
+  { key: 'auditors', icon: 'show', group: 'people' },
   { key: 'branches', icon: 'pin', group: 'work' },
   { key: 'jobs', icon: 'job', group: 'work' },
   { key: 'kiosks', icon: 'device', group: 'work' },

@@ -8,18 +8,18 @@ import { Banner, Stack } from '@/ui';
 
 /** Asks above every screen for a new sign-in, or for a second step that is required, and lets punching go on meanwhile. */
 export function AccountNotice({ children }: { children: ReactNode }) {
-  const { t } = useTranslation(['auth', 'security']);
+  const { t } = useTranslation(['auth', 'security', 'auditor']);
   const { expired } = useSession();
   const insets = useSafeAreaInsets();
   const next = useUnstableGlobalHref();
-  const { heldBack, companyName } = useWorkspace();
+  const { heldBack, companyName, auditor } = useWorkspace();
   const onSecurity = usePathname() === '/security';
   const signInAgain = {
     message: t('expired.message'),
     action: { label: t('expired.action'), onPress: () => router.push({ pathname: '/sign-in', params: { next } }) },
   };
   const enrol = {
-    message: t('security:heldBack.message', { companyName }),
+    message: t(auditor ? 'auditor:heldBack' : 'security:heldBack.message', { companyName }),
     action: { label: t('security:twoStep.setUp'), onPress: () => router.push('/security') },
   };
   const notice = expired ? signInAgain : heldBack && !onSecurity && enrol;

@@ -1,7 +1,9 @@
 import { type Role, rankOf } from '@timekeeping/rules';
 import type { NavItem } from '@/ui';
 
-export interface Place extends Pick<NavItem, 'href' | 'icon' | 'alsoAt'> {
+type Address = Pick<NavItem, 'href' | 'icon' | 'alsoAt'>;
+
+export interface Place extends Address {
   key: string;
   group: 'mine' | 'team' | 'company';
   /** The lowest role that may open it and the routes under it. */
@@ -44,6 +46,18 @@ const PLACES = [
   },
 ] as const satisfies readonly Place[];
 
+/** An auditor has these and no others, in this order on a phone too. */
+export const AUDITOR_PLACES = [
+  { key: 'overview', href: '/', icon: 'show' },
+  { key: 'people', href: '/team', icon: 'team', alsoAt: ['/record'] },
+  { key: 'timesheets', href: '/timesheets', icon: 'file', alsoAt: ['/timesheet'] },
+  { key: 'reports', href: '/reports', icon: 'chart' },
+  { key: 'schedule', href: '/schedule', icon: 'schedule' },
+  { key: 'rules', href: '/rules', icon: 'clock' },
+  { key: 'export', href: '/export', icon: 'export' },
+  { key: 'settings', href: '/settings', icon: 'settings', alsoAt: ['/security', '/server'] },
+] as const satisfies readonly (Address & { key: string })[];
+
 export type PlaceKey = (typeof PLACES)[number]['key'];
 export const places: readonly (Place & { key: PlaceKey })[] = PLACES;
 
@@ -52,5 +66,5 @@ export const ON_DEVICE_PLACES: readonly string[] = ['punch', 'history', 'export'
 
 export const isOpenTo = (role: Role, place: Place): boolean => rankOf(role) >= rankOf(place.role);
 
-export const placeAt = (pathname: string): Place | undefined =>
-  places.find(({ href, alsoAt = [] }) => [href, ...alsoAt].includes(`/${pathname.split('/')[1]}`));
+export const isAmong = (some: readonly Address[], pathname: string): boolean =>
+  some.some(({ href, alsoAt = [] }) => [href, ...alsoAt].includes(`/${pathname.split('/')[1]}`));

@@ -1,5 +1,5 @@
 import type { Flag } from '@timekeeping/rules';
-import type { Workspace } from '@/data/me';
+import { useWorkspace, type Workspace } from '@/data/me';
 import type { MemberStatus } from '@/data/status';
 import { useFormat, useTranslation } from '@/i18n';
 import { Badge, Banner, Button, Face, FlagBadges, MapView, Row, Stack, Text } from '@/ui';
@@ -21,7 +21,8 @@ function flagsOf({ geofenceResult, mocked }: NonNullable<MemberStatus['lastPunch
 
 /** A member's status, and the punch that it comes from. */
 export function LastPunch({ member, now, tiles }: LastPunchProps) {
-  const { t } = useTranslation(['team', 'common', 'privacy', 'kiosk']);
+  const { t } = useTranslation(['team', 'common', 'privacy', 'kiosk', 'auditor']);
+  const noFix = useWorkspace().auditor?.seesCoordinates === false ? 'auditor:noCoordinates' : 'member.noFix';
   const format = useFormat();
   const { lastPunch: punch, timeZone } = member;
   const state = member.active ? (
@@ -67,7 +68,7 @@ export function LastPunch({ member, now, tiles }: LastPunchProps) {
             ? t('privacy:locationErased')
             : punch.kioskName
               ? t('kiosk:madeAt', { name: punch.kioskName })
-              : t(punch.source === 'correction' ? 'member.byCorrection' : 'member.noFix')}
+              : t(punch.source === 'correction' ? 'member.byCorrection' : noFix)}
         </Text>
       )}
     </Face>

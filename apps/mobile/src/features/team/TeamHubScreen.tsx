@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
+import { useWorkspace } from '@/data/me';
 import { POLL_MS, useTeamStatus } from '@/data/status';
 import { useTranslation } from '@/i18n';
 import { MasterDetail, QueryView, Screen, Stack, useIsSplit, useIsWide } from '@/ui';
@@ -13,7 +14,8 @@ import { StaleBanner } from './StaleBanner';
 import { useFreshness } from './useFreshness';
 
 export function TeamHubScreen() {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation(['team', 'nav']);
+  const { auditor } = useWorkspace();
   const wide = useIsWide();
   const split = useIsSplit();
   const { member } = useLocalSearchParams<{ member?: string }>();
@@ -45,7 +47,7 @@ export function TeamHubScreen() {
 
   return (
     <Screen
-      title={t('title')}
+      title={t(auditor ? 'nav:place.people' : 'title')}
       subtitle={t(`connection.${staleSince === null ? connection : 'stale'}`, { seconds: POLL_MS / 1000 })}
       actions={
         <>

@@ -1,5 +1,6 @@
 import { leavePath } from '@timekeeping/contract';
 import { router } from 'expo-router';
+import { useWorkspace } from '@/data/me';
 import type { Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import { Face, ListRow } from '@/ui';
@@ -14,6 +15,7 @@ interface OpenPointsProps {
 /** Each point leads to the record on which it is settled. */
 export function OpenPoints({ points, onLeave }: OpenPointsProps) {
   const { t } = useTranslation(['timesheets', 'common']);
+  const { auditor } = useWorkspace();
   const format = useFormat();
   return (
     <Face rows>
@@ -30,7 +32,7 @@ export function OpenPoints({ points, onLeave }: OpenPointsProps) {
           subtitle={[name, format.date(date)].filter(Boolean).join(' · ')}
           onPress={() => {
             onLeave?.();
-            if (kind === 'pending_leave') router.push(leavePath({ membershipId, date }));
+            if (kind === 'pending_leave' && !auditor) router.push(leavePath({ membershipId, date }));
             else openRecord(membershipId, date);
           }}
         />

@@ -19,7 +19,7 @@ interface PeriodActionsProps {
 export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
-  const { companyRole } = useWorkspace();
+  const { companyRole, auditor } = useWorkspace();
   const [locking, setLocking] = useState(false);
   const [reopening, setReopening] = useState<Lock>();
   const { touching, locked } = locksOn(locks, period);
@@ -28,7 +28,7 @@ export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
     from === period.from && to === period.to
       ? t('reopen.action')
       : t('reopen.range', { range: format.dateRange(from, to) });
-  if (rankOf(companyRole) < rankOf('dept_manager')) return null;
+  if (!auditor && rankOf(companyRole) < rankOf('dept_manager')) return null;
 
   function offerLock() {
     // Others may have settled points, or raised some, since the list was read.

@@ -2,6 +2,7 @@ import { Reason } from '@timekeeping/contract';
 import type { Period } from '@timekeeping/rules';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
+import { useWorkspace } from '@/data/me';
 import { answerTimesheet, type Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
 import {
@@ -34,6 +35,7 @@ export function Signatures({ timeZone, ...props }: SheetProps & { timeZone: stri
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const ownIds = useOwnIds();
+  const { auditor } = useWorkspace();
   const { sheet } = props;
 
   const side = (label: string, mark: ReactNode, word: Timesheet['approval']) => (
@@ -59,7 +61,7 @@ export function Signatures({ timeZone, ...props }: SheetProps & { timeZone: stri
       {sheet.answer?.comment && <Text selectable>{t('quoted', { text: sheet.answer.comment })}</Text>}
       {side(t('column.manager'), <ApprovalMark sheet={sheet} />, sheet.approval)}
       {ownIds.includes(sheet.membershipId) && <Answer {...props} />}
-      {awaitsApproval(sheet, ownIds) && <Approve {...props} />}
+      {!auditor && awaitsApproval(sheet, ownIds) && <Approve {...props} />}
     </Face>
   );
 }

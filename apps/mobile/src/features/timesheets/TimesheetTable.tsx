@@ -13,7 +13,7 @@ interface TimesheetTableProps {
   fill: boolean;
   openId: string | undefined;
   onOpen: (sheet: Timesheet) => void;
-  selection: { keys: string[]; onChange: (keys: string[]) => void };
+  selection?: { keys: string[]; onChange: (keys: string[]) => void };
 }
 
 const keyOf = ({ membershipId }: Timesheet) => membershipId;
@@ -112,7 +112,7 @@ export function TimesheetTable({ sheets, figures, fill, openId, onOpen, selectio
       fill={fill}
       activeKey={openId}
       onRowPress={onOpen}
-      selection={{ ...selection, nameOf: ({ name, branchName }) => `${name}, ${branchName}` }}
+      selection={selection && { ...selection, nameOf: ({ name, branchName }) => `${name}, ${branchName}` }}
       empty={<EmptyState icon="search" title={t('noMatch.title')} message={t('noMatch.message')} />}
     />
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { useWorkspace } from '@/data/me';
 import { type PayPeriods, type Timesheet, usePayPeriods, useTimesheets } from '@/data/periods';
 import { refreshRecords } from '@/data/record';
 import { useTranslation } from '@/i18n';
@@ -28,6 +29,7 @@ export function TimesheetsScreen() {
 
 function Close({ payPeriods }: { payPeriods: PayPeriods }) {
   const { t } = useTranslation(['timesheets', 'common']);
+  const { auditor } = useWorkspace();
   const split = useIsSplit();
   const period = useChosenPeriod(payPeriods);
   const { locks } = payPeriods;
@@ -55,7 +57,7 @@ function Close({ payPeriods }: { payPeriods: PayPeriods }) {
     <TimesheetTable
       {...{ figures, sheets: rows, fill: split, openId: open?.membershipId }}
       onOpen={show}
-      selection={{ keys, onChange: setKeys }}
+      selection={auditor ? undefined : { keys, onChange: setKeys }}
     />
   );
   const detail = open && (

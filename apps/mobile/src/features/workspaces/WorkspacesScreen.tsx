@@ -10,8 +10,8 @@ import { DeviceSetup } from '@/features/local/DeviceSetup';
 import { DownloadRow } from '@/features/privacy/DownloadRow';
 import { useWantedPage } from '@/features/shell/detour';
 import { WithMe } from '@/features/shell/WithMe';
-import { useTranslation } from '@/i18n';
-import { Avatar, Badge, Button, Divider, Face, ListRow, Row, Text } from '@/ui';
+import { useFormat, useTranslation } from '@/i18n';
+import { Avatar, Badge, Banner, Button, Divider, Face, ListRow, Row, Text } from '@/ui';
 import { CompanyForm } from './CompanyForm';
 
 export function WorkspacesScreen() {
@@ -21,12 +21,21 @@ export function WorkspacesScreen() {
   return <WithMe>{(me) => (onDevice ? <DeviceSetup me={me} /> : <Workspaces me={me} />)}</WithMe>;
 }
 
-function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) {
-  const { t } = useTranslation(['workspaces', 'common', 'auth']);
+function Workspaces({ me: { workspaces, canCreateCompany, user, endedAudits } }: { me: Me }) {
+  const { t } = useTranslation(['workspaces', 'common', 'auth', 'auditor']);
+  const format = useFormat();
   const wanted = useWantedPage();
   const active = useActiveWorkspace();
   const { refetch, isFetching } = useMe();
-  const [creating, setCreating] = useState(canCreateCompany && workspaces.length === 0);
+  const [creating, setCreating] = useState(canCreateCompany && workspaces.length + endedAudits.length === 0);
+  const ended = endedAudits.map(({ companyId, companyName, lastDate }) => (
+    <Banner
+      key={companyId}
+      icon="lock"
+      message={t('auditor:ended.message', { companyName, date: format.date(lastDate, 'withYear') })}
+    />
+  ));
+  const create = canCreateCompany && <Button icon="plus" label={t('create.title')} onPress={() => setCreating(true)} />;
 
   const signedInAs = (
     <>
@@ -53,7 +62,7 @@ function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) 
           submitLabel={t('create.title')}
           save={(company) => createCompany(company).then(() => router.replace('/workspace'))}
         />
-        {workspaces.length > 0 ? (
+        {workspaces.length + ended.length > 0 ? (
           <Button variant="quiet" label={t('common:action.cancel')} onPress={() => setCreating(false)} />
         ) : (
           <Text variant="small" tone="muted" align="center">
@@ -66,9 +75,13 @@ function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) 
   }
 
   if (workspaces.length === 0) {
+    const heading =
+      ended.length > 0 ? { title: t('auditor:ended.title') } : { title: t('none.title'), subtitle: t('none.message') };
     return (
-      <EntryFrame title={t('none.title')} subtitle={t('none.message')}>
+      <EntryFrame {...heading}>
+        {ended}
         <Button icon="sync" label={t('none.check')} busy={isFetching} onPress={refetch} />
+        {create}
         {signedInAs}
       </EntryFrame>
     );
@@ -77,11 +90,11 @@ function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) 
   return (
     <EntryFrame title={t('title')} subtitle={t('subtitle')}>
       <Face rows>
-        {workspaces.map(({ membershipId, companyName, branchName, role }) => (
+        {workspaces.map(({ membershipId, companyName, branchName, role, auditor }) => (
           <ListRow
             key={membershipId}
             leading={<Avatar name={companyName} />}
-            title={t('name', { companyName, branchName })}
+            title={auditor?.wholeCompany ? companyName : t('name', { companyName, branchName })}
             subtitle={t(`common:role.${role}`)}
             active={membershipId === active?.membershipId}
             trailing={membershipId === active?.membershipId && <Badge tone="action" label={t('active')} />}
@@ -92,7 +105,8 @@ function Workspaces({ me: { workspaces, canCreateCompany, user } }: { me: Me }) 
           />
         ))}
       </Face>
-      {canCreateCompany && <Button icon="plus" label={t('create.title')} onPress={() => setCreating(true)} />}
+      {ended}
+      {create}
       {signedInAs}
     </EntryFrame>
   );

@@ -20,12 +20,7 @@ export function AddMemberDialog({ company, onClose }: { company: Company; onClos
       <Text>{t('noEmail.about')}</Text>
       <TextField {...form.field('name')} autoFocus kind="name" autoComplete="off" label={t('common:word.name')} />
       <TextField {...form.field('employeeNumber')} autoComplete="off" label={t('field.employeeNumber')} />
-      <BranchAndTeam
-        company={company}
-        branches={company.branches}
-        branch={form.field('branchId')}
-        team={form.field('teamId')}
-      />
+      <BranchAndTeam company={company} branches={company.branches} form={form} />
     </FormDialog>
   );
 }

@@ -39,13 +39,7 @@ export function ChangeMemberDialog({ company, member, moving, onClose }: ChangeM
       ) : (
         <TextField {...form.field('name')} kind="name" label={t('common:word.name')} />
       )}
-      <PlaceFields
-        company={company}
-        branches={branches}
-        role={form.field('role')}
-        branch={form.field('branchId')}
-        team={form.field('teamId')}
-      />
+      <PlaceFields company={company} branches={branches} form={form} />
       {!moving && (
         <Columns minWidth={180}>
           <TextField

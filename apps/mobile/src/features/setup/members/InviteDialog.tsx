@@ -65,13 +65,7 @@ export function InviteDialog({ company, member, onNoEmail, onClose }: InviteDial
           />
         </>
       )}
-      <PlaceFields
-        company={company}
-        branches={branches}
-        role={form.field('role')}
-        branch={form.field('branchId')}
-        team={form.field('teamId')}
-      />
+      <PlaceFields company={company} branches={branches} form={form} />
       {onNoEmail && <Button variant="quiet" icon="plus" label={t('imports:noEmail.open')} onPress={onNoEmail} />}
     </FormDialog>
   );

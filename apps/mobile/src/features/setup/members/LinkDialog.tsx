@@ -4,7 +4,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Actions, Banner, Button, CopyField, Dialog, QrCode, Text, toast } from '@/ui';
 
 export interface IssuedLink {
-  kind: 'invite' | 'reset';
+  kind: 'invite' | 'audit' | 'reset';
   /** Whom it is for. */
   name: string;
   url: string;

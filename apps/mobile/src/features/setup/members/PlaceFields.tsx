@@ -6,19 +6,16 @@ import { Banner, Columns, Select } from '@/ui';
 import { optionsOf } from '../parts';
 import { managesNobody } from './roster';
 
-interface Bound<Value> {
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-  error?: string;
+/** Any form that has this field. */
+interface Has<Name, Value> {
+  field(name: Name): { value: Value | undefined; onChange: (value: Value) => void; error?: string };
 }
 
-interface PlaceFieldsProps {
+interface PlaceProps {
   company: Company;
   /** The branches to choose from. With none, the branch stays as it is. */
   branches: Company['branches'];
-  role: Bound<Member['role']>;
-  branch: Bound<string>;
-  team: Bound<string | null>;
+  form: Has<'branchId', string> & Has<'teamId', string | null>;
 }
 
 /** A branch with a single team leaves nothing to decide. */
@@ -27,7 +24,8 @@ export function onlyTeamAt({ teams }: Company, branchId: string | undefined): st
   return only && !second ? only.id : null;
 }
 
-export function BranchAndTeam({ company, branches, branch, team }: Omit<PlaceFieldsProps, 'role'>) {
+export function BranchAndTeam({ company, branches, form }: PlaceProps) {
+  const [branch, team] = [form.field('branchId'), form.field('teamId')];
   const { t } = useTranslation(['setup', 'common']);
   return (
     <Columns minWidth={180} gap={16}>
@@ -52,7 +50,8 @@ export function BranchAndTeam({ company, branches, branch, team }: Omit<PlaceFie
   );
 }
 
-export function PlaceFields({ company, branches, role, branch, team }: PlaceFieldsProps) {
+export function PlaceFields({ company, branches, form }: PlaceProps & { form: Has<'role', Member['role']> }) {
+  const role = form.field('role');
   const { t } = useTranslation(['setup', 'common']);
   const chosenRole = role.value ?? 'employee';
   return (
@@ -63,8 +62,8 @@ export function PlaceFields({ company, branches, role, branch, team }: PlaceFiel
         hint={t(`roleCan.${chosenRole}`)}
         options={ROLES.map((value) => ({ value, label: t(`common:role.${value}`), detail: t(`roleCan.${value}`) }))}
       />
-      <BranchAndTeam company={company} branches={branches} branch={branch} team={team} />
-      {managesNobody({ role: chosenRole, teamId: team.value }) && (
+      <BranchAndTeam company={company} branches={branches} form={form} />
+      {managesNobody({ role: chosenRole, teamId: form.field('teamId').value }) && (
         <Banner kind="caution" message={t('members.needsTeam')} />
       )}
     </>

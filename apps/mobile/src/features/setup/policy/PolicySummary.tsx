@@ -9,11 +9,11 @@ const FIGURES = ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeA
 interface PolicySummaryProps {
   policy: Policy;
   /** The rules in which a branch does not follow the company. */
-  own: readonly Rule[];
-  onInherit: (rule: Rule) => void;
+  own?: readonly Rule[];
+  onInherit?: (rule: Rule) => void;
 }
 
-export function PolicySummary({ policy, own, onInherit }: PolicySummaryProps) {
+export function PolicySummary({ policy, own = [], onInherit }: PolicySummaryProps) {
   const { t } = useTranslation('setup');
   const format = useFormat();
   const { sentence } = useRuleWords();
@@ -44,7 +44,7 @@ export function PolicySummary({ policy, own, onInherit }: PolicySummaryProps) {
                       variant="quiet"
                       label={t('policy.inherit')}
                       aria-label={t('policy.inheritRule', { sentence: sentence(rule, policy) })}
-                      onPress={() => onInherit(rule)}
+                      onPress={() => onInherit?.(rule)}
                     />
                   </Row>
                 )}

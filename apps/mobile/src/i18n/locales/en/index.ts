@@ -1,5 +1,6 @@
 import alerts from './alerts.json';
 import audit from './audit.json';
+import auditor from './auditor.json';
 import auth from './auth.json';
 import common from './common.json';
 import corrections from './corrections.json';
@@ -66,4 +67,5 @@ export const en = {
   server,
   security,
   privacy,
+  auditor,
 };
