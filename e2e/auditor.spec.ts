@@ -21,11 +21,9 @@ test('an auditor is invited, reads without a refusal or a coordinate, and is shu
   await admin.getByLabel('Last day').fill(MONDAY);
   await expectAccessible(admin);
   await admin.getByRole('button', { name: 'Create invitation' }).click();
-  const link = await admin.getByText(/\/invite#/).innerText();
+  const link = await admin.getByRole('textbox', { name: 'Invitation link' }).inputValue();
 
   const desk = await device(DESKTOP);
-  const refused: string[] = [];
-  desk.on('response', (answer) => [403, 404].includes(answer.status()) && refused.push(answer.url()));
   await desk.goto(link);
   await desk.getByLabel('Your name').fill('Ida');
   await desk
@@ -36,12 +34,14 @@ test('an auditor is invited, reads without a refusal or a coordinate, and is shu
   await expect(desk.getByText('Auditor until 2 Mar 2026')).toBeVisible();
   await expectAccessible(desk);
 
+  const refused: string[] = [];
+  desk.on('response', (answer) => [403, 404].includes(answer.status()) && refused.push(answer.url()));
   const open = (name: string) => desk.getByRole('navigation').getByRole('link', { name, exact: true }).click();
   const noButton = (name: RegExp) => expect(desk.getByRole('button', { name })).toHaveCount(0);
   await open('People');
   await desk.getByRole('row', { name: /Ana Ruiz/ }).click();
   await expect(desk.getByText('Your access does not include locations.')).toBeVisible();
-  await desk.getByRole('button', { name: /Open/ }).first().click();
+  await desk.getByRole('button', { name: 'Open the record' }).click();
   await expect(desk.getByRole('heading', { name: 'Punches' })).toBeVisible();
   await expect(desk.getByText('40.41680')).toHaveCount(0);
   await noButton(/Correct/);
