@@ -31,7 +31,7 @@ test('an auditor is invited, reads without a refusal or a coordinate, and is shu
     .first()
     .fill(PASSWORD);
   await desk.getByRole('button', { name: 'Create account and join' }).click();
-  await expect(desk.getByText('Auditor until 2 Mar 2026')).toBeVisible();
+  await expect(desk.getByText('Until 2 Mar 2026')).toBeVisible();
   await expectAccessible(desk);
 
   const refused: string[] = [];
