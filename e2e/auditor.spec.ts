@@ -52,6 +52,8 @@ test('an auditor is invited, reads without a refusal or a coordinate, and is shu
   await open('Schedule');
   await expect(desk.getByRole('row', { name: /Ana Ruiz/ })).toContainText('08:00');
   await noButton(/Add|Copy|Clear|Ana Ruiz/);
+  await open('Audit');
+  await expect(desk.getByText(/invited Ida Inspector as an auditor/)).toBeVisible();
   await open('Rules');
   await expect(desk.getByText(/Overtime/i).first()).toBeVisible();
   await expectAccessible(desk);

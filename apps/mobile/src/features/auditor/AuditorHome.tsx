@@ -6,6 +6,7 @@ import { Badge, Columns, Face, Figure, ListRow, Readout, Screen, Section, Text }
 const STARTS = [
   { key: 'team', icon: 'team' },
   { key: 'timesheets', icon: 'file' },
+  { key: 'audit', icon: 'shield' },
   { key: 'reports', icon: 'chart' },
   { key: 'export', icon: 'export' },
 ] as const;

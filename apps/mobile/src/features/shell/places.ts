@@ -51,6 +51,7 @@ export const AUDITOR_PLACES = [
   { key: 'overview', href: '/', icon: 'show' },
   { key: 'people', href: '/team', icon: 'team', alsoAt: ['/record'] },
   { key: 'timesheets', href: '/timesheets', icon: 'file', alsoAt: ['/timesheet'] },
+  { key: 'audit', href: '/audit', icon: 'shield' },
   { key: 'reports', href: '/reports', icon: 'chart' },
   { key: 'schedule', href: '/schedule', icon: 'schedule' },
   { key: 'rules', href: '/rules', icon: 'clock' },
