@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Instant } from '@timekeeping/rules';
-import { createEventBus, declareRestore, loadDataEpoch, type Service } from '@timekeeping/service';
+import { createEventBus, declareRestore, loadDataEpoch, type Service, type Vault } from '@timekeeping/service';
 import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { filesOf, openStore } from './database/open.ts';
@@ -24,6 +24,7 @@ export interface InstallationOptions {
 
 export interface Installation extends Service {
   credentials: ServerCredentials;
+  vault: Vault;
   backups: AutomaticBackups;
   webhooks: ReturnType<typeof createWebhooks>;
   close(): Promise<void>;
@@ -50,7 +51,7 @@ export async function openInstallation({
   const sharedEvents = settings.databaseUrl
     ? await (await import('./database/postgres-events.ts')).bridgeEvents(events, settings.databaseUrl)
     : undefined;
-  const tasks = startTaskRunner(location);
+  const tasks = startTaskRunner(location, secretKey);
   const installation: Installation = {
     store,
     credentials: createCredentials(secretKey),

@@ -6,7 +6,9 @@ import { importCommand } from './cli/import.ts';
 import { moveToPostgresCommand } from './cli/move-to-postgres.ts';
 import { recoverCommand } from './cli/recover.ts';
 import { restoreCommand } from './cli/restore.ts';
+import { rotateKeyCommand } from './cli/rotate-key.ts';
 import { serveCommand } from './cli/serve.ts';
+import { verifyCommand } from './cli/verify.ts';
 import { version } from './paths.ts';
 
 // Each command imports its machinery when it runs, so that none pays for another's start-up.
@@ -16,7 +18,9 @@ for (const command of [
   demoCommand,
   calculateCommand,
   importCommand,
+  verifyCommand,
   recoverCommand,
+  rotateKeyCommand,
   backupCommand,
   restoreCommand,
   moveToPostgresCommand,

@@ -8,6 +8,7 @@ import { addDays, FLAGS, localDate, ROLES } from '@timekeeping/rules';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDemoCompany, SIGN_INS } from '../src/demo/create.ts';
 import { withoutDurability } from '../src/demo/throwaway.ts';
+import { packOf, verdictOn } from './support/evidence.ts';
 import { clientFor, startTestServer } from './support/index.ts';
 
 const MAIN = new URL('../src/main.ts', import.meta.url).pathname;
@@ -95,5 +96,8 @@ describe('timekeeping demo', () => {
     expect(new Set(decisions)).toEqual(new Set(['approved', 'rejected', 'pending']));
     const findings = details.flatMap((day) => day.findings.map(({ kind }) => kind));
     expect(findings).toEqual(expect.arrayContaining(['late_upload', 'wrong_clock']));
+
+    const pack = await packOf(owner, { companyId: owner.workspaces[0].companyId, from: addDays(to, -30), to });
+    expect((await verdictOn(pack)).faults).toEqual([]);
   });
 });

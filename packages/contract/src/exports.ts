@@ -8,10 +8,13 @@ export * from './payroll.ts';
 
 export const exportProblem = problems({
   EXPORT_NOT_READY: [409, 'This export has no file. Wait until it is ready, or generate it again.'],
+  PACK_NOT_PERMITTED: [403, 'Only an admin, or an auditor of the whole company, can export other people’s evidence.'],
 });
 
 export const MAX_EXPORT_DAYS = 93;
-export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'jobs', 'gusto', 'adp', 'paychex'] as const;
+/** Forty years. */
+export const MAX_EVIDENCE_DAYS = 14_610;
+export const EXPORT_FORMATS = ['csv', 'xlsx', 'pdf', 'summary', 'jobs', 'gusto', 'adp', 'paychex', 'evidence'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 /** Those that pay people, and so need their payroll ids and kinds of leave. */
 export const PAYROLL_FORMATS: readonly ExportFormat[] = ['summary', 'gusto', 'adp', 'paychex'];
@@ -43,6 +46,8 @@ export const NewExport = v.object({
   teamId: v.nullish(Id),
   format: v.optional(v.picklist(EXPORT_FORMATS, `Use one of ${EXPORT_FORMATS.join(', ')}`), 'csv'),
   language: LanguageTag,
+  /** For `evidence`: only the caller’s own records, which is also what anyone but an admin or an auditor gets. */
+  own: v.optional(v.boolean()),
 });
 
 const Export = v.object({

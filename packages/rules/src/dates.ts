@@ -26,7 +26,7 @@ export const addDays = (date: LocalDate, days: number): LocalDate => dateOf(epoc
 
 export const daysBetween = (from: LocalDate, to: LocalDate): number => epochDayOf(to) - epochDayOf(from);
 
-export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (daysBetween(a, b) > 0 ? b : a);
+export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (b > a ? b : a);
 
 /** Both ends included. */
 export function datesIn(from: LocalDate, to: LocalDate): LocalDate[] {

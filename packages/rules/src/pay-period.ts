@@ -27,6 +27,8 @@ export function payPeriodOf(date: LocalDate, { frequency, anchor }: PaySchedule)
   return date <= `${month}15` ? { from: `${month}01`, to: `${month}15` } : { from: `${month}16`, to: lastDay };
 }
 
+export const overlaps = (a: Period, b: Period): boolean => a.from <= b.to && b.from <= a.to;
+
 export const periodHolding = <Range extends Period>(periods: readonly Range[], date: LocalDate): Range | undefined =>
   periods.find(({ from, to }) => from <= date && date <= to);
 

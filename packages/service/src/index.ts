@@ -3,8 +3,7 @@ export { recoveryLink } from './accounts/passwords.ts';
 export { loadDataEpoch, settledValue } from './accounts/server-state.ts';
 export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
 export { scopesOpening } from './api-keys/scopes.ts';
-export type { Notary } from './audit/notary.ts';
-export { declareRestore } from './audit/restores.ts';
+export * from './audit/index.ts';
 export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
 export { chunksOf } from './db/chunks.ts';
@@ -18,6 +17,7 @@ export type { Attempt, Webhooks } from './erp/port.ts';
 export { createErpSender } from './erp/sender.ts';
 export { createEventBus, type EventBus, type ServiceEvent } from './events.ts';
 export * from './exports/index.ts';
+export { liveDay } from './history/read-days.ts';
 export type { HolidayCalendars } from './holidays/port.ts';
 export { refuseIfNoImporter } from './imports/permission.ts';
 export type { AtLine, ImportReader, ImportRows, LineProblem, Reading } from './imports/reader.ts';
@@ -30,6 +30,7 @@ export { settledVapidKeys } from './notifications/vapid.ts';
 export { resetAfterRestore } from './operator/after-restore.ts';
 export { backupJob, backupJobName, type MadeBackup } from './operator/backup-job.ts';
 export type { Host } from './operator/host.ts';
+export { layerPolicies, type PolicyChange } from './policies/layers.ts';
 export type {
   Credentials,
   Files,

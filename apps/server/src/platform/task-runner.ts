@@ -6,13 +6,15 @@ import { workerUrl } from '../paths.ts';
 
 export interface TaskOrder {
   location: DataLocation;
+  /** For signing evidence packs. */
+  secretKey: string;
   name: TaskName;
   input: unknown;
   progress: MessagePort;
 }
 
 /** Tasks run in threads of their own, so they stall no punch. An idle thread ends, and its memory goes back. */
-export function startTaskRunner(location: DataLocation) {
+export function startTaskRunner(location: DataLocation, secretKey: string) {
   // Exports can never take every thread, so a screen does not wait behind them.
   const maxThreads = EXPORTS_AT_ONCE + 1;
   const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads, idleTimeout: 20_000 });
@@ -20,7 +22,7 @@ export function startTaskRunner(location: DataLocation) {
   function runTask(name: TaskName, input: unknown, onProgress = (_share: number) => {}) {
     const { port1: reports, port2: progress } = new MessageChannel();
     reports.on('message', onProgress);
-    const order: TaskOrder = { location, name, input, progress };
+    const order: TaskOrder = { location, secretKey, name, input, progress };
     return pool.run(order, { transferList: [progress] }).finally(() => reports.close());
   }
   return { runTask: runTask as TaskRunner, close: () => pool.destroy() };

@@ -23,8 +23,9 @@ const insertEntry = prepared((db, row: EntryRow) =>
   }),
 );
 
-function spanOf(tx: Tx, records: RecordChange[]) {
-  let { from, to } = records[0] ?? onDateOf(tx.now);
+function spanOf(records: RecordChange[]) {
+  if (!records[0]) return { from: null, to: null };
+  let { from, to } = records[0];
   for (const record of records) {
     if (record.from < from) from = record.from;
     to = laterOf(to, record.to);
@@ -42,7 +43,7 @@ export async function audit(tx: Tx, entry: AuditEntry): Promise<ChainHead> {
 
   const data = by.apiKeyId ? { ...entry.data, apiKeyId: by.apiKeyId } : (entry.data ?? {});
   const records = notary ? (entry.records ?? []).map((record) => concealed(record, notary.digest)) : [];
-  const { from, to } = spanOf(tx, records);
+  const { from, to } = spanOf(records);
   const row: EntryRow = {
     chainId,
     seq: head.seq + 1,
@@ -56,7 +57,7 @@ export async function audit(tx: Tx, entry: AuditEntry): Promise<ChainHead> {
     records: toJson(records),
     from,
     to,
-    reach: laterOf(head.reach, to),
+    reach: laterOf(head.reach, to ?? onDateOf(tx.now).to),
     salt: notary?.newSalt() ?? '',
     hash: '',
     seal: '',

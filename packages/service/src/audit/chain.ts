@@ -1,7 +1,7 @@
 import type { ChainHead } from '@timekeeping/contract';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
-import { isoTime, type RecordChange } from './records.ts';
+import { isoTime } from './records.ts';
 import type { AuditTables } from './tables.ts';
 
 export type EntryRow = AuditTables['audit_entries'];
@@ -23,7 +23,7 @@ export const headOf = async (db: Db, chainId: string) => (await selectHead(db, {
 export const bodyOf = (
   row: Pick<EntryRow, 'salt' | 'companyId' | 'at' | 'action' | 'actorId' | 'personId' | 'subjectId'>,
   data: unknown,
-  records: RecordChange[],
+  records: unknown,
 ) => ({
   salt: row.salt,
   companyId: row.companyId,

@@ -19,10 +19,10 @@ export interface AuditTables {
     subjectId: string;
     data: Json<object>;
     records: Json<RecordChange[]>;
-    /** The dates that it bears on. */
-    from: LocalDate;
-    to: LocalDate;
-    /** The latest `to` of the chain so far, so that a pack can leave out the part that lies before its range. */
+    /** The dates that its records bear on, where it has any. */
+    from: LocalDate | null;
+    to: LocalDate | null;
+    /** The latest date of the chain so far, so that a pack can leave out the part that lies before its range. */
     reach: LocalDate;
     /** These three are empty on a device that keeps its own records. */
     salt: string;

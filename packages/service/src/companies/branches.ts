@@ -1,13 +1,14 @@
 import { type BranchFields, companyProblem } from '@timekeeping/contract';
 import { PRESETS } from '@timekeeping/rules';
 import type * as v from 'valibot';
-import { audit } from '../audit/audit.ts';
+import { type AuditEntry, audit } from '../audit/audit.ts';
 import { branchRecord, holidayRecord, standingKey } from '../audit/company-records.ts';
 import { deleted } from '../audit/records.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
 import { refuseIfBranchLocked } from '../periods/locks.ts';
 import { ALWAYS, addPolicyChange } from '../policies/layers.ts';
 import { DONE, signedIn } from '../procedure.ts';
+import type { Tx } from '../write.ts';
 import { partOfCompany, refuseIfAny, writeAsAdmin } from './parts.ts';
 import { rulesChanged } from './rules.ts';
 
@@ -18,6 +19,16 @@ function branchColumns(input: v.InferOutput<typeof BranchFields>) {
   return { name, timeZone, geofenceLat, geofenceLng, geofenceRadiusM };
 }
 
+/** An entry of its own, since every evidence pack shows it and not every reader may see the fence. */
+const auditZone = (tx: Tx, by: AuditEntry['by'], id: string, timeZone: string) =>
+  audit(tx, {
+    by,
+    action: 'branch.zone_set',
+    subjectId: id,
+    data: { timeZone },
+    records: [branchRecord({ id, timeZone })],
+  });
+
 export const branches = {
   create: signedIn.branches.create.handler(({ input, context }) =>
     writeAsAdmin(context, input.companyId, async (tx, by) => {
@@ -27,8 +38,8 @@ export const branches = {
         .insertInto('branches')
         .values({ id, companyId: by.companyId, ...columns })
         .execute();
-      const records = [branchRecord({ id, ...columns })];
-      await audit(tx, { by, action: 'branch.created', subjectId: id, data: columns, records });
+      await audit(tx, { by, action: 'branch.created', subjectId: id, data: columns });
+      await auditZone(tx, by, id, input.timeZone);
       if (input.preset)
         await addPolicyChange(tx, by, { branchId: id, effectiveFrom: ALWAYS, fields: PRESETS[input.preset] });
       await rulesChanged(tx, by.companyId);
@@ -42,11 +53,11 @@ export const branches = {
       const before = await partOfCompany(tx.db, 'branches', input);
       const columns = branchColumns(input);
       await tx.db.updateTable('branches').set(columns).where('id', '=', id).execute();
-      const records = [branchRecord({ id, ...columns })];
-      await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns, records });
+      await audit(tx, { by, action: 'branch.changed', subjectId: id, data: columns });
       await rulesChanged(tx, companyId);
       if (before.timeZone === input.timeZone) return;
       await refuseIfBranchLocked(tx.db, companyId, id);
+      await auditZone(tx, by, id, input.timeZone);
       await markDaysOutdated(tx, { companyId, branchId: id }, 0);
     });
     await catchUpDays(context.service, companyId);

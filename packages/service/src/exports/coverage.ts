@@ -6,14 +6,15 @@ import type { Db } from '../db/database.ts';
 import { selectMembers } from '../members/member.ts';
 import type { ExportRow } from './tables.ts';
 
-type Filter = Partial<Pick<ExportRow, 'branchId' | 'teamId'>>;
+type Filter = Partial<Pick<ExportRow, 'branchId' | 'teamId' | 'personId'>>;
 
 export const selectPayees = (db: Db) => selectMembers(db).select(['people.employeeNumber', 'people.payrollId']);
 
 /** A member with the numbers that payroll knows them by. */
 export type Payee = InferResult<ReturnType<typeof selectPayees>>[number];
 
-export const narrowedTo = ({ branchId, teamId }: Filter) => ({
+export const narrowedTo = ({ branchId, teamId, personId }: Filter) => ({
+  ...(personId && { 'memberships.personId': personId }),
   ...(branchId && { 'memberships.branchId': branchId }),
   ...(teamId && { 'memberships.teamId': teamId }),
 });

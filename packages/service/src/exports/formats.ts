@@ -31,4 +31,9 @@ export const FORMATS = {
   gusto: { type: CSV, fileName: named('gusto', 'csv'), write: gusto },
   adp: { type: CSV, fileName: (_, settings) => adpFileName(settings), write: adp },
   paychex: { type: CSV, fileName: named('paychex', 'csv'), write: paychex },
+  evidence: {
+    type: 'application/zip',
+    fileName: named('evidence', 'zip'),
+    write: (source) => needed(source.writers).evidence(source),
+  },
 } satisfies Record<ExportFormat, Format>;

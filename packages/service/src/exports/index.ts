@@ -1,6 +1,7 @@
 export { addLeave, leaveCodesOf } from '../leave/for-files.ts';
 export { type Words, wordsIn } from '../words/index.ts';
 export { JOB_HOURS, JobTotals } from '../work-jobs/for-files.ts';
+export { BYTE_ORDER_MARK, csvLines } from './csv.ts';
 export { EXPORTS_AT_ONCE } from './jobs.ts';
 export { addToPerson, type PersonTotal } from './person-totals.ts';
 export { hasRecords, linesOf } from './sheets.ts';

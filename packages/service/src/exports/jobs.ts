@@ -36,8 +36,10 @@ async function runExport(service: Service, id: string): Promise<void> {
     void update(service, id, { percentDone: Math.floor(share * 100), dueAt: service.now() + CLAIM }).catch(() => {});
   try {
     if (request.tries > MAX_TRIES) throw new Error(`Export ${id} was cut off ${MAX_TRIES} times`);
+    const caughtUpAt = service.now();
     await catchUpDays(service, request.companyId);
-    await update(service, id, { ...(await service.runTask('writeExportFile', request, progress)), dueAt: null });
+    const outcome = await service.runTask('writeExportFile', { ...request, caughtUpAt }, progress);
+    await update(service, id, outcome ? { ...outcome, dueAt: null } : { dueAt: service.now() });
   } catch (error) {
     if (!isBriefOutage(error)) await update(service, id, { status: 'failed', dueAt: null });
     throw error;

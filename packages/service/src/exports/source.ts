@@ -22,6 +22,7 @@ export type PayeeSheet = Sheet<Payee>;
 export interface ExportSource {
   db: Db;
   writers: ServerWriters | undefined;
+  report: TaskContext['report'];
   request: FileRequest;
   rules: CompanyRules;
   branchName(branchId: string): string;
@@ -36,11 +37,12 @@ export type Writer = (source: ExportSource) => AsyncIterable<string | Uint8Array
 /** The formats whose libraries need Node. */
 export interface ServerWriters {
   xlsx: Writer;
+  evidence: Writer;
   pdf: (source: ExportSource) => AsyncIterable<Uint8Array>;
 }
 
 export async function openSource(
-  { db, writers }: TaskContext,
+  { db, writers, report }: TaskContext,
   request: FileRequest,
   payees: Payee[],
 ): Promise<ExportSource> {
@@ -51,6 +53,7 @@ export async function openSource(
   return {
     db,
     writers,
+    report,
     request,
     members,
     rules: await companyRules(db, request.companyId),

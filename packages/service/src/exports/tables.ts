@@ -12,6 +12,8 @@ export interface ExportRow extends FileSight {
   to: LocalDate;
   branchId: string | null;
   teamId: string | null;
+  /** Set for someone's own evidence pack. */
+  personId: string | null;
   language: string;
   /** As they were when the file was asked for. */
   settings: Json<PayrollSettings>;

@@ -1,4 +1,4 @@
-import { WARNING_KINDS } from '@timekeeping/rules';
+import { type Instant, WARNING_KINDS } from '@timekeeping/rules';
 import { fromJson, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
@@ -26,8 +26,11 @@ async function countUnresolvedDays(db: Db, { companyId, from, to }: ExportRow, m
   return days.filter(({ membershipId }) => covered.has(membershipId)).length;
 }
 
-export async function writeExportFile(task: TaskContext, row: ExportRow) {
+/** Null where a change of rules or an import has outdated some days since they were brought up to date at `caughtUpAt`. */
+export async function writeExportFile(task: TaskContext, { caughtUpAt, ...row }: ExportRow & { caughtUpAt: Instant }) {
   const { db, files, report } = task;
+  const outdated = db.selectFrom('day_checks').select('personId').where('companyId', '=', row.companyId);
+  if (await outdated.where('dueAt', '<=', caughtUpAt).limit(1).executeTakeFirst()) return null;
   const members = await membersOfExport(db, row);
   const source = await openSource(task, { ...row, settings: fromJson(row.settings) }, members);
   let [sheetCount, dayCount] = [0, 0];
@@ -49,7 +52,7 @@ export async function writeExportFile(task: TaskContext, row: ExportRow) {
   return {
     status: 'ready' as const,
     percentDone: 100,
-    dayCount,
+    dayCount: row.format === 'evidence' ? null : dayCount,
     unresolvedDayCount,
     notices: toJson(source.notices.found),
   };

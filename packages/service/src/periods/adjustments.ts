@@ -15,7 +15,7 @@ import type { MemberKeys } from '../members/tables.ts';
 /** A whole company, or one person in it. */
 export interface Whose {
   companyId: string;
-  personId?: string;
+  personId?: string | null;
 }
 
 export interface Adjustment extends MemberKeys, Minutes {

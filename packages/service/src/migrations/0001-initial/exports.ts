@@ -9,6 +9,7 @@ export async function createExportTables(schema: Schema) {
     .addColumn('to', 'text', required)
     .addColumn('branchId', 'text')
     .addColumn('teamId', 'text')
+    .addColumn('personId', 'text')
     .addColumn('language', 'text', required)
     .addColumn('settings', 'text', required)
     .addColumn('membershipIds', 'text')

@@ -1,0 +1,36 @@
+import { overlaps, type Period } from '@timekeeping/rules';
+import * as v from 'valibot';
+import type { Db } from '../db/database.ts';
+import { bodyOf, type EntryRow, linkOf } from './chain.ts';
+import type { Notary } from './notary.ts';
+import { onDateOf } from './records.ts';
+
+/** Damaged JSON goes into the pack as the text that it is, so that the check can name its entry. */
+const parsedOrAsIs = (text: string) => v.parse(v.fallback(v.pipe(v.string(), v.parseJson()), text), text);
+
+/** A company's other entries are none of a worker's or an inspector's business, and a person's other years neither. */
+const isShown = ({ from, to, personId, at }: EntryRow, window: Period) =>
+  from && to ? overlaps({ from, to }, window) : personId !== null && overlaps(onDateOf(at), window);
+
+/** A chain as it is stored, right or wrong, from the last entry up to which nothing bears on `window`. */
+export async function readChain(db: Db, notary: Notary, chainId: string, window: Period) {
+  const chain = db.selectFrom('audit_entries').where('chainId', '=', chainId);
+  const before = chain.select('seq').where('reach', '<', window.from).orderBy('seq', 'desc').limit(1);
+  const first = (await before.executeTakeFirst())?.seq ?? 0;
+  const rows = await chain
+    .selectAll()
+    .where('seq', '>=', first - 1)
+    .orderBy('seq')
+    .execute();
+
+  return rows.flatMap((row, index) => {
+    if (row.seq < first) return [];
+    const body = bodyOf(row, parsedOrAsIs(row.data), parsedOrAsIs(row.records));
+    return {
+      ...linkOf(row, rows[index - 1]?.hash ?? '', notary.digest(body)),
+      hash: row.hash,
+      sealed: notary.seal(row.hash) === row.seal,
+      body: isShown(row, window) ? body : undefined,
+    };
+  });
+}
