@@ -42,7 +42,7 @@ export const AUDIT_ACTIONS = {
   imports: each('import', 'published', 'undone', 'added', 'withdrawn'),
   setup: [
     ...each('company', 'created', 'changed'),
-    ...each('branch', 'created', 'changed', 'deleted'),
+    ...each('branch', 'created', 'changed', 'zone_set', 'deleted'),
     ...each('site', 'created', 'changed', 'deleted'),
     ...each('department', 'created', 'changed', 'deleted'),
     ...each('team', 'created', 'changed', 'deleted'),
