@@ -30,7 +30,10 @@ export interface Row {
   seq: number;
 }
 
-/** Each owner's rows in the order of `seq`. A promise resolves only once the change is on disk. */
+/**
+ * Each owner's rows in the order of `seq`, which a row keeps. A promise resolves only once the change is on disk. Rows
+ * that have not changed come back as the same array.
+ */
 export interface OutboxStore<Item extends Row> {
   read(owner: string): Promise<readonly Item[]>;
   /** One transaction, also across tabs. Rows that `revise` returns untouched are not written again. */

@@ -68,6 +68,19 @@ export const isPunch = (item: OutboxItem): item is AnyPunch => item.kind === 'pu
 export const isPending = ({ delivery }: OutboxItem): boolean => delivery.state === 'pending';
 export const isFailed = ({ delivery }: OutboxItem): boolean => delivery.state === 'failed';
 
+/** Leaves out the acknowledged punches for a crew but each member's last. They are nearly all that a lead keeps. */
+export function withoutPastCrew(items: Items): Items {
+  const punchedLater = new Set<string>();
+  const kept: OutboxItem[] = [];
+  for (let index = items.length - 1; index >= 0; index--) {
+    const item = items[index] as OutboxItem;
+    if (item.kind === 'crew' && item.delivery.state === 'synced' && punchedLater.has(item.membershipId)) continue;
+    punchedLater.add(item.membershipId);
+    kept.push(item);
+  }
+  return kept.reverse();
+}
+
 /** The fields that put a new item at the end of the queue. */
 export const queuedAfter = (items: Items, id: string, { companyId, membershipId }: Place) => ({
   id,

@@ -1,18 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import type { OutboxStore, Tabs } from '@/platform/ports';
-import { rowChanges } from '@/platform/row-changes';
-import { type Items, isPending, type OutboxItem } from './items';
+import { type Items, isPending, type OutboxItem, withoutPastCrew } from './items';
 
 export type Queue = ReturnType<typeof createQueue>;
 
 /** One owner's stored items, and a copy for the screens that never runs ahead of the disk. */
 export function createQueue(owner: string, storage: OutboxStore<OutboxItem>, tabs: Tabs) {
-  const store = createStore(() => ({ items: [] as Items, loaded: false }));
+  const store = createStore(() => ({ items: [] as Items, current: [] as Items, loaded: false }));
   const topic = `outbox ${owner}`;
 
   function show(items: Items): Items {
     const shown = store.getState();
-    if (!shown.loaded || JSON.stringify(shown.items) !== JSON.stringify(items)) store.setState({ items, loaded: true });
+    if (!shown.loaded || shown.items !== items)
+      store.setState({ items, current: withoutPastCrew(items), loaded: true });
     return items;
   }
 
@@ -22,21 +22,20 @@ export function createQueue(owner: string, storage: OutboxStore<OutboxItem>, tab
     reload: async () => show(await storage.read(owner)),
 
     async update(revise: (items: Items) => Items): Promise<Items> {
-      let changed = false;
+      let stored: Items | undefined;
       const items = await storage.update(owner, (before) => {
-        const after = revise(before);
-        const { written, removed } = rowChanges(before, after);
-        changed = written.length + removed.length > 0;
-        return after;
+        stored = before;
+        return revise(before);
       });
-      if (changed) tabs.announce(topic);
+      if (items !== stored) tabs.announce(topic);
       return show(items);
     },
 
     /** Hears of the items that have just been accepted or refused, whichever tab sent them. */
     onSettled: (listener: (settled: Items) => void) =>
       store.subscribe(({ items }, was) => {
-        const waited = new Set(was.items.filter(isPending).map(({ id }) => id));
+        const waited = new Set(was.current.filter(isPending).map(({ id }) => id));
+        if (waited.size === 0) return;
         const settled = items.filter((item) => waited.has(item.id) && !isPending(item));
         if (settled.length > 0) listener(settled);
       }),

@@ -18,7 +18,7 @@ export function useClock() {
   const workspace = useWorkspace();
   const { membershipId, companyId, timeZone } = workspace;
   const outbox = useOwnOutbox();
-  const { items, loaded } = useStore(outbox.items);
+  const { current: items, loaded } = useStore(outbox.items);
   const problem = useStore(outbox.progress, ({ problem }) => problem);
   const served = useQuery({
     ...alwaysKeptOffline,

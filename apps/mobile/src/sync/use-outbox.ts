@@ -14,11 +14,11 @@ export function useOwnOutbox(): Outbox {
   return outboxOf(last.current);
 }
 
-/** The user's items of every workspace, oldest first. Each names its `membershipId`. */
+/** The user's items of every workspace, oldest first, but not a crew's past ones. Each names its `membershipId`. */
 export function useOutbox() {
   const outbox = useOwnOutbox();
   const { companyId } = useWorkspace();
-  const { items } = useStore(outbox.items);
+  const { current: items } = useStore(outbox.items);
   const problem = useStore(outbox.progress, ({ problem }) => problem);
   const [pending, failed] = useMemo(() => [items.filter(isPending), items.filter(isFailed)], [items]);
   return {
