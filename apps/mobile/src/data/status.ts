@@ -7,6 +7,7 @@ import { isRefusal } from './errors';
 import { refreshMe, useWorkspace } from './me';
 import { queryClient } from './query-client';
 import { applyEvent, type Board, boardOf } from './status-board';
+import { gatherEvents } from './status-events';
 import { followStatuses } from './status-stream';
 
 export type { TeamMember } from './status-board';
@@ -30,15 +31,23 @@ export function useTeamStatus() {
     setConnection(online ? 'connecting' : 'polling');
     if (!online || !inView) return;
     const queryKey = boardKey(companyId);
-    return followStatuses(companyId, {
-      onEvent(event) {
-        // A poll that is still on its way would put older rows over these.
-        if (event.type === 'snapshot') queryClient.cancelQueries({ queryKey });
-        queryClient.setQueryData<Board>(queryKey, (board) => applyEvent(board, event));
-        setConnection('live');
-      },
-      onDown: () => setConnection('polling'),
+    const events = gatherEvents((event) => {
+      // A poll that is still on its way would put older rows over these.
+      if (event.type === 'snapshot') queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<Board>(queryKey, (board) => applyEvent(board, event));
+      setConnection('live');
     });
+    const stop = followStatuses(companyId, {
+      onEvent: events.add,
+      onDown() {
+        events.drop();
+        setConnection('polling');
+      },
+    });
+    return () => {
+      stop();
+      events.drop();
+    };
   }, [companyId, online, inView]);
 
   const board = useQuery({

@@ -1,9 +1,18 @@
+import { memo } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { radius, type Tone, tint, useTheme } from './theme';
 
-export function Badge({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconName }) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'muted',
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}) {
   const color = useTheme().colors[tone];
   return (
     // The outer row keeps the badge from stretching in a column.
@@ -27,4 +36,4 @@ export function Badge({ label, tone = 'muted', icon }: { label: string; tone?: T
       </Row>
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { WorkState } from '@timekeeping/rules';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTranslation } from '@/i18n';
@@ -23,7 +24,7 @@ interface LampProps {
 }
 
 /** A state as a colour, a shape and a word together, so that none of them has to carry it alone. */
-export function Lamp({ state, size = 14, variant = 'small', bare }: LampProps) {
+export const Lamp = memo(function Lamp({ state, size = 14, variant = 'small', bare }: LampProps) {
   const { t } = useTranslation();
   const color = useTheme().colors[STATE_TONES[state]];
   const shape = (
@@ -47,4 +48,4 @@ export function Lamp({ state, size = 14, variant = 'small', bare }: LampProps) {
       </Text>
     </Row>
   );
-}
+});

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, useWindowDimensions } from 'react-native';
+import { sharedStyle } from './shared-style';
 import { fonts, type Tone, typeScale, useTheme } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -12,23 +14,44 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-export function Text({ variant = 'body', tone, strong, mono, align, grow, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+const textStyle = sharedStyle(
+  (
+    variant: keyof typeof typeScale,
+    color: string,
+    strong?: boolean,
+    mono?: boolean,
+    align?: TextProps['align'],
+    grow?: boolean,
+  ) => ({
+    ...typeScale[variant],
+    color,
+    textAlign: align,
+    flexShrink: 1,
+    ...(strong && { fontFamily: fonts.strong }),
+    ...(mono && { fontFamily: strong ? fonts.monoStrong : fonts.mono, letterSpacing: -0.4 }),
+    ...(grow && { flex: 1 }),
+  }),
+);
+
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  strong,
+  mono,
+  align,
+  grow,
+  style,
+  ...props
+}: TextProps) {
+  const color = useTheme().colors[tone ?? (variant === 'label' ? 'muted' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[
-        typeScale[variant],
-        { color: colors[tone ?? (variant === 'label' ? 'muted' : 'text')], textAlign: align, flexShrink: 1 },
-        strong && { fontFamily: fonts.strong },
-        mono && { fontFamily: strong ? fonts.monoStrong : fonts.mono, letterSpacing: -0.4 },
-        grow && { flex: 1 },
-        style,
-      ]}
+      style={[textStyle(variant, color, strong, mono, align, grow), style]}
     />
   );
-}
+});
 
 /** The room that a page's gutters and a readout's padding take, and the width of hh:mm:ss in ems. */
 const TIMER = { margins: 80, ems: 5.1 };

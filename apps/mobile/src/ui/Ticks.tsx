@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { sharedStyle } from './shared-style';
 
 interface TicksProps extends Pick<ViewProps, 'style'> {
   /** The number of spaces between marks. Every fifth mark is a long one. */
@@ -8,12 +9,14 @@ interface TicksProps extends Pick<ViewProps, 'style'> {
   from: 'top' | 'bottom';
 }
 
+const markStyle = sharedStyle((height: number, backgroundColor: string) => ({ width: 1, height, backgroundColor }));
+
 /** The engraved scale along an instrument's edge. */
 export function Ticks({ count, color, from, style }: TicksProps) {
   const marks = useMemo(
     () =>
       Array.from({ length: count + 1 }, (_, mark) => mark).map((mark) => (
-        <View key={mark} style={{ width: 1, height: mark % 5 === 0 ? 9 : 5, backgroundColor: color }} />
+        <View key={mark} style={markStyle(mark % 5 === 0 ? 9 : 5, color)} />
       )),
     [count, color],
   );

@@ -1,4 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { sharedStyle } from './shared-style';
 import { useTheme } from './theme';
 
 export interface StackProps extends ViewProps {
@@ -11,22 +12,34 @@ export interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const stackStyle = sharedStyle(
+  (
+    gap: number,
+    padding?: number,
+    alignItems?: StackProps['align'],
+    justifyContent?: StackProps['justify'],
+    grow?: boolean,
+  ) => ({
+    gap,
+    padding,
+    alignItems,
+    justifyContent,
+    ...(grow && { flex: 1, minWidth: 0, minHeight: 0 }),
+  }),
+);
+const rowStyle = sharedStyle(
+  (wrap?: boolean): ViewStyle => ({ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }),
+);
+const dividerStyle = sharedStyle((backgroundColor: string) => ({ height: 1, backgroundColor }));
+
 export function Stack({ gap = 12, padding, align, justify, grow, style, ...props }: StackProps) {
-  const layout = { gap, padding, alignItems: align, justifyContent: justify };
-  return <View {...props} style={[layout, grow && { flex: 1, minWidth: 0, minHeight: 0 }, style]} />;
+  return <View {...props} style={[stackStyle(gap, padding, align, justify, grow), style]} />;
 }
 
 export function Row({ gap = 8, align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <Stack
-      {...props}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  return <Stack {...props} gap={gap} align={align} style={[rowStyle(wrap), style]} />;
 }
 
 export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
+  return <View style={dividerStyle(useTheme().colors.line)} />;
 }

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { HttpError } from '../../src/data/errors';
 import { applyEvent } from '../../src/data/status-board';
+import { gatherEvents } from '../../src/data/status-events';
 import { followStatuses } from '../../src/data/status-stream';
 
 const stream = vi.hoisted(() => vi.fn());
@@ -55,4 +56,27 @@ it('stays away for as long as a busy server asks', async () => {
   await vi.advanceTimersByTimeAsync(32_000);
   expect(stream).toHaveBeenCalledTimes(2);
   stop();
+});
+
+it('shows a change at once, and those that follow it closely as one that leaves the same board', () => {
+  const boards = [];
+  const { add } = gatherEvents((told) => boards.push(applyEvent(boards.at(-1), told)));
+  const events = [
+    event('snapshot', [member('a', 'Abi'), member('b', 'Ben'), member('c', 'Cy')]),
+    event('change', [member('a', 'Abi', 'on_shift')]),
+    event('change', [member('a', 'Abi', 'on_break'), member('d', 'Dee')], ['b']),
+    event('change', [member('b', 'Ben', 'on_shift')], ['c', 'd']),
+  ];
+  events.forEach(add);
+  expect(boards).toHaveLength(2);
+  vi.runAllTimers();
+  expect(boards.slice(2)).toEqual([events.reduce(applyEvent, undefined)]);
+});
+
+it('lets no gathered change fall on a later snapshot', () => {
+  const pass = vi.fn();
+  const { add } = gatherEvents(pass);
+  for (const type of ['change', 'change', 'snapshot']) add(event(type));
+  vi.runAllTimers();
+  expect(pass.mock.calls.map(([{ type }]) => type)).toEqual(['change', 'snapshot']);
 });

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useWorkspace } from '@/data/me';
-import { POLL_MS, useTeamStatus } from '@/data/status';
+import { POLL_MS, type TeamMember, useTeamStatus } from '@/data/status';
 import { useTranslation } from '@/i18n';
 import { MasterDetail, QueryView, Screen, Stack, useIsSplit, useIsWide } from '@/ui';
 import { CrewButton } from '../crew/CrewButton';
@@ -9,9 +9,18 @@ import { CountsReadout } from './CountsReadout';
 import { filterMembers, useFilter } from './filter';
 import { HubFilters, PlaceFilter } from './HubFilters';
 import { MemberPane } from './MemberPane';
-import { MemberTable } from './MemberTable';
+import { MemberTable, NowContext } from './MemberTable';
 import { StaleBanner } from './StaleBanner';
 import { useFreshness } from './useFreshness';
+
+// As constants they are not drawn again with each event.
+const FILTERS = <HubFilters />;
+const ACTIONS = (
+  <>
+    <CrewButton />
+    <PlaceFilter />
+  </>
+);
 
 export function TeamHubScreen() {
   const { t } = useTranslation(['team', 'nav']);
@@ -22,18 +31,25 @@ export function TeamHubScreen() {
   const { board, connection } = useTeamStatus();
   const { now, ...freshness } = useFreshness(board);
   const staleSince = connection === 'connecting' ? null : freshness.staleSince;
-  const [filter] = useFilter();
-  const members = board.data?.members;
+  // Typing and scrolling come first, and the rows follow.
+  const filter = useDeferredValue(useFilter()[0]);
+  const members = useDeferredValue(board.data?.members) ?? board.data?.members;
   const { counts, rows } = useMemo(() => filterMembers(members ?? [], filter), [members, filter]);
 
   const chosenId = split ? member : undefined;
-  const open = (id: string) => (split ? router.setParams({ member: id }) : router.push(`/team/${id}`));
+  const open = useCallback(
+    ({ membershipId }: TeamMember) =>
+      split ? router.setParams({ member: membershipId }) : router.push(`/team/${membershipId}`),
+    [split],
+  );
   const close = () => router.setParams({ member: undefined });
 
   const list = (
     <Stack gap={16} grow={wide}>
-      <HubFilters />
-      <MemberTable rows={rows} now={now} activeId={chosenId} onOpen={open} />
+      {FILTERS}
+      <NowContext value={now}>
+        <MemberTable rows={rows} activeId={chosenId} onOpen={open} />
+      </NowContext>
     </Stack>
   );
   const pane = chosenId && (
@@ -49,12 +65,7 @@ export function TeamHubScreen() {
     <Screen
       title={t(auditor ? 'nav:place.people' : 'title')}
       subtitle={t(`connection.${staleSince === null ? connection : 'stale'}`, { seconds: POLL_MS / 1000 })}
-      actions={
-        <>
-          <CrewButton />
-          <PlaceFilter />
-        </>
-      }
+      actions={ACTIONS}
       scroll={!wide}
       width="full"
     >

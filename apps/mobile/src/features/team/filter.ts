@@ -23,7 +23,7 @@ export function filterMembers(members: readonly TeamMember[], { search, status, 
     if (placeId && placeId !== member.branchId && placeId !== member.teamId) continue;
     counts[member.status]++;
     if (status !== 'all' && status !== member.status) continue;
-    if (words.every((word) => member.searchKey.includes(word))) rows.push(member);
+    if (words.length === 0 || words.every((word) => member.searchKey.includes(word))) rows.push(member);
   }
   return { counts, rows };
 }

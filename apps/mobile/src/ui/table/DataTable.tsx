@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { toggled } from '../choices';
@@ -45,30 +45,34 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
   const sortBy = props.columns.find(({ title }) => title === sort?.title)?.sortBy;
   const rows = useMemo(() => sorted(props.rows, sortBy, sort?.descending ?? false), [props.rows, sortBy, sort]);
   const room = width ? width - ROW_PADDING - (selection ? size.target : 0) : Number.POSITIVE_INFINITY;
-  const columns = wide ? fittingColumns(props.columns, room) : null;
-  const selected = new Set(selection?.keys);
+  const columns = useMemo(() => (wide ? fittingColumns(props.columns, room) : null), [wide, props.columns, room]);
+  const selected = useMemo(() => new Set(selection?.keys), [selection?.keys]);
 
-  function draw(item: Item, index: number) {
-    const key = keyOf(item);
-    const check = selection && (
-      <RowCheck
-        label={t('table.select', { name: selection.nameOf(item) })}
-        checked={selected.has(key)}
-        onPress={() => selection.onChange(toggled(selection.keys, key))}
-      />
-    );
-    const row = { check, active: key === activeKey, onPress: onRowPress && (() => onRowPress(item)) };
-    return (
-      <>
-        {index > 0 && <Divider />}
-        {columns ? (
-          <TableRow {...row} item={item} columns={columns} />
-        ) : (
-          <NarrowRow {...row}>{renderRow(item)}</NarrowRow>
-        )}
-      </>
-    );
-  }
+  // While this stays the same function, a long list draws only the rows that have changed.
+  const draw = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const key = keyOf(item);
+      const check = selection && (
+        <RowCheck
+          label={t('table.select', { name: selection.nameOf(item) })}
+          checked={selected.has(key)}
+          onPress={() => selection.onChange(toggled(selection.keys, key))}
+        />
+      );
+      const row = { check, active: key === activeKey, onPress: onRowPress && (() => onRowPress(item)) };
+      return (
+        <>
+          {index > 0 && <Divider />}
+          {columns ? (
+            <TableRow {...row} item={item} columns={columns} />
+          ) : (
+            <NarrowRow {...row}>{renderRow(item)}</NarrowRow>
+          )}
+        </>
+      );
+    },
+    [keyOf, selection, selected, activeKey, onRowPress, columns, renderRow, t],
+  );
 
   function body() {
     if (rows.length > VIRTUALISED_ABOVE) {
@@ -77,7 +81,7 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
           <FlashList
             data={rows}
             keyExtractor={keyOf}
-            renderItem={({ item, index }) => draw(item, index)}
+            renderItem={draw}
             refreshControl={refreshControl}
             nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
@@ -87,7 +91,7 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
         </View>
       );
     }
-    const all = rows.map((item, index) => <View key={keyOf(item)}>{draw(item, index)}</View>);
+    const all = rows.map((item, index) => <View key={keyOf(item)}>{draw({ item, index })}</View>);
     return fill ? (
       <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
         {all}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { rowLayout, useActiveFill } from '../ListRow';
 import { Row, Stack } from '../layout';
+import { sharedStyle } from '../shared-style';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { size } from '../theme';
@@ -14,6 +15,26 @@ interface RowProps {
   onPress: (() => void) | undefined;
 }
 
+const wideStyle = sharedStyle((checked: boolean) => ({
+  ...rowLayout,
+  gap: CELL_GAP,
+  minHeight: size.target,
+  paddingVertical: 0,
+  paddingLeft: checked ? 4 : 16,
+}));
+const paddedCell = sharedStyle((width?: number, flex?: number, align?: Column<unknown>['align']) => ({
+  ...cellStyle({ width, flex, align }),
+  paddingVertical: 6,
+}));
+const narrowStyle = sharedStyle((checked: boolean, pressable: boolean) => ({
+  ...rowLayout,
+  flex: 1,
+  gap: 8,
+  paddingVertical: 10,
+  paddingLeft: checked ? 4 : 16,
+  ...(pressable && { paddingRight: 10 }),
+}));
+
 export function TableRow<Item>({
   item,
   columns,
@@ -22,13 +43,7 @@ export function TableRow<Item>({
   onPress,
 }: RowProps & { item: Item; columns: readonly Column<Item>[] }) {
   const fill = useActiveFill(active);
-  const layout: ViewStyle = {
-    ...rowLayout,
-    gap: CELL_GAP,
-    minHeight: size.target,
-    paddingVertical: 0,
-    paddingLeft: check ? 4 : 16,
-  };
+  const layout = wideStyle(Boolean(check));
   const cells = (
     <>
       {check ? (
@@ -40,7 +55,7 @@ export function TableRow<Item>({
         const content = column.render(item);
         const plain = typeof content === 'string' || typeof content === 'number';
         return (
-          <View key={column.title} role="cell" style={[cellStyle(column), { paddingVertical: 6 }]}>
+          <View key={column.title} role="cell" style={paddedCell(column.width, column.flex, column.align)}>
             {plain ? (
               <Text variant="small" mono={column.mono} align={column.align} numberOfLines={2}>
                 {content}
@@ -69,7 +84,7 @@ export function TableRow<Item>({
 /** The same record where there is no room for columns. */
 export function NarrowRow({ check, active, onPress, children }: RowProps & { children: ReactNode }) {
   const fill = useActiveFill(active);
-  const layout: ViewStyle = { ...rowLayout, flex: 1, gap: 8, paddingVertical: 10, paddingLeft: check ? 4 : 16 };
+  const layout = narrowStyle(Boolean(check), Boolean(onPress));
   const content = (
     <Stack grow gap={4}>
       {children}
@@ -79,7 +94,7 @@ export function NarrowRow({ check, active, onPress, children }: RowProps & { chi
     <Row role="listitem" gap={0} style={{ backgroundColor: fill, paddingLeft: check ? 4 : 0 }}>
       {check}
       {onPress ? (
-        <Touchable aria-current={active} onPress={onPress} style={[layout, { paddingRight: 10 }]}>
+        <Touchable aria-current={active} onPress={onPress} style={layout}>
           {content}
           <Icon name="chevronRight" size={18} tone="muted" />
         </Touchable>
