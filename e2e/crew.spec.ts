@@ -1,5 +1,5 @@
 import { expect, expectAccessible, foundCompany, MADRID, PHONE, swipe, test } from './support/index.ts';
-import { at, expectState, lastPunch, punchesOf } from './support/punching.ts';
+import { at, expectState, keptWhole, lastPunch, punchesOf } from './support/punching.ts';
 
 test('a lead clocks the crew in and out with no signal, and a worker sees who did', async ({
   server,
@@ -14,7 +14,7 @@ test('a lead clocks the crew in and out with no signal, and a worker sees who di
 
   const page = await deviceOf(lead, { ...PHONE, serviceWorkers: 'allow' });
   await expect(page.getByRole('button', { name: 'Crew punching' })).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await keptWhole(page);
   await page.context().setOffline(true);
   await page.reload();
   await page.getByRole('button', { name: 'Crew punching' }).click();

@@ -123,12 +123,28 @@ test('the installed app opens offline the next day, punches, and syncs later', a
   const page = await deviceOf(ana, { ...PHONE, serviceWorkers: 'allow' });
   await expect(lastPunch(page)).toContainText('Synced');
   await page.evaluate(() => navigator.serviceWorker.ready);
+  const kept = await page.evaluate(async () => {
+    const cache = await caches.open((await caches.keys())[0]);
+    return (await cache.keys()).map(({ url }) => url).join(' ');
+  });
+  const loaded = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .map(({ name }) => name)
+      .join(' '),
+  );
+  expect(kept).toMatch(/\/index-\w+\.js/);
+  expect(`${kept} ${loaded}`).not.toMatch(/\/(schedule|inbox|reports|members|crew|kiosk|open|__shared)-|\.wasm/);
 
   await page.context().setOffline(true);
   await travelTo(at('08:00', '03'));
   await page.reload();
   await swipe(page, 'Clock in');
   await expect(lastPunch(page)).toContainText(/Pending.*40\.41680/);
+  for (const place of ['shifts', 'leave', 'alerts', 'settings']) {
+    await page.goto(`/${place}`);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(new RegExp(place, 'i'));
+  }
   await page.goto('/history');
   await expect(page.getByRole('list', { name: 'Days' })).toContainText('08:00 – 12:00');
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
@@ -140,10 +156,14 @@ test('the installed app opens offline the next day, punches, and syncs later', a
 });
 
 test('a screen that was never loaded says so offline, and leaves Punch in reach', async ({ server, deviceOf }) => {
-  const page = await deviceOf(await (await foundCompany(server)).hire());
+  const page = await deviceOf(await (await foundCompany(server)).hire({ role: 'team_lead' }));
   await expectState(page, 'Off');
+  const scripts = [];
+  await page.route('**/*.js', (route) => scripts.push(route));
+  await page.getByRole('link', { name: 'Team' }).click();
+  await expect(page.getByRole('main').getByRole('progressbar')).toBeVisible();
   await page.context().setOffline(true);
-  await page.getByRole('link', { name: 'Shifts' }).click();
+  for (const script of scripts) await script.abort();
   await expect(page.getByText('Try again once you are online.')).toBeVisible();
   await page.getByRole('link', { name: 'Punch' }).click();
   await swipe(page, 'Clock in');

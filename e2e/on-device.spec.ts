@@ -1,5 +1,6 @@
 import { downloadedLines } from './support/download.ts';
 import { expect, expectAccessible, PHONE, swipe, test } from './support/index.ts';
+import { keptWhole } from './support/punching.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -24,7 +25,7 @@ test('one person keeps their hours in the browser alone', async ({ device, trave
   await expect(button(page, 'Clock out')).toBeVisible();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await travelTo('2026-03-02T18:30:00+01:00');
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await keptWhole(page);
   await page.context().setOffline(true);
   await page.reload();
   await swipe(page, 'Clock out');

@@ -15,3 +15,7 @@ export const tracks = (page: Page) =>
     .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
 
 export const punchesOf = async (member, date = '2026-03-02') => (await member.day(date)).punches;
+
+/** Waits until the browser keeps every screen offline, as it does for all but workers. */
+export const keptWhole = (page: Page) =>
+  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.scriptURL)).toContain('?whole');

@@ -1,10 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { root } from '../checkout/project.js';
 import { digest } from '../checkout/stamp.js';
 
-/** Adds sw.js, which precaches every file of the exported web app in `folder`. @param {string} folder */
+/** The service and the database that run in the browser when there is no server. */
+const ON_DEVICE_MODE = /\/(open|worker)-\w+\.js$|\.wasm$/;
+
+/** The router's table is one line of the first script, and names each script that a route has yet to fetch. */
+const routeTableOf = (/** @type {string} */ script) => /^.*"\.\/_layout\.tsx".*$/m.exec(script)?.[0] ?? '';
+
+/** Adds sw.js, which precaches the exported web app in `folder`. @param {string} folder */
 export async function writeServiceWorker(folder) {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
@@ -17,13 +24,20 @@ export async function writeServiceWorker(folder) {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
+  const scripts = manifestEntries.filter(({ url }) => url.endsWith('.js'));
+  const routeTable = scripts.map(({ url }) => routeTableOf(readFileSync(join(folder, url), 'utf8'))).join();
+  const files = manifestEntries.map((file) => ({
+    ...file,
+    forWorkers: !routeTable.includes(file.url) && !ON_DEVICE_MODE.test(file.url),
+  }));
+
   await build({
     entryPoints: [join(root, 'scripts/service-worker/sw.ts')],
     outfile: join(folder, 'sw.js'),
     bundle: true,
     minify: true,
     target: 'es2020',
-    define: { FILES: JSON.stringify(manifestEntries), VERSION: JSON.stringify(digest(folder, ['.'])) },
+    define: { FILES: JSON.stringify(files), VERSION: JSON.stringify(digest(folder, ['.'])) },
     logLevel: 'warning',
   });
 }

@@ -5,7 +5,7 @@ import { openTapped, showPush } from './push.ts';
 
 declare const self: ServiceWorkerGlobalScope;
 // Filled in by scripts/build/service-worker.js.
-declare const FILES: PrecacheEntry[];
+declare const FILES: (PrecacheEntry & { forWorkers: boolean })[];
 declare const VERSION: string;
 
 const CACHE_PREFIX = 'timekeeping-app';
@@ -21,7 +21,8 @@ clientsClaim();
 self.addEventListener('push', showPush);
 self.addEventListener('notificationclick', openTapped);
 
-precacheAndRoute(FILES);
+// A worker's data plan is spared the managers' screens, the kiosk and on-device mode.
+precacheAndRoute(self.location.search === '?whole' ? FILES : FILES.filter(({ forWorkers }) => forWorkers));
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\//] }));
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),

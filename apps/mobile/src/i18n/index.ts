@@ -1,3 +1,6 @@
+// Browsers run a module at its first use, and `useTranslation` needs this one without naming it.
+import './i18n';
+
 export { useTranslation } from 'react-i18next';
 export { CLOCKS, type Clock, useClockChoice } from './clock';
 export { deviceLanguage, deviceTimeZone } from './device';

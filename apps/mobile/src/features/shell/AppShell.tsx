@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { useUnreadAlertCount } from '@/data/alerts';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
@@ -6,6 +7,7 @@ import { useInboxCount } from '@/data/review';
 import { EndOfAccess } from '@/features/auditor/EndOfAccess';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { useFormat, useTranslation } from '@/i18n';
+import { keepWholeApp } from '@/platform/offline-app';
 import { NavShell, useIsWide } from '@/ui';
 import { AccountNotice } from './AccountNotice';
 import { DeadEnd } from './DeadEnd';
@@ -19,6 +21,10 @@ export function AppShell() {
   const { companyRole, companyName, branchName, auditor } = useWorkspace();
   const format = useFormat();
   const onDevice = useIsOnDevice();
+  const needsWholeApp = onDevice || companyRole !== 'employee';
+  useEffect(() => {
+    if (needsWholeApp) keepWholeApp();
+  }, [needsWholeApp]);
   const badges: Partial<Record<PlaceKey, number>> = { alerts: useUnreadAlertCount(), inbox: useInboxCount() };
   const isOpen = (place: Place) => (onDevice ? ON_DEVICE_PLACES.includes(place.key) : isOpenTo(companyRole, place));
   const open = places.filter(isOpen);

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { type Pairing, usePairing } from '@/data/kiosk/pairing';
 import { useKiosk } from '@/data/kiosk/use-kiosk';
 import { LanguageButton } from '@/features/settings/LanguageChoice';
 import { useTranslation } from '@/i18n';
+import { keepWholeApp } from '@/platform/offline-app';
 import { Banner, Button, EmptyState, Loading, Screen, Stack, useIsWide } from '@/ui';
 import { KioskPanel } from './KioskPanel';
 import { PairScreen } from './PairScreen';
@@ -9,6 +11,7 @@ import { Turn } from './Turn';
 
 export function KioskScreen() {
   const pairing = usePairing();
+  useEffect(keepWholeApp, []);
   return pairing ? <Paired pairing={pairing} /> : <PairScreen />;
 }
 
