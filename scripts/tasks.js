@@ -20,7 +20,7 @@ export const tasks = {
   },
 
   async bench(args) {
-    await prepare(['server']);
+    await prepare(args.includes('--app') ? ALL_TARGETS : ['server']);
     await runTool('node', ['--experimental-strip-types', 'bench/main.ts', ...args], { stdio: 'inherit' });
   },
 
