@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import { API_PREFIX } from '@timekeeping/contract';
 import { TILE_ORIGINS } from '@timekeeping/service';
 import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
+import helmet from 'helmet';
 import type { Installation } from '../installation.ts';
 import type { Settings } from '../settings.ts';
 import { apiRoutes } from './api.ts';
@@ -23,7 +23,8 @@ export async function createHttpApp(service: Installation, settings: Settings, l
     sendError(pressure.refusalFor(error) ?? error, request, reply),
   );
 
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet would work the headers out again for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -38,6 +39,7 @@ export async function createHttpApp(service: Installation, settings: Settings, l
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   limitInput(app);
   await app.register(apiRoutes, { prefix: API_PREFIX, service, pressure });
   await app.register(webApp);
