@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { DEFAULT_HOST } from '../default-address.ts';
+import { limitYoungHeap } from '../platform/young-heap.ts';
 import { dataOption, portOption } from './options.ts';
 import { closeOnSignal } from './signals.ts';
 
@@ -9,6 +10,7 @@ export const serveCommand = new Command('serve')
   .option('--host <H>', 'the address to listen on', DEFAULT_HOST)
   .addOption(dataOption())
   .action(async ({ port, host, data }: { port: number; host: string; data: string }) => {
+    limitYoungHeap();
     const [{ startServer }, { readSettings }, { firstRunLink }] = await Promise.all([
       import('../server.ts'),
       import('../settings.ts'),
