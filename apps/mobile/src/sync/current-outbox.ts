@@ -2,12 +2,12 @@ import { createORPCClient } from '@orpc/client';
 import type { Link } from '@/data/http-link';
 import { session } from '@/data/session';
 import type { Account } from '@/data/session-store';
-import { newId } from '@/platform/ids';
 import { takeFix } from '@/platform/location';
 import { openOutboxStore } from '@/platform/outbox-store';
 import { tabs } from '@/platform/tabs';
 import { receiptStore } from '@/receipts/device-store';
 import { isPending, type OutboxItem } from './items';
+import { newOrderedId } from './ordered-id';
 import { createOutbox, type Outbox } from './outbox';
 import type { Timing } from './scheduler';
 import type { KeepReceipts } from './uploader';
@@ -25,7 +25,16 @@ const timing: Timing = {
 };
 
 export const openOutbox = (owner: string, link: Link, keepReceipts?: KeepReceipts): Outbox =>
-  createOutbox({ owner, api: createORPCClient(link), storage, tabs, timing, newId, takeFix, keepReceipts });
+  createOutbox({
+    owner,
+    api: createORPCClient(link),
+    storage,
+    tabs,
+    timing,
+    newId: newOrderedId,
+    takeFix,
+    keepReceipts,
+  });
 
 /** It calls through the account's own link, so one user's items can never go up under another's name. */
 export function outboxOf(account: Account): Outbox {

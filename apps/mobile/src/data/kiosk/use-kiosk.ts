@@ -4,10 +4,10 @@ import type { Api } from '@timekeeping/contract';
 import type { PunchType } from '@timekeeping/rules';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { newId } from '@/platform/ids';
 import { onForeground, onReconnect, useOnline } from '@/platform/signals';
 import { openOutbox } from '@/sync/current-outbox';
 import { ackedThrough, type Items, isFailed, isPending, type PunchItem, queuedAfter } from '@/sync/items';
+import { newOrderedId } from '@/sync/ordered-id';
 import type { Outbox } from '@/sync/outbox';
 import { hasCode } from '../errors';
 import { createHttpLink, type Link } from '../http-link';
@@ -85,7 +85,7 @@ export function useKiosk(pairing: Pairing) {
       await outbox.change((items) => {
         at = Math.max(now, (standingOf(worker, known(items), now).lastPunchAt ?? -1) + 1);
         // A kiosk is never told its company: it has only one.
-        const queued = queuedAfter(items, newId(), { companyId: '', membershipId: worker.membershipId });
+        const queued = queuedAfter(items, newOrderedId(), { companyId: '', membershipId: worker.membershipId });
         const bare = { note: null, fix: null, fixWait: null };
         const punch: PunchItem = { ...queued, ...bare, kind: 'punch', at, aheadMs: at - now, type, restart };
         return [...items, punch];
