@@ -1,4 +1,4 @@
-import { derive } from '@timekeeping/rules';
+import { derive, PRESETS } from '@timekeeping/rules';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { loadTimesheet } from '../../../packages/service/src/days/timesheet.ts';
@@ -27,9 +27,11 @@ const step = fc.record({
 });
 
 it('keeps the cached days, findings and status equal to a fresh derivation, whatever happens', async () => {
-  const scenario = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps) => {
+  const story = fc.array(step, { minLength: 40, maxLength: 40 });
+  const presets = fc.constantFrom('us-california', ...Object.keys(PRESETS));
+  const scenario = fc.asyncProperty(story, presets, async (steps, preset) => {
     server.setClock(START);
-    const company = await foundCompany(server, { preset: 'us-california' });
+    const company = await foundCompany(server, { preset });
     const { owner, companyId } = company;
     const main = await company.hire();
     const seats = [main, await company.place(main, { branchId: await company.addBranch({ timeZone: 'Asia/Tokyo' }) })];

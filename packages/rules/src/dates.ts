@@ -1,16 +1,17 @@
 import { DAY, twoDigits } from './durations.ts';
+import { memoized } from './memoized.ts';
 import { type LocalDate, WEEKDAYS, type Weekday } from './model.ts';
 
 /** A date as days since 1970-01-01. The calculation works in these, and writes a date only into its results. */
 export type EpochDay = number;
 
-export const epochDayOf = (date: LocalDate): EpochDay => Date.parse(date) / DAY;
+export const epochDayOf = memoized((date: LocalDate): EpochDay => Date.parse(date) / DAY);
 
-export function dateOf(day: EpochDay): LocalDate {
+export const dateOf = memoized((day: EpochDay): LocalDate => {
   const utc = new Date(day * DAY);
   const year = `${utc.getUTCFullYear()}`.padStart(4, '0');
   return `${year}-${twoDigits(utc.getUTCMonth() + 1)}-${twoDigits(utc.getUTCDate())}`;
-}
+});
 
 /** 1970-01-01 was a Thursday. */
 function daysIntoWeek(day: EpochDay, weekStart: Weekday): number {

@@ -49,7 +49,7 @@ export class DaySheets {
       reach: day,
       resumeAt: null,
     };
-    this.byDay.set(day, [...sameDay, sheet]);
+    if (sameDay.push(sheet) === 1) this.byDay.set(day, sameDay);
     this.sheets.push(sheet);
     return sheet;
   }

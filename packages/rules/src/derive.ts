@@ -1,11 +1,11 @@
 import { judgeAttendance } from './attendance.ts';
 import { countPunches } from './count-punches.ts';
-import { dateOf } from './dates.ts';
+import { dateOf, epochDayOf } from './dates.ts';
 import { dayRecord } from './day-record.ts';
 import { DaySheets } from './day-sheet.ts';
 import { splitJobs } from './job-split.ts';
 import { takeLeave } from './leave.ts';
-import type { Derivation, Punch, Status, Timesheet } from './model.ts';
+import type { Derivation, LocalDate, Punch, Status, Timesheet } from './model.ts';
 import { nextChangeAt } from './next-change.ts';
 import { splitPay } from './pay.ts';
 import { rulesOf } from './policy.ts';
@@ -22,8 +22,13 @@ function statusAfter(latest: PlacedStint | undefined): Status {
   return { state: stateOf(stint), open: { branchId: terms.branchId, date: dateOf(terms.day), stint } };
 }
 
-/** One person's days and status: a pure function of their punches, shifts, leave and policies, and of `now`. */
-export function derive({ punches, shifts, leave = [], jobSwitches = [], rulebook, now }: Timesheet): Derivation {
+/**
+ * One person's days and status: a pure function of their punches, shifts, leave and policies, and of `now`. Days before
+ * `fromDate` only set the scene, and get no record.
+ */
+export function derive(timesheet: Timesheet, fromDate?: LocalDate): Derivation {
+  const { punches, shifts, leave = [], jobSwitches = [], rulebook, now } = timesheet;
+  const firstDay = fromDate ? epochDayOf(fromDate) : Number.NEGATIVE_INFINITY;
   const { schedule, spans } = takeLeave(planShifts(shifts, rulebook), leave, rulebook);
   const { stints, verdicts } = countPunches<Punch, Placement>(
     punches.filter(({ voided }) => !voided),
@@ -46,13 +51,14 @@ export function derive({ punches, shifts, leave = [], jobSwitches = [], rulebook
   judgeAttendance(stints, sheets);
   splitPay(stints, sheets);
   splitJobs(stints, jobSwitches, sheets);
-  judgeWorkingTime(stints, sheets);
+  judgeWorkingTime(stints, sheets, firstDay);
   markResumePoints(all, schedule);
 
   const latest = stints.at(-1);
   const status = statusAfter(latest);
   return {
     days: all
+      .filter(({ day }) => day >= firstDay)
       .map((sheet) => dayRecord(sheet, rulesOf(rulebook, sheet.branchId), latest, now))
       .filter((day) => day !== null),
     status,

@@ -31,7 +31,8 @@ export class OvertimeCounters {
     if (run.rule === 'weekly_overtime') add(this.weeklyOvertime, week, run.minutes);
     this.branches.set(workday, (this.branches.get(workday) ?? new Set<string>()).add(branchId));
     const since = run.rule.startsWith('daily') ? workday : week;
-    return { ...run, elsewhere: run.rule !== 'regular' && this.workedElsewhere(branchId, since, workday) };
+    const elsewhere = run.rule !== 'regular' && this.workedElsewhere(branchId, since, workday);
+    return { rule: run.rule, afterMin: run.afterMin, minutes: run.minutes, elsewhere };
   }
 
   private workedElsewhere(branchId: string, from: EpochDay, to: EpochDay): boolean {

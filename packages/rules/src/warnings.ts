@@ -41,7 +41,7 @@ function judgeDay(day: EpochDay, byDay: ReadonlyMap<EpochDay, PlacedStint[]>, sh
 }
 
 /** Rest, breaks and length, across all of a person's branches. A stint with no clock-out has no length to judge. */
-export function judgeWorkingTime(stints: readonly PlacedStint[], sheets: DaySheets): void {
+export function judgeWorkingTime(stints: readonly PlacedStint[], sheets: DaySheets, firstDay: EpochDay): void {
   if (!stints.some(({ terms }) => hasLimits(terms.policy))) return;
   const byDay = new Map<EpochDay, PlacedStint[]>();
   let before: PlacedStint | undefined;
@@ -55,5 +55,5 @@ export function judgeWorkingTime(stints: readonly PlacedStint[], sheets: DayShee
     if (placed.out) byDay.set(day, [...(byDay.get(day) ?? []), placed]);
     before = placed;
   }
-  for (const day of byDay.keys()) judgeDay(day, byDay, sheets);
+  for (const day of byDay.keys()) if (day >= firstDay) judgeDay(day, byDay, sheets);
 }

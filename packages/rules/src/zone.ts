@@ -1,6 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
-import { dateOf, type EpochDay, epochDayOf } from './dates.ts';
+import { dateOf, type EpochDay, epochDayOf, isLocalDate } from './dates.ts';
 import { DAY, HOUR, MINUTE, twoDigits } from './durations.ts';
+import { memoized } from './memoized.ts';
 import type { Instant, LocalDate, LocalTime } from './model.ts';
 
 /** A zone's offsets during one UTC day. No zone changes its clocks twice in a day. */
@@ -51,8 +52,9 @@ export function localTime(instant: Instant, zone: string): LocalTime {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
-export const sinceMidnight = (time: LocalTime): number =>
-  Number(time.slice(0, 2)) * HOUR + Number(time.slice(3, 5)) * MINUTE;
+export const sinceMidnight = memoized(
+  (time: LocalTime): number => Number(time.slice(0, 2)) * HOUR + Number(time.slice(3, 5)) * MINUTE,
+);
 
 /** A repeated wall time means its first occurrence, and a skipped one moves forward by the gap. */
 export function instantOnDay(day: EpochDay, msSinceMidnight: number, zone: string): Instant {
@@ -82,8 +84,12 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** The app's own spelling, which `Date` reads ten times as fast. It would bend a 30 February. */
+const AS_DATE_WRITES = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
 /** Reads any spelling of an ISO 8601 time that has an offset. Anything else is NaN. */
 export function parseInstant(text: string): Instant {
+  if (AS_DATE_WRITES.test(text) && isLocalDate(text.slice(0, 10))) return Date.parse(text);
   try {
     return Temporal.Instant.from(text).epochMilliseconds;
   } catch {

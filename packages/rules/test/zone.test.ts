@@ -1,7 +1,17 @@
 import * as fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
-import { HOUR, instantOf, instantsOf, isTimeZone, localDate, localTime, MINUTE, shiftSpan } from '../src/index.ts';
+import {
+  HOUR,
+  instantOf,
+  instantsOf,
+  isTimeZone,
+  localDate,
+  localTime,
+  MINUTE,
+  parseInstant,
+  shiftSpan,
+} from '../src/index.ts';
 import { runs, upTo } from './arbitraries.ts';
 import { at } from './timesheet.ts';
 
@@ -60,4 +70,15 @@ test('every zone agrees with Temporal around its changes of the clocks', async (
 
 test('the day that Samoa skipped agrees with Temporal', () => {
   for (let hours = -2; hours < 27; hours++) agreesWithTemporal(at('2011-12-30 09:30Z'), 'Pacific/Apia', hours * 60);
+});
+
+test.each([
+  ['2026-03-02T08:00:00.123Z', Date.UTC(2026, 2, 2, 8, 0, 0, 123)],
+  ['2026-03-02T09:00+01:00', Date.UTC(2026, 2, 2, 8)],
+  ['2026-02-30T08:00:00.000Z', Number.NaN],
+  ['2026-13-02T08:00:00.000Z', Number.NaN],
+  ['2026-03-02T24:00:00.000Z', Number.NaN],
+  ['March 2 26T08:00:00.000Z', Number.NaN],
+])('%s is read as %d', (text, instant) => {
+  expect(parseInstant(text)).toBe(instant);
 });

@@ -11,6 +11,8 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     // In WAL mode anything less may forget an acknowledged punch when the power fails.
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('fullfsync = ON');
+    // 16 MB of log. A page that many commits change is then copied into the database file once, not each time.
+    sqlite.pragma('wal_autocheckpoint = 4000');
     sqlite.pragma('foreign_keys = ON');
     // Else what has been erased stays readable in the file's free space.
     sqlite.pragma('secure_delete = ON');

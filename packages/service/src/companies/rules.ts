@@ -49,7 +49,11 @@ async function readRules(db: Db, companyId: string): Promise<CompanyRules> {
 }
 
 export async function companyRules(db: Db, companyId: string): Promise<CompanyRules> {
-  const version = (await selectVersion(db, { id: companyId }))[0]?.rulesVersion ?? '';
+  return rulesAtVersion(db, companyId, (await selectVersion(db, { id: companyId }))[0]?.rulesVersion ?? '');
+}
+
+/** For a caller that has just read the company's `rulesVersion` along with something else. */
+export async function rulesAtVersion(db: Db, companyId: string, version: string): Promise<CompanyRules> {
   const cached = cache.get(version);
   if (cached) return cached;
   const rules = await readRules(db, companyId);

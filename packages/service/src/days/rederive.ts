@@ -3,11 +3,11 @@ import { alertOnFlags } from '../alerts/flags.ts';
 import { columnsOf, prepared } from '../db/prepared.ts';
 import { queueForErp } from '../erp/queue.ts';
 import type { Tx } from '../write.ts';
-import { storeDays } from './store-days.ts';
+import { selectStoredDays, storeDays } from './store-days.ts';
 import { storeFindings } from './store-findings.ts';
 import { storeStatuses } from './store-statuses.ts';
 import type { DayTables } from './tables.ts';
-import { loadTimesheet, type PersonKey } from './timesheet.ts';
+import { loadSeating, loadWindow, type PersonKey } from './timesheet.ts';
 
 const upsertCheck = prepared((db, row: DayTables['day_checks']) =>
   db
@@ -26,11 +26,12 @@ const deleteCheck = prepared((db, { personId }: PersonKey) =>
  */
 export async function rederive(tx: Tx, { companyId, personId }: PersonKey, changedAt: Instant): Promise<Day[]> {
   const person = { companyId, personId };
-  const timesheet = await loadTimesheet(tx.db, person, changedAt, tx.now);
-  const { days: derived, status, onLeave, nextChangeAt } = derive(timesheet);
-  const days = derived.filter(({ date }) => date >= timesheet.fromDate);
+  const seating = await loadSeating(tx.db, person, changedAt, tx.now);
+  const stored = await selectStoredDays(tx.db, { personId, from: seating.windowGiven([]).fromDate });
+  const timesheet = await loadWindow(tx.db, seating, stored);
+  const { days, status, onLeave, nextChangeAt } = derive(timesheet, timesheet.fromDate);
 
-  const changes = await storeDays(tx, person, timesheet, days);
+  const changes = await storeDays(tx, person, timesheet, stored, days);
   for (const change of changes) {
     await storeFindings(tx, change);
     await alertOnFlags(tx, change);

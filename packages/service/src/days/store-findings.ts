@@ -47,7 +47,8 @@ function onlyIn(day: Day | null, other: Day | null): Finding[] {
   return day?.findings.filter((finding) => !others.has(keyOf(finding))) ?? [];
 }
 
-export async function storeFindings(tx: Tx, { before, after, ...keys }: DayChange): Promise<void> {
-  for (const finding of onlyIn(before, after)) await closeFinding(tx.db, { ...keys, ...finding });
-  for (const finding of onlyIn(after, before)) await openFinding(tx.db, { ...keys, ...finding });
+export async function storeFindings(tx: Tx, change: DayChange): Promise<void> {
+  const { before, after } = change;
+  for (const finding of onlyIn(before, after)) await closeFinding(tx.db, { ...change, ...finding });
+  for (const finding of onlyIn(after, before)) await openFinding(tx.db, { ...change, ...finding });
 }

@@ -1,5 +1,5 @@
 import { addDays, type Day, instantOf, type Status } from '@timekeeping/rules';
-import { columnsOf, prepared } from '../db/prepared.ts';
+import { asOffered, columnsOf, prepared } from '../db/prepared.ts';
 import { liveDay } from '../history/read-days.ts';
 import type { Tx } from '../write.ts';
 import type { DayTables } from './tables.ts';
@@ -11,7 +11,7 @@ const upsertStatus = prepared((db, row: DayTables['statuses']) =>
   db
     .insertInto('statuses')
     .values(columnsOf(row, 'membershipId', 'companyId', ...FIELDS))
-    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(columnsOf(row, ...FIELDS))),
+    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(asOffered(FIELDS))),
 );
 
 function lastPunchIn(days: Day[]) {

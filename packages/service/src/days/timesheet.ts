@@ -1,5 +1,6 @@
 import {
   addDays,
+  type Day,
   type Instant,
   type LocalDate,
   localDate,
@@ -8,7 +9,7 @@ import {
   windowFor,
 } from '@timekeeping/rules';
 import type { InferResult } from 'kysely';
-import { type CompanyRules, companyRules } from '../companies/rules.ts';
+import { type CompanyRules, companyRules, rulesAtVersion } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { PUNCH_COUNTS, SHIFT_COUNTS } from '../imports/published.ts';
@@ -23,15 +24,18 @@ export interface PersonKey {
 const seatsQuery = (db: Db, { personId }: PersonKey) =>
   db
     .selectFrom('memberships as m')
+    .innerJoin('companies', 'companies.id', 'm.companyId')
     .leftJoin('statuses as s', 's.membershipId', 'm.id')
     .leftJoin('day_checks', 'day_checks.personId', 'm.personId')
-    .select(['m.id as membershipId', 'm.branchId', 'day_checks.dueAt'])
+    .select(['m.id as membershipId', 'm.branchId', 'day_checks.dueAt', 'companies.rulesVersion'])
     .select(['s.state', 's.lastPunchAt', 's.lastPunchDate', 's.deadline', 's.absentUntil', 's.onLeave'])
     .where('m.personId', '=', personId);
 const selectSeats = prepared(seatsQuery);
 
 /** One of the person's memberships, with its cached status. */
 export type Seat = InferResult<ReturnType<typeof seatsQuery>>[number];
+
+type ResumePoint = Pick<Day, 'date' | 'resumeAt'>;
 
 const selectResumePoint = prepared((db, p: { personId: string; resumeBy: LocalDate }) =>
   db
@@ -84,22 +88,36 @@ export interface LoadedTimesheet extends Timesheet {
   membershipAt(branchId: string): string;
 }
 
-/** The records that decide a person's days from around `changedAt` on. Their number does not grow with history. */
-export async function loadTimesheet(
-  db: Db,
-  person: PersonKey,
-  changedAt: Instant,
-  now: Instant,
-): Promise<LoadedTimesheet> {
-  const { personId } = person;
-  const rulebook = await companyRules(db, person.companyId);
+/** The person's memberships and their rules, and the window that a change at `changedAt` calls for under those. */
+export async function loadSeating(db: Db, person: PersonKey, changedAt: Instant, now: Instant) {
+  const { companyId, personId } = person;
   const seats = await selectSeats(db, person);
+  const [first] = seats;
+  const rulebook = await (first ? rulesAtVersion(db, companyId, first.rulesVersion) : companyRules(db, companyId));
+  const ownRules = new Map(seats.map(({ branchId }) => [branchId, rulebook.get(branchId)]));
+  const since = Math.min(changedAt, now, first?.dueAt ?? now);
+  return { personId, now, seats, rulebook, windowGiven: (stored: ResumePoint[]) => windowFor(since, ownRules, stored) };
+}
+
+/** The records that decide a person's days from around `changedAt` on. Their number does not grow with history. */
+export const loadTimesheet = async (db: Db, person: PersonKey, changedAt: Instant, now: Instant) =>
+  loadWindow(db, await loadSeating(db, person, changedAt, now), []);
+
+/** `stored` are the person's cached days from some date on, in order. They let it load less. */
+export async function loadWindow(
+  db: Db,
+  { personId, now, seats, rulebook, windowGiven }: Awaited<ReturnType<typeof loadSeating>>,
+  stored: ResumePoint[],
+): Promise<LoadedTimesheet> {
   const branchOf = new Map(seats.map((seat) => [seat.membershipId, seat.branchId]));
   const membershipAt = new Map(seats.map((seat) => [seat.branchId, seat.membershipId]));
+  const atBranch = <Row extends { membershipId: string }>(row: Row) =>
+    Object.assign(row, { branchId: branchOf.get(row.membershipId) as string });
 
-  const ownRules = new Map(seats.map(({ branchId }) => [branchId, rulebook.get(branchId)]));
-  const { fromDate, resumeBy } = windowFor(Math.min(changedAt, now, seats[0]?.dueAt ?? now), ownRules);
-  const [resume] = await selectResumePoint(db, { personId, resumeBy });
+  const { fromDate, resumeBy } = windowGiven(stored);
+  const resume =
+    stored.findLast(({ date, resumeAt }) => date <= resumeBy && resumeAt !== null) ??
+    (await selectResumePoint(db, { personId, resumeBy }))[0];
   const recent = { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER };
   const punches = await selectPunches(db, recent);
   const jobSwitches = rulebook.hasJobs ? await selectJobSwitches(db, recent) : [];
@@ -125,8 +143,8 @@ export async function loadTimesheet(
         afterRemoval: row.afterRemoval === 1,
       }),
     ),
-    shifts: shifts.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
-    leave: leave.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) as string })),
+    shifts: shifts.map(atBranch),
+    leave: leave.map(atBranch),
     jobSwitches,
     rulebook,
     now,

@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import type { Db } from './database.ts';
+import { holdConnection } from './prepared.ts';
 import { emptyLog, rewriteFile } from './sqlite-scrub.ts';
 import type { Store } from './store.ts';
 
@@ -21,24 +22,25 @@ const RELEASE = CompiledQuery.raw('release body');
 
 /** Runs the bodies one at a time, each in a savepoint, and answers none of them before the shared commit. */
 async function commitTogether(db: Db, batch: Waiting[]) {
+  const connection = await holdConnection(db);
   const answers: (() => void)[] = [];
-  await db.executeQuery(BEGIN);
+  await connection.executeQuery(BEGIN);
   try {
     for (const { body, resolve, reject } of batch) {
-      await db.executeQuery(SAVEPOINT);
+      await connection.executeQuery(SAVEPOINT);
       try {
         const result = await body(db);
         answers.push(() => resolve(result));
       } catch (error) {
         // A full disk ends the whole transaction, savepoint and all. Its error is the one to report.
-        await db.executeQuery(UNDO).catch(() => Promise.reject(error));
+        await connection.executeQuery(UNDO).catch(() => Promise.reject(error));
         answers.push(() => reject(error));
       }
-      await db.executeQuery(RELEASE);
+      await connection.executeQuery(RELEASE);
     }
-    await db.executeQuery(COMMIT);
+    await connection.executeQuery(COMMIT);
   } catch (error) {
-    await db.executeQuery(ROLLBACK).catch(() => {});
+    await connection.executeQuery(ROLLBACK).catch(() => {});
     throw error;
   }
   for (const answer of answers) answer();
@@ -52,6 +54,11 @@ export function createSqliteStore(writer: Db, reader: Db, defer: (run: () => voi
   const queue: Waiting[] = [];
   let draining = false;
 
+  /** Waits for no time, only for the requests that came in while the last ones were being read. */
+  function gather(before = 0) {
+    defer(() => (queue.length > before && queue.length < MAX_BODIES_PER_COMMIT ? gather(queue.length) : drain()));
+  }
+
   async function drain() {
     const batch = queue.splice(0, MAX_BODIES_PER_COMMIT);
     try {
@@ -60,7 +67,7 @@ export function createSqliteStore(writer: Db, reader: Db, defer: (run: () => voi
       for (const { reject } of batch) reject(error);
     }
     draining = queue.length > 0;
-    if (draining) defer(drain);
+    if (draining) gather();
   }
 
   return {
@@ -68,7 +75,7 @@ export function createSqliteStore(writer: Db, reader: Db, defer: (run: () => voi
     transact: <Result>(body: (db: Db) => Promise<Result>) =>
       new Promise<Result>((resolve, reject) => {
         queue.push({ body, resolve: resolve as Waiting['resolve'], reject });
-        if (!draining) defer(drain);
+        if (!draining) gather();
         draining = true;
       }),
     lock: async () => {},

@@ -4,7 +4,7 @@ import { audit, saltFor } from '../audit/audit.ts';
 import { punchRecord } from '../audit/person-records.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import { bit } from '../db/columns.ts';
-import { columnsOf, prepared } from '../db/prepared.ts';
+import { columnsOf, prepared, preparedChange } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
 import type { Tx } from '../write.ts';
 import type { PunchTables } from './tables.ts';
@@ -26,7 +26,7 @@ export interface NewPunch extends Pick<Row, 'id' | 'type' | 'deviceTime' | 'sour
   note?: string | null;
 }
 
-const insertPunch = prepared((db, row: Row) =>
+const insertPunch = preparedChange((db, row: Row) =>
   db
     .insertInto('punches')
     .values({
@@ -34,8 +34,7 @@ const insertPunch = prepared((db, row: Row) =>
       ...columnsOf(row, 'clockOffsetMs', 'source', 'madeBy', 'correctionId', 'restart', 'afterRemoval'),
       ...columnsOf(row, 'hasFix', 'mocked', 'geofenceResult', 'kioskId'),
     })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id'),
+    .onConflict((conflict) => conflict.column('id').doNothing()),
 );
 
 const insertDetails = prepared((db, row: Omit<Details, 'noteEditedAt'>) =>
@@ -75,7 +74,7 @@ export async function storePunch(
     mocked: bit(punch.mocked),
     geofenceResult: fix ? judgeGeofence(fix, (await branchRulesOf(tx.db, member)).fences) : 'none',
   };
-  if ((await insertPunch(tx.db, row)).length === 0) return null;
+  if (!(await insertPunch(tx.db, row))) return null;
 
   const note = punch.note || null;
   const salts = { placeSalt: saltFor(tx, fix), noteSalt: saltFor(tx, note) };
