@@ -1,4 +1,4 @@
-import { problems } from '@timekeeping/contract';
+import { type Inputs, problems } from '@timekeeping/contract';
 import { type Outage, outageOf } from '@timekeeping/service';
 import type { FastifyBaseLogger } from 'fastify';
 
@@ -13,14 +13,28 @@ const LOG_EVERY_MS = 10_000;
 /** Longer than a phone waits between its tries. */
 const FULL_TOLD_FOR_MS = 3 * 60_000;
 
+type Operation = { [Family in keyof Inputs]: `${Family}.${keyof Inputs[Family] & string}` }[keyof Inputs];
+
 /** A device needs a fresh token before it can send its punches. */
-const PUNCHES = ['punches.upload', 'crew.punch', 'kiosks.upload', 'accounts.refresh'];
-const LONG_READS = [
-  ...['status.list', 'members.list', 'schedules.week', 'periods.timesheets', 'policies.preview', 'privacy.download'],
-  ...['reports.summary', 'reports.summaryFile', 'reports.overtime', 'reports.overtimeFile', 'exports.timesheet'],
+const PUNCHES: Operation[] = ['punches.upload', 'crew.punch', 'kiosks.upload', 'accounts.refresh'];
+const LONG_READS: Operation[] = [
+  'status.list',
+  'members.list',
+  'schedules.week',
+  'periods.timesheets',
+  'policies.preview',
+  'privacy.download',
+  'reports.summary',
+  'reports.summaryFile',
+  'reports.overtime',
+  'reports.overtimeFile',
+  'exports.timesheet',
+  'audit.listFile',
+  'audit.report',
+  'audit.reportFile',
 ];
 /** How much of the backlog may be taken before an operation is refused. Any other has half. */
-const SHARES = new Map([
+const SHARES = new Map<string, number>([
   ...PUNCHES.map((operation) => [operation, 1] as const),
   ...LONG_READS.map((operation) => [operation, 1 / 4] as const),
 ]);

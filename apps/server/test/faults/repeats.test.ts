@@ -11,10 +11,8 @@ import { startLossyProxy } from './support/proxy.ts';
 
 const DATES = Array.from({ length: sized(6, 300) }, (_, index) => addDays('2025-01-01', index));
 
-it('does once what is sent again because its answer was lost', TIME_LIMIT, async () => {
-  const location = await freshLocation();
-  const servers = await servePair(location);
-  const company = await foundCompany(servers[0], { timeZone: 'UTC' });
+/** Punches, corrections and token renewals, each sent until an answer gets through. */
+async function repeatThroughProxy(servers, company) {
   const [ana, ...others] = await hireMany(company, 7);
   const proxy = await startLossyProxy(servers);
   const phones = keepPunching(others, proxy);
@@ -40,14 +38,13 @@ it('does once what is sent again because its answer was lost', TIME_LIMIT, async
   await phones.progress(5);
   const acknowledged = await phones.finish();
   expect(Object.keys(phones.outcomes).sort()).toEqual(['counted', 'no answer']);
-  await expectNothingLost(location, acknowledged);
   report(`${acknowledged.length} punches, ${DATES.length} corrections, ${phones.outcomes['no answer']} answers lost`);
-});
+  return acknowledged;
+}
 
-it('keeps both punches and counts one when two devices of one person race', TIME_LIMIT, async () => {
-  const location = await freshLocation();
-  const servers = await servePair(location);
-  const members = await hireMany(await foundCompany(servers[0], { timeZone: 'UTC' }), 4);
+/** Both devices' punches are kept, and the day counts once. */
+async function raceDevices(servers, company) {
+  const members = await hireMany(company, 4);
   const acknowledged = [];
 
   async function race({ token, membershipId, days }, date: string) {
@@ -63,6 +60,15 @@ it('keeps both punches and counts one when two devices of one person race', TIME
   }
   for (const date of DATES) await Promise.all(members.map((member) => race(member, date)));
 
-  await expectNothingLost(location, acknowledged);
   report(`${members.length * DATES.length} races, ${acknowledged.length} punches`);
+  return acknowledged;
+}
+
+// One test, since starting the servers takes longer than either part.
+it('counts once what is repeated after a lost answer, or punched on two devices at once', TIME_LIMIT, async () => {
+  const location = await freshLocation();
+  const servers = await servePair(location);
+  const company = await foundCompany(servers[0], { timeZone: 'UTC' });
+  const repeated = await repeatThroughProxy(servers, company);
+  await expectNothingLost(location, [...repeated, ...(await raceDevices(servers, company))]);
 });
