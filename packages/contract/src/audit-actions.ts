@@ -3,10 +3,8 @@ const each = <const Subject extends string, const Verb extends string>(subject: 
 
 /** Every action that the trail records, by kind. One that is added here does not compile until the app has its words. */
 export const AUDIT_ACTIONS = {
-  corrections: [
-    ...each('correction', 'requested', 'approved', 'rejected', 'withdrawn'),
-    ...each('finding', 'accepted'),
-  ],
+  corrections: each('correction', 'requested', 'approved', 'rejected', 'withdrawn'),
+  reviews: each('finding', 'accepted'),
   schedule: [
     ...each('shift', 'added', 'removed'),
     ...each('holiday', 'saved', 'removed'),

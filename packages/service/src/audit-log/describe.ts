@@ -80,6 +80,11 @@ function variantOf({ action, actorId, personId }: Stored, earlier: Data | undefi
 /** Editing a shift removes it and adds it again under its id, in one step. */
 const stepOf = ({ subjectId, at }: Stored) => `${subjectId} ${at}`;
 
+/** Accepting a day's finding writes an entry for each punch that has it. */
+const repeatsAcceptance = (entry: Stored, other?: Stored) =>
+  entry.action === 'finding.accepted' &&
+  (['action', 'chainId', 'actorId', 'at', 'data'] as const).every((field) => entry[field] === other?.[field]);
+
 /** Joins a page's entries to what they are about, as things are now. */
 export async function describe(db: Db, company: { companyId: string; timeZone: string }, page: Stored[]) {
   const { companyId } = company;
@@ -87,7 +92,8 @@ export async function describe(db: Db, company: { companyId: string; timeZone: s
     new Map(page.filter((entry) => entry.action === action).map((entry) => [stepOf(entry), entry]));
   const [added, removed] = [stepsOf('shift.added'), stepsOf('shift.removed')];
   const states = [];
-  for (const entry of page) {
+  for (const [index, entry] of page.entries()) {
+    if (repeatsAcceptance(entry, page[index - 1])) continue;
     if (entry.action === 'shift.removed' && added.has(stepOf(entry))) continue;
     const replaced = entry.action === 'shift.added' && removed.get(stepOf(entry));
     states.push({ entry, data: dataOf(entry), earlier: replaced ? dataOf(replaced) : await stateBefore(db, entry) });

@@ -10,7 +10,7 @@ import {
 import { scopeOf } from '@timekeeping/rules';
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
-import { type Sight, UNNAMED_LEAVE } from '../access/withhold.ts';
+import { UNNAMED_LEAVE } from '../access/withhold.ts';
 import type { Db } from '../db/database.ts';
 import { describe } from './describe.ts';
 import { type Key, type Lines, mergeLines, newestFirst, walkChain } from './page.ts';
@@ -62,10 +62,15 @@ async function readableBy(db: Db, { standing, kind, actorId, personId }: TrailFi
 }
 
 /** An auditor's answers lose fields by their names, which does not reach these, nor a file. */
-function inSight(entry: AuditLine, { seesCoordinates, seesPayrollDetails }: Sight): AuditLine {
+function inSight(entry: AuditLine, { auditor, seesCoordinates, seesPayrollDetails }: Standing): AuditLine {
   const values = entry.values.filter(({ field }) => seesCoordinates || field !== 'centre');
-  if (seesPayrollDetails || !entry.action.startsWith('leave.')) return { ...entry, values };
-  return { ...entry, subject: UNNAMED_LEAVE.typeName, reason: null, comment: null };
+  if (!auditor || !entry.action.startsWith('leave.')) return { ...entry, values };
+  return {
+    ...entry,
+    subject: seesPayrollDetails ? entry.subject : UNNAMED_LEAVE.typeName,
+    reason: null,
+    comment: null,
+  };
 }
 
 /** Checks the filter, and returns a reader of its pages. A page can be short, or empty, and still have a `next`. */

@@ -5,7 +5,6 @@ import { useWorkspace } from '@/data/me';
 import { useMembers } from '@/data/members';
 import { useTranslation } from '@/i18n';
 import { EmptyState, Row, Select, Stack } from '@/ui';
-import { DownloadButton } from './DownloadButton';
 import { DatesFilter, FILTER_SIZE, KindFilter, useTrailFilter } from './filters';
 import { Trail } from './Trail';
 
@@ -48,7 +47,6 @@ export function TeamTrail() {
         />
         {picker('actorId', [...members, ...actors])}
         {picker('personId', members)}
-        {!needsPerson && <DownloadButton file={filter} of={t('view.trail')} />}
       </Row>
       {needsPerson ? (
         <EmptyState icon="user" title={t('needsPerson.title')} message={t('needsPerson.message')} />

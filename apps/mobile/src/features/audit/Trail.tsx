@@ -67,7 +67,7 @@ function Entries({ entries, empty }: { entries: TrailEntry[]; empty: ReactNode }
       // biome-ignore lint/suspicious/noArrayIndexKey: these lines never move, and hold no state.
       <Text key={index} variant="small">
         <Text variant="small" tone="muted">
-          {[label, before && `${before} →`].map((part) => (part ? `${part} ` : '')).join('')}
+          {[label && t('label', { label }), before && `${before} →`].map((part) => (part ? `${part} ` : '')).join('')}
         </Text>
         {after}
       </Text>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { AuditReport } from '@/data/audit';
+import { useWorkspace } from '@/data/me';
 import { useTranslation } from '@/i18n';
 import { type Column, DataTable, EmptyState, Row, Text } from '@/ui';
 import { openRecord } from '../history/open-record';
@@ -11,6 +12,7 @@ const OVERDUE_DAYS = 3;
 
 export function UnansweredTable({ requests }: { requests: Request[] }) {
   const { t } = useTranslation(['audit', 'common']);
+  const decides = useWorkspace().companyRole !== 'employee';
   const { daysOf } = useEntryWords();
 
   const about = (request: Request) => t(`unanswered.${request.kind}`, { days: daysOf(request) });
@@ -53,7 +55,7 @@ export function UnansweredTable({ requests }: { requests: Request[] }) {
       columns={columns}
       renderRow={narrow}
       onRowPress={({ kind, membershipId, from }) =>
-        kind === 'leave' ? router.push('/inbox') : openRecord(membershipId, from)
+        kind === 'leave' && decides ? router.push('/inbox') : openRecord(membershipId, from)
       }
       empty={<EmptyState icon="success" title={t('unanswered.emptyTitle')} message={t('unanswered.emptyMessage')} />}
     />

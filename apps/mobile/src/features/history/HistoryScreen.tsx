@@ -7,11 +7,12 @@ import { useMe, useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton, MasterDetail, Row, Screen, Select, Stack, Text, useIsSplit } from '@/ui';
+import { OwnTrailLink } from '../audit/OwnTrailLink';
 import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
 export function HistoryScreen() {
-  const { t } = useTranslation(['history', 'common', 'audit']);
+  const { t } = useTranslation(['history', 'common']);
   const active = useWorkspace();
   const former = useMe().data?.formerWorkspaces?.filter(({ companyId }) => companyId === active.companyId) ?? [];
   const [chosenId, setChosenId] = useState<string>();
@@ -19,11 +20,9 @@ export function HistoryScreen() {
   const split = useIsSplit();
   const [date, setDate] = useState<LocalDate | null>(null);
   const close = () => setDate(null);
-  const links = !useIsOnDevice() && (
-    <>
-      <IconButton icon="shield" label={t('audit:own.title')} onPress={() => router.push('/changes')} />
-      <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
-    </>
+  const onServer = !useIsOnDevice();
+  const timesheet = onServer && (
+    <Button icon="file" label={t('timesheet')} onPress={() => router.push(`/timesheet/${membershipId}`)} />
   );
 
   // A branch that the user has left is not among their workspaces, so this is the only way to its days.
@@ -44,9 +43,10 @@ export function HistoryScreen() {
 
   if (!split) {
     return (
-      <Screen title={t('title')} subtitle={branchName} actions={links} onRefresh={refreshHistory}>
+      <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
         {branchPicker}
         <HistoryView membershipId={membershipId} />
+        {onServer && <OwnTrailLink />}
       </Screen>
     );
   }
@@ -56,6 +56,7 @@ export function HistoryScreen() {
       <Stack gap={16}>
         {branchPicker}
         <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
+        {onServer && <OwnTrailLink />}
       </Stack>
     </ScrollView>
   );
@@ -71,7 +72,7 @@ export function HistoryScreen() {
     </>
   );
   return (
-    <Screen title={t('title')} subtitle={branchName} actions={links} scroll={false}>
+    <Screen title={t('title')} subtitle={branchName} actions={timesheet} scroll={false}>
       <MasterDetail master={list} detail={record} detailWidth="40%" onClose={close} />
     </Screen>
   );
