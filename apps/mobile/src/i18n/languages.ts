@@ -1,12 +1,6 @@
 import { type Language, translatorOf } from '@timekeeping/contract';
+import { CATALOGUES } from './catalogues';
 import { i18n } from './i18n';
-
-/** In browsers each is fetched when it is chosen, and the service worker keeps it. */
-const CATALOGUES = {
-  es: () => Promise.all([import('./locales/es'), import('@timekeeping/contract/sentences/es.json')]),
-  de: () => Promise.all([import('./locales/de'), import('@timekeeping/contract/sentences/de.json')]),
-  fr: () => Promise.all([import('./locales/fr'), import('@timekeeping/contract/sentences/fr.json')]),
-} satisfies Record<Exclude<Language, 'en'>, unknown>;
 
 const translators = new Map<string, (english: string) => string>();
 

@@ -7,9 +7,12 @@ import { Dial } from './Dial';
 function Brand() {
   const { t } = useTranslation();
   return (
-    <Row gap={12}>
-      <Logo size={40} />
-      <Text variant="heading">{t('appName')}</Text>
+    <Row wrap gap={0} justify="space-between">
+      <Row gap={12}>
+        <Logo size={40} />
+        <Text variant="heading">{t('appName')}</Text>
+      </Row>
+      <LanguageButton />
     </Row>
   );
 }
@@ -48,7 +51,6 @@ export function EntryFrame({ title, subtitle, children }: { title: string; subti
             {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
           </Stack>
           {children}
-          <LanguageButton />
         </Stack>
       </Screen>
     </Row>

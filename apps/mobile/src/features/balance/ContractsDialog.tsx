@@ -30,7 +30,7 @@ export function ContractsDialog({ member, onClose }: ContractsDialogProps) {
     const removal = t('contract.remove', { date });
     const facts = [
       t('contract.since', { date }),
-      weeklyMin !== null && weekdays.map((weekday) => t(`common:weekday.${weekday}`)).join(', '),
+      weeklyMin !== null && format.list(weekdays.map((weekday) => t(`common:weekday.${weekday}`))),
       openingMin !== 0 && t('balance.opening', { value: signedMinutes(openingMin) }),
     ];
     return (

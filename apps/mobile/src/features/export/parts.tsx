@@ -32,7 +32,10 @@ export function SaveButton({ file, primary }: { file: Export; primary?: boolean 
       aria-label={
         primary
           ? undefined
-          : `${t(`action.${action}`)} ${t(`export:format.${file.format}.name`)}, ${format.dateRange(file.from, file.to)}`
+          : t(`export:saveFile.${action}`, {
+              kind: t(`export:format.${file.format}.name`),
+              range: format.dateRange(file.from, file.to),
+            })
       }
       busy={save.isPending}
       onPress={save.mutate}

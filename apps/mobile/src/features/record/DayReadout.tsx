@@ -15,7 +15,7 @@ export function DayReadout({ day: { record, date, timeZone, queued } }: { day: S
   const format = useFormat();
   const shifts = record?.shifts.map(({ start, end }) => format.timeRange(Date.parse(start), Date.parse(end), timeZone));
   const facts = [
-    shifts && (shifts.length > 0 ? t('scheduled', { shifts: shifts.join(', ') }) : t('noShift')),
+    shifts && (shifts.length > 0 ? t('scheduled', { shifts: format.list(shifts) }) : t('noShift')),
     timeZone !== deviceTimeZone() && t('inZone', { zone: timeZone.replaceAll('_', ' ') }),
   ].filter(Boolean);
   const unsent = queued.some(({ delivery }) => delivery.state !== 'synced');

@@ -33,7 +33,7 @@ export function LanguageButton() {
         icon="language"
         label={LANGUAGES[language]}
         aria-label={`${label}: ${LANGUAGES[language]}`}
-        style={{ alignSelf: 'center' }}
+        style={{ alignSelf: 'center', paddingHorizontal: 4 }}
         onPress={() => setOpen(true)}
       />
       {open && (

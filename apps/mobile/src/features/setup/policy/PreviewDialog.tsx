@@ -69,7 +69,9 @@ export function PreviewDialog({ owner, draft, onBack, onClose }: PreviewDialogPr
           </Text>
         </Stack>
       ))}
-      {keptAt.length > 0 && <Banner kind="caution" message={t('policy.preview.kept', { names: keptAt.join(', ') })} />}
+      {keptAt.length > 0 && (
+        <Banner kind="caution" message={t('policy.preview.kept', { names: format.list(keptAt) })} />
+      )}
       <QueryView query={preview}>{(month) => <MonthComparison {...month} />}</QueryView>
     </Dialog>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Company } from '@/data/company';
 import { type Member, useMembers } from '@/data/members';
-import { useTranslation } from '@/i18n';
+import { useFormat, useTranslation } from '@/i18n';
 import { Button, EmptyState, Face, IconButton, ListRow, Section } from '@/ui';
 import { nameOf } from '../parts';
 import { SectionScreen } from '../SectionScreen';
@@ -25,6 +25,7 @@ function tallyTeams(members: readonly Member[]) {
 
 export function TeamsScreen() {
   const { t } = useTranslation('setup');
+  const { list } = useFormat();
   const members = useMembers().data;
   const tallies = useMemo(() => members && tallyTeams(members), [members]);
   const [openDepartment, setOpenDepartment] = useState<{ department?: Company['departments'][number] }>();
@@ -34,7 +35,7 @@ export function TeamsScreen() {
     const branch = nameOf(company.branches, team.branchId);
     if (!tallies) return branch;
     const { count = 0, leads = [] } = tallies.get(team.id) ?? {};
-    const lead = leads.length > 0 ? t('teams.ledBy', { names: leads.join(', ') }) : t('teams.noLead');
+    const lead = leads.length > 0 ? t('teams.ledBy', { names: list(leads) }) : t('teams.noLead');
     return [branch, t('teams.members', { count }), lead].join(' · ');
   }
 
