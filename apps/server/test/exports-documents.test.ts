@@ -64,7 +64,7 @@ describe('the timesheet to sign', () => {
     await correct(company.owner, ana, move(out, 'out', '12:30'));
     const [page] = await pagesOf((await company.exportFile({ ...MARCH, format: 'pdf' })).bytes);
     for (const text of [
-      '08:00–12:30, break 10:00–10:30 22:00–02:00+1',
+      '08:00 – 12:30, break 10:00 – 10:30 22:00 – 02:00+1',
       'Removed clock-out 12:00 Added clock-out 12:30 Forgot to swipe Made by Olga Owner, 3 Mar 2026 02:00',
       'Total 8:00 0:30 8:00 0:00',
       'Employee: date and signature',

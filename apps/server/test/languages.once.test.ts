@@ -73,7 +73,7 @@ describe.each(Object.entries(EXPECTED))('in %s', (language, expected) => {
     const ana = await company.hire();
     await ana.work(at('08:00'), at('17:30'));
     const text = await pdfOf(ana, language);
-    for (const words of [...expected.pdf, '08:00–17:30']) expect(text).toContain(words);
+    for (const words of [...expected.pdf, '08:00 – 17:30']) expect(text).toContain(words);
 
     const columnsIn = async (language: string) => {
       const [days] = await readWorkbook((await company.exportFile({ ...MARCH, format: 'xlsx', language })).bytes);
@@ -117,6 +117,6 @@ describe.each(Object.entries(EXPECTED))('in %s', (language, expected) => {
 it('a PDF follows the region and the clock, and is English for a tag that means nothing', async () => {
   const ana = await (await payrollCompany(server)).hire();
   await ana.work(at('08:00'), at('17:30'));
-  expect(await pdfOf(ana, 'en-US-u-hc-h12')).toContain('Mon, Mar 2 8:00 AM–5:30 PM');
-  for (const tag of ['en-GB-u-hc-h23', 'xx-!!', '']) expect(await pdfOf(ana, tag)).toContain('Mon 2 Mar 08:00–17:30');
+  expect(await pdfOf(ana, 'en-US-u-hc-h12')).toContain('Mon, Mar 2 8:00 AM – 5:30 PM');
+  for (const tag of ['en-GB-u-hc-h23', 'xx-!!', '']) expect(await pdfOf(ana, tag)).toContain('Mon 2 Mar 08:00 – 17:30');
 });

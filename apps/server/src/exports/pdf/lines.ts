@@ -44,8 +44,9 @@ export function linesIn(words: Words, timeZone: string) {
   const flagWords: Partial<Record<Flag, string>> = words.flags;
 
   function intervals({ date, stints, flags, firstIn, lastOut }: Day): string {
+    // PDFKit shapes and keeps each different word. With the spaces those are a day's times, and not every pair of them.
     const span = ({ start, end }: { start: Instant; end: Instant | null }) =>
-      `${clock(start, date)}–${clock(end, date)}`;
+      `${clock(start, date)} – ${clock(end, date)}`;
     const spans = stints.map((stint) => {
       const breaks = stint.breaks.map((rest) =>
         fill(rest.paid ? words.paidBreak : words.unpaidBreak, { span: span(rest) }),
