@@ -17,30 +17,28 @@ export function RulesScreen() {
   const query = usePolicy({ companyId, branchId });
   return (
     <Screen title={t('place.rules')} onRefresh={query.refetch}>
-      <WithCompany>
-        {(company) => (
-          <>
-            <Select
-              label={t('setup:policy.for')}
-              options={optionsOf(company.branches)}
-              value={branchId}
-              onChange={setBranchId}
-            />
-            <QueryView query={query}>
-              {({ policy, changes }) => (
-                <>
-                  <PolicySummary policy={policy} />
-                  <PolicyHistory
-                    company={company}
-                    changes={changes.filter((change) => (change.branchId ?? branchId) === branchId)}
-                    today={localDate(Date.now(), timeZone)}
-                  />
-                </>
-              )}
-            </QueryView>
-          </>
+      <QueryView query={query}>
+        {({ policy, changes }) => (
+          <WithCompany>
+            {(company) => (
+              <>
+                <Select
+                  label={t('setup:policy.for')}
+                  options={optionsOf(company.branches)}
+                  value={branchId}
+                  onChange={setBranchId}
+                />
+                <PolicySummary policy={policy} />
+                <PolicyHistory
+                  company={company}
+                  changes={changes.filter((change) => (change.branchId ?? branchId) === branchId)}
+                  today={localDate(Date.now(), timeZone)}
+                />
+              </>
+            )}
+          </WithCompany>
         )}
-      </WithCompany>
+      </QueryView>
     </Screen>
   );
 }

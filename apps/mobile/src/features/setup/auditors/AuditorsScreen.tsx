@@ -18,11 +18,11 @@ export function AuditorsScreen() {
       onRefresh={list.refetch}
       actions={<Button variant="primary" icon="invite" label={t('list.invite')} onPress={() => setOpen({})} />}
     >
-      <WithCompany>
-        {(company) => (
-          <>
-            <QueryView query={list}>
-              {({ auditors }) => (
+      <QueryView query={list}>
+        {({ auditors }) => (
+          <WithCompany>
+            {(company) => (
+              <>
                 <Face rows>
                   {auditors.length === 0 && (
                     <EmptyState icon="show" title={t('list.none')} message={t('list.noneAdvice')} />
@@ -31,12 +31,12 @@ export function AuditorsScreen() {
                     <AuditorRow key={auditor.id} {...{ company, auditor }} onPress={() => setOpen({ auditor })} />
                   ))}
                 </Face>
-              )}
-            </QueryView>
-            {open && <AuditorDialog company={company} {...open} onClose={() => setOpen(undefined)} />}
-          </>
+                {open && <AuditorDialog company={company} {...open} onClose={() => setOpen(undefined)} />}
+              </>
+            )}
+          </WithCompany>
         )}
-      </WithCompany>
+      </QueryView>
     </SectionScreen>
   );
 }
