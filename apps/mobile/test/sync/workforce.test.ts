@@ -94,7 +94,7 @@ async function workforce(server, pick) {
       if (request) await attempt('decisions', owner.api.corrections.decide({ ...request, status }));
     },
   ];
-  return { phones, own, steps, swiped, done };
+  return { company, phones, own, steps, swiped, done };
 }
 
 test.each(SEEDS)(
@@ -104,7 +104,7 @@ test.each(SEEDS)(
     const server = await startTestServer({ now: START });
     onTestFinished(server.close);
     const pick = await picker(seed);
-    const { phones, own, steps, swiped, done } = await workforce(server, pick);
+    const { company, phones, own, steps, swiped, done } = await workforce(server, pick);
     // One at a time, so that a seed always gives the same order of arrival.
     async function syncAll() {
       for (const { tab } of phones) await tab.sync();
@@ -125,7 +125,7 @@ test.each(SEEDS)(
       expect(tab.view(member).state).toBe(tab.snapshot.clock.state);
     }
     expect(Math.min(swiped.length, ...Object.values(done))).toBeGreaterThan(0);
-    await expectNothingLost({ dataDir: server.dataDir }, swiped, server.now);
+    await expectNothingLost({ dataDir: server.dataDir }, company, swiped, { now: server.now });
     report(`seed ${seed}: ${swiped.length} punches, ${JSON.stringify(done)}`);
   },
 );

@@ -67,7 +67,7 @@ it.runIf(process.env.TEST_POSTGRES_URL)(
     first.child.kill('SIGUSR2');
     await expect.poll(async () => (await owner.api.exports.get({ id })).status, PATIENCE).not.toBe('queued');
     expect(await owner.api.exports.get({ id })).toMatchObject({ status: 'ready' });
-    await expectNothingLost(location, acknowledged);
+    await expectNothingLost(location, company, acknowledged);
     report(`${RESTARTS} restarts, ${acknowledged.length} punches, ${phones.outcomes[DOWN]} answers of 503`);
   },
 );

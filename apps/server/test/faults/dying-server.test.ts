@@ -87,6 +87,6 @@ describe.runIf(process.env.TEST_POSTGRES_URL)('when one of two servers dies in m
     const stored = (db) => db.selectFrom('punches').select('id').where('source', '=', 'import').execute();
     expect(await readSnapshot(location, stored)).toHaveLength(4 * DATES.length);
     expect((await api.alerts.list()).alerts).toMatchObject([{ kind: 'late' }]);
-    await expectNothingLost(location, [jobs.punchId]);
+    await expectNothingLost(location, { owner: { api }, companyId }, [jobs.punchId]);
   });
 });

@@ -113,7 +113,7 @@ it.for(Object.keys(DISKS))(
     }
 
     const acknowledged = await phones.finish();
-    await expectNothingLost(location, acknowledged);
+    await expectNothingLost(location, company, acknowledged);
     report(
       `${name}: filled ${ROUNDS + 1} times, ${acknowledged.length} punches, ${phones.outcomes[FULL]} answers of 503`,
     );

@@ -12,7 +12,8 @@ it('loses and repeats no punch through kill -9 under load', TIME_LIMIT, async ()
   const location = await freshLocation();
   const port = await freePort();
   let server = await serve(location, { port });
-  const phones = keepPunching(await hireMany(await foundCompany(server), sized(8, 32)), server.url);
+  const company = await foundCompany(server);
+  const phones = keepPunching(await hireMany(company, sized(8, 32)), server.url);
 
   for (let kill = 0; kill < KILLS; kill++) {
     await phones.progress(9);
@@ -22,6 +23,6 @@ it('loses and repeats no punch through kill -9 under load', TIME_LIMIT, async ()
 
   const acknowledged = await phones.finish();
   expect(Object.keys(phones.outcomes).sort()).toEqual(['counted', 'no answer']);
-  await expectNothingLost(location, acknowledged);
+  await expectNothingLost(location, company, acknowledged, { withPack: true });
   report(`${KILLS} kills, ${acknowledged.length} punches`);
 });

@@ -61,7 +61,7 @@ async function crowdAt(env = {}) {
     report(JSON.stringify(tally));
     return tally;
   }
-  return { burst, check: () => expectNothingLost(location, acknowledged) };
+  return { burst, check: () => expectNothingLost(location, company, acknowledged) };
 }
 
 // Counting requests is the same on both databases.

@@ -70,5 +70,5 @@ it('counts once what is repeated after a lost answer, or punched on two devices 
   const servers = await servePair(location);
   const company = await foundCompany(servers[0], { timeZone: 'UTC' });
   const repeated = await repeatThroughProxy(servers, company);
-  await expectNothingLost(location, [...repeated, ...(await raceDevices(servers, company))]);
+  await expectNothingLost(location, company, [...repeated, ...(await raceDevices(servers, company))]);
 });
