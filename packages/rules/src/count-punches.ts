@@ -4,7 +4,7 @@ import { comparePunches, isAllowed, type Swipe, stateAfter, tieBreaker } from '.
 
 /** A punch later than this after the open stint's `in` finds the person off. */
 export const MAX_STINT_MS = 48 * HOUR;
-const REPEAT_MS = MINUTE;
+export const REPEAT_MS = MINUTE;
 
 export type CountingPolicy = Pick<Policy, 'longStintMin' | 'paidBreakUpToMin'>;
 

@@ -28,11 +28,22 @@ export async function createExport(request: Inputs['exports']['create']): Promis
   return created;
 }
 
+const saveExport = async (id: string) =>
+  saveFile(await api.exports.file({ id }, { context: { timeoutMs: 10 * MINUTE } }));
+
 export function useSaveExport(id: string, onError: (error: Error) => void) {
-  return useMutation({
-    mutationFn: async () => saveFile(await api.exports.file({ id }, { context: { timeoutMs: 10 * MINUTE } })),
-    onError,
-  });
+  return useMutation({ mutationFn: () => saveExport(id), onError });
+}
+
+/** Waits for the user's own evidence pack, and saves it. False where the server could not make it. */
+export async function saveOwnPack(request: Inputs['exports']['create']): Promise<boolean> {
+  let pack = await createExport({ ...request, format: 'evidence', own: true });
+  while (pack.status === 'queued') {
+    await new Promise((resume) => setTimeout(resume, CHECK_QUEUED_EVERY_MS));
+    pack = await api.exports.get({ id: pack.id });
+  }
+  if (pack.status === 'ready') await saveExport(pack.id);
+  return pack.status === 'ready';
 }
 
 export function useSaveTimesheet(onError: (error: Error) => void) {

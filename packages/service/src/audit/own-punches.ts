@@ -1,4 +1,5 @@
 import { MAX_OWN_PUNCHES } from '@timekeeping/contract';
+import { REPEAT_MS } from '@timekeeping/rules';
 import type { InferResult } from 'kysely';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
@@ -23,9 +24,13 @@ const selectPunches = (db: Db) =>
 
 type Row = InferResult<ReturnType<typeof selectPunches>>[number];
 
-function voidOf({ id, voidedBy, status, change, decidedAt, decidedByName }: Row) {
+function voidOf({ id, type, deviceTime, voidedBy, status, change, decidedAt, decidedByName }: Row) {
   if (voidedBy === null) return null;
-  const named = change !== null && fromJson(change).voids.some((punch) => punch.id === id);
+  // A repeated swipe is voided with the punch that it repeats, and is not named itself.
+  const named = (change === null ? [] : fromJson(change).voids).some(
+    (punch) =>
+      punch.id === id || (punch.type === type && deviceTime >= punch.time && deviceTime - punch.time <= REPEAT_MS),
+  );
   return { correctionId: voidedBy, approved: named && status === 'approved', decidedAt, decidedByName };
 }
 

@@ -1,4 +1,11 @@
-import { EXPORT_FORMATS, MAX_EXPORT_DAYS, NewExport, PAYROLL_FORMATS } from '@timekeeping/contract';
+import {
+  EXPORT_FORMATS,
+  type ExportFormat,
+  MAX_EVIDENCE_DAYS,
+  MAX_EXPORT_DAYS,
+  NewExport,
+  PAYROLL_FORMATS,
+} from '@timekeeping/contract';
 import { daysBetween, isLocalDate, localDate, type Period } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { useCompany } from '@/data/company';
@@ -11,6 +18,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
 import { periodsOn } from './periods';
 import { QuickRanges } from './QuickRanges';
+import { YearRange } from './YearRange';
 
 /** The others need a server, or its setup. */
 const ON_DEVICE_FORMATS = ['csv', 'summary'] as const;
@@ -23,20 +31,23 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
   const { languageTag } = useFormat();
   const { t } = useTranslation(['export', 'common']);
   const onDevice = useIsOnDevice();
-  const { companyId, timeZone, branchId: ownBranchId, auditor } = useWorkspace();
+  const { companyId, timeZone, branchId: ownBranchId, companyRole, auditor } = useWorkspace();
   const { branches = [], teams = [] } = useCompany().data ?? {};
   const hasJobs = Boolean(useWorkJobs(!onDevice).data?.jobs.length);
-  const granted = EXPORT_FORMATS.filter(
-    (format) => auditor?.seesPayrollDetails !== false || !PAYROLL_FORMATS.includes(format),
+  const granted = EXPORT_FORMATS.filter((format) =>
+    format === 'evidence'
+      ? companyRole === 'admin' || auditor?.wholeCompany
+      : auditor?.seesPayrollDetails !== false || !PAYROLL_FORMATS.includes(format),
   );
   const formats = onDevice ? ON_DEVICE_FORMATS : granted.filter((format) => hasJobs || format !== 'jobs');
   const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
   const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
 
-  function rangeProblem(range: { from: string; to: string }): string | undefined {
+  function rangeProblem(range: Period & { format?: ExportFormat | undefined }): string | undefined {
     const count = lengthOf(range) ?? 1;
     if (count < 1) return t('backwards');
-    return count > MAX_EXPORT_DAYS ? t('tooLong', { count, max: MAX_EXPORT_DAYS }) : undefined;
+    const max = range.format === 'evidence' ? MAX_EVIDENCE_DAYS : MAX_EXPORT_DAYS;
+    return count > max ? t('tooLong', { count, max }) : undefined;
   }
 
   const schema = v.pipe(
@@ -59,6 +70,11 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
   const count = lengthOf(form.values);
   const branchName = (id: string) => branches.find((branch) => branch.id === id)?.name;
 
+  function setRange({ from, to }: Period): void {
+    form.set('from', from);
+    form.set('to', to);
+  }
+
   return (
     <Frame gap={16}>
       <Select
@@ -71,21 +87,17 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
         hint={t(`format.${format}.about`)}
         {...form.field('format')}
       />
-      <QuickRanges
-        periods={periods}
-        withPayPeriods={!onDevice}
-        value={form.values}
-        onChange={({ from, to }) => {
-          form.set('from', from);
-          form.set('to', to);
-        }}
-      />
+      {format === 'evidence' ? (
+        <YearRange value={form.values} onChange={setRange} />
+      ) : (
+        <QuickRanges periods={periods} withPayPeriods={!onDevice} value={form.values} onChange={setRange} />
+      )}
       <Columns minWidth={200}>
         <DateField label={t('common:word.from')} {...form.field('from')} />
         <DateField
           label={t('common:word.to')}
           {...form.field('to')}
-          hint={count ? t('length', { count, max: MAX_EXPORT_DAYS }) : undefined}
+          hint={count && format !== 'evidence' ? t('length', { count, max: MAX_EXPORT_DAYS }) : undefined}
           error={rangeProblem(form.values) ?? form.field('to').error}
         />
       </Columns>

@@ -8,6 +8,8 @@ import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton, MasterDetail, Row, Screen, Select, Stack, Text, useIsSplit } from '@/ui';
 import { OwnTrailLink } from '../audit/OwnTrailLink';
+import { ReceiptAlarm } from '../receipts/ReceiptAlarm';
+import { ReceiptsLink } from '../receipts/ReceiptsLink';
 import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
 
@@ -44,8 +46,10 @@ export function HistoryScreen() {
   if (!split) {
     return (
       <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
+        <ReceiptAlarm />
         {branchPicker}
         <HistoryView membershipId={membershipId} />
+        <ReceiptsLink />
         {onServer && <OwnTrailLink />}
       </Screen>
     );
@@ -54,8 +58,10 @@ export function HistoryScreen() {
   const list = (
     <ScrollView>
       <Stack gap={16}>
+        <ReceiptAlarm />
         {branchPicker}
         <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
+        <ReceiptsLink />
         {onServer && <OwnTrailLink />}
       </Stack>
     </ScrollView>

@@ -2,6 +2,7 @@ import { useWorkspace } from '@/data/me';
 import { type OwnDeletionRequest, requestDeletion, useOwnDeletionRequests, withdrawDeletion } from '@/data/privacy';
 import { errorMessage, useTranslation } from '@/i18n';
 import { Actions, Banner, Button, CopyField, confirm, Face, ListRow, Section, useAttempt } from '@/ui';
+import { ReceiptsLink } from '../receipts/ReceiptsLink';
 import { DownloadRow } from './DownloadRow';
 import { OutcomeCard } from './OutcomeCard';
 
@@ -31,6 +32,7 @@ export function YourDataSection() {
 
   return (
     <Section title={t('yourData')}>
+      <ReceiptsLink />
       <Face rows>
         <DownloadRow />
         {!waiting && !auditor && (

@@ -2,6 +2,7 @@ import { MINUTE } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
+import { ReceiptAlarm } from '../receipts/ReceiptAlarm';
 import { SetupPointer } from '../setup/SetupChecklist';
 import { Refusals } from '../sync/Refusals';
 import { ComingWarnings } from '../warnings/ComingWarnings';
@@ -25,6 +26,7 @@ export function Notices({ standing }: { standing: Standing }) {
   return (
     <>
       <Refusals />
+      <ReceiptAlarm />
       {held && (
         <Banner
           kind="caution"

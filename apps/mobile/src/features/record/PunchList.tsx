@@ -1,6 +1,7 @@
 import { localDate } from '@timekeeping/rules';
 import { useFormat, useTranslation } from '@/i18n';
 import { Badge, EmptyState, Face, ListRow, Row, Stack, Text, type Tone } from '@/ui';
+import { ReceiptMark } from '../receipts/ReceiptMark';
 import { isStanding, type ShownDay, type ShownPunch } from './useShownDay';
 
 interface PunchListProps {
@@ -78,6 +79,7 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
           {t('privacy:locationErased')}
         </Text>
       )}
+      {day.own && <ReceiptMark punch={punch} />}
       <Row wrap gap={4}>
         {state !== 'counted' && <Badge label={t(`state.${state}`)} tone={STATE_TONES[state]} />}
         {findings.map(({ kind, accepted }) => {

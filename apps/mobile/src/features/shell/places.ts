@@ -22,7 +22,7 @@ const PLACES = [
     group: 'mine',
     role: 'employee',
     tab: 2,
-    alsoAt: ['/record', '/timesheet', '/changes'],
+    alsoAt: ['/record', '/timesheet', '/changes', '/receipts'],
   },
   { key: 'shifts', href: '/shifts', icon: 'calendar', group: 'mine', role: 'employee', tab: 5 },
   { key: 'leave', href: '/leave', icon: 'leave', group: 'mine', role: 'employee' },

@@ -8,6 +8,7 @@ import { askToSignOut } from '@/features/auth/askToSignOut';
 import { EntryFrame } from '@/features/auth/EntryFrame';
 import { DeviceSetup } from '@/features/local/DeviceSetup';
 import { DownloadRow } from '@/features/privacy/DownloadRow';
+import { EvidenceRows } from '@/features/receipts/EvidenceRows';
 import { useWantedPage } from '@/features/shell/detour';
 import { WithMe } from '@/features/shell/WithMe';
 import { useFormat, useTranslation } from '@/i18n';
@@ -44,6 +45,7 @@ function Workspaces({ me: { workspaces, canCreateCompany, user, endedAudits } }:
           <DownloadRow />
         </Face>
       )}
+      {workspaces.length === 0 && <EvidenceRows />}
       <Divider />
       <Row>
         <Text grow variant="small" tone="muted">

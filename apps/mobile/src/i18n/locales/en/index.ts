@@ -20,6 +20,7 @@ import nav from './nav.json';
 import notifications from './notifications.json';
 import privacy from './privacy.json';
 import punch from './punch.json';
+import receipts from './receipts.json';
 import record from './record.json';
 import reports from './reports.json';
 import schedule from './schedule.json';
@@ -67,5 +68,6 @@ export const en = {
   server,
   security,
   privacy,
+  receipts,
   auditor,
 };
