@@ -9,6 +9,7 @@ import '@/app/(app)/index';
 import '@/app/(app)/alerts';
 import '@/app/(app)/history';
 import '@/app/(app)/leave';
+import '@/app/(app)/receipts';
 import '@/app/(app)/record/[membershipId]/[date]';
 import '@/app/(app)/security';
 import '@/app/(app)/settings';
