@@ -43,7 +43,7 @@ describe('timekeeping demo', () => {
     const printed = [...output.matchAll(/(?<email>\S+@\S+) +(?<password>\S+)/g)];
     const accounts = await Promise.all(printed.map(({ groups }) => signIn(url, groups)));
 
-    expect(accounts.map(({ workspaces }) => workspaces[0].role)).toEqual(ROLES.toReversed());
+    expect(accounts.map(({ workspaces }) => workspaces[0].role)).toEqual([...ROLES.toReversed(), 'auditor']);
     expect(accounts[1].workspaces.map(({ timeZone }) => timeZone).sort()).toEqual([
       'America/Los_Angeles',
       'Europe/Madrid',
