@@ -9,7 +9,12 @@ const [outdir = ''] = process.argv.slice(2);
 
 const result = await build({
   absWorkingDir: root,
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts', 'apps/server/src/backup-process.ts'],
+  entryPoints: [
+    'apps/server/src/main.ts',
+    'apps/server/src/worker.ts',
+    'apps/server/src/checkpointer.ts',
+    'apps/server/src/backup-process.ts',
+  ],
   outdir,
   bundle: true,
   splitting: true,

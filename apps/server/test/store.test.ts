@@ -1,6 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
-import { openStore } from '../src/database/open.ts';
+import { openStore, sqliteFileIn } from '../src/database/open.ts';
 import { freshData } from './support/index.ts';
 
 async function emptyStore() {
@@ -54,6 +55,16 @@ it.skipIf(process.env.TEST_POSTGRES_URL)(
     expect(await keys()).toContain('later');
   },
 );
+
+it.skipIf(process.env.TEST_POSTGRES_URL)('copies a busy log into the file long before it is full', async () => {
+  const { store, location, insert, keys } = await emptyStore();
+  await store.transact((db) => insert(db, 'the first write'));
+  await Promise.all(Array.from({ length: 300 }, (_, index) => store.transact((db) => insert(db, `more ${index}`))));
+  // Read by another process: closing the file here would drop SQLite's locks on it.
+  const file = () => execFileSync('cat', [sqliteFileIn(location.dataDir)], { maxBuffer: 1e8 });
+  await expect.poll(() => file().includes('the first write'), { timeout: 20_000 }).toBe(true);
+  expect(await keys()).toHaveLength(301);
+});
 
 it('refuses data from a newer version, clearly', async () => {
   const { store, location } = await emptyStore();

@@ -3,6 +3,7 @@ import { createPostgresStore, createSqliteStore, type Db, type Files, migrate, t
 import { filesIn } from '../platform/files.ts';
 import { filesInDatabase } from './postgres-files.ts';
 import { connectSqlite } from './sqlite.ts';
+import { checkpointingAside } from './sqlite-checkpoints.ts';
 
 /** Where an installation keeps its data. With `databaseUrl`, the folder has only its backups. */
 export interface DataLocation {
@@ -35,9 +36,13 @@ export async function openStore(
   if (location.databaseUrl) return { ...createPostgresStore(writer), close: () => writer.destroy() };
 
   const reader = await connect(location, true);
+  const store = createSqliteStore(writer, reader, setImmediate);
+  const checkpoints = checkpointingAside(store, sqliteFileIn(location.dataDir));
   return {
-    ...createSqliteStore(writer, reader, setImmediate),
+    ...store,
+    transact: checkpoints.transact,
     async close() {
+      await checkpoints.close();
       await reader.destroy();
       // Last, so that it can fold the write-ahead log into the database file.
       await writer.destroy();
