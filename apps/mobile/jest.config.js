@@ -13,6 +13,7 @@ const PUBLISHED_AS_MODULES = [
   'kysely',
   'lucide-react-native',
   'temporal-',
+  'uuid',
 ];
 
 function project(platform) {
