@@ -1,7 +1,8 @@
-import { describeIssue, wholeNumber } from '@timekeeping/contract';
+import { wholeNumber } from '@timekeeping/contract';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { readBackupSettings } from './backup/settings.ts';
+import { parseEnvironment, Switch } from './environment.ts';
 import { readNotificationSettings } from './notifications/settings.ts';
 import { readSsoSettings } from './sso/settings.ts';
 
@@ -9,11 +10,6 @@ const isOrigin = (text: string) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.
 
 const isProxy = (text: string) =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(text) || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
-
-const Switch = v.pipe(
-  v.optional(v.picklist(['true', 'false'], 'Use true or false'), 'false'),
-  v.transform((text) => text === 'true'),
-);
 
 const Environment = v.object({
   DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address'))),
@@ -46,12 +42,10 @@ const Environment = v.object({
 
 export type Settings = ReturnType<typeof readSettings>;
 
-/** An empty setting is an unset one. A wrong one stops the start, and is named. */
+/** An empty setting is an unset one. */
 export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const parsed = v.safeParse(Environment, given);
-  if (!parsed.success) throw new Error(parsed.issues.map(describeIssue).join('\n'));
-  const env = parsed.output;
+  const env = parseEnvironment(Environment, given);
   return {
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.TIMEKEEPING_PUBLIC_URL,

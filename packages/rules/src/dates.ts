@@ -39,3 +39,6 @@ export const weekdayOf = (date: LocalDate): Weekday => WEEKDAYS[daysIntoWeek(epo
 
 export const startOfWeek = (date: LocalDate, weekStart: Weekday): LocalDate =>
   dateOf(firstDayOfWeek(epochDayOf(date), weekStart));
+
+export const yearOf = (date: string) => Number(date.slice(0, 4));
+export const wholeYear = (year: number) => ({ from: `${year}-01-01`, to: `${year}-12-31` });

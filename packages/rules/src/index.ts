@@ -1,7 +1,17 @@
 export * from './coming-warnings.ts';
 export * from './contract-balance.ts';
 export { type CountingPolicy, MAX_STINT_MS, REPEAT_MS } from './count-punches.ts';
-export { addDays, datesIn, daysBetween, isLocalDate, laterOf, startOfWeek, weekdayOf } from './dates.ts';
+export {
+  addDays,
+  datesIn,
+  daysBetween,
+  isLocalDate,
+  laterOf,
+  startOfWeek,
+  weekdayOf,
+  wholeYear,
+  yearOf,
+} from './dates.ts';
 export { deadlineOf } from './deadline.ts';
 export { derive } from './derive.ts';
 export { DAY, formatMinutes, HOUR, MINUTE } from './durations.ts';

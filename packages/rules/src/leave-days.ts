@@ -3,6 +3,7 @@ import { datesIn, startOfWeek, weekdayOf } from './dates.ts';
 import { isHoliday } from './holidays.ts';
 import { minutesOfPart, plannedPaidMin } from './leave.ts';
 import type { Leave, LocalDate, Rulebook, Shift } from './model.ts';
+import { overlaps } from './pay-period.ts';
 import { policyOn, rulesOf } from './policy.ts';
 import { shiftSpan } from './schedule.ts';
 
@@ -63,4 +64,4 @@ export function leaveDays(
 
 /** Only the two halves of a date can be taken side by side. */
 export const leaveOverlaps = (a: Omit<LeaveRange, 'branchId'>, b: Omit<LeaveRange, 'branchId'>): boolean =>
-  a.from <= b.to && b.from <= a.to && (a.part === b.part || a.part === 'whole' || b.part === 'whole');
+  overlaps(a, b) && (a.part === b.part || a.part === 'whole' || b.part === 'whole');

@@ -15,6 +15,7 @@ export interface Credentials {
   /** Takes as long for a null hash as for a real one, so that timing does not tell which addresses have accounts. */
   verifyPassword(hash: string | null, password: string): Promise<boolean>;
   newSecret(): string;
+  randomBelow(limit: number): number;
   /** The refresh token that follows this one. Always the same, so a repeated refresh is harmless. */
   nextSecret(secret: string): string;
   /** What is stored in place of a secret. */

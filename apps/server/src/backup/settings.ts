@@ -1,5 +1,5 @@
-import { describeIssue } from '@timekeeping/contract';
 import * as v from 'valibot';
+import { parseEnvironment } from '../environment.ts';
 
 const days = (usual: number) =>
   v.optional(v.pipe(v.string(), v.regex(/^\d{1,4}$/, 'Use a number of days'), v.transform(Number)), String(usual));
@@ -43,9 +43,7 @@ function bucketOf(url: string, env: v.InferOutput<typeof Environment>) {
 export type BucketSettings = ReturnType<typeof bucketOf>;
 
 export function readBackupSettings(given: Record<string, string | undefined>) {
-  const parsed = v.safeParse(Environment, given);
-  if (!parsed.success) throw new Error(parsed.issues.map(describeIssue).join('\n'));
-  const env = parsed.output;
+  const env = parseEnvironment(Environment, given);
   const url = env.TIMEKEEPING_BACKUP_BUCKET_URL;
   if (!url && env.TIMEKEEPING_BACKUP_ACCESS_KEY_ID) {
     throw new Error('TIMEKEEPING_BACKUP_BUCKET_URL: Required with an access key.');

@@ -1,9 +1,8 @@
-import { describeIssue } from '@timekeeping/contract';
 import * as v from 'valibot';
+import { parseEnvironment, Switch } from '../environment.ts';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-const Switch = v.optional(v.picklist(['true', 'false'], 'Use true or false'));
 const isSmtpUrl = (text: string) => /^smtps?:\/\/[^/?#]+\/?(\?.*)?$/.test(text) && URL.canParse(text);
 
 /** Mail holds links that open accounts, so it leaves the machine encrypted unless the address says otherwise. */
@@ -27,13 +26,11 @@ const Environment = v.object({
 });
 
 export function readNotificationSettings(given: Record<string, string | undefined>) {
-  const parsed = v.safeParse(Environment, given);
-  if (!parsed.success) throw new Error(parsed.issues.map(describeIssue).join('\n'));
-  const { TIMEKEEPING_SMTP_URL: url, TIMEKEEPING_MAIL_FROM: from, ...env } = parsed.output;
+  const { TIMEKEEPING_SMTP_URL: url, TIMEKEEPING_MAIL_FROM: from, ...env } = parseEnvironment(Environment, given);
   if (url && !from) throw new Error('TIMEKEEPING_MAIL_FROM: Required with an SMTP address.');
   return {
     smtp: url && from ? { url: requiringTls(url), from } : undefined,
-    webPush: env.TIMEKEEPING_WEB_PUSH === 'true',
-    expo: env.TIMEKEEPING_EXPO_PUSH === 'true' ? { accessToken: env.TIMEKEEPING_EXPO_ACCESS_TOKEN } : undefined,
+    webPush: env.TIMEKEEPING_WEB_PUSH,
+    expo: env.TIMEKEEPING_EXPO_PUSH ? { accessToken: env.TIMEKEEPING_EXPO_ACCESS_TOKEN } : undefined,
   };
 }

@@ -1,4 +1,4 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 import * as argon2 from '@node-rs/argon2';
 import type { Credentials } from '@timekeeping/service';
 import { createSigner, createVerifier } from 'fast-jwt';
@@ -25,6 +25,7 @@ export function createCredentials(secretKey: string): ServerCredentials {
     verifyPassword: (stored, password) =>
       stored ? argon2.verify(stored, password.normalize('NFKC')) : hashPassword(password).then(() => false),
     newSecret: () => randomBytes(24).toString('base64url'),
+    randomBelow: (limit) => randomInt(limit),
     nextSecret: (secret) => createHmac('sha256', refreshKey).update(secret).digest('base64url'),
     digest: (secret) => hash('sha256', secret, 'base64url'),
     signAccessToken: ({ userId, sessionId }) => ({

@@ -1,5 +1,6 @@
-import { describeIssue, Name } from '@timekeeping/contract';
+import { Name } from '@timekeeping/contract';
 import * as v from 'valibot';
+import { parseEnvironment } from '../environment.ts';
 
 const isSafeIssuer = (text: string) =>
   URL.canParse(text) && /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/.test(text);
@@ -15,9 +16,7 @@ export type SsoSettings = NonNullable<ReturnType<typeof readSsoSettings>>;
 
 export function readSsoSettings(given: Record<string, string | undefined>) {
   if (!Object.keys(Environment.entries).some((name) => name in given)) return undefined;
-  const parsed = v.safeParse(Environment, given);
-  if (!parsed.success) throw new Error(parsed.issues.map(describeIssue).join('\n'));
-  const env = parsed.output;
+  const env = parseEnvironment(Environment, given);
   return {
     issuer: new URL(env.TIMEKEEPING_OIDC_ISSUER),
     clientId: env.TIMEKEEPING_OIDC_CLIENT_ID,

@@ -15,6 +15,9 @@ export interface Standing extends Sight {
   auditor?: { branchId: string | null };
 }
 
+/** In whose name a change is made. */
+export type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
+
 /** No role is asked of an auditor: the gate knows which operations are open to them. */
 function auditorsStanding(viewer: Viewer, companyId: string): Standing {
   const grant = viewer.enterAsAuditor?.(companyId);

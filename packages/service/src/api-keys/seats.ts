@@ -1,10 +1,8 @@
 import { keyProblem } from '@timekeeping/contract';
-import type { Standing } from '../access/standing.ts';
+import type { Actor } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
 import type { Member } from '../members/member.ts';
 import type { Tx } from '../write.ts';
-
-type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
 
 /**
  * Whoever holds a key can accept the invitations that it makes. So it gives no role above employee, leaves managers

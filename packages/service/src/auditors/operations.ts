@@ -5,8 +5,8 @@ import type { Sight } from '../access/withhold.ts';
 import { linkTo } from '../accounts/links.ts';
 import { audit } from '../audit/audit.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
+import { companyTimeZone } from '../companies/time-zone.ts';
 import { bit } from '../db/columns.ts';
-import type { Db } from '../db/database.ts';
 import { INVITE_LIFETIME, personInvitedAs } from '../members/invites.ts';
 import { queueLetter } from '../notifications/letters.ts';
 import { DONE, signedIn } from '../procedure.ts';
@@ -18,11 +18,8 @@ import { lastDateOf } from './workspaces.ts';
 
 type Terms = Sight & { branchId: string | null; endsAt: number };
 
-const timeZoneOf = async (db: Db, companyId: string) =>
-  (await db.selectFrom('companies').select('timeZone').where('id', '=', companyId).executeTakeFirstOrThrow()).timeZone;
-
 async function endOf(tx: Tx, companyId: string, lastDate: LocalDate) {
-  const timeZone = await timeZoneOf(tx.db, companyId);
+  const timeZone = await companyTimeZone(tx.db, companyId);
   const today = localDate(tx.now, timeZone);
   if (lastDate < today || lastDate > addDays(today, MAX_AUDIT_DAYS)) throw auditorProblem('BAD_LAST_DAY');
   return instantOf(addDays(lastDate, 1), '00:00', timeZone);
@@ -43,7 +40,7 @@ const findAuditor = ({ db }: Tx, { companyId }: Standing, personId: string) =>
 export const auditors = {
   list: signedIn.auditors.list.handler(async ({ input: { companyId }, context: { service, db, viewer } }) => {
     standingIn(viewer, companyId, 'admin');
-    const timeZone = await timeZoneOf(db, companyId);
+    const timeZone = await companyTimeZone(db, companyId);
     const rows = selectAuditors(db).where('auditors.companyId', '=', companyId).orderBy('endsAt', 'desc');
     return {
       auditors: (await rows.execute()).map((row) => {

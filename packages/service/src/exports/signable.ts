@@ -1,4 +1,4 @@
-import { addDays, type Period, periodHolding, postingDate } from '@timekeeping/rules';
+import { addDays, overlaps, type Period, periodHolding, postingDate } from '@timekeeping/rules';
 import { presentCorrection, selectCorrections } from '../corrections/list.ts';
 import type { Db } from '../db/database.ts';
 import { isAttendance, readDays } from '../history/read-days.ts';
@@ -37,7 +37,7 @@ export async function signableDetails({ db, request, rules }: ExportSource) {
   const { companyId, from, to } = request;
   const company = await db.selectFrom('companies').select('name').where('id', '=', companyId).executeTakeFirstOrThrow();
   const locks = await locksOf(db, companyId);
-  const lockTimes = locks.filter((lock) => lock.from <= to && from <= lock.to).map(({ lockedAt }) => lockedAt);
+  const lockTimes = locks.filter((lock) => overlaps(lock, { from, to })).map(({ lockedAt }) => lockedAt);
   return {
     companyName: company.name,
     /** Null while any day of the range is open. */

@@ -1,4 +1,4 @@
-import { datesIn, formatMinutes, type Instant, localTime, policyOn, postingDate } from '@timekeeping/rules';
+import { datesIn, formatMinutes, type Instant, localTime, overlaps, policyOn, postingDate } from '@timekeeping/rules';
 import { byMembership } from '../db/group.ts';
 import { adjustmentsIn } from '../periods/adjustments.ts';
 import { locksOf } from '../periods/locks.ts';
@@ -10,7 +10,7 @@ const HEADER = ['employee email', 'name', 'date', 'first in', 'last out', 'worke
 
 /** Ids sort by age. Someone who came after the lock has no hours in it, and must not change its columns. */
 async function membersAtLock({ db, request: { companyId, from, to }, members }: ExportSource) {
-  const locks = (await locksOf(db, companyId)).filter((lock) => lock.from <= to && from <= lock.to);
+  const locks = (await locksOf(db, companyId)).filter((lock) => overlaps(lock, { from, to }));
   if (postingDate(locks, from) <= to) return members;
   return members.filter(({ membershipId }) => locks.some(({ id }) => membershipId < id));
 }

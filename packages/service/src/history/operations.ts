@@ -5,6 +5,7 @@ import {
   emptyDay,
   localDate,
   NO_MINUTES,
+  overlaps,
   periodHolding,
   policyOn,
   totalsOf,
@@ -58,7 +59,7 @@ export const history = {
       leave: await leaveOfMember(db, member, { from, to }),
       adjustments,
       changedSinceLock: all.filter(({ date }) => from <= date && date <= to),
-      locks: rules.locks.filter((lock) => lock.from <= to && from <= lock.to),
+      locks: rules.locks.filter((lock) => overlaps(lock, { from, to })),
       totals: totalsOf([...days, ...adjustments]),
     };
   }),

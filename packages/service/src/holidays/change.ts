@@ -1,10 +1,17 @@
-import { earliestStartOf, type Instant, type LocalDate, localDate, periodHolding } from '@timekeeping/rules';
+import {
+  earliestStartOf,
+  type Instant,
+  type LocalDate,
+  localDate,
+  periodHolding,
+  wholeYear,
+  yearOf,
+} from '@timekeeping/rules';
 import { audit } from '../audit/audit.ts';
 import { holidayRecord } from '../audit/company-records.ts';
 import { deleted } from '../audit/records.ts';
 import { companyRules, rulesChanged } from '../companies/rules.ts';
 import { markDaysOutdated } from '../days/catch-up.ts';
-import { wholeYear, yearOf } from '../leave/balance.ts';
 import { needed, type Service } from '../ports.ts';
 import { wordsOfCompany } from '../words/stored.ts';
 import { type Tx, write } from '../write.ts';

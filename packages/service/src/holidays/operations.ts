@@ -1,5 +1,5 @@
 import { holidayProblem, problem } from '@timekeeping/contract';
-import { addDays, localDate } from '@timekeeping/rules';
+import { addDays, localDate, yearOf } from '@timekeeping/rules';
 import { type Standing, standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
@@ -9,7 +9,6 @@ import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { branchRulesOf } from '../companies/rules.ts';
 import { catchUpDays } from '../days/catch-up.ts';
 import type { Db } from '../db/database.ts';
-import { yearOf } from '../leave/balance.ts';
 import { refuseIfLocked } from '../periods/locks.ts';
 import { needed, type Service } from '../ports.ts';
 import { DONE, signedIn } from '../procedure.ts';

@@ -1,5 +1,6 @@
 import { addDays, earliestStartOf, type LocalDate, laterOf } from '@timekeeping/rules';
 import { nearestManagers } from '../access/managers.ts';
+import type { Actor } from '../access/standing.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
 import { leaveKey } from '../audit/person-records.ts';
@@ -8,7 +9,7 @@ import { type Member, selectMembers } from '../members/member.ts';
 import { locksOf } from '../periods/locks.ts';
 import type { Tx } from '../write.ts';
 import { todayOf } from './request.ts';
-import { type Actor, cutLeave, settleLeave } from './settle.ts';
+import { cutLeave, settleLeave } from './settle.ts';
 import type { LeaveRequest } from './tables.ts';
 
 /** Files leave at another branch from one of its dates on, worth what it was. Earlier dates stay where they are paid. */

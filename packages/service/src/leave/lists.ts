@@ -1,4 +1,5 @@
 import { LEAVE_PAGE_SIZE } from '@timekeeping/contract';
+import { wholeYear, yearOf } from '@timekeeping/rules';
 import { membersInScope, reachMember } from '../access/reach.ts';
 import { type Standing, standingIn } from '../access/standing.ts';
 import { mayReview } from '../corrections/permission.ts';
@@ -6,7 +7,8 @@ import type { Db } from '../db/database.ts';
 import { findMember, type Member } from '../members/member.ts';
 import { signedIn } from '../procedure.ts';
 import { waitingFor } from '../review/waiting.ts';
-import { balancesIn, costOf, daysIn, inYear, priceLeave, wholeYear, yearOf } from './balance.ts';
+import { balancesIn } from './balance.ts';
+import { costOf, daysIn, inYear, priceLeave } from './cost.ts';
 import { mayManage } from './decide.ts';
 import { todayOf } from './request.ts';
 import { type LeaveType, leaveTypesOf } from './setup.ts';

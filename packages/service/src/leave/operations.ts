@@ -1,8 +1,8 @@
 import { reachMember } from '../access/reach.ts';
 import { signedIn } from '../procedure.ts';
 import { write } from '../write.ts';
-import { costOf, overlapsOtherLeave } from './balance.ts';
 import { leaveSetup } from './configure.ts';
+import { costOf, overlapsOtherLeave } from './cost.ts';
 import { decisions } from './decide.ts';
 import { lists } from './lists.ts';
 import { checkAsked, requestLeave } from './request.ts';

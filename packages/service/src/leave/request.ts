@@ -13,7 +13,7 @@ import type { Db } from '../db/database.ts';
 import type { Member } from '../members/member.ts';
 import { refuseIfLocked } from '../periods/locks.ts';
 import type { Tx } from '../write.ts';
-import { overlapsOtherLeave } from './balance.ts';
+import { overlapsOtherLeave } from './cost.ts';
 import { settleLeave } from './settle.ts';
 import { leaveTypesOf } from './setup.ts';
 

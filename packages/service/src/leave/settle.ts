@@ -1,6 +1,6 @@
 import { correctionProblem } from '@timekeeping/contract';
 import { addDays, earliestStartOf, type LocalDate } from '@timekeeping/rules';
-import type { Standing } from '../access/standing.ts';
+import type { Actor } from '../access/standing.ts';
 import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit } from '../audit/audit.ts';
 import { leaveKey, leaveRecord } from '../audit/person-records.ts';
@@ -10,11 +10,10 @@ import { bit } from '../db/columns.ts';
 import type { Member } from '../members/member.ts';
 import { refuseIfLocked } from '../periods/locks.ts';
 import type { Tx } from '../write.ts';
-import { priceLeave } from './balance.ts';
+import { priceLeave } from './cost.ts';
 import { leaveTypesOf } from './setup.ts';
 import type { LeaveRequest } from './tables.ts';
 
-export type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
 export type Verdict = { id: string; status: 'approved' | 'rejected' | 'withdrawn'; comment?: string | null };
 
 async function fixDays(tx: Tx, member: Member, request: LeaveRequest) {

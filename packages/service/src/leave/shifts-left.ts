@@ -2,7 +2,7 @@ import { localTime, type Shift, type ShiftSpan, shiftsToWork } from '@timekeepin
 import { companyRules } from '../companies/rules.ts';
 import type { PersonKey } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
-import { shiftsEverywhere } from './balance.ts';
+import { shiftsEverywhere } from '../shifts/list.ts';
 import { awayIn } from './read.ts';
 
 /** What someone is still expected to work of their own shifts, so that nothing calls them in from leave. */

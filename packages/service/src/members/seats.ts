@@ -1,6 +1,6 @@
 import { companyProblem, memberProblem } from '@timekeeping/contract';
 import { addDays, localDate } from '@timekeeping/rules';
-import type { Standing } from '../access/standing.ts';
+import type { Actor } from '../access/standing.ts';
 import { refuseIfBeyondKey, revokeKeysOfFormerAdmin } from '../api-keys/seats.ts';
 import { audit } from '../audit/audit.ts';
 import { refuseIfAuditor } from '../auditors/apart.ts';
@@ -11,7 +11,6 @@ import { shiftsOf } from '../shifts/list.ts';
 import type { Tx } from '../write.ts';
 import type { Member } from './member.ts';
 
-type Actor = Pick<Standing, 'companyId' | 'personId' | 'apiKeyId'>;
 type Placement = Pick<Member, 'personId' | 'branchId' | 'teamId' | 'role' | 'status'>;
 
 /** Gives a person their place at a branch. Someone who returns gets their old membership, and its history, back. */

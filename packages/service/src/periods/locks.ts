@@ -1,5 +1,6 @@
 import { periodProblem } from '@timekeeping/contract';
 import type { Period } from '@timekeeping/rules';
+import { overlaps } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
 
 /** The locks in force, oldest range first. */
@@ -20,7 +21,7 @@ export async function refuseIfLocked(
   { from, to = '9999-12-31' }: Partial<Period> & { from: string },
 ) {
   const locks = await locksOf(db, companyId);
-  if (locks.some((lock) => lock.from <= to && from <= lock.to)) throw periodProblem('PERIOD_LOCKED');
+  if (locks.some((lock) => overlaps(lock, { from, to }))) throw periodProblem('PERIOD_LOCKED');
 }
 
 /** A locked day's times are shown in its branch's zone, so the zone is part of what was locked. */

@@ -4,6 +4,7 @@ import { reachMember } from '../access/reach.ts';
 import { standingIn } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
 import { writeAsAdmin } from '../companies/parts.ts';
+import { companyTimeZone } from '../companies/time-zone.ts';
 import { checkRange } from '../days/range.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { lock, reopen } from './locking.ts';
@@ -16,11 +17,6 @@ const MONTHLY: PaySchedule = { frequency: 'monthly', anchor: '2024-01-01' };
 export const periods = {
   list: signedIn.periods.list.handler(async ({ input: { companyId }, context: { service, db, viewer } }) => {
     standingIn(viewer, companyId);
-    const company = await db
-      .selectFrom('companies')
-      .select('timeZone')
-      .where('id', '=', companyId)
-      .executeTakeFirstOrThrow();
     const chosen = await db
       .selectFrom('pay_schedules')
       .selectAll()
@@ -29,7 +25,7 @@ export const periods = {
     const schedule = chosen ?? MONTHLY;
     const locks = await locksOf(db, companyId);
 
-    const today = localDate(service.now(), company.timeZone);
+    const today = localDate(service.now(), await companyTimeZone(db, companyId));
     const periods = [];
     for (let date = today; date >= addDays(today, -366); ) {
       const period = payPeriodOf(date, schedule);

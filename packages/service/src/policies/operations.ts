@@ -3,18 +3,17 @@ import { addDays, instantOf, type LocalDate, localDate, policyOn } from '@timeke
 import { seesBranch, standingIn } from '../access/standing.ts';
 import { partOfCompany, writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
+import { companyTimeZone } from '../companies/time-zone.ts';
 import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
 import type { Db } from '../db/database.ts';
 import { refuseIfLocked } from '../periods/locks.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { ALWAYS, addPolicyChange, layerPolicies, policyChangesOf } from './layers.ts';
 
-async function timeZoneOf(db: Db, companyId: string, branchId: string | null) {
-  const owner = branchId
-    ? partOfCompany(db, 'branches', { companyId, id: branchId })
-    : db.selectFrom('companies').select('timeZone').where('id', '=', companyId).executeTakeFirstOrThrow();
-  return (await owner).timeZone;
-}
+const timeZoneOf = async (db: Db, companyId: string, branchId: string | null) =>
+  branchId
+    ? (await partOfCompany(db, 'branches', { companyId, id: branchId })).timeZone
+    : companyTimeZone(db, companyId);
 
 const firstOfMonth = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
 

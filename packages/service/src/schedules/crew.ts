@@ -8,6 +8,7 @@ import type { Db } from '../db/database.ts';
 import { SHIFT_COUNTS } from '../imports/published.ts';
 import type { Member } from '../members/member.ts';
 import { layerPolicies, policyChangesOf } from '../policies/layers.ts';
+import { selectPlacedShifts } from '../shifts/list.ts';
 
 export interface CrewChoice {
   branchId?: string;
@@ -43,17 +44,13 @@ export async function weekStartOf(db: Db, companyId: string, crew: readonly Memb
 const PEOPLE_AT_ONCE = 100;
 
 /** Each member's shifts, earliest first, with those of the same person at every branch. */
-export async function* shiftsOfCrew(db: Db, crew: readonly Member[], { from, to }: DateRange) {
+export async function* shiftsOfCrew(db: Db, crew: readonly Member[], range: DateRange) {
   for (const members of chunksOf(crew, PEOPLE_AT_ONCE)) {
     const byPerson = new Map<string, Shift[]>(members.map(({ personId }) => [personId, []]));
-    const rows = await db
-      .selectFrom('shifts')
+    const rows = await selectPlacedShifts(db, range)
       .where(SHIFT_COUNTS)
-      .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
-      .select(['shifts.id', 'shifts.personId', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
+      .select('shifts.personId')
       .where('shifts.personId', 'in', [...byPerson.keys()])
-      .where('date', '>=', from)
-      .where('date', '<=', to)
       .orderBy('date')
       .orderBy('startLocal')
       .execute();

@@ -1,6 +1,6 @@
 import { memberProblem, shiftProblem } from '@timekeeping/contract';
 import { shiftSpan } from '@timekeeping/rules';
-import type { Standing } from '../access/standing.ts';
+import type { Actor } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
 import { shiftRecord } from '../audit/person-records.ts';
 import { deleted } from '../audit/records.ts';
@@ -38,7 +38,7 @@ function refusalOf({ reason, date, breakMin }: Misfit, membershipId: string) {
 /** Makes every change to a member's schedule. To edit a shift, remove it and add it under its id. */
 export async function changeShifts(
   tx: Tx,
-  by: Pick<Standing, 'companyId' | 'personId'>,
+  by: Actor,
   { companyId, personId, membershipId }: Pick<Member, 'companyId' | 'personId' | 'membershipId'>,
   { add = [], remove = [], skipMisfits = false }: ShiftChange,
 ) {

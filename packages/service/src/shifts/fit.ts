@@ -4,6 +4,7 @@ import type { CompanyRules } from '../companies/rules.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Member } from '../members/member.ts';
+import { selectPlacedShifts } from './list.ts';
 
 export type PlannedShift = Omit<Shift, 'branchId'>;
 export interface Misfit extends PlannedShift {
@@ -14,13 +15,7 @@ export interface Misfit extends PlannedShift {
 const REACH_DAYS = 3;
 
 const selectNearby = prepared((db, p: { personId: string; from: LocalDate; to: LocalDate }) =>
-  db
-    .selectFrom('shifts')
-    .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
-    .select(['shifts.id', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
-    .where('shifts.personId', '=', p.personId)
-    .where('date', '>=', p.from)
-    .where('date', '<=', p.to),
+  selectPlacedShifts(db, p).where('shifts.personId', '=', p.personId),
 );
 
 /** Parts new shifts into those that fit among the person's shifts at every branch, and those that do not. */

@@ -21,3 +21,15 @@ export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }
     .execute();
   return rows.map((row) => ({ ...row, ...shiftSpan({ ...row, branchId: member.branchId }, timeZone) }));
 }
+
+/** Shifts as the rules take them, at whichever branch. Those that an import has only staged are among them. */
+export const selectPlacedShifts = (db: Db, { from, to }: DateRange) =>
+  db
+    .selectFrom('shifts')
+    .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
+    .select(['shifts.id', 'branchId', 'date', 'startLocal', 'endLocal', 'breakMin'])
+    .where('date', '>=', from)
+    .where('date', '<=', to);
+
+export const shiftsEverywhere = (db: Db, personId: string, range: DateRange) =>
+  selectPlacedShifts(db, range).where('shifts.personId', '=', personId).where(SHIFT_COUNTS).execute();
