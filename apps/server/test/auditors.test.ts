@@ -56,7 +56,7 @@ describe('inviting an auditor', () => {
     await change({ seesCoordinates: true });
     await owner.api.auditors.end(key);
     const entries = server.service.store.db.selectFrom('audit_entries').select(['action', 'data']);
-    const rows = await entries.where('subjectId', '=', key.id).orderBy('id').execute();
+    const rows = await entries.where('subjectId', '=', key.id).orderBy('seq').execute();
     expect(rows.map(({ action, data }) => [action, JSON.parse(data).seesCoordinates])).toEqual([
       ['auditor.invited', false],
       ['auditor.accepted', undefined],
