@@ -1,4 +1,4 @@
-import { type Job, type Outage, outageOf, type Service } from '@timekeeping/service';
+import { createBell, type Job, type Outage, outageOf, type Service } from '@timekeeping/service';
 import type { Logger } from 'pino';
 import { jobRuns, observed } from './observed.ts';
 
@@ -9,14 +9,9 @@ const OUTAGE_RETRY_MS = 60_000;
 export function startJobs(service: Service, jobs: Record<string, Job>, log: Logger): () => Promise<void> {
   const stops = Object.entries(jobs).map(([name, job]) => {
     let stopped = false;
-    let wanted = false;
-    let wake = () => {};
     let outage: Outage | undefined;
-    const unsubscribe = service.events.subscribe((event) => {
-      if (event.type !== 'work' || event.job !== name) return;
-      wanted = true;
-      wake();
-    });
+    const bell = createBell();
+    const unsubscribe = service.events.subscribe(bell.ring, name);
 
     async function runOnce() {
       const known = outage;
@@ -30,15 +25,8 @@ export function startJobs(service: Service, jobs: Record<string, Job>, log: Logg
 
     async function loop() {
       while (!stopped) {
-        wanted = false;
         await runOnce();
-        if (wanted || stopped) continue;
-        let timer: NodeJS.Timeout | undefined;
-        await new Promise<void>((resolve) => {
-          wake = resolve;
-          timer = setTimeout(resolve, outage ? Math.min(job.everyMs, OUTAGE_RETRY_MS) : job.everyMs);
-        });
-        clearTimeout(timer);
+        await bell.sleep(outage ? Math.min(job.everyMs, OUTAGE_RETRY_MS) : job.everyMs);
       }
     }
 
@@ -46,7 +34,7 @@ export function startJobs(service: Service, jobs: Record<string, Job>, log: Logg
     return () => {
       stopped = true;
       unsubscribe();
-      wake();
+      bell.ring();
       return running;
     };
   });

@@ -136,6 +136,12 @@ describe('what an auditor sees', () => {
     expect((await exportFile(range, auditor)).text).toBe((await exportFile(range)).text);
   });
 
+  it('finds people by name, and not by the address that it hides', async () => {
+    const { companyId, auditor, ana } = await audited();
+    const found = async (q) => (await auditor.api.status.list({ companyId, q })).members.map(({ name }) => name);
+    expect([await found('ruiz'), await found(ana.email)]).toEqual([['Ana Ruiz'], []]);
+  });
+
   it('keeps to one branch, in lists, rules and files made before', async () => {
     const { companyId, branchId, owner, auditor, change, readDay, exportFile, addBranch, hire } = await audited();
     const north = await addBranch();

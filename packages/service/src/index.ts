@@ -4,6 +4,7 @@ export { loadDataEpoch, settledValue } from './accounts/server-state.ts';
 export { SESSION_IDLE_LIFETIME } from './accounts/sessions.ts';
 export { scopesOpening } from './api-keys/scopes.ts';
 export * from './audit/index.ts';
+export { createBell } from './bell.ts';
 export { TILE_ORIGINS } from './companies/map-tiles.ts';
 export { rederive } from './days/rederive.ts';
 export { chunksOf } from './db/chunks.ts';

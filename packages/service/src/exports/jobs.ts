@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '@timekeeping/rules';
+import { createBell } from '../bell.ts';
 import { catchUpDays } from '../days/catch-up.ts';
 import { isBriefOutage } from '../db/outages.ts';
 import type { Service } from '../ports.ts';
@@ -51,13 +52,10 @@ export async function runQueuedExports(service: Service): Promise<void> {
   const running = new Map<string, Promise<unknown>>();
   const tried = new Set<string>();
   const failures: unknown[] = [];
-  let wake = () => {};
-  const unsubscribe = service.events.subscribe(() => wake(), 'exports');
+  const bell = createBell();
+  const unsubscribe = service.events.subscribe(bell.ring, 'exports');
   try {
     for (;;) {
-      const woken = new Promise<void>((resolve) => {
-        wake = resolve;
-      });
       const due = service.store.db
         .selectFrom('exports')
         .select(['id', 'companyId'])
@@ -70,12 +68,12 @@ export async function runQueuedExports(service: Service): Promise<void> {
           companyId,
           run.then(() => {
             running.delete(companyId);
-            wake();
+            bell.ring();
           }),
         );
       }
       if (running.size === 0) break;
-      await woken;
+      await bell.sleep(CLAIM);
     }
   } finally {
     unsubscribe();

@@ -1,8 +1,8 @@
 import { scopeOf } from '@timekeeping/rules';
 import type { Standing } from '../access/standing.ts';
+import { createBell } from '../bell.ts';
 import type { EventBus } from '../events.ts';
 import type { Service } from '../ports.ts';
-import { createBell } from './bell.ts';
 import { createBoard } from './board.ts';
 
 /** Punches that come within this time of a read share the next one. */

@@ -8,7 +8,10 @@ import { streamStatuses } from './stream.ts';
 export const status = {
   list: signedIn.status.list.handler(async ({ input, context: { service, db, viewer } }) => {
     const sought = foldForSearch(input.q ?? '');
-    let query = activeStatuses(db, standingIn(viewer, input.companyId, 'team_lead'))
+    const standing = standingIn(viewer, input.companyId, 'team_lead');
+    // An auditor is shown no addresses, and could spell one out by searching.
+    const searched = ({ searchKey = '' }) => (standing.auditor ? (searchKey.split('\t')[0] ?? '') : searchKey);
+    let query = activeStatuses(db, standing)
       .$if(sought !== '', (rows) => rows.select('people.searchKey'))
       .orderBy('people.searchKey');
     if (input.branchId) query = query.where('memberships.branchId', '=', input.branchId);
@@ -19,8 +22,7 @@ export const status = {
     for (const row of await query.execute()) {
       const shown = statusAt(row, at);
       counts[shown.status]++;
-      if ((input.status ?? shown.status) === shown.status && (row.searchKey ?? '').includes(sought))
-        members.push(shown);
+      if ((input.status ?? shown.status) === shown.status && searched(row).includes(sought)) members.push(shown);
     }
     return { at, counts, members };
   }),

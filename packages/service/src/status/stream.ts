@@ -2,8 +2,8 @@ import { STATUS_HEARTBEAT_MS } from '@timekeeping/contract';
 import { type Standing, standingIn } from '../access/standing.ts';
 import { loadViewer } from '../access/viewer.ts';
 import { auditorGate } from '../auditors/gate.ts';
+import { createBell } from '../bell.ts';
 import type { Service } from '../ports.ts';
-import { createBell } from './bell.ts';
 import { joinFeed, scopeKeyOf } from './feed.ts';
 
 /** A snapshot of one scope, then its changes. Changes merge while the client is slow, so none pile up. */
