@@ -45,6 +45,11 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
 
   const time = (at: Instant, timeZone: string) => clock(localTime(at, timeZone));
 
+  function distance(metres: number): string {
+    if (metres < 1000) return t('format.metres', { value: Math.round(metres) });
+    return t('format.kilometres', { value: numbers.format(metres / 1000) });
+  }
+
   return {
     locale,
     uses24Hours,
@@ -62,6 +67,12 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
     timeRange: (from: Instant, to: Instant, timeZone: string) => range(time(from, timeZone), time(to, timeZone)),
     /** Minutes as H:MM. */
     duration: formatMinutes,
+    /** Minutes as "1 h 30 min", for a sentence, where H:MM would read as a time of day. */
+    length(total: number): string {
+      const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
+      if (parts.hours === 0) return t('format.length.minutes', parts);
+      return t(parts.minutes === 0 ? 'format.length.hours' : 'format.length.both', parts);
+    },
     number: (value: number) => numbers.format(value),
 
     /** "Ana, Ben and Eva". Hermes has no Intl.ListFormat. */
@@ -91,9 +102,12 @@ export function createFormat(t: TFunction, locale: string, uses24Hours: boolean)
       return t('format.daysAgo', { count: Math.floor(hours / 24) });
     },
 
-    distance(metres: number): string {
-      if (metres < 1000) return t('format.metres', { value: Math.round(metres) });
-      return t('format.kilometres', { value: numbers.format(metres / 1000) });
+    distance,
+
+    /** Coordinates, with their accuracy where it is given. */
+    position({ lat, lng, accuracyM = null }: { lat: number; lng: number; accuracyM?: number | null }): string {
+      const place = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+      return accuracyM === null ? place : `${place} ${t('map.accuracy', { distance: distance(accuracyM) })}`;
     },
   };
 }

@@ -1,6 +1,7 @@
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useFormat } from '@/i18n';
 import { fonts, type Tone, tint, useTheme } from '../theme';
+import { leansOf } from './leans';
 import { type Camera, metresPerPoint, type Place, type Size, scaleBar, toScreen } from './projection';
 
 export interface MapPin extends Place {
@@ -74,7 +75,9 @@ export function MapDrawing({ pins, fences, camera, view, grid, crosshair }: MapD
     const { x, y } = toScreen(place, camera, view);
     return { cx: x, cy: y, r: radiusM / metresPerPoint(place.lat, camera.zoom) };
   };
+  const leans = leansOf(pins.map((pin) => toScreen(pin, camera, view)));
   const drawn = pins.map((pin, index) => ({
+    lean: leans[index] ?? 0,
     number: index + 1,
     color: colors[pin.tone ?? 'action'],
     at: circle(pin, pin.accuracyM ?? 0),
@@ -111,10 +114,17 @@ export function MapDrawing({ pins, fences, camera, view, grid, crosshair }: MapD
           />
         );
       })}
-      {drawn.map(({ number, color, at }) => (
-        <G key={number} transform={`translate(${at.cx} ${at.cy})`}>
+      {drawn.map(({ number, color, at, lean }) => (
+        <G key={number} transform={`translate(${at.cx} ${at.cy}) rotate(${lean})`}>
           <Path d={PIN} fill={color} stroke={colors.face} strokeWidth={1.5} />
-          <SvgText y={-16.5} textAnchor="middle" fontFamily={fonts.bold} fontSize={13} fill={colors.onTone}>
+          <SvgText
+            transform={`rotate(${-lean} 0 -21)`}
+            y={-16.5}
+            textAnchor="middle"
+            fontFamily={fonts.bold}
+            fontSize={13}
+            fill={colors.onTone}
+          >
             {number}
           </SvgText>
         </G>

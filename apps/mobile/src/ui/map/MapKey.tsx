@@ -8,7 +8,7 @@ import type { Place } from './projection';
 export function MapKey({ pins, fences }: { pins: readonly MapPin[]; fences: readonly MapFence[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const coordinates = ({ lat, lng }: Place) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  const coordinates = ({ lat, lng }: Place) => format.position({ lat, lng });
   const lines = [
     ...pins.map((pin, index) => ({
       name: `${index + 1}. ${pin.label}`,
