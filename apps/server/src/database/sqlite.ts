@@ -14,6 +14,8 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     // 16 MB of log. A page that many commits change is then copied into the database file once, not each time.
     sqlite.pragma('wal_autocheckpoint = 4000');
     sqlite.pragma('foreign_keys = ON');
+    // In KiB, half the default. The system's own cache holds the rest, and punches are no slower for it.
+    sqlite.pragma('cache_size = -8000');
     // Else what has been erased stays readable in the file's free space.
     sqlite.pragma('secure_delete = ON');
     // Each write in a shared commit has a savepoint, whose undo log would otherwise go to a file.
