@@ -2,7 +2,7 @@ import { PerformanceObserver } from 'node:perf_hooks';
 import { getHeapSpaceStatistics, setFlagsFromString } from 'node:v8';
 
 /** More makes punches no faster. */
-const ENOUGH_BYTES = 32 * 1024 * 1024;
+const ENOUGH_BYTES = 16 * 1024 * 1024;
 
 /**
  * Under load V8 would double its space for new objects up to 128 MB. Its own limit, `--max-semi-space-size`, holds
