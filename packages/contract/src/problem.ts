@@ -21,6 +21,7 @@ export const problem = problems({
   NOT_SET_UP: [409, 'This needs a server that is set up for it.'],
   TOO_LARGE: [413, 'The request is too large.'],
   TOO_MANY_ATTEMPTS: [429, 'Too many failed attempts. Try again in 15 minutes.'],
+  NEWER_DATA: [503, 'This data was written by a newer version of Timekeeping. Upgrade to open it.'],
 });
 
 /** "policy.graceMin: Enter a whole number…". Never repeats the input, which may be huge or secret. */

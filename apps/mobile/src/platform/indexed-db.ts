@@ -1,3 +1,4 @@
+import { problem } from '@timekeeping/contract';
 import { type IDBPDatabase, type OpenDBCallbacks, openDB } from 'idb';
 
 /**
@@ -7,6 +8,8 @@ import { type IDBPDatabase, type OpenDBCallbacks, openDB } from 'idb';
 export const openIndexedDb =
   (name: string, version: number, upgrade: OpenDBCallbacks<unknown>['upgrade']) =>
   async <Result>(task: (db: IDBPDatabase) => Promise<Result>): Promise<Result> => {
-    const db = await openDB(name, version, { upgrade });
+    const db = await openDB(name, version, { upgrade }).catch((error) =>
+      Promise.reject(error.name === 'VersionError' ? problem('NEWER_DATA') : error),
+    );
     return task(db).finally(() => db.close());
   };

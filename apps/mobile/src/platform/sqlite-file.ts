@@ -1,10 +1,15 @@
+import { problem } from '@timekeeping/contract';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createLocks } from './locks';
 
 async function open(name: string, migrations: readonly string[]): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync(name);
-  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   const version = (await db.getFirstAsync<{ user_version: number }>('pragma user_version'))?.user_version ?? 0;
+  if (version > migrations.length) {
+    await db.closeAsync();
+    throw problem('NEWER_DATA');
+  }
+  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   for (const [index, migration] of migrations.entries()) {
     if (index < version) continue;
     await db.withTransactionAsync(() => db.execAsync(`${migration}; pragma user_version = ${index + 1}`));

@@ -10,6 +10,7 @@ export async function openDatabaseAsync(path) {
   const execAsync = later((sql) => db.exec(sql));
   return {
     execAsync,
+    closeAsync: later(() => db.close()),
     runAsync: later((sql, values) => db.prepare(sql).run(values)),
     getFirstAsync: later((sql, values) => db.prepare(sql).get(values)),
     getAllAsync: later((sql, values) => db.prepare(sql).all(values)),

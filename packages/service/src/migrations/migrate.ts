@@ -1,3 +1,4 @@
+import { problem } from '@timekeeping/contract';
 import { type Migration, Migrator } from 'kysely/migration';
 import type { Db } from '../db/database.ts';
 import { initial } from './0001-initial/index.ts';
@@ -13,7 +14,7 @@ export async function migrate(db: Db, beforeUpgrade?: () => Promise<void>): Prom
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new Error('This data was written by a newer version of Timekeeping. Upgrade to open it.', { cause: error });
+    throw problem('NEWER_DATA');
   }
   throw error;
 }
