@@ -24,6 +24,14 @@ export const tasks = {
     await runTool('node', ['--experimental-strip-types', 'bench/main.ts', ...args], { stdio: 'inherit' });
   },
 
+  async 'freeze-formats'([number = '']) {
+    if (!/^\d*$/.test(number))
+      throw new SetupError('Give the number of the format to make again, or none for a new one.');
+    await install();
+    const env = { ...process.env, FORMAT: number, TEST_POSTGRES_URL: '' };
+    await runTool('vitest', ['run', '--config', 'apps/mobile/test/formats/freeze.config.mts'], { env });
+  },
+
   async lint() {
     await install();
     await runTool('biome', ['check', '--error-on-warnings']);

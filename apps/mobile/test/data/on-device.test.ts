@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { DEVICE_USER, ON_DEVICE } from '@/data/on-device/identity';
-import { startDeviceService } from '@/data/on-device/service';
 import { parseServerAddress } from '@/data/server-address';
+import { deviceServiceOn } from './device-service';
 
 const at = (time: string) => `2026-03-${time}:00+01:00`;
 
@@ -11,19 +11,7 @@ async function newDevice() {
   const db = new Sqlite(':memory:');
   const texts = new Map();
   const clock = { now: Date.parse(at('02T08:00')) };
-  const start = () =>
-    startDeviceService({
-      sqlite: {
-        query(sql, parameters) {
-          const statement = db.prepare(sql);
-          if (statement.reader) return { rows: statement.all(parameters) };
-          return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-        },
-      },
-      keyValue: { get: (key) => texts.get(key) ?? null, set: texts.set.bind(texts), remove: texts.delete.bind(texts) },
-      now: () => clock.now,
-      randomId: randomUUID,
-    });
+  const start = () => deviceServiceOn(db, () => clock.now, texts);
   const api = await start();
   const { id: companyId, membershipId } = await api.companies.create({ name: 'Myself', timeZone: 'Europe/Madrid' });
   clock.now = Date.parse(at('02T09:00'));

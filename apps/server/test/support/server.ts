@@ -32,10 +32,19 @@ export async function freshData() {
 
 /**
  * The real server on a free loopback port. With `now`, its clock stands still at that time until `travelTo` moves it;
- * without, it runs on the real clock, from wherever `travelTo` last put it.
+ * without, it runs on the real clock, from wherever `travelTo` last put it. `fill` puts data in place before the start.
  */
-export async function startTestServer({ now, env = {} }: { now?: string; env?: Record<string, string> } = {}) {
+export async function startTestServer({
+  now,
+  env = {},
+  fill,
+}: {
+  now?: string;
+  env?: Record<string, string>;
+  fill?;
+} = {}) {
   const data = await freshData();
+  await fill?.({ dataDir: data.dataDir, databaseUrl: data.DATABASE_URL });
   const source = now ? () => Date.parse(now) : Date.now;
   let offset = 0;
   const clock = () => source() + offset;
