@@ -26,6 +26,6 @@ export const verifyCommand = new Command('verify')
     // Or the worker would take "OK" for a check of their receipts.
     if (receipts.length > 0 && counts.receipts === 0)
       faults.push('None of the receipts is of this pack’s people and dates.');
-    console.log(reportOf(verdict, receipts.length).join('\n'));
+    console.log(reportOf(verdict, receipts).join('\n'));
     if (faults[0]) throw new Error(printable(faults[0]));
   });

@@ -8,6 +8,9 @@ const MAX_FILE_MIB = 256;
 /** What macOS and Windows add when a folder is zipped again. */
 const LITTER = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 
+/** A person's folder is known by the id at its end, since each zip program spells the letters of a name its own way. */
+export const keyOfPath = (path: string) => path.replace(/^people\/[^/]* ([^/ ]+)\//, 'people/$1/');
+
 export interface Archive {
   paths: string[];
   read(path: string): Promise<Uint8Array>;
@@ -16,23 +19,24 @@ export interface Archive {
 /** The signatures cover the files and not the zip, so one that was unpacked and zipped again, in a folder too, is as good. */
 export async function openArchive(file: string): Promise<Archive> {
   const notAPack = (why: string, cause?: unknown) => new Error(`${file} is not an evidence pack: ${why}.`, { cause });
-  if ((await stat(file)).isDirectory()) throw notAPack('it is a folder. Give the zip file');
+  if ((await stat(file)).isDirectory()) throw notAPack('it is a folder. Give the zip file, or zip the folder again');
   const all = await new ZipReader(new BlobReader(await openAsBlob(file)), { useWebWorkers: false })
     .getEntries()
     .catch((cause) => Promise.reject(notAPack('it is not a zip file, or it is cut off', cause)));
   const files = all.filter((entry): entry is FileEntry => !entry.directory && !LITTER.test(entry.filename));
-  const pathOf = ({ filename }: FileEntry) => filename.replaceAll('\\', '/').normalize();
+  const pathOf = ({ filename }: FileEntry) => filename.replaceAll('\\', '/');
   const manifest = files.map(pathOf).find((path) => `/${path}`.endsWith(`/${FILES.manifest}`));
   if (!manifest) throw notAPack(`it has no ${FILES.manifest}`);
 
   const root = manifest.slice(0, -FILES.manifest.length);
-  const entries = new Map(files.map((entry) => [pathOf(entry).replace(root, ''), entry]));
+  const inPack = (entry: FileEntry) => pathOf(entry).replace(root, '');
+  const entries = new Map(files.map((entry) => [keyOfPath(inPack(entry)), entry]));
   // Another program could show the other one of the two.
   if (entries.size < files.length) throw notAPack('it has two files of one name');
   return {
-    paths: [...entries.keys()],
+    paths: files.map(inPack),
     async read(path) {
-      const entry = entries.get(path.normalize());
+      const entry = entries.get(keyOfPath(path));
       if (!entry) throw new Error(`${path} is missing.`);
       if (entry.uncompressedSize > MAX_FILE_MIB * 2 ** 20) throw new Error(`${path} is over ${MAX_FILE_MIB} MiB.`);
       return entry

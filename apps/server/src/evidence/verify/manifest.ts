@@ -2,7 +2,7 @@ import { STATEMENTS } from '@timekeeping/contract';
 import * as v from 'valibot';
 import { sha256 } from '../digest.ts';
 import { FILES, FORMAT, Label, Manifest } from '../format.ts';
-import type { Archive } from './archive.ts';
+import { type Archive, keyOfPath } from './archive.ts';
 import { openStatement } from './statement.ts';
 
 export const textOf = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
@@ -23,14 +23,12 @@ export async function readManifest(archive: Archive) {
   const { kid, payload } = openStatement(STATEMENTS.manifest, textOf(await archive.read(FILES.signature)).trim()) ?? {};
   const isSigned =
     manifest.keys.some((key) => key.kid === kid) && v.is(v.object({ sha256: v.literal(sha256(bytes)) }), payload);
-  const listed = new Set([
-    FILES.manifest,
-    FILES.signature,
-    ...Object.keys(manifest.files).map((path) => path.normalize()),
-  ]);
+  const listed = new Set([FILES.manifest, FILES.signature, ...Object.keys(manifest.files).map(keyOfPath)]);
   const faults = [
     ...(isSigned ? [] : [`${FILES.manifest} does not match the signature in ${FILES.signature}.`]),
-    ...archive.paths.filter((path) => !listed.has(path)).map((path) => `${path} was added after the pack was signed.`),
+    ...archive.paths
+      .filter((path) => !listed.has(keyOfPath(path)))
+      .map((path) => `${path} was added after the pack was signed.`),
   ];
   return { manifest, kid, faults };
 }

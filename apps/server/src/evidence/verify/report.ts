@@ -1,4 +1,5 @@
 import type { Verdict } from './pack.ts';
+import type { SavedReceipt } from './receipts.ts';
 
 const MAX_FAULTS_TOLD = 20;
 
@@ -8,10 +9,27 @@ const count = (number: number, one: string, many = `${one}s`) =>
 /** A pack's names are somebody's text, and must not steer the terminal or pass for a line of the report. */
 export const printable = (line: string) => line.replace(/[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]/gu, '\uFFFD');
 
-export function reportOf({ manifest, kid, faults, restores, counts }: Verdict, receiptsGiven: number): string[] {
+/** How far the receipts vouch for the pack. */
+function aboutReceipts({ manifest, kid, counts }: Verdict, receipts: SavedReceipt[]): string[] {
+  if (receipts.length === 0) {
+    return ['No receipts were given, so a history that was rewritten with the server’s own keys would not show.'];
+  }
+  const later = receipts.filter(({ receivedAt }) => receivedAt > manifest.madeAt).length;
+  return [
+    `Held against ${counts.receipts} of ${count(receipts.length, 'receipt')}.`,
+    counts.receipts + later < receipts.length && 'Receipts of other people or dates were passed over.',
+    later > 0 && `Not checked: ${count(later, 'receipt')} from after the time at which the pack says that it was made.`,
+    // Anyone can list the server's key in a manifest that they sign with their own.
+    !receipts.some((receipt) => receipt.kid === kid) &&
+      'No receipt bears the key that signed the pack. Unless the server lists that key, someone else made the pack.',
+  ].filter((line) => line !== false);
+}
+
+export function reportOf(verdict: Verdict, receipts: SavedReceipt[]): string[] {
+  const { manifest, kid, faults, restores, counts } = verdict;
   const { company, from, to, madeAt, people, version } = manifest;
   const untold = faults.length - MAX_FAULTS_TOLD;
-  const verdict =
+  const outcome =
     faults.length === 0
       ? ['OK. The signatures and chains hold, the records match them, and the hours count the same.']
       : [
@@ -32,10 +50,8 @@ export function reportOf({ manifest, kid, faults, restores, counts }: Verdict, r
       ({ backupMadeAt, restoredAt }) =>
         `The server says that it went back to a backup of ${backupMadeAt} at ${restoredAt}. Receipts from between the two vouch only for their own punch.`,
     ),
-    receiptsGiven > 0
-      ? `Held against ${counts.receipts} of ${count(receiptsGiven, 'receipt')}.${counts.receipts < receiptsGiven ? ' The others are of other people or dates.' : ''}`
-      : 'No receipts were given, so a history that was rewritten with the server’s own keys would not show.',
+    ...aboutReceipts(verdict, receipts),
     '',
-    ...verdict,
+    ...outcome,
   ].map(printable);
 }
