@@ -26,7 +26,8 @@ export function createPostgresStore(db: Db): Store {
           : tx
               .selectFrom('people')
               .select('id')
-              .where(what === 'person' ? 'id' : 'companyId', '=', id);
+              .where(what === 'person' ? 'id' : 'companyId', '=', id)
+              .orderBy('id');
       // A plain FOR UPDATE would also stop inserts that merely refer to the row.
       await rows.forNoKeyUpdate().execute();
     },

@@ -30,6 +30,8 @@ async function stageMembers(tx: Tx, job: ImportRow, members: NewMember[]) {
 }
 
 async function notePeople(tx: Tx, job: ImportRow, parts: Part<unknown>[]) {
+  // Each one's chain gets an entry. Whoever holds several people takes them in this order, so no two wait for each other.
+  for (const personId of parts.map((part) => part.personId).sort()) await tx.lock('person', personId);
   const rows = parts.flatMap(({ summary }) => (summary ? { ...keysOf(job), ...summary, settled: 1 as const } : []));
   if (rows.length > 0) await tx.db.insertInto('import_people').values(rows).execute();
 }
