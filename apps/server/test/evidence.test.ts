@@ -17,9 +17,7 @@ import {
   MADRID,
   PASSWORD,
   refusal,
-  signUp,
   startTestServer,
-  uniqueEmail,
   useServer,
 } from './support/index.ts';
 import { askAndErase, tablesHolding } from './support/privacy.ts';
@@ -90,7 +88,7 @@ describe('who gets a pack', () => {
       (await owner.api.apiKeys.create({ companyId, name: 'ERP', scopes: ['exports'] })).key,
     );
     const request = { companyId, format: 'evidence', ...WEEK };
-    for (const { api } of [ana, lead, manager, key, await auditor(company, { branchId })]) {
+    for (const { api } of [ana, lead, manager, key, await company.addAuditor({ branchId })]) {
       expect(await refusal(api.exports.create({ ...request, branchId }))).toBe('403 PACK_NOT_PERMITTED');
     }
     const [anas, all] = [await ana.api.exports.create(request), await owner.api.exports.create(request)];
@@ -110,10 +108,10 @@ describe('who gets a pack', () => {
       ...fence,
     });
     await company.addBranch(fence);
-    const theirs = await pack(await auditor(company));
+    const theirs = await pack(await company.addAuditor());
     expect(textOf(theirs)).not.toMatch(/40\.41\d|-3\.70/);
     expect(await verdictOn(theirs)).toMatchObject({ faults: [], counts: { erased: 4 } });
-    expect(textOf(await pack(await auditor(company, { seesCoordinates: true })))).toContain(`"lat":${MADRID.lat}`);
+    expect(textOf(await pack(await company.addAuditor({ seesCoordinates: true })))).toContain(`"lat":${MADRID.lat}`);
   });
 
   it('leaves out the years around the range', async () => {
@@ -128,18 +126,6 @@ describe('who gets a pack', () => {
     });
   });
 });
-
-async function auditor({ owner, companyId }, terms = {}) {
-  const email = uniqueEmail();
-  const { inviteToken } = await owner.api.auditors.invite({
-    companyId,
-    email,
-    name: 'Ines',
-    lastDate: '2026-04-01',
-    ...terms,
-  });
-  return signUp(server, { email, inviteToken });
-}
 
 describe('no false alarm', () => {
   it('after erasures, expired coordinates and the purge, which leave no salt behind', async () => {
@@ -162,7 +148,19 @@ describe('no false alarm', () => {
     expect(await tablesHolding(server, [placeSalt, noteSalt])).not.toContain('punch_details');
 
     server.setClock(server.now() + 400 * DAY);
+    // A purge that has been cut off before it could say that it is done.
+    await JOBS.purges.run({ ...server.service, store: { ...server.service.store, scrub: async () => false } });
+    expect(await faults()).toEqual([]);
     await JOBS.purges.run(server.service);
+    expect(await faults()).toEqual([]);
+  });
+
+  it('after tomorrow becomes a holiday, on which a clock that is ahead has already punched', async () => {
+    const { company, companyId, owner, ana, faults } = await workedWeek(server);
+    server.setClock(at('06:00', '2026-03-04'));
+    await ana.upload('in', at('01:00', '2026-03-05'));
+    await ana.upload('out', at('05:00', '2026-03-05'));
+    await owner.api.holidays.save({ companyId, branchId: company.branchId, date: '2026-03-05', name: 'Feast' });
     expect(await faults()).toEqual([]);
   });
 

@@ -1,4 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { digest } from '../src/evidence/digest.ts';
+import { readReceipts } from '../src/evidence/verify/receipts.ts';
+import { reportOf } from '../src/evidence/verify/report.ts';
 import { timekeeping } from './support/backup.ts';
 import { filesIn, saved, verdictOn, workedWeek, zipOf } from './support/evidence.ts';
 import { useServer } from './support/index.ts';
@@ -16,7 +19,7 @@ beforeAll(async () => {
 });
 
 const pathOf = (name: string) => Object.keys(files).findLast((path) => path.endsWith(name));
-const edited = (name: string, from: string | RegExp, to: string) =>
+const edited = (name: string, from: string | RegExp, to) =>
   zipOf({ ...files, [pathOf(name)]: files[pathOf(name)].replace(from, to) });
 const renamed = (rename: (path: string) => string) =>
   Object.fromEntries(Object.entries(files).map(([path, text]) => [rename(path), text]));
@@ -42,6 +45,12 @@ describe('timekeeping verify', () => {
     expect(result).toEqual({ failed: true, stdout: named, stderr: named });
   });
 
+  it('warns where no receipt bears the key that signed the pack', async () => {
+    const receipts = readReceipts('receipts', week.receipts.join('\n'));
+    const resigned = { ...(await verdictOn(pack, week.receipts)), kid: 'another' };
+    expect(reportOf(resigned, receipts)).toContainEqual(expect.stringContaining('No receipt bears the key'));
+  });
+
   it('fails for another key, and for receipts that have nothing to do with the pack', async () => {
     const receipts = saved((await workedWeek(server)).receipts.join('\n'), 'receipts.txt');
     const { failed, stdout } = await timekeeping(['verify', saved(pack), '--key', 'other', '--receipts', receipts]);
@@ -61,6 +70,11 @@ it('takes a pack that was unpacked and zipped again on a Mac', async () => {
   expect((await verdictOn(zipOf(again))).faults).toEqual([]);
 });
 
+it('takes a pack whose names another zip program has spelled its own way', async () => {
+  const again = renamed((path) => path.replace('Ana Ruiz', 'An\u00a0 Ru¡z').replaceAll('/', '\\'));
+  expect((await verdictOn(zipOf(again))).faults).toEqual([]);
+});
+
 it.each([
   ['an edited timesheet', () => edited('timesheet.csv', '10:00', '9:00'), 'gives worked as "9:00"'],
   [
@@ -72,7 +86,7 @@ it.each([
   ['an edited signature', () => edited('manifest.jws', /.{9}$/, 'AAAAAAAAA'), 'does not match the signature'],
   [
     'a withheld entry',
-    () => edited('chain.jsonl', /,"body":.*"shift\.added".*/, '}'),
+    () => edited('chain.jsonl', /"body":(.*"shift\.added".*)}/, (_, body) => `"digest":"${digest(JSON.parse(body))}"}`),
     'entry 3 bears on these dates and is withheld',
   ],
   ['a damaged line', () => edited('chain.jsonl', '\n{', '\n'), 'line 2 of people/Ana Ruiz'],

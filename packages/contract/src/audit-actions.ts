@@ -19,6 +19,7 @@ export const AUDIT_ACTIONS = {
   payroll: [
     ...each('timesheet', 'confirmed', 'disputed', 'approved'),
     ...each('period', 'locked', 'reopened'),
+    ...each('adjustment', 'paid', 'reopened'),
     ...each('pay_schedule', 'changed'),
     ...each('payroll_settings', 'changed'),
     ...each('export', 'requested'),

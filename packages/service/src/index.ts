@@ -39,6 +39,7 @@ export type {
   Service,
   Vault,
 } from './ports.ts';
+export { peopleDueForPurge } from './privacy/requests.ts';
 export { storePunch } from './punches/store.ts';
 export { router } from './router.ts';
 export { changeShifts } from './shifts/change.ts';

@@ -38,12 +38,15 @@ export const Manifest = v.object({
 });
 export type Manifest = v.InferOutput<typeof Manifest>;
 
+/** Taken as it is, since copying each field of each record is a good part of a check's time. */
+const Fields = v.custom<Record<string, unknown>>((value) => typeof value === 'object' && value !== null);
+
 export const RecordLine = v.object({
   kind: v.picklist(RECORD_KINDS),
   id: v.string(),
   from: v.string(),
   to: v.string(),
-  fields: v.nullable(v.looseObject({})),
+  fields: v.nullable(Fields),
   signature: v.nullish(v.string()),
 });
 export type RecordLine = v.InferOutput<typeof RecordLine>;
@@ -55,9 +58,10 @@ export const EntryLine = v.object({
   from: v.nullable(v.string()),
   to: v.nullable(v.string()),
   reach: v.string(),
-  digest: v.string(),
+  /** Given in place of a body that is withheld. */
+  digest: v.optional(v.string()),
   hash: v.string(),
   sealed: v.boolean(),
-  body: v.optional(v.looseObject({ at: v.string(), action: v.string(), subjectId: v.string(), records: v.unknown() })),
+  body: v.optional(Fields),
 });
 export type EntryLine = v.InferOutput<typeof EntryLine>;

@@ -52,3 +52,13 @@ export function linesOfDate(
   if (then.join() !== now.join()) return [line('locked', then), line('changed since the lock', now)];
   return then.join() === nothing ? [] : [line('locked', then)];
 }
+
+export const DAMAGED = 'damaged';
+
+/** For a stored day that cannot be read. */
+export const damagedLine = ({ date, branchId }: { date: string; branchId: string }) => [
+  date,
+  DAMAGED,
+  ...cellsOf(null, 'UTC'),
+  branchId,
+];

@@ -40,5 +40,5 @@ export const bodyOf = (
 export const linkOf = (
   { chainId, seq, from, to, reach }: Pick<EntryRow, 'chainId' | 'seq' | 'from' | 'to' | 'reach'>,
   prev: ChainHead['hash'],
-  digest: string,
+  digest: string | undefined,
 ) => ({ chainId, seq, prev, from, to, reach, digest });

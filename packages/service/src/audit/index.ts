@@ -1,3 +1,4 @@
+export { linkOf } from './chain.ts';
 export { headNameOf } from './lock-entry.ts';
 export type { Notary } from './notary.ts';
 export { readChain } from './read-chain.ts';

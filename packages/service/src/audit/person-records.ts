@@ -48,6 +48,7 @@ const decisionIn = (row: Correction) => ({
   status: row.status,
   decidedBy: row.decidedBy ?? undefined,
   decidedAt: row.decidedAt === null ? undefined : isoTime(row.decidedAt),
+  effectMin: row.effectMin ?? undefined,
   comment: personal(row.comment, row.commentSalt),
 });
 
@@ -60,10 +61,11 @@ export const decisionRecord = (row: Correction): RecordChange => ({
   fields: decisionIn(row),
 });
 
-export function correctionRecord(row: Correction): RecordChange {
+export function correctionRecord(row: At<Correction>): RecordChange {
   const { voids, adds } = fromJson(row.change);
   const readable = (punch: { time: number }) => ({ ...punch, time: isoTime(punch.time) });
   const fields = {
+    branchId: row.branchId,
     date: row.date,
     voids: voids.map(readable),
     adds: adds.map(readable),
@@ -73,6 +75,11 @@ export function correctionRecord(row: Correction): RecordChange {
     ...decisionIn(row),
   };
   return { ...decisionRecord(row), fields };
+}
+
+export function switchRecord({ id, at, jobId, chosenAt, madeBy }: Database['job_switches']): RecordChange {
+  const fields = { time: isoTime(at), jobId, chosenAt: isoTime(chosenAt), madeBy };
+  return { kind: 'switch', id, ...onDateOf(at), fields };
 }
 
 export function shiftRecord(
@@ -100,4 +107,11 @@ export function approvalRecord(row: At<Database['timesheet_signatures']>): Recor
   // A later word replaces the whole of an earlier one, so a missing comment is spelled out.
   const fields = { branchId, side, ...word, comment: personal(row.comment, row.commentSalt) ?? null };
   return { kind: 'approval', id: `${from}/${to}/${side}/${branchId}`, from, to, fields };
+}
+
+/** It bears on the locked day that changed, and on the date with which that was paid. */
+export function adjustmentRecord(row: At<Database['paid_adjustments']>): RecordChange {
+  const { lockId, membershipId, branchId, date, postedOn } = row;
+  const fields = { lockId, branchId, minutes: fromJson(row.minutes) };
+  return { kind: 'adjustment', id: `${date}/${lockId}/${membershipId}`, from: date, to: postedOn, fields };
 }

@@ -1,16 +1,23 @@
 import { overlaps, type Period } from '@timekeeping/rules';
-import * as v from 'valibot';
+import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { bodyOf, type EntryRow, linkOf } from './chain.ts';
 import type { Notary } from './notary.ts';
 import { onDateOf } from './records.ts';
 
-/** Damaged JSON goes into the pack as the text that it is, so that the check can name its entry. */
-const parsedOrAsIs = (text: string) => v.parse(v.fallback(v.pipe(v.string(), v.parseJson()), text), text);
-
 /** A company's other entries are none of a worker's or an inspector's business, and a person's other years neither. */
 const isShown = ({ from, to, personId, at }: EntryRow, window: Period) =>
   from && to ? overlaps({ from, to }, window) : personId !== null && overlaps(onDateOf(at), window);
+
+/** The body, or the digest that stands for it. One damaged past reading has a digest that fits nothing. */
+function contentOf(row: EntryRow, { digest }: Notary, window: Period) {
+  try {
+    const body = bodyOf(row, fromJson(row.data), fromJson(row.records));
+    return isShown(row, window) ? { body } : { digest: digest(body) };
+  } catch {
+    return { digest: '' };
+  }
+}
 
 /** A chain as it is stored, right or wrong, from the last entry up to which nothing bears on `window`. */
 export async function readChain(db: Db, notary: Notary, chainId: string, window: Period) {
@@ -25,12 +32,8 @@ export async function readChain(db: Db, notary: Notary, chainId: string, window:
 
   return rows.flatMap((row, index) => {
     if (row.seq < first) return [];
-    const body = bodyOf(row, parsedOrAsIs(row.data), parsedOrAsIs(row.records));
-    return {
-      ...linkOf(row, rows[index - 1]?.hash ?? '', notary.digest(body)),
-      hash: row.hash,
-      sealed: notary.seal(row.hash) === row.seal,
-      body: isShown(row, window) ? body : undefined,
-    };
+    const { body, digest } = contentOf(row, notary, window);
+    const link = linkOf(row, rows[index - 1]?.hash ?? '', digest);
+    return Object.assign(link, { hash: row.hash, sealed: notary.seal(row.hash) === row.seal, body });
   });
 }

@@ -1,5 +1,7 @@
 import { addDays, instantOf, overlaps, type Period } from '@timekeeping/rules';
+import type { PersonKey } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
+import type { MemberKeys } from '../members/tables.ts';
 import {
   branchRecord,
   holidayRecord,
@@ -7,9 +9,18 @@ import {
   lockRecord,
   policyRecord,
   reopeningRecord,
+  standingKey,
 } from './company-records.ts';
-import { approvalRecord, correctionRecord, leaveRecord, punchRecord, shiftRecord } from './person-records.ts';
-import type { RecordChange } from './records.ts';
+import {
+  adjustmentRecord,
+  approvalRecord,
+  correctionRecord,
+  leaveRecord,
+  punchRecord,
+  shiftRecord,
+  switchRecord,
+} from './person-records.ts';
+import { deleted, type RecordChange } from './records.ts';
 
 // The rows that screens and payroll files are made from, in the words of the chain. Those of an import that does not
 // count are among them.
@@ -19,103 +30,102 @@ const withFields = (record: RecordChange, more: object | null) => ({
   fields: { ...record.fields, ...more },
 });
 
-async function readPunches(db: Db, personId: string, { from, to }: Period) {
-  const rows = await db
+/** A row that has been damaged past reading goes into the pack with no fields, so that the check can name it. */
+function worded<Row extends { id?: string; date?: string; from?: string }>(
+  kind: RecordChange['kind'],
+  rows: Row[],
+  word: (row: Row) => RecordChange,
+) {
+  return rows.map((row) => {
+    try {
+      return word(row);
+    } catch {
+      return deleted(standingKey(kind, `${row.id ?? row.date ?? row.from}`));
+    }
+  });
+}
+
+async function readPersonRows(db: Db, { companyId, personId }: PersonKey, seatIds: string[], { from, to }: Period) {
+  const [since, until] = [instantOf(from, '00:00', 'UTC'), instantOf(addDays(to, 1), '00:00', 'UTC')];
+  const punches = db
     .selectFrom('punches')
-    .leftJoin('memberships', 'memberships.id', 'punches.membershipId')
     .leftJoin('punch_details as details', 'details.punchId', 'punches.id')
     .leftJoin('punch_voids as void', 'void.punchId', 'punches.id')
     .selectAll('punches')
-    .select(['memberships.branchId', 'details.punchId as hasDetails', 'void.correctionId as voidedBy'])
+    .select(['details.punchId as hasDetails', 'void.correctionId as voidedBy'])
     .select(['lat', 'lng', 'accuracyM', 'note', 'placeSalt', 'noteSalt'])
-    .where('punches.personId', '=', personId)
-    .where('deviceTime', '>=', instantOf(from, '00:00', 'UTC'))
-    .where('deviceTime', '<', instantOf(addDays(to, 1), '00:00', 'UTC'))
-    .orderBy('deviceTime')
-    .execute();
-  return rows.map((row) =>
-    withFields(punchRecord({ ...row, branchId: row.branchId ?? '' }, row.hasDetails ? row : undefined), {
-      voidedBy: row.voidedBy ?? undefined,
-    }),
-  );
+    .where('punches.personId', '=', personId);
+  const switches = db.selectFrom('job_switches').selectAll().where('personId', '=', personId);
+  const shifts = db.selectFrom('shifts').selectAll().where('personId', '=', personId);
+  const leave = db.selectFrom('leave_days').selectAll().where('personId', '=', personId);
+  const corrections = db
+    .selectFrom('corrections')
+    .selectAll()
+    .where('membershipId', 'in', ['', ...seatIds]);
+  const approvals = db.selectFrom('timesheet_signatures').selectAll().where('personId', '=', personId);
+  const paid = db
+    .selectFrom('paid_adjustments')
+    .selectAll()
+    .where((eb) => eb.and({ companyId, personId }));
+  return {
+    punches: await punches
+      .where('deviceTime', '>=', since)
+      .where('deviceTime', '<', until)
+      .orderBy('deviceTime')
+      .execute(),
+    corrections: await corrections.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute(),
+    switches: await switches.where('at', '>=', since).where('at', '<', until).orderBy('at').execute(),
+    shifts: await shifts.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute(),
+    leave: await leave.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute(),
+    approvals: await approvals.where('to', '>=', from).where('from', '<=', to).orderBy('to').execute(),
+    paid: await paid.where('postedOn', '>=', from).where('date', '<=', to).orderBy('date').execute(),
+  };
 }
 
-export async function readPersonRecords(
-  db: Db,
-  { companyId, personId }: { companyId: string; personId: string },
-  window: Period,
-) {
+export async function readPersonRecords(db: Db, person: PersonKey, window: Period) {
+  const { companyId, personId } = person;
   const seats = await db
     .selectFrom('memberships')
     .select(['id', 'branchId'])
     .where('personId', '=', personId)
     .execute();
   const branchOf = new Map(seats.map(({ id, branchId }) => [id, branchId]));
-  const placed = <Row extends { membershipId: string }>(rows: Row[]) =>
-    rows.map((row) => ({ ...row, branchId: branchOf.get(row.membershipId) ?? '' }));
-  const { from, to } = window;
+  /** A row that has been filed under another person, membership or company is at no branch. */
+  const placed = <Row extends MemberKeys>(rows: Row[]) =>
+    rows.map((row) => {
+      const isOwn = row.companyId === companyId && row.personId === personId;
+      return Object.assign(row, { branchId: (isOwn && branchOf.get(row.membershipId)) || '' });
+    });
 
-  const shifts = db.selectFrom('shifts').selectAll().where('personId', '=', personId);
-  const leave = db.selectFrom('leave_days').selectAll().where('personId', '=', personId);
-  const corrections = db
-    .selectFrom('corrections')
-    .selectAll()
-    .where('membershipId', 'in', ['', ...branchOf.keys()]);
-  const approvals = db
-    .selectFrom('timesheet_signatures')
-    .selectAll()
-    .where((eb) => eb.and({ companyId, personId }));
+  const rows = await readPersonRows(db, person, [...branchOf.keys()], window);
   return [
-    ...(await readPunches(db, personId, window)),
-    ...(await corrections.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute()).map(
-      correctionRecord,
+    ...worded('punch', placed(rows.punches), (row) =>
+      withFields(punchRecord(row, row.hasDetails ? row : undefined), { voidedBy: row.voidedBy ?? undefined }),
     ),
-    ...placed(await shifts.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute()).map(
-      shiftRecord,
-    ),
-    ...placed(await leave.where('date', '>=', from).where('date', '<=', to).orderBy('date').execute()).map(leaveRecord),
-    ...placed(await approvals.where('to', '>=', from).where('from', '<=', to).orderBy('from').execute()).map(
-      approvalRecord,
-    ),
+    ...worded('correction', placed(rows.corrections), correctionRecord),
+    ...worded('switch', rows.switches, switchRecord),
+    ...worded('shift', placed(rows.shifts), shiftRecord),
+    ...worded('leave', placed(rows.leave), leaveRecord),
+    ...worded('approval', placed(rows.approvals), approvalRecord),
+    ...worded('adjustment', placed(rows.paid), adjustmentRecord),
   ];
 }
 
 export async function readCompanyRecords(db: Db, companyId: string, window: Period) {
   const own = ['companyId', '=', companyId] as const;
-  const branches = await db
-    .selectFrom('branches')
-    .selectAll()
-    .where(...own)
-    .execute();
-  const policies = await db
-    .selectFrom('policy_changes')
-    .selectAll()
-    .where(...own)
-    .execute();
-  const holidays = await db
-    .selectFrom('holidays')
-    .selectAll()
-    .where(...own)
-    .orderBy('date')
-    .execute();
-  const locks = await db
-    .selectFrom('period_locks')
-    .selectAll()
-    .where(...own)
-    .orderBy('from')
-    .execute();
-  const imports = await db
-    .selectFrom('imports')
-    .select('id')
-    .where(...own)
-    .where('publishedAt', 'is not', null)
-    .execute();
+  const [branches, policies] = [db.selectFrom('branches').selectAll(), db.selectFrom('policy_changes').selectAll()];
+  const holidays = db.selectFrom('holidays').selectAll().orderBy('date');
+  const locks = db.selectFrom('period_locks').selectAll().orderBy('from');
+  const imports = db.selectFrom('imports').select('id').where('publishedAt', 'is not', null);
   const records = [
-    ...branches.map(branchRecord),
-    ...policies.map(policyRecord),
-    ...holidays.map(holidayRecord),
-    ...locks.map((row) => ({ ...withFields(lockRecord(row), reopeningRecord(row).fields), signature: row.signature })),
-    ...imports.map(importRecord),
+    ...(await branches.where(...own).execute()).map(branchRecord),
+    ...(await policies.where(...own).execute()).map(policyRecord),
+    ...(await holidays.where(...own).execute()).map(holidayRecord),
+    ...worded('lock', await locks.where(...own).execute(), (row) => ({
+      ...withFields(lockRecord(row), reopeningRecord(row).fields),
+      signature: row.signature,
+    })),
+    ...(await imports.where(...own).execute()).map(importRecord),
   ];
   return records.filter((record) => overlaps(record, window));
 }

@@ -3,9 +3,11 @@ import type { Instant, Period } from '@timekeeping/rules';
 export const RECORD_KINDS = [
   'punch',
   'correction',
+  'switch',
   'shift',
   'leave',
   'approval',
+  'adjustment',
   'branch',
   'policy',
   'holiday',

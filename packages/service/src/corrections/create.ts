@@ -44,7 +44,7 @@ export async function createCorrection(tx: Tx, viewer: Viewer, input: v.InferOut
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const records = [correctionRecord(row)];
+  const records = [correctionRecord({ ...row, branchId: member.branchId })];
   await audit(tx, { by, action: 'correction.requested', subjectId: id, personId, data: change, records });
 
   const deciders = own ? await nearestManagers(tx.db, member) : [];

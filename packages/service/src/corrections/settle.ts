@@ -15,10 +15,20 @@ import { tryChange } from './trial.ts';
 export type Verdict = v.InferOutput<typeof Decision> & { id: string };
 type Withdrawal = { id: string; status: 'withdrawn'; comment?: undefined };
 
-async function applyChange(tx: Tx, { member, standing: by }: Reach, correctionId: string, change: Change) {
+/** Refuses a change that no longer fits, and stores the minutes that it adds or removes. */
+async function measureChange(tx: Tx, { member }: Reach, correctionId: string, change: Change) {
   const { obstacle, voided, measureEffect } = await tryChange(tx.db, member, change, tx.now);
   if (obstacle) throw correctionProblem(obstacle);
-  await tx.db.updateTable('corrections').set({ effectMin: measureEffect() }).where('id', '=', correctionId).execute();
+  const effectMin = measureEffect();
+  await tx.db.updateTable('corrections').set({ effectMin }).where('id', '=', correctionId).execute();
+  return { correctionId, change, voided, effectMin };
+}
+
+async function applyChange(
+  tx: Tx,
+  { member, standing: by }: Reach,
+  { correctionId, change, voided }: Awaited<ReturnType<typeof measureChange>>,
+) {
   const { companyId, personId } = member;
   for (const punch of voided) {
     const punchId = punch.id;
@@ -51,9 +61,10 @@ export async function settle(tx: Tx, reach: Reach, { id, status, comment }: Verd
     .executeTakeFirst();
   if (!correction) throw correctionProblem('ALREADY_DECIDED');
 
-  const records = [decisionRecord(correction)];
+  const approved = status === 'approved' ? await measureChange(tx, reach, id, fromJson(correction.change)) : undefined;
+  const records = [decisionRecord({ ...correction, effectMin: approved?.effectMin ?? null })];
   await audit(tx, { by, action: `correction.${status}`, subjectId: id, personId: member.personId, records });
-  if (status === 'approved') await applyChange(tx, reach, id, fromJson(correction.change));
+  if (approved) await applyChange(tx, reach, approved);
 
   const about = { date: correction.date, subjectId: id };
   await resolveAlert(tx, member, { kind: 'correction_requested', ...about });

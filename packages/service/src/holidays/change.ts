@@ -1,4 +1,5 @@
 import {
+  DAY,
   earliestStartOf,
   type Instant,
   type LocalDate,
@@ -30,7 +31,8 @@ export const lastYearAt = (now: Instant) => yearOf(localDate(now, 'UTC')) + YEAR
 export async function holidaysChanged(tx: Tx, branch: BranchKey, dates: LocalDate[]): Promise<void> {
   await rulesChanged(tx, branch.companyId);
   const [first] = [...dates].sort();
-  if (first && earliestStartOf(first) <= tx.now) await markDaysOutdated(tx, branch, earliestStartOf(first));
+  // A punch from a clock that is up to a day ahead counts already.
+  if (first && earliestStartOf(first) <= tx.now + DAY) await markDaysOutdated(tx, branch, earliestStartOf(first));
 }
 
 export async function calendarHolidays(

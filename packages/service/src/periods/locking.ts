@@ -1,5 +1,5 @@
 import { MAX_PERIOD_DAYS, periodProblem, problem } from '@timekeeping/contract';
-import { instantOf, type Period, totalsOf } from '@timekeeping/rules';
+import { instantOf, type Period } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
 import { reopeningRecord } from '../audit/company-records.ts';
@@ -9,13 +9,12 @@ import { rulesChanged } from '../companies/rules.ts';
 import { catchUpDays } from '../days/catch-up.ts';
 import { checkRange } from '../days/range.ts';
 import { rederive } from '../days/rederive.ts';
-import { chunksOf } from '../db/chunks.ts';
-import { toJson } from '../db/columns.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import type { Tx } from '../write.ts';
 import { adjustmentsIn } from './adjustments.ts';
 import { refuseIfLocked } from './locks.ts';
 import { openPointsIn } from './open-points.ts';
+import { payAdjustments, reopenAdjustments } from './paid-adjustments.ts';
 
 const MAX_POINTS_TOLD = 20;
 
@@ -56,14 +55,7 @@ export const lock = signedIn.periods.lock.handler(async ({ input: { companyId, .
       .insertInto('period_locks')
       .values({ ...row, signature: await auditLock(tx, by, row) })
       .execute();
-    for (const some of chunksOf(adjustments)) {
-      const rows = some.map(({ personId, membershipId, date, postedOn, ...minutes }) => ({
-        ...{ companyId, personId, membershipId, date, postedOn },
-        lockId: id,
-        minutes: toJson(totalsOf([minutes])),
-      }));
-      await tx.db.insertInto('paid_adjustments').values(rows).execute();
-    }
+    await payAdjustments(tx, by, id, adjustments);
     await rulesChanged(tx, companyId);
     return { id };
   });
@@ -90,10 +82,7 @@ export const reopen = signedIn.periods.reopen.handler(({ input: { companyId, id,
     // The reopened days would take those minutes back in, and they would be paid twice.
     if (await within('paid_adjustments').executeTakeFirst()) throw periodProblem('ADJUSTED_LATER');
     await tx.lock('people of company', companyId);
-    await tx.db
-      .deleteFrom('paid_adjustments')
-      .where((eb) => eb.and({ companyId, lockId: id }))
-      .execute();
+    await reopenAdjustments(tx, by, id);
     const records = [reopeningRecord({ id, ...period, reopenedBy: by.personId, reopenedAt: tx.now })];
     await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period, records });
     await rulesChanged(tx, companyId);

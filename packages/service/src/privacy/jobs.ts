@@ -4,7 +4,7 @@ import { audit } from '../audit/audit.ts';
 import type { Service } from '../ports.ts';
 import { write } from '../write.ts';
 import { finishErasure } from './erase.ts';
-import { purgeTimeOf, type Row, selectRequests } from './requests.ts';
+import { isDueForPurge, type Row, selectRequests } from './requests.ts';
 import { sweepPerson } from './sweep.ts';
 
 /** How long nobody must have punched. */
@@ -63,7 +63,7 @@ export async function purgeErasedPeople(service: Service): Promise<void> {
   if ((await forgetOutcomes(service)).length > 0) await service.store.scrub();
 
   const retained = selectRequests(service.store.db).where('r.status', '=', 'done').where('r.purgedAt', 'is', null);
-  const due = (await retained.execute()).filter((row) => (purgeTimeOf(row) ?? Infinity) <= service.now());
+  const due = (await retained.execute()).filter((row) => isDueForPurge(row, service.now()));
   await forEach(due, async (request) => {
     await sweepPerson(service, request, 'purge');
     if (!(await service.store.scrub())) return;

@@ -29,6 +29,14 @@ export function purgeTimeOf(row: Row): Instant | null {
   return row.purgedAt ?? row.decidedAt + Math.ceil((row.retentionYears ?? DEFAULT_RETENTION_YEARS) * 365.25) * DAY;
 }
 
+export const isDueForPurge = (row: Row, now: Instant) => (purgeTimeOf(row) ?? Number.POSITIVE_INFINITY) <= now;
+
+/** Their records are gone, or partly gone, or about to go. */
+export async function peopleDueForPurge(db: Db, companyId: string, now: Instant): Promise<Set<string>> {
+  const requests = await selectRequests(db).where('r.companyId', '=', companyId).execute();
+  return new Set(requests.filter((row) => row.purgedAt || isDueForPurge(row, now)).map(({ personId }) => personId));
+}
+
 export const withPurgeTime = <Request extends Row>(row: Request) => ({ ...row, purgeAt: purgeTimeOf(row) });
 
 /** It follows from the server's key, so each of the person's devices can be told it though only its hash is stored. */

@@ -2,6 +2,7 @@ import { problem, workJobProblem } from '@timekeeping/contract';
 import { derive, type Instant, type JobSwitch, MAX_STINT_MS, type Timesheet } from '@timekeeping/rules';
 import { reachMember } from '../access/reach.ts';
 import { type AuditEntry, audit } from '../audit/audit.ts';
+import { switchRecord } from '../audit/person-records.ts';
 import { partOfCompany } from '../companies/parts.ts';
 import { mayCorrect, mayReview } from '../corrections/permission.ts';
 import { rederive } from '../days/rederive.ts';
@@ -17,11 +18,12 @@ async function storeSwitch(tx: Tx, by: AuditEntry['by'] & PersonKey, { personId 
     .insertInto('job_switches')
     .values({ ...row, companyId: by.companyId, personId, madeBy: by.personId })
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
   if (!stored) return false;
   const { id, at, jobId } = row;
-  await audit(tx, { by, action: 'job.switched', subjectId: id, personId, data: { at, jobId } });
+  const records = [switchRecord(stored)];
+  await audit(tx, { by, action: 'job.switched', subjectId: id, personId, data: { at, jobId }, records });
   return true;
 }
 

@@ -3,6 +3,7 @@ import {
   type ExportSource,
   isoTime,
   type Notary,
+  peopleDueForPurge,
   readChain,
   readCompanyRecords,
   readPersonRecords,
@@ -21,10 +22,9 @@ const jsonLines = (lines: object[]) => lines.map((line) => `${JSON.stringify(lin
 const folderOf = (id: string, name: string) =>
   `people/${[...name.replace(/[^\p{L}\p{N}]+/gu, ' ').trim()].slice(0, 40).join('')} ${id}`;
 
-/** Of someone whose retention period has passed nothing is left, their chain included. */
+/** The purge takes a person's chain too. Whoever asks for their own pack is not purged, whatever a row says. */
 async function peopleIn({ db, request, members }: ExportSource): Promise<Manifest['people']> {
-  const purges = db.selectFrom('deletion_requests').select('personId').where('companyId', '=', request.companyId);
-  const purged = new Set((await purges.where('purgedAt', 'is not', null).execute()).map(({ personId }) => personId));
+  const purged = request.personId ? new Set() : await peopleDueForPurge(db, request.companyId, request.createdAt);
   const names = new Map(members.map(({ personId, name }) => [personId, name]));
   return [...names].filter(([id]) => !purged.has(id)).map(([id, name]) => ({ id, name, folder: folderOf(id, name) }));
 }

@@ -3,7 +3,7 @@ import { headNameOf } from '@timekeeping/service';
 import { parse } from 'csv-parse/sync';
 import { digest } from '../digest.ts';
 import { type EntryLine, type Manifest, windowAround } from '../format.ts';
-import { CHECKED_COLUMNS, linesOfDate } from '../timesheet-lines.ts';
+import { CHECKED_COLUMNS, DAMAGED, linesOfDate } from '../timesheet-lines.ts';
 import { type Company, ofKind, type Terms } from './company.ts';
 import type { ChainedRecord, Ledger } from './ledger.ts';
 
@@ -89,8 +89,9 @@ export function compareHours(
   const lines = rows.map((row) => CHECKED_COLUMNS.map((column) => row[column] ?? ''));
 
   const faults = lines.flatMap((line) => {
+    if (line[1] === DAMAGED) return `the hours of ${line[0]} are damaged in the database, and cannot be read.`;
     const counted = due.get(keyOf(line));
-    if (!counted) return `${nameOf(line)} has no punches behind it.`;
+    if (!counted) return `${nameOf(line)} does not follow from the chains.`;
     const column = line.findIndex((cell, index) => cell !== counted[index]);
     if (column < 0) return [];
     return `${nameOf(line)} gives ${CHECKED_COLUMNS[column]} as "${line[column]}", but the chain gives "${counted[column]}".`;

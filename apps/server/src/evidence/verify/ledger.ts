@@ -18,7 +18,7 @@ const Changes = v.fallback(v.array(RecordLine), []);
 /** Replays a chain. It is filed by month, so that replaying each of many locks costs no more than replaying it once. */
 export function ledgerOf(chain: EntryLine[]) {
   const byMonth = Map.groupBy(
-    chain.flatMap(({ seq, body }) => v.parse(Changes, body?.records).map((change) => ({ ...change, seq }))),
+    chain.flatMap(({ seq, body }) => v.parse(Changes, body?.records).map((change) => Object.assign(change, { seq }))),
     ({ from, to }) => (from === to ? from.slice(0, 7) : 'longer'),
   );
 

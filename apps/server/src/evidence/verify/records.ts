@@ -15,6 +15,16 @@ export function recordName({ kind, id, from, fields }: RecordChange): string {
   return from > '0001-01-01' && !id.startsWith(from) ? `${kind} ${id} of ${from}` : `${kind} ${id}`;
 }
 
+function differencesOf(row: RecordLine, record: ChainedRecord) {
+  const stored = concealed(row, digest).fields ?? {};
+  const found: { field: string; is: unknown; was: unknown }[] = [];
+  for (const field of new Set([...Object.keys(stored), ...Object.keys(record.fields)])) {
+    const [is, was] = [stored[field] ?? null, record.fields[field] ?? null];
+    if (is !== was && !isChainOnly(row, field) && !isDeepStrictEqual(is, was)) found.push({ field, is, was });
+  }
+  return row.to === record.to ? found : [...found, { field: 'last date', is: row.to, was: record.to }];
+}
+
 /** Compares the rows with what the chain says that they should be. */
 export function compareRecords(rows: RecordLine[], chained: ChainedRecord[]) {
   const due = new Map(chained.filter((record) => !isChainOnly(record)).map((record) => [keyOf(record), record]));
@@ -22,17 +32,17 @@ export function compareRecords(rows: RecordLine[], chained: ChainedRecord[]) {
   let erased = 0;
 
   for (const row of rows) {
+    if (!row.fields) {
+      faults.push(`${row.kind} ${row.id} is damaged in the database, and cannot be read.`);
+      continue;
+    }
     const record = due.get(keyOf(row));
     due.delete(keyOf(row));
     if (!record) {
       faults.push(`${recordName(row)} is in the records, but no entry of the chain accounts for it.`);
       continue;
     }
-    const stored = { ...concealed(row, digest).fields, to: row.to };
-    const expected = { ...record.fields, to: record.to };
-    const differences = Object.keys({ ...stored, ...expected }).flatMap((field) => {
-      const [is, was] = [stored, expected].map((fields: Record<string, unknown>) => fields[field] ?? null);
-      if (isChainOnly(row, field) || isDeepStrictEqual(is, was)) return [];
+    const differences = differencesOf(row, record).flatMap(({ field, is, was }) => {
       if (!isPersonal(field)) return `its ${field} is ${JSON.stringify(is)}, and was ${JSON.stringify(was)}`;
       if (is !== null) return `its ${field} is not the one that was recorded`;
       erased++;

@@ -53,4 +53,5 @@ export async function createPeriodTables(schema: Schema) {
       'side',
     ])
     .execute();
+  await index(schema, 'timesheet_signatures', 'personId', 'to').execute();
 }
