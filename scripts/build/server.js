@@ -13,6 +13,7 @@ const result = await build({
     'apps/server/src/main.ts',
     'apps/server/src/worker.ts',
     'apps/server/src/checkpointer.ts',
+    'apps/server/src/punch-worker.ts',
     'apps/server/src/backup-process.ts',
   ],
   outdir,

@@ -28,6 +28,7 @@ function tinyCheckout() {
     'apps/server/src/worker.ts': '',
     'apps/server/src/backup-process.ts': '',
     'apps/server/src/checkpointer.ts': '',
+    'apps/server/src/punch-worker.ts': '',
   });
   for (const path of ['bin', 'scripts', 'apps/server/src/paths.ts']) {
     cpSync(join(root, path), join(folder, path), { recursive: true });

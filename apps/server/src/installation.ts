@@ -5,6 +5,7 @@ import { createEventBus, declareRestore, loadDataEpoch, type Service, type Vault
 import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { filesOf, openStore } from './database/open.ts';
+import { punchThreadFor } from './database/punch-thread.ts';
 import { DEFAULT_HOST, DEFAULT_PORT } from './default-address.ts';
 import { createWebhooks } from './erp/webhooks.ts';
 import { openNotary } from './evidence/notary.ts';
@@ -52,6 +53,7 @@ export async function openInstallation({
     ? await (await import('./database/postgres-events.ts')).bridgeEvents(events, settings.databaseUrl)
     : undefined;
   const tasks = startTaskRunner(location, secretKey);
+  const punchThread = store.sqliteWriter && punchThreadFor(store.sqliteWriter, secretKey, { now, events });
   const installation: Installation = {
     store,
     credentials: createCredentials(secretKey),
@@ -63,6 +65,7 @@ export async function openInstallation({
     sso: settings.sso && (await import('./sso/provider.ts')).createIdentityProvider(settings.sso),
     holidayCalendars: async () => (await import('./platform/holiday-calendars.ts')).holidayCalendars,
     runTask: tasks.runTask,
+    punchThread,
     backups,
     host: backups.host,
     now,
@@ -72,7 +75,7 @@ export async function openInstallation({
       publicUrl: settings.publicUrl ?? `http://${DEFAULT_HOST}:${DEFAULT_PORT}`,
       signUpOpen: settings.signUpOpen,
     },
-    close: () => Promise.all([tasks.close(), sharedEvents?.close()]).then(store.close),
+    close: () => Promise.all([tasks.close(), punchThread?.close(), sharedEvents?.close()]).then(store.close),
   };
   await declareRestore(installation);
   return installation;

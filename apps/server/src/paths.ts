@@ -6,6 +6,8 @@ const isSource = import.meta.url.endsWith('.ts');
 
 export const workerUrl: URL = new URL(isSource ? './worker.ts' : './worker.js', import.meta.url);
 
+export const punchWorkerUrl: URL = new URL(`./punch-worker.${isSource ? 'ts' : 'js'}`, import.meta.url);
+
 export const checkpointerUrl: URL = new URL(`./checkpointer.${isSource ? 'ts' : 'js'}`, import.meta.url);
 
 export const backupProcessUrl: URL = new URL(`./backup-process.${isSource ? 'ts' : 'js'}`, import.meta.url);

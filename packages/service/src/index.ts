@@ -40,6 +40,7 @@ export type {
   Vault,
 } from './ports.ts';
 export { peopleDueForPurge } from './privacy/requests.ts';
+export { type PunchOrder, type Recorded, recordPunches } from './punches/record.ts';
 export { storePunch } from './punches/store.ts';
 export { router } from './router.ts';
 export { changeShifts } from './shifts/change.ts';

@@ -7,6 +7,7 @@ import type { EventBus } from './events.ts';
 import type { HolidayCalendars } from './holidays/port.ts';
 import type { Couriers } from './notifications/couriers.ts';
 import type { Host } from './operator/host.ts';
+import type { PunchOrder, Recorded } from './punches/record.ts';
 import type { IdentityProvider } from './sso/provider.ts';
 import type { TaskRunner } from './tasks.ts';
 
@@ -48,6 +49,8 @@ export interface Service {
   webhooks?: Webhooks;
   holidayCalendars?(): Promise<HolidayCalendars>;
   runTask: TaskRunner;
+  /** Has `recordPunches` run on another thread, or else calls `recordHere`. */
+  punchThread?: { record(order: PunchOrder, recordHere: () => Promise<Recorded>): Promise<Recorded> };
   host?: Host;
   couriers?: Couriers;
   now(): Instant;

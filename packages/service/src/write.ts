@@ -16,11 +16,13 @@ export interface Tx {
   lock(what: Lockable, id: string): Promise<void>;
 }
 
+type Writing = Pick<Service, 'store' | 'now' | 'newId' | 'notary'> & { events: Pick<Service['events'], 'publish'> };
+
 /**
  * Makes every change. The body must await nothing but `tx`: on SQLite it holds up all other writers, and on
  * PostgreSQL it may run again after a deadlock. Hash and fetch before it.
  */
-export async function write<Result>(service: Service, body: (tx: Tx) => Promise<Result>): Promise<Result> {
+export async function write<Result>(service: Writing, body: (tx: Tx) => Promise<Result>): Promise<Result> {
   const { store } = service;
   let events: ServiceEvent[] = [];
   const result = await store.transact((db) => {

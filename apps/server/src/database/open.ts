@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { createPostgresStore, createSqliteStore, type Db, type Files, migrate, type Store } from '@timekeeping/service';
 import { filesIn } from '../platform/files.ts';
 import { filesInDatabase } from './postgres-files.ts';
+import type { Writer } from './punch-thread.ts';
 import { connectSqlite } from './sqlite.ts';
 import { checkpointingAside } from './sqlite-checkpoints.ts';
 
@@ -25,7 +26,7 @@ export const filesOf = ({ dataDir, databaseUrl }: DataLocation, db: Db): Files =
 export async function openStore(
   location: DataLocation,
   beforeUpgrade?: () => Promise<void>,
-): Promise<Store & { close(): Promise<void> }> {
+): Promise<Store & { sqliteWriter?: Writer; close(): Promise<void> }> {
   const writer = await connect(location, false);
   try {
     await migrate(writer, beforeUpgrade);
@@ -37,10 +38,20 @@ export async function openStore(
 
   const reader = await connect(location, true);
   const store = createSqliteStore(writer, reader, setImmediate);
-  const checkpoints = checkpointingAside(store, sqliteFileIn(location.dataDir));
+  const file = sqliteFileIn(location.dataDir);
+  const checkpoints = checkpointingAside(file);
+  const lend: Writer['lend'] = (writes, work) => {
+    checkpoints.noteWrites(writes);
+    return writer.connection().execute(work);
+  };
+  const transact: Store['transact'] = (body) => {
+    checkpoints.noteWrites(1);
+    return store.transact(body);
+  };
   return {
     ...store,
-    transact: checkpoints.transact,
+    transact,
+    sqliteWriter: { file, lend },
     async close() {
       await checkpoints.close();
       await reader.destroy();

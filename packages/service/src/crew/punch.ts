@@ -5,7 +5,8 @@ import { mayCorrect } from '../corrections/permission.ts';
 import type { Db } from '../db/database.ts';
 import { isErased, selectRequests } from '../privacy/requests.ts';
 import { signedIn } from '../procedure.ts';
-import { type Admission, judgePunches, type Upload } from '../punches/judge.ts';
+import { judgePunches } from '../punches/judge.ts';
+import type { Admission, Upload } from '../punches/record.ts';
 
 /** An offline phone does not know of a removal. A punch from before it is still wages, unless the person was erased. */
 async function wasMemberAt(db: Db, { membershipId, deviceTime }: Upload): Promise<boolean> {

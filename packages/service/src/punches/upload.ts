@@ -1,6 +1,7 @@
 import type { OwnMembership, Viewer } from '../access/viewer.ts';
 import { signedIn } from '../procedure.ts';
-import { judgePunches, type Upload } from './judge.ts';
+import { judgePunches } from './judge.ts';
+import type { Upload } from './record.ts';
 
 /**
  * A phone that is offline does not know that its owner was removed or moved. What they punched while a member is
