@@ -72,7 +72,7 @@ it('takes a pack that was unpacked and zipped again on a Mac', async () => {
 
 it('takes a pack whose names another zip program has spelled its own way', async () => {
   const again = renamed((path) => path.replace('Ana Ruiz', 'An\u00a0 Ru¡z').replaceAll('/', '\\'));
-  expect((await verdictOn(zipOf(again))).faults).toEqual([]);
+  expect((await verdictOn(zipOf({ ...again, 'people\\': '' }))).faults).toEqual([]);
 });
 
 it.each([

@@ -5,8 +5,8 @@ import { FILES } from '../format.ts';
 
 const MAX_FILE_MIB = 256;
 
-/** What macOS and Windows add when a folder is zipped again. */
-const LITTER = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
+/** What macOS and Windows add when a folder is zipped again, the folders themselves too. */
+const LITTER = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$|$)/;
 
 /** A person's folder is known by the id at its end, since each zip program spells the letters of a name its own way. */
 export const keyOfPath = (path: string) => path.replace(/^people\/[^/]* ([^/ ]+)\//, 'people/$1/');
@@ -23,8 +23,8 @@ export async function openArchive(file: string): Promise<Archive> {
   const all = await new ZipReader(new BlobReader(await openAsBlob(file)), { useWebWorkers: false })
     .getEntries()
     .catch((cause) => Promise.reject(notAPack('it is not a zip file, or it is cut off', cause)));
-  const files = all.filter((entry): entry is FileEntry => !entry.directory && !LITTER.test(entry.filename));
-  const pathOf = ({ filename }: FileEntry) => filename.replaceAll('\\', '/');
+  const pathOf = ({ filename }: { filename: string }) => filename.replaceAll('\\', '/');
+  const files = all.filter((entry): entry is FileEntry => !entry.directory && !LITTER.test(pathOf(entry)));
   const manifest = files.map(pathOf).find((path) => `/${path}`.endsWith(`/${FILES.manifest}`));
   if (!manifest) throw notAPack(`it has no ${FILES.manifest}`);
 
