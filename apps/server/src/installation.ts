@@ -1,7 +1,14 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Instant } from '@timekeeping/rules';
-import { createEventBus, declareRestore, loadDataEpoch, type Service, type Vault } from '@timekeeping/service';
+import {
+  createEventBus,
+  declareRestore,
+  loadDataEpoch,
+  type Service,
+  type Store,
+  type Vault,
+} from '@timekeeping/service';
 import { v7 as uuid } from 'uuid';
 import { type AutomaticBackups, automaticBackups } from './backup/automatic.ts';
 import { filesOf, openStore } from './database/open.ts';
@@ -24,6 +31,8 @@ export interface InstallationOptions {
 }
 
 export interface Installation extends Service {
+  /** On PostgreSQL it has connections of its own, so that a punch queues behind no other work. */
+  storeForPunches: Store;
   credentials: ServerCredentials;
   vault: Vault;
   backups: AutomaticBackups;
@@ -56,6 +65,7 @@ export async function openInstallation({
   const punchThread = store.sqliteWriter && punchThreadFor(store.sqliteWriter, secretKey, { now, events });
   const installation: Installation = {
     store,
+    storeForPunches: store.forPunches ?? store,
     credentials: createCredentials(secretKey),
     vault,
     notary: await openNotary(store.db, secretKey),

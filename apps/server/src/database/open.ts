@@ -26,7 +26,7 @@ export const filesOf = ({ dataDir, databaseUrl }: DataLocation, db: Db): Files =
 export async function openStore(
   location: DataLocation,
   beforeUpgrade?: () => Promise<void>,
-): Promise<Store & { sqliteWriter?: Writer; close(): Promise<void> }> {
+): Promise<Store & { forPunches?: Store; sqliteWriter?: Writer; close(): Promise<void> }> {
   const writer = await connect(location, false);
   try {
     await migrate(writer, beforeUpgrade);
@@ -34,7 +34,11 @@ export async function openStore(
     await writer.destroy();
     throw error;
   }
-  if (location.databaseUrl) return { ...createPostgresStore(writer), close: () => writer.destroy() };
+  if (location.databaseUrl) {
+    const reserved = await connect(location, false);
+    const close = async () => void (await Promise.all([writer.destroy(), reserved.destroy()]));
+    return { ...createPostgresStore(writer), forPunches: createPostgresStore(reserved), close };
+  }
 
   const reader = await connect(location, true);
   const store = createSqliteStore(writer, reader, setImmediate);

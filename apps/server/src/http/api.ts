@@ -13,7 +13,7 @@ import { deviceNameOf } from './device-name.ts';
 import { type Problem, retryAfterOf, SERVER_FAULT, sendProblem } from './errors.ts';
 import { tendEventStreams } from './event-streams.ts';
 import { asMeant } from './input.ts';
-import type { Pressure } from './pressure.ts';
+import { isForPunches, type Pressure } from './pressure.ts';
 import { addProbes } from './probes.ts';
 
 type HttpContext = RequestContext & { urlPath: string };
@@ -40,13 +40,15 @@ export async function apiRoutes(
 ) {
   await app.register(cookie, { hook: false });
   tendEventStreams(app);
+  const forPunches: Installation = Object.create(service, { store: { value: service.storeForPunches } });
 
   const handler = new OpenAPIHandler<HttpContext>(router, {
     customErrorResponseBodyEncoder: ({ status, code, message, data }) =>
       status === 500 ? { ...SERVER_FAULT, status, defined: false } : { code, message, data, status, defined: false },
     clientInterceptors: [
-      ({ next, path }) => {
+      ({ next, path, context }) => {
         const operation = path.join('.');
+        if (isForPunches(operation)) context.service = forPunches;
         return observed(operationRuns, operation, () => pressure.admit(operation, next));
       },
       ({ next, ...call }) => next({ ...call, input: asMeant(call.procedure, call.context.urlPath, call.input) }),

@@ -39,6 +39,8 @@ const SHARES = new Map<string, number>([
   ...LONG_READS.map((operation) => [operation, 1 / 4] as const),
 ]);
 
+export const isForPunches = (operation: string) => SHARES.get(operation) === 1;
+
 export type Pressure = ReturnType<typeof createPressure>;
 
 /**
