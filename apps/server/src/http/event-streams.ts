@@ -3,6 +3,8 @@ import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { WholeTextEncoderStream } from './text-encoder-stream.ts';
 
+const SWEEP_MS = 50;
+
 /** Asks proxies to pass events on at once, and cuts the streams at shutdown, which would else wait for them for ever. */
 export function tendEventStreams(app: FastifyInstance) {
   globalThis.TextEncoderStream = WholeTextEncoderStream;
@@ -27,5 +29,8 @@ export function tendEventStreams(app: FastifyInstance) {
     for (const stream of streams) stream.destroy();
     // A client that drops a stream may open a spare connection, which Node does not count as idle before its first use.
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    // Node closes only the connections that are idle now. One that is in mid-answer would be kept alive for 72 seconds.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS).unref();
+    app.server.once('close', () => clearInterval(sweep));
   });
 }
