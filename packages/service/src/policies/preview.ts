@@ -62,8 +62,8 @@ export async function previewPolicy({ db }: TaskContext, request: PreviewRequest
   const people = [];
   for (const { personId, name } of await peopleOf(db, request)) {
     const timesheet = await loadTimesheet(db, { companyId, personId }, since, now);
-    const before = derive(timesheet).days.filter(inMonth);
-    const after = derive({ ...timesheet, rulebook }).days.filter(inMonth);
+    const before = derive(timesheet, month.from).days.filter(inMonth);
+    const after = derive({ ...timesheet, rulebook }, month.from).days.filter(inMonth);
     if (before.length + after.length > 0)
       people.push({ personId, name, before: figuresOf(before), after: figuresOf(after) });
   }

@@ -40,7 +40,7 @@ export async function readOutlook({ db }: TaskContext, request: ReportRequest & 
 
     // Loaded as of the week's end, so that all of its shifts and leave come along.
     const timesheet = { ...(await loadTimesheet(db, member, begins, ends)), now };
-    const pieces = projectedDays(timesheet)
+    const pieces = projectedDays(timesheet, weekFrom)
       .filter(({ branchId, date }) => branchId === member.branchId && weekFrom <= date && date < nextWeek)
       .flatMap(({ pay }) => pay);
     const lifted = pieces.filter(({ rule, minutes }) => rule !== 'regular' && minutes > 0);

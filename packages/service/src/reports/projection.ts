@@ -2,6 +2,7 @@ import {
   type Day,
   derive,
   type Instant,
+  type LocalDate,
   MINUTE,
   matchShift,
   type Punch,
@@ -9,6 +10,7 @@ import {
   shiftsToWork,
   stateOf,
 } from '@timekeeping/rules';
+import { ALL_DATES } from '../audit/records.ts';
 import type { LoadedTimesheet } from '../days/timesheet.ts';
 import { plannedPunch, punchesFor } from '../schedules/forecast.ts';
 
@@ -39,10 +41,10 @@ function finish(schedule: Schedule, open: Open, { now, rulebook }: LoadedTimeshe
  * A person's days if they keep to the plan from now on. A shift for which they are overdue, or which they have left,
  * adds nothing, and neither does a stint whose clock-out is missing.
  */
-export function projectedDays(timesheet: LoadedTimesheet): Day[] {
+export function projectedDays(timesheet: LoadedTimesheet, from: LocalDate): Day[] {
   const { punches, shifts, leave = [], rulebook, now } = timesheet;
   const schedule = shiftsToWork(shifts, leave, rulebook);
-  const { open } = derive(timesheet).status;
+  const { open } = derive(timesheet, ALL_DATES.to).status;
   // A phone whose clock runs a little ahead has punched after `now`.
   const since = Math.max(now, open?.stint.start ?? now, ...(open?.stint.breaks.map((b) => b.end ?? b.start) ?? []));
   const planned = open && now < open.stint.deadline ? finish(schedule, open, { ...timesheet, now: since }) : [];
@@ -51,5 +53,5 @@ export function projectedDays(timesheet: LoadedTimesheet): Day[] {
     if (due < now || start + span.breakMin * MINUTE >= span.end) continue;
     planned.push(...punchesFor({ ...span, start }, branchId, rulebook.get(branchId)));
   }
-  return derive({ ...timesheet, punches: [...punches, ...planned] }).days;
+  return derive({ ...timesheet, punches: [...punches, ...planned] }, from).days;
 }

@@ -2,6 +2,7 @@ import {
   type BranchRules,
   derive,
   type Leave,
+  type LocalDate,
   localDate,
   MINUTE,
   type Policy,
@@ -57,9 +58,14 @@ export function punchesFor(
 }
 
 /** One person's days if they work as planned. They come from `derive`, so the plan and the payroll cannot disagree. */
-export function forecastDays(shifts: readonly Shift[], rulebook: CompanyRules, leave: readonly Leave[]) {
+export function forecastDays(
+  shifts: readonly Shift[],
+  rulebook: CompanyRules,
+  leave: readonly Leave[],
+  from: LocalDate,
+) {
   const punches = shiftsToWork(shifts, leave, rulebook).flatMap(({ span, branchId }) =>
     punchesFor(span, branchId, rulebook.get(branchId)),
   );
-  return derive({ punches, shifts, leave, rulebook, now: 0 }).days;
+  return derive({ punches, shifts, leave, rulebook, now: 0 }, from).days;
 }

@@ -54,7 +54,7 @@ export const week = signedIn.schedules.week.handler(async ({ input, context: { d
     const removed = member.status === 'removed';
     if (removed && shown.length === 0) continue;
     const away = awayOf(member);
-    const days = shown.length > 0 ? forecastDays(everywhere, rules, away) : [];
+    const days = shown.length > 0 ? forecastDays(everywhere, rules, away, from) : [];
     const here = days.filter((day) => day.branchId === member.branchId && inWeek(day));
     members.push({ ...member, removed, away: away.filter(inWeek), ...planOf(shown, here) });
   }
