@@ -21,10 +21,13 @@ export async function raiseAlert(tx: Tx, { companyId, membershipId }: About, cau
   for (const recipientId of recipientIds) await upsertAlert(tx.db, { id: tx.newId(), recipientId, ...alert });
 }
 
-export async function resolveAlert(tx: Tx, { membershipId }: About, { kind, date, subjectId = '' }: Cause) {
-  await tx.db
+const markResolved = prepared((db, p: Pick<Row, 'membershipId' | 'date' | 'kind' | 'subjectId' | 'resolvedAt'>) =>
+  db
     .updateTable('alerts')
-    .set({ resolvedAt: tx.now })
-    .where((eb) => eb.and({ membershipId, date, kind, subjectId }))
-    .execute();
+    .set({ resolvedAt: p.resolvedAt })
+    .where((eb) => eb.and(columnsOf(p, 'membershipId', 'date', 'kind', 'subjectId'))),
+);
+
+export async function resolveAlert(tx: Tx, { membershipId }: About, { kind, date, subjectId = '' }: Cause) {
+  await markResolved(tx.db, { membershipId, date, kind, subjectId, resolvedAt: tx.now });
 }

@@ -1,18 +1,33 @@
-import type { Instant } from '@timekeeping/rules';
-import { chunksOf } from '../db/chunks.ts';
+import { DAY, type Instant } from '@timekeeping/rules';
+import type { SelectQueryBuilderExpression } from 'kysely';
+import { batchesOf } from '../db/chunks.ts';
 import type { Service } from '../ports.ts';
 import { type Tx, write } from '../write.ts';
 import { rederive } from './rederive.ts';
 
-/** Few enough that punches get their turn in between. */
-const PEOPLE_AT_ONCE = 8;
+/** Work is counted in days to derive. A person costs about as much as 25, before any of theirs. */
+const WORK_PER_PERSON = 25;
+/** Little enough that punches get their turn in between. */
+const WORK_AT_ONCE = 300;
+
+/** Slices of people whose days are outdated from `since` on. The further back that is, the fewer go together. */
+export const fewAtOnce = <Person extends { since: Instant | null }>(people: Person[], now: Instant) =>
+  batchesOf(people, ({ since }) => WORK_PER_PERSON + Math.max(0, now - (since ?? now)) / DAY, WORK_AT_ONCE);
+
+interface Whom {
+  companyId: string;
+  branchId: string | null;
+  /** Narrows it to the people whom this query names. */
+  among?: SelectQueryBuilderExpression<{ personId: string }>;
+}
 
 /** For a change that touches many people: it only notes the work, which `catchUpDays` does in short transactions. */
-export async function markDaysOutdated(tx: Tx, where: { companyId: string; branchId: string | null }, since: Instant) {
+export async function markDaysOutdated(tx: Tx, where: Whom, since: Instant) {
   const dueAt = Math.min(since, tx.now);
   await tx.lock('people of company', where.companyId);
   let members = tx.db.selectFrom('memberships').where('companyId', '=', where.companyId);
   if (where.branchId) members = members.where('branchId', '=', where.branchId);
+  if (where.among) members = members.where('personId', 'in', where.among);
   await tx.db
     .insertInto('day_checks')
     .columns(['personId', 'companyId', 'dueAt'])
@@ -27,12 +42,12 @@ export async function markDaysOutdated(tx: Tx, where: { companyId: string; branc
 export async function catchUpDays(service: Service, companyId?: string): Promise<void> {
   let due = service.store.db
     .selectFrom('day_checks')
-    .select(['companyId', 'personId'])
+    .select(['companyId', 'personId', 'dueAt as since'])
     .where('dueAt', '<=', service.now());
   if (companyId) due = due.where('companyId', '=', companyId);
 
   const failures: unknown[] = [];
-  for (const people of chunksOf(await due.execute(), PEOPLE_AT_ONCE)) {
+  for (const people of fewAtOnce(await due.execute(), service.now())) {
     const checks = people.map((person) =>
       write(service, async (tx) => {
         await tx.lock('person', person.personId);

@@ -6,7 +6,7 @@ import { reopeningRecord } from '../audit/company-records.ts';
 import { auditLock } from '../audit/lock-entry.ts';
 import { writeAsAdmin } from '../companies/parts.ts';
 import { rulesChanged } from '../companies/rules.ts';
-import { catchUpDays } from '../days/catch-up.ts';
+import { catchUpDays, markDaysOutdated } from '../days/catch-up.ts';
 import { checkRange } from '../days/range.ts';
 import { rederive } from '../days/rederive.ts';
 import { DONE, signedIn } from '../procedure.ts';
@@ -61,8 +61,8 @@ export const lock = signedIn.periods.lock.handler(async ({ input: { companyId, .
   });
 });
 
-export const reopen = signedIn.periods.reopen.handler(({ input: { companyId, id, reason }, context }) =>
-  writeAsAdmin(context, companyId, async (tx, by) => {
+export const reopen = signedIn.periods.reopen.handler(async ({ input: { companyId, id, reason }, context }) => {
+  await writeAsAdmin(context, companyId, async (tx, by) => {
     const period = await tx.db
       .updateTable('period_locks')
       .set({ reopenedBy: by.personId, reopenedAt: tx.now, reason })
@@ -73,22 +73,21 @@ export const reopen = signedIn.periods.reopen.handler(({ input: { companyId, id,
     const within = (table: 'paid_adjustments' | 'days') =>
       tx.db
         .selectFrom(table)
-        .select(['companyId', 'personId'])
-        .distinct()
+        .select('personId')
         .where('companyId', '=', companyId)
         .where('date', '>=', period.from)
         .where('date', '<=', period.to);
 
     // The reopened days would take those minutes back in, and they would be paid twice.
-    if (await within('paid_adjustments').executeTakeFirst()) throw periodProblem('ADJUSTED_LATER');
+    if (await within('paid_adjustments').limit(1).executeTakeFirst()) throw periodProblem('ADJUSTED_LATER');
     await tx.lock('people of company', companyId);
     await reopenAdjustments(tx, by, id);
     const records = [reopeningRecord({ id, ...period, reopenedBy: by.personId, reopenedAt: tx.now })];
     await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period, records });
     await rulesChanged(tx, companyId);
-    for (const person of await within('days').where('liveRecord', 'is not', null).execute()) {
-      await rederive(tx, person, instantOf(period.from, '00:00', 'UTC'));
-    }
-    return DONE;
-  }),
-);
+    const among = within('days').where('liveRecord', 'is not', null);
+    await markDaysOutdated(tx, { companyId, branchId: null, among }, instantOf(period.from, '00:00', 'UTC'));
+  });
+  await catchUpDays(context.service, companyId);
+  return DONE;
+});

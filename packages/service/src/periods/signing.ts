@@ -9,7 +9,10 @@ import { audit, saltFor } from '../audit/audit.ts';
 import { approvalRecord } from '../audit/person-records.ts';
 import { checkRange } from '../days/range.ts';
 import { toJson } from '../db/columns.ts';
-import { leaveAsSigned, leaveOfMember } from '../leave/read.ts';
+import type { Database } from '../db/database.ts';
+import { groupBy } from '../db/group.ts';
+import { asOffered, columnsOf, prepared } from '../db/prepared.ts';
+import { type CountedLeave, countedLeave, leaveAsSigned, leaveOfMember } from '../leave/read.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
 
@@ -19,10 +22,21 @@ interface Signature extends Period {
   comment?: string | null;
 }
 
-async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, totals, status, comment }: Signature) {
+const KEY = ['companyId', 'from', 'to', 'personId', 'membershipId', 'side'] as const;
+const WORD = ['status', 'comment', 'commentSalt', 'totals', 'leave', 'signedBy', 'signedAt'] as const;
+
+const upsertSignature = prepared((db, row: Database['timesheet_signatures']) =>
+  db
+    .insertInto('timesheet_signatures')
+    .values(columnsOf(row, ...KEY, ...WORD))
+    .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(asOffered(WORD))),
+);
+
+async function sign(tx: Tx, { member, standing: by, own }: Reach, signature: Signature, leave: CountedLeave[]) {
+  const { from, to, totals, status, comment } = signature;
   const { companyId, personId, membershipId } = member;
   const key = { companyId, from, to, personId, membershipId, side: own ? 'worker' : 'manager' } as const;
-  const signed = { totals: toJson(totals), leave: leaveAsSigned(await leaveOfMember(tx.db, member, { from, to })) };
+  const signed = { totals: toJson(totals), leave: leaveAsSigned(leave) };
   const word = {
     status,
     comment: comment || null,
@@ -31,11 +45,7 @@ async function sign(tx: Tx, { member, standing: by, own }: Reach, { from, to, to
     signedBy: by.personId,
     signedAt: tx.now,
   };
-  await tx.db
-    .insertInto('timesheet_signatures')
-    .values({ ...key, ...word })
-    .onConflict((conflict) => conflict.columns(Object.keys(key) as (keyof typeof key)[]).doUpdateSet(word))
-    .execute();
+  await upsertSignature(tx.db, { ...key, ...word });
   const action = `timesheet.${own ? status : 'approved'}` as const;
   const records = [approvalRecord({ ...key, ...word, branchId: member.branchId })];
   await audit(tx, { by, action, subjectId: membershipId, personId, data: { from, to, totals }, records });
@@ -53,27 +63,31 @@ export const answer = signedIn.periods.answer.handler(({ input, context: { servi
     checkRange(input, MAX_PERIOD_DAYS);
     if (input.status === 'disputed' && !v.is(Reason, input.comment)) throw periodProblem('DISPUTE_NEEDS_REASON');
     await tx.lock('person', reach.member.personId);
-    await sign(tx, reach, input);
+    await sign(tx, reach, input, await leaveOfMember(tx.db, reach.member, input));
     return DONE;
   }),
 );
 
-export const approve = signedIn.periods.approve.handler(({ input, context: { service, viewer } }) => {
-  standingIn(viewer, input.companyId, 'team_lead');
+/** One transaction, as it is all or none. Punches wait for it, so it does nothing that can be done before. */
+export const approve = signedIn.periods.approve.handler(async ({ input, context: { service, db, viewer } }) => {
+  const { companyId, from, to } = input;
+  standingIn(viewer, companyId, 'team_lead');
   checkRange(input, MAX_PERIOD_DAYS);
+  const sheets: { reach: Reach; totals: Minutes }[] = [];
+  for (const { membershipId, totals } of input.timesheets) {
+    const reach = await reachMember(db, viewer, membershipId);
+    if (reach.member.companyId !== companyId) throw problem('NOT_FOUND');
+    if (reach.own) throw periodProblem('OWN_TIMESHEET');
+    sheets.push({ reach, totals });
+  }
+  // In one order, so that two managers who approve the same people cannot wait for each other.
+  const personIds = sheets.map(({ reach }) => reach.member.personId).sort();
+
   return write(service, async (tx) => {
-    const sheets = [];
-    for (const { membershipId, totals } of input.timesheets) {
-      const reach = await reachMember(tx.db, viewer, membershipId);
-      if (reach.member.companyId !== input.companyId) throw problem('NOT_FOUND');
-      if (reach.own) throw periodProblem('OWN_TIMESHEET');
-      sheets.push({ reach, totals });
-    }
-    // In one order, so that two managers who approve the same people cannot wait for each other.
-    sheets.sort((a, b) => a.reach.member.personId.localeCompare(b.reach.member.personId));
+    for (const personId of personIds) await tx.lock('person', personId);
+    const leave = groupBy(await countedLeave(tx.db, companyId, personIds, input), (day) => day.membershipId);
     for (const { reach, totals } of sheets) {
-      await tx.lock('person', reach.member.personId);
-      await sign(tx, reach, { from: input.from, to: input.to, totals, status: 'confirmed' });
+      await sign(tx, reach, { from, to, totals, status: 'confirmed' }, leave.get(reach.member.membershipId) ?? []);
     }
     return DONE;
   });

@@ -1,5 +1,6 @@
 import { MAX_BULK_SHIFTS, scheduleProblem } from '@timekeeping/contract';
 import type { Standing } from '../access/standing.ts';
+import { batchesOf } from '../db/chunks.ts';
 import type { Member } from '../members/member.ts';
 import type { Service } from '../ports.ts';
 import { changeShifts, type ShiftChange } from '../shifts/change.ts';
@@ -11,25 +12,17 @@ type MemberChange = ShiftChange & { member: Member };
 const BATCH_WORK = 150;
 const WORK_PER_PERSON = 15;
 
+const sizeOf = ({ add = [], remove = [] }: ShiftChange) => add.length + remove.length;
+
 /** Gathers a bulk change, and refuses it as soon as it passes the limit, before anything is written. */
 export function bulkChange(service: Service, by: Standing) {
-  const batches: MemberChange[][] = [];
+  const changes: MemberChange[] = [];
   let shiftCount = 0;
-  let batchWork = 0;
 
   function include(change: MemberChange) {
-    const size = (change.add?.length ?? 0) + (change.remove?.length ?? 0);
-    if (size === 0) return;
-    shiftCount += size;
+    shiftCount += sizeOf(change);
     if (shiftCount > MAX_BULK_SHIFTS) throw scheduleProblem('TOO_MANY_SHIFTS');
-    const batch = batches.at(-1);
-    batchWork += size + WORK_PER_PERSON;
-    if (batch && batchWork <= BATCH_WORK) {
-      batch.push(change);
-    } else {
-      batches.push([change]);
-      batchWork = size + WORK_PER_PERSON;
-    }
+    if (sizeOf(change) > 0) changes.push(change);
   }
 
   /**
@@ -38,7 +31,7 @@ export function bulkChange(service: Service, by: Standing) {
    */
   async function apply() {
     const results = [];
-    for (const batch of batches) {
+    for (const batch of batchesOf(changes, (change) => sizeOf(change) + WORK_PER_PERSON, BATCH_WORK)) {
       const written = await write(service, async (tx) => {
         const outcomes = [];
         for (const { member, ...change } of batch) {
