@@ -1,5 +1,5 @@
 import { DAY, type Instant } from '@timekeeping/rules';
-import type { SelectQueryBuilderExpression } from 'kysely';
+import type { Expression } from 'kysely';
 import { batchesOf } from '../db/chunks.ts';
 import type { Service } from '../ports.ts';
 import { type Tx, write } from '../write.ts';
@@ -18,7 +18,7 @@ interface Whom {
   companyId: string;
   branchId: string | null;
   /** Narrows it to the people whom this query names. */
-  among?: SelectQueryBuilderExpression<{ personId: string }>;
+  among?: Expression<string>;
 }
 
 /** For a change that touches many people: it only notes the work, which `catchUpDays` does in short transactions. */

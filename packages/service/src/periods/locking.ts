@@ -85,7 +85,7 @@ export const reopen = signedIn.periods.reopen.handler(async ({ input: { companyI
     const records = [reopeningRecord({ id, ...period, reopenedBy: by.personId, reopenedAt: tx.now })];
     await audit(tx, { by, action: 'period.reopened', subjectId: id, data: period, records });
     await rulesChanged(tx, companyId);
-    const among = within('days').where('liveRecord', 'is not', null);
+    const among = within('days').where('liveRecord', 'is not', null).$asScalar();
     await markDaysOutdated(tx, { companyId, branchId: null, among }, instantOf(period.from, '00:00', 'UTC'));
   });
   await catchUpDays(context.service, companyId);
