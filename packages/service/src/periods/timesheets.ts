@@ -2,6 +2,7 @@ import { addDays, type Instant, instantOf, type Minutes, type Period, sameMinute
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
+import { chunksOf } from '../db/chunks.ts';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { byMembership } from '../db/group.ts';
@@ -9,17 +10,25 @@ import { readSheets } from '../exports/sheets.ts';
 import { type CountedLeave, leaveAsSigned } from '../leave/read.ts';
 import type { Member } from '../members/member.ts';
 import type { TaskContext } from '../tasks.ts';
-import { type Whose, whoseColumns } from './adjustments.ts';
+import type { Whose } from './adjustments.ts';
 import { openPointsIn } from './open-points.ts';
 
-async function signaturesOn(db: Db, whose: Whose, { from, to }: Period) {
-  const signatures = db.selectFrom('timesheet_signatures').selectAll();
-  const rows = await db
-    .selectFrom(signatures.where((eb) => eb.and({ ...whoseColumns(whose), from, to })).as('s'))
+/** By person and not by company, so that a team's timesheets cost the same in a company of any size. */
+async function rowsFor<Row>(members: Member[], query: (personIds: string[]) => { execute(): Promise<Row[]> }) {
+  const parts = [];
+  for (const ids of chunksOf([...new Set(members.map(({ personId }) => personId))]))
+    parts.push(await query(ids).execute());
+  return parts.flat();
+}
+
+async function signaturesOn(db: Db, members: Member[], { from, to }: Period) {
+  const signatures = db
+    .selectFrom('timesheet_signatures as s')
     .innerJoin('people', 'people.id', 's.signedBy')
     .select(['s.membershipId', 's.side', 's.status', 's.comment', 's.totals', 's.signedAt as at', 'people.name as by'])
     .select('s.leave')
-    .execute();
+    .where((eb) => eb.and({ 's.from': from, 's.to': to }));
+  const rows = await rowsFor(members, (ids) => signatures.where('s.personId', 'in', ids));
   const of = byMembership(rows);
   return (member: Member, side: 'worker' | 'manager', totals: Minutes, leave: CountedLeave[]) => {
     const signature = of(member).find((row) => row.side === side);
@@ -30,8 +39,8 @@ async function signaturesOn(db: Db, whose: Whose, { from, to }: Period) {
 }
 
 /** An app sends its queue in order whenever it can, so a renewed session or an upload shows that it held nothing older. */
-async function lastSeenTimes(db: Db, { companyId, personId }: Whose) {
-  const rows = await db
+async function lastSeenTimes(db: Db, members: Member[]) {
+  const times = db
     .selectFrom('people')
     .innerJoin('sessions', 'sessions.userId', 'people.userId')
     .select((eb) => [
@@ -46,9 +55,8 @@ async function lastSeenTimes(db: Db, { companyId, personId }: Whose) {
         .limit(1)
         .as('uploadedAt'),
     ])
-    .where((eb) => (personId ? eb('people.id', '=', personId) : eb('people.companyId', '=', companyId)))
-    .groupBy('people.id')
-    .execute();
+    .groupBy('people.id');
+  const rows = await rowsFor(members, (ids) => times.where('people.id', 'in', ids));
   return new Map(rows.map(({ id, refreshedAt, uploadedAt }) => [id, Math.max(refreshedAt, uploadedAt ?? 0)]));
 }
 
@@ -57,8 +65,8 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
   const rules = await companyRules(db, whose.companyId);
   const points = await openPointsIn(db, whose, period);
   const [blockingOf, lateUploadsOf] = [byMembership(points.blocking), byMembership(points.lateUploads)];
-  const signatureOf = await signaturesOn(db, whose, period);
-  const lastSeen = await lastSeenTimes(db, whose);
+  const signatureOf = await signaturesOn(db, members, period);
+  const lastSeen = await lastSeenTimes(db, members);
   const branches = db.selectFrom('branches').select(['id', 'name']).where('companyId', '=', whose.companyId);
   const branchNames = new Map((await branches.execute()).map(({ id, name }) => [id, name]));
 
