@@ -88,7 +88,7 @@ it.for(Object.keys(DISKS))(
     const company = await foundCompany(server);
     const { owner, companyId } = company;
     const { key } = await owner.api.apiKeys.create({ companyId, name: 'Payroll', scopes: ['timesheets'] });
-    const phones = keepPunching(await hireMany(company, 8), server.url);
+    const phones = keepPunching(await hireMany(company, sized(8, 24)), server.url);
 
     for (let round = 0; round < ROUNDS; round++) {
       await phones.progress(5);

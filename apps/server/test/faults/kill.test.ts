@@ -16,7 +16,8 @@ it('loses and repeats no punch through kill -9 under load', TIME_LIMIT, async ()
   const phones = keepPunching(await hireMany(company, sized(8, 32)), server.url);
 
   for (let kill = 0; kill < KILLS; kill++) {
-    await phones.progress(9);
+    // SQLite's punch thread starts only after a while under load, and must be killed too.
+    await phones.progress(kill % 5 === 4 && !location.databaseUrl ? 120 : 9);
     await server.kill();
     server = await serve(location, { port });
   }
