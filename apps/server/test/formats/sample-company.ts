@@ -6,7 +6,7 @@ import { importer } from '../support/imports.ts';
 import type { TestServer } from '../support/index.ts';
 import { add, at, correct, MONDAY, move, TUESDAY } from '../support/records.ts';
 
-export const LOCKED_WEEK = { from: MONDAY, to: '2026-03-08' };
+const LOCKED_WEEK = { from: MONDAY, to: '2026-03-08' };
 export const BOTH_WEEKS = { from: MONDAY, to: '2026-03-15' };
 const [WEDNESDAY, THURSDAY, NEXT_MONDAY] = ['2026-03-04', '2026-03-05', '2026-03-09'];
 
