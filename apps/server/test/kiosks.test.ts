@@ -117,6 +117,17 @@ it('takes a revoked kiosk’s earlier punches for review, and nothing later', as
   expect(await refusal(roster())).toBe('401 KIOSK_REFUSED');
 });
 
+it('lets a revoked kiosk date nothing more than a day before its last contact', async () => {
+  const { admin, companyId, id, punch, ana, roster } = await workplace();
+  const days = (count: number) => new Date(new Date(at('07:00')).getTime() + count * 86_400_000).toISOString();
+  server.setClock(days(3));
+  await roster();
+  server.setClock(days(10));
+  await admin.revoke({ companyId, id });
+  expect(await punch(ana, 'in', '07:00', { deviceTime: days(1.9) })).toMatchObject({ state: 'refused' });
+  expect(await punch(ana, 'in', '07:00', { deviceTime: days(2.1) })).toMatchObject({ state: 'counted' });
+});
+
 it('drops a removed member from the roster, and takes only their earlier punches', async () => {
   const { owner, punch, ana, roster } = await workplace();
   server.setClock(at('07:05'));

@@ -7,6 +7,8 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
     getItemAsync: async (key) => items.get(key) ?? null,
     setItemAsync: async (key, value) => items.set(key, value),
     deleteItemAsync: async (key) => items.delete(key),

@@ -3,11 +3,13 @@ import type { Instant } from '@timekeeping/rules';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { keyValue } from '@/platform/key-value';
+import { keychain } from '@/platform/keychain';
 import { keepStorage } from '@/platform/offline-app';
 import { openApi } from '../api';
 import { session, signOut } from '../session';
 
 const KEY = 'kiosk';
+const SECRET_KEY = 'kiosk-secret';
 
 export type Worker = Outputs['kiosks']['roster']['people'][number];
 
@@ -19,12 +21,20 @@ export type Pairing = Outputs['kiosks']['pair'] & {
   roster: { people: Worker[]; ackedThrough: Instant } | null;
 };
 
-const stored = (): Pairing | null => JSON.parse(keyValue.get(KEY) ?? 'null');
+/** A backup that is restored on another device brings no secret, and so makes no second kiosk. */
+function stored(): Pairing | null {
+  const rest = keyValue.get(KEY);
+  const secret = rest && keychain.get(SECRET_KEY);
+  return rest && secret ? { ...JSON.parse(rest), secret } : null;
+}
+
 const store = createStore(stored);
 keyValue.watch(() => store.setState(stored(), true));
 
 function save(pairing: Pairing): void {
-  keyValue.set(KEY, JSON.stringify(pairing));
+  const { secret, ...rest } = pairing;
+  if (keychain.get(SECRET_KEY) !== secret) keychain.set(SECRET_KEY, secret);
+  keyValue.set(KEY, JSON.stringify(rest));
   store.setState(pairing, true);
 }
 

@@ -1,0 +1,2 @@
+// A browser has no safer place that a script can read.
+export { keyValue as keychain } from './key-value';
