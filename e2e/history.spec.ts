@@ -74,7 +74,7 @@ test('acceptance 8: nine and a half hours are 8:00 regular and 1:30 overtime', a
   await expect(page).toHaveURL(`/record/${ana.membershipId}/2026-03-02`);
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Missing a day?' }).click();
+  await page.getByRole('button', { name: /^Missing a day/ }).click();
   await page.getByLabel('Date', { exact: true }).fill('2026-02-27');
   await page.getByRole('button', { name: 'Open day' }).click();
   await expect(page).toHaveURL(`/record/${ana.membershipId}/2026-02-27`);

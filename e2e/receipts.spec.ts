@@ -57,3 +57,28 @@ test('a worker is told of punches that were changed and deleted in the database,
   expect(verdict.status).toBe(1);
   expect(verdict.stdout + verdict.stderr).toMatch(new RegExp(`${first.id}|${last.id}`));
 });
+
+test('someone who was removed still reads their days, and gets their evidence pack', async ({
+  server,
+  deviceOf,
+  travelTo,
+}) => {
+  const company = await foundCompany(server);
+  const ana = await company.hire();
+  await ana.work(at('08:00'), at('15:30'));
+  await company.owner.api.members.remove(ana.key);
+  await travelTo('2026-06-01T09:00:00+02:00');
+  const page = await deviceOf(ana);
+  await expect(page.getByRole('heading', { name: 'You are no longer in a company' })).toBeVisible();
+  await page.getByRole('button', { name: /^Acme.*until 2 Mar 2026/ }).click();
+  await page.getByText('Mon 2 Mar').click();
+  await expect(page.getByRole('list', { name: 'Punches' }).getByRole('listitem')).toHaveText([/^08:00/, /^15:30/]);
+  await expect(page.getByRole('button', { name: /correct/i })).toHaveCount(0);
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Download my evidence pack/ }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  expect(spawnSync(process.execPath, [CLI, 'verify', await (await download).path()]).status).toBe(0);
+});

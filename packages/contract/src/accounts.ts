@@ -71,6 +71,8 @@ const Workspace = v.object({
   /** The company requires two-step sign-in of this manager. Until they have it, both roles are `employee`. */
   heldBack: v.boolean(),
   tiles: v.nullable(MapTiles),
+  /** In a former workspace, once the caller has left its whole company: the day on which this membership ended. */
+  leftOn: v.optional(v.string()),
   /** An auditor's terms. They manage nobody, so their `companyRole` is `employee`. */
   auditor: v.optional(
     v.object({
@@ -112,7 +114,7 @@ export const accounts = {
       user: User,
       canCreateCompany: v.boolean(),
       workspaces: v.array(Workspace),
-      /** Branches that the caller has left, in companies where they still work. Their history stays readable. */
+      /** Branches and companies that the caller has left. Their history stays readable. */
       formerWorkspaces: v.array(Workspace),
       /** Companies where the caller's access as an auditor ended in the last 90 days. */
       endedAudits: v.array(v.object({ companyId: v.string(), companyName: v.string(), lastDate: v.string() })),

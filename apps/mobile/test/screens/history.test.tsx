@@ -1,10 +1,13 @@
 // biome-ignore-all assist/source/organizeImports: the stand-ins have to be in place before the app's modules load
-import { renderSignedIn } from './support';
+import { accountRoutes, renderSignedIn, WORKSPACE } from './support';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, localDate, NO_MINUTES } from '@timekeeping/rules';
+import { FormerHistoryScreen } from '@/features/history/FormerHistoryScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { HistoryView } from '@/features/history/HistoryView';
 import { keyValue } from '@/platform/key-value';
+
+jest.mock('expo-router', () => ({ useLocalSearchParams: () => ({ membershipId: 'ana-north' }) }));
 
 /** One day of 9:30, so many days before today in that zone. */
 function answer(timeZone, daysAgo) {
@@ -28,6 +31,17 @@ test('a longer period brings in an older day', async () => {
   await fireEvent.press(screen.getByRole('radio', { name: '14d' }));
   expect(screen.getByText('Late')).toBeOnTheScreen();
   expect(screen.getByLabelText('Overtime 1:30')).toBeOnTheScreen();
+});
+
+test('someone who has left sees the month in which they did, and is offered no correction', async () => {
+  const left = answer('Europe/Madrid', 90);
+  const formerWorkspaces = [{ ...WORKSPACE, leftOn: left.days[0].date }];
+  await renderSignedIn(<FormerHistoryScreen />, {
+    '/me': () => ({ ...accountRoutes([])['/me'](), formerWorkspaces }),
+    '/memberships/ana-north/days': () => left,
+  });
+  expect(await screen.findByLabelText('Overtime 1:30')).toBeOnTheScreen();
+  expect(screen.queryByText('Missing a day?')).toBeNull();
 });
 
 test('another member’s days follow their own zone, and are not kept on the device', async () => {

@@ -1,3 +1,4 @@
+import { localDate } from '@timekeeping/rules';
 import { allStandings, standingIn } from '../access/standing.ts';
 import { auditedBy } from '../auditors/workspaces.ts';
 import { mayCreateCompany } from '../companies/create.ts';
@@ -9,25 +10,26 @@ export const me = signedIn.accounts.me.handler(async ({ context: { service, db, 
   const active = viewer.memberships.filter((membership) => membership.active).map(({ membershipId }) => membershipId);
   const employers = new Set(allStandings(viewer).map(({ companyId }) => companyId));
   const former = viewer.memberships
-    .filter((own) => !own.active && own.removedAt !== null && employers.has(own.companyId))
+    .filter((own) => !own.active && own.removedAt !== null)
     .map(({ membershipId }) => membershipId);
   const rows = await db
     .selectFrom('memberships as m')
     .innerJoin('companies', 'companies.id', 'm.companyId')
     .innerJoin('branches', 'branches.id', 'm.branchId')
-    .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId'])
+    .select(['m.id as membershipId', 'm.companyId', 'm.branchId', 'm.teamId', 'm.removedAt'])
     .select(['companies.name as companyName', 'companies.mapProvider', 'companies.mapboxToken'])
     .select(['branches.name as branchName', 'branches.timeZone'])
     .where('m.id', 'in', ['', ...active, ...former])
     .orderBy('companies.name')
     .orderBy('branches.name')
     .execute();
-  const workspaces = rows.map((row) => ({
+  const workspaces = rows.map(({ removedAt, ...row }) => ({
     ...row,
     role: viewer.memberships.find(({ membershipId }) => membershipId === row.membershipId)?.role ?? 'employee',
     heldBack: viewer.memberships.some(({ companyId, heldBack }) => heldBack && companyId === row.companyId),
-    companyRole: standingIn(viewer, row.companyId).role,
-    tiles: mapTilesOf(row),
+    ...(employers.has(row.companyId) || removedAt === null
+      ? { companyRole: standingIn(viewer, row.companyId).role, tiles: mapTilesOf(row) }
+      : { companyRole: 'employee' as const, tiles: null, leftOn: localDate(removedAt, row.timeZone) }),
   }));
   const grants = viewer.grants?.filter(({ companyId }) => !employers.has(companyId)) ?? [];
   const audited = await auditedBy(db, grants, service.now());

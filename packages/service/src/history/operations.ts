@@ -10,7 +10,6 @@ import {
   policyOn,
   totalsOf,
 } from '@timekeeping/rules';
-import { reachMember } from '../access/reach.ts';
 import { companyRules } from '../companies/rules.ts';
 import { correctionsOfDay } from '../corrections/list.ts';
 import { mayCorrect, mayReview } from '../corrections/permission.ts';
@@ -24,6 +23,16 @@ import { signedIn } from '../procedure.ts';
 import { storedPunches } from '../punches/stored.ts';
 import { shiftsOf } from '../shifts/list.ts';
 import { isAttendance, readDay, readDays } from './read-days.ts';
+import { readerOf } from './reader.ts';
+
+/** Someone who has left changes nothing, and is not told of the company's present sites and jobs. */
+const AFTER_LEAVING = {
+  fences: [],
+  hasJobs: false,
+  jobs: undefined,
+  jobParts: undefined,
+  can: { request: false, correct: false, review: false },
+};
 
 async function withAcceptances(db: Db, findings: Day['findings']) {
   if (findings.length === 0) return [];
@@ -45,7 +54,7 @@ async function adjustmentsFrom(db: Db, member: MemberKeys, from: string) {
 
 export const history = {
   days: signedIn.history.days.handler(async ({ input, context: { service, db, viewer } }) => {
-    const { member } = await reachMember(db, viewer, input.membershipId);
+    const { member } = await readerOf(db, viewer, input.membershipId);
     const rules = await companyRules(db, member.companyId);
     const { timeZone } = rules.get(member.branchId);
     const { to = localDate(service.now(), timeZone), from = addDays(to, -29) } = input;
@@ -65,8 +74,7 @@ export const history = {
   }),
 
   day: signedIn.history.day.handler(async ({ input: { membershipId, date }, context: { db, viewer } }) => {
-    const reach = await reachMember(db, viewer, membershipId);
-    const { member, own } = reach;
+    const { member, reach } = await readerOf(db, viewer, membershipId);
     const rules = await companyRules(db, member.companyId);
     const branch = rules.get(member.branchId);
     const { shown, live, changed } = await readDay(db, member, date);
@@ -91,7 +99,9 @@ export const history = {
       sinceLock: totalsOf([live ?? NO_MINUTES], [day]),
       adjustments: changed ? (await adjustmentsFrom(db, member, date)).filter((each) => each.date === date) : [],
       live: changed ? (live ?? emptyDay(member.branchId, date)) : null,
-      can: { request: own, correct: await mayCorrect(db, reach), review: await mayReview(db, reach) },
+      ...(reach
+        ? { can: { request: reach.own, correct: await mayCorrect(db, reach), review: await mayReview(db, reach) } }
+        : AFTER_LEAVING),
     };
   }),
 };

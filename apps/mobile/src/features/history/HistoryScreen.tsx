@@ -6,15 +6,15 @@ import { refreshHistory } from '@/data/history';
 import { useMe, useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
-import { Button, IconButton, MasterDetail, Row, Screen, Select, Stack, Text, useIsSplit } from '@/ui';
+import { Button, MasterDetail, Screen, Select, useIsSplit } from '@/ui';
 import { OwnTrailLink } from '../audit/OwnTrailLink';
 import { ReceiptAlarm } from '../receipts/ReceiptAlarm';
 import { ReceiptsLink } from '../receipts/ReceiptsLink';
-import { RecordView } from '../record/RecordView';
 import { HistoryView } from './HistoryView';
+import { RecordPane } from './RecordPane';
 
 export function HistoryScreen() {
-  const { t } = useTranslation(['history', 'common']);
+  const { t } = useTranslation('history');
   const active = useWorkspace();
   const former = useMe().data?.formerWorkspaces?.filter(({ companyId }) => companyId === active.companyId) ?? [];
   const [chosenId, setChosenId] = useState<string>();
@@ -43,43 +43,27 @@ export function HistoryScreen() {
     />
   );
 
-  if (!split) {
-    return (
-      <Screen title={t('title')} subtitle={branchName} actions={timesheet} onRefresh={refreshHistory}>
-        <ReceiptAlarm />
-        {branchPicker}
-        <HistoryView membershipId={membershipId} />
-        <ReceiptsLink />
-        {onServer && <OwnTrailLink />}
-      </Screen>
-    );
-  }
-
   const list = (
-    <ScrollView>
-      <Stack gap={16}>
-        <ReceiptAlarm />
-        {branchPicker}
-        <HistoryView membershipId={membershipId} activeDate={date} onOpenDay={setDate} />
-        <ReceiptsLink />
-        {onServer && <OwnTrailLink />}
-      </Stack>
-    </ScrollView>
-  );
-  const record = date && (
     <>
-      <Row>
-        <Text grow variant="heading" role="heading" aria-level={2}>
-          {t('record')}
-        </Text>
-        <IconButton icon="close" label={t('common:action.close')} onPress={close} />
-      </Row>
-      <RecordView membershipId={membershipId} date={date} />
+      <ReceiptAlarm />
+      {branchPicker}
+      <HistoryView membershipId={membershipId} {...(split && { activeDate: date, onOpenDay: setDate })} />
+      <ReceiptsLink />
+      {onServer && <OwnTrailLink />}
     </>
   );
   return (
-    <Screen title={t('title')} subtitle={branchName} actions={timesheet} scroll={false}>
-      <MasterDetail master={list} detail={record} detailWidth="40%" onClose={close} />
+    <Screen title={t('title')} subtitle={branchName} actions={timesheet} scroll={!split} onRefresh={refreshHistory}>
+      {split ? (
+        <MasterDetail
+          master={<ScrollView contentContainerStyle={{ gap: 16 }}>{list}</ScrollView>}
+          detail={date && <RecordPane membershipId={membershipId} date={date} onClose={close} />}
+          detailWidth="40%"
+          onClose={close}
+        />
+      ) : (
+        list
+      )}
     </Screen>
   );
 }

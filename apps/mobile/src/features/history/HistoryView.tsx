@@ -2,12 +2,12 @@ import { type LocalDate, localDate, MINUTE, periodHolding } from '@timekeeping/r
 import { useState } from 'react';
 import { useDays } from '@/data/history';
 import { useWorkspace } from '@/data/me';
+import { useIsOnDevice } from '@/data/on-device';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
 import { useOutbox } from '@/sync';
-import { Banner, Button, EmptyState, Face, QueryView, Readout, Stack, Text } from '@/ui';
+import { Banner, EmptyState, Face, ListRow, QueryView, Readout, Stack, Text } from '@/ui';
 import { BalanceRow } from '../balance/BalanceRow';
-import { TimesheetFileButton } from '../export/TimesheetFileButton';
 import { LeaveDays } from '../leave/LeaveDays';
 import { WaitingList } from '../sync/WaitingList';
 import { AdjustmentList } from './AdjustmentList';
@@ -15,7 +15,8 @@ import { DayList } from './DayList';
 import { OpenDayDialog } from './OpenDayDialog';
 import { openRecord } from './open-record';
 import { PeriodPicker } from './PeriodPicker';
-import { daysIn, monthFrom, type Period, rangeOf } from './period';
+import { daysIn, monthFrom, type Period, rangeOf, startOfMonth } from './period';
+import { TimesheetFileRow } from './TimesheetFileRow';
 import { Totals } from './Totals';
 
 interface HistoryViewProps {
@@ -30,8 +31,12 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
   const { t } = useTranslation('history');
   const format = useFormat();
   const workspace = useWorkspace();
+  const onServer = !useIsOnDevice();
   const now = useNow(MINUTE);
-  const [period, setPeriod] = useState<Period>({ days: 7 });
+  const { leftOn, auditor } = workspace;
+  const [period, setPeriod] = useState<Period>(
+    leftOn ? { days: 'month', monthStart: startOfMonth(leftOn) } : { days: 7 },
+  );
   const [choosingDay, setChoosingDay] = useState(false);
   const earlierMonth = period.days === 'month' && period.monthStart ? monthFrom(period.monthStart) : undefined;
   const history = useDays(membershipId, earlierMonth, MINUTE);
@@ -67,11 +72,11 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
               <Readout>
                 <Totals {...{ membershipId, days, adjustments, range }} />
               </Readout>
-              <BalanceRow membershipId={membershipId} />
+              {!leftOn && <BalanceRow membershipId={membershipId} />}
               <WaitingList items={unsent} />
               {days.length + leave.length + adjustments.length === 0 && (
                 <Face padding={0}>
-                  <EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />
+                  <EmptyState icon="history" title={t('empty')} message={leftOn ? undefined : t('emptyHint')} />
                 </Face>
               )}
               <AdjustmentList adjustments={adjustments} onOpen={open} />
@@ -87,15 +92,19 @@ export function HistoryView({ membershipId, onOpenDay, activeDate }: HistoryView
         }}
       </QueryView>
       {!history.data && <WaitingList items={unsent} />}
-      {!workspace.auditor && (
-        <Button
-          icon="calendar"
-          label={t('missed.action')}
-          onPress={() => setChoosingDay(true)}
-          style={{ alignSelf: 'flex-start' }}
-        />
+      {!leftOn && (
+        <Face rows>
+          {!auditor && (
+            <ListRow
+              icon="calendar"
+              title={t('missed.action')}
+              subtitle={t('missed.about')}
+              onPress={() => setChoosingDay(true)}
+            />
+          )}
+          {onServer && <TimesheetFileRow membershipId={membershipId} range={range} />}
+        </Face>
       )}
-      <TimesheetFileButton membershipId={membershipId} period={range} />
       {choosingDay && <OpenDayDialog today={today} onOpen={open} onClose={() => setChoosingDay(false)} />}
     </Stack>
   );

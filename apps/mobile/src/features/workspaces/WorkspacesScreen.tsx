@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { createCompany } from '@/data/account';
-import { chooseWorkspace, type Me, useActiveWorkspace, useMe } from '@/data/me';
+import { type Me, useMe } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useSession } from '@/data/session';
 import { askToSignOut } from '@/features/auth/askToSignOut';
@@ -9,11 +9,12 @@ import { EntryFrame } from '@/features/auth/EntryFrame';
 import { DeviceSetup } from '@/features/local/DeviceSetup';
 import { DownloadRow } from '@/features/privacy/DownloadRow';
 import { EvidenceRows } from '@/features/receipts/EvidenceRows';
-import { useWantedPage } from '@/features/shell/detour';
 import { WithMe } from '@/features/shell/WithMe';
 import { useFormat, useTranslation } from '@/i18n';
-import { Avatar, Badge, Banner, Button, Divider, Face, ListRow, Row, Text } from '@/ui';
+import { Banner, Button, Divider, Face, Row, Text } from '@/ui';
 import { CompanyForm } from './CompanyForm';
+import { FormerWorkplaces } from './FormerWorkplaces';
+import { WorkspaceList } from './WorkspaceList';
 
 export function WorkspacesScreen() {
   const { account } = useSession();
@@ -22,13 +23,13 @@ export function WorkspacesScreen() {
   return <WithMe>{(me) => (onDevice ? <DeviceSetup me={me} /> : <Workspaces me={me} />)}</WithMe>;
 }
 
-function Workspaces({ me: { workspaces, canCreateCompany, user, endedAudits } }: { me: Me }) {
+function Workspaces({ me: { workspaces, formerWorkspaces = [], canCreateCompany, user, endedAudits } }: { me: Me }) {
   const { t } = useTranslation(['workspaces', 'common', 'auth', 'auditor']);
   const format = useFormat();
-  const wanted = useWantedPage();
-  const active = useActiveWorkspace();
   const { refetch, isFetching } = useMe();
-  const [creating, setCreating] = useState(canCreateCompany && workspaces.length + endedAudits.length === 0);
+  const left = formerWorkspaces.filter(({ leftOn }) => leftOn);
+  const isNew = workspaces.length + left.length + endedAudits.length === 0;
+  const [creating, setCreating] = useState(canCreateCompany && isNew);
   const ended = endedAudits.map(({ companyId, companyName, lastDate }) => (
     <Banner
       key={companyId}
@@ -36,16 +37,17 @@ function Workspaces({ me: { workspaces, canCreateCompany, user, endedAudits } }:
       message={t('auditor:ended.message', { companyName, date: format.date(lastDate, 'withYear') })}
     />
   ));
-  const create = canCreateCompany && <Button icon="plus" label={t('create.title')} onPress={() => setCreating(true)} />;
-
+  // With a workspace, these are in Settings.
+  const ownData = workspaces.length === 0 && (
+    <>
+      <EvidenceRows />
+      <Face rows>
+        <DownloadRow />
+      </Face>
+    </>
+  );
   const signedInAs = (
     <>
-      {workspaces.length === 0 && (
-        <Face rows>
-          <DownloadRow />
-        </Face>
-      )}
-      {workspaces.length === 0 && <EvidenceRows />}
       <Divider />
       <Row>
         <Text grow variant="small" tone="muted">
@@ -64,51 +66,35 @@ function Workspaces({ me: { workspaces, canCreateCompany, user, endedAudits } }:
           submitLabel={t('create.title')}
           save={(company) => createCompany(company).then(() => router.replace('/workspace'))}
         />
-        {workspaces.length + ended.length > 0 ? (
+        {!isNew ? (
           <Button variant="quiet" label={t('common:action.cancel')} onPress={() => setCreating(false)} />
         ) : (
           <Text variant="small" tone="muted" align="center">
             {t('none.invited')}
           </Text>
         )}
+        {isNew && ownData}
         {signedInAs}
       </EntryFrame>
     );
   }
 
-  if (workspaces.length === 0) {
-    const heading =
-      ended.length > 0 ? { title: t('auditor:ended.title') } : { title: t('none.title'), subtitle: t('none.message') };
-    return (
-      <EntryFrame {...heading}>
-        {ended}
-        <Button icon="sync" label={t('none.check')} busy={isFetching} onPress={refetch} />
-        {create}
-        {signedInAs}
-      </EntryFrame>
-    );
+  function heading() {
+    if (workspaces.length > 0) return { title: t('title'), subtitle: t('subtitle') };
+    if (left.length > 0) return { title: t('left.title'), subtitle: t('left.message') };
+    return ended.length > 0
+      ? { title: t('auditor:ended.title') }
+      : { title: t('none.title'), subtitle: t('none.message') };
   }
 
   return (
-    <EntryFrame title={t('title')} subtitle={t('subtitle')}>
-      <Face rows>
-        {workspaces.map(({ membershipId, companyName, branchName, role, auditor }) => (
-          <ListRow
-            key={membershipId}
-            leading={<Avatar name={companyName} />}
-            title={auditor?.wholeCompany ? companyName : t('name', { companyName, branchName })}
-            subtitle={t(`common:role.${role}`)}
-            active={membershipId === active?.membershipId}
-            trailing={membershipId === active?.membershipId && <Badge tone="action" label={t('active')} />}
-            onPress={() => {
-              chooseWorkspace(membershipId);
-              router.replace(wanted);
-            }}
-          />
-        ))}
-      </Face>
+    <EntryFrame {...heading()}>
+      {workspaces.length > 0 && <WorkspaceList workspaces={workspaces} />}
       {ended}
-      {create}
+      <FormerWorkplaces left={left} />
+      {ownData}
+      {workspaces.length === 0 && <Button icon="sync" label={t('none.check')} busy={isFetching} onPress={refetch} />}
+      {canCreateCompany && <Button icon="plus" label={t('create.title')} onPress={() => setCreating(true)} />}
       {signedInAs}
     </EntryFrame>
   );

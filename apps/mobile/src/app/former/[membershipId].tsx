@@ -1,0 +1,1 @@
+export { FormerHistoryScreen as default } from '@/features/history/FormerHistoryScreen';
