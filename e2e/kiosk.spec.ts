@@ -49,7 +49,7 @@ test('a kiosk is paired, takes punches online and offline, limits wrong PINs and
   for (const key of ['0', '4', '2', 'Enter', '0', '8', '1', '5', 'Enter']) await press(key);
   await expect(kiosk.getByRole('button', { name: /^(Clock|Start|End)/ })).toHaveText(['Clock in']);
   await press('Clock in');
-  await expect(kiosk.getByRole('alert')).toContainText(/Ana Ruiz.*Clocked in 0?8:0/);
+  await expect(kiosk.getByRole('alert')).toContainText(/Ana Ruiz.*Clocked in0?8:0/);
   await expect.poll(() => punchesOf(ana)).toEqual(['in']);
 
   await kiosk.context().setOffline(true);

@@ -25,7 +25,7 @@ test('acceptance 9: a chip and part of an e-mail address list only matching memb
   const page = await deviceOf(lead);
   await page.getByRole('link', { name: 'Team' }).click();
   const rows = page.getByRole('list', { name: 'Members' }).getByRole('listitem');
-  await expect(rows).toHaveCount(6);
+  await expect(rows).toHaveText([/Ben Ode/, /Zoë Müller/, /Chen Wu/, /Dara Kaya/, /Eli Roth/, /Lena Lead/]);
   for (const name of ['On shift 1', 'On break 2', 'Absent 0', 'Off 3']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }

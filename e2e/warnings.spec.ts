@@ -46,11 +46,11 @@ test('an admin sets contract hours and limits; the worker sees the balance and t
 
   await test.step('the inbox and the schedule give the figures', async () => {
     await desk.goto('/inbox');
-    await expect(desk.getByText('8:15 of rest before this day; the minimum is 11:00.')).toBeVisible();
+    await expect(desk.getByText('8 h 15 min of rest before this day; the minimum is 11 h.')).toBeVisible();
     await desk.goto('/schedule');
     await expect(desk.getByText('Long day')).toBeVisible();
     await button(desk, /^Ana Ruiz, Thu 5 Mar/).click();
-    await expect(desk.getByText('0:30 of break; 0:45 is owed past 9:00 of work.')).toBeVisible();
+    await expect(desk.getByText('30 min of break; 45 min is due after 9 h of work.')).toBeVisible();
     await expectAccessible(desk);
   });
 
@@ -84,7 +84,7 @@ test('an admin sets contract hours and limits; the worker sees the balance and t
   await expect(phone.getByText('16:45 worked − 16:00 target − 2:00 entered = -1:15')).toBeVisible();
   await expectAccessible(phone);
   await phone.goto(`/record/${ana.membershipId}/2026-03-02`);
-  await expect(phone.getByText('10:45 worked; the limit for a day is 10:00.')).toBeVisible();
+  await expect(phone.getByText('10 h 45 min worked; the limit for a day is 10 h.')).toBeVisible();
   await button(phone, /Night 0:45/).click();
   await expect(phone.getByText('23:00 – 23:45 · 0:45')).toBeVisible();
   await expectAccessible(phone);

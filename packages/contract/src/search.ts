@@ -8,3 +8,9 @@ export const foldForSearch = (text: string): string =>
     .replace(/\p{Mark}/gu, '')
     .toLowerCase()
     .replace(/[ßæœøđłıς]/g, (letter) => PLAIN[letter] ?? letter);
+
+/** A test of folded text: whether it holds every word that was typed, in any order. */
+export function holdsWordsOf(search: string): (folded: string) => boolean {
+  const words = foldForSearch(search).split(/\s+/).filter(Boolean);
+  return (folded) => words.every((word) => folded.includes(word));
+}

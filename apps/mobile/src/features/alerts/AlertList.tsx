@@ -51,7 +51,11 @@ function Headline({ line: { alert, sentence }, detail }: { line: AlertLine; deta
           </Text>
         ) : null}
       </Stack>
-      {!alert.read && <Badge tone="action" label={t('new')} />}
+      {!alert.read && (
+        <Stack style={{ flexShrink: 0 }}>
+          <Badge tone="action" label={t('new')} />
+        </Stack>
+      )}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useTheme } from '@/ui';
 
@@ -22,7 +23,8 @@ const ray = (hour: number, from: number, to: number) => {
   return { x1, y1, x2, y2 };
 };
 
-export function Dial() {
+/** A clock's sixty marks, of which those up to `minute` are lit. */
+export function Bezel({ minute = -1, children }: { minute?: number; children?: ReactNode }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={SIZE} height={SIZE}>
@@ -30,10 +32,19 @@ export function Dial() {
         <Line
           key={mark}
           {...ray(mark / 5, mark % 5 ? 170 : 160, 178)}
-          stroke={mark % 5 ? colors.edge : colors.text}
-          strokeWidth={mark % 5 ? 1 : 2}
+          stroke={mark <= minute ? colors.action : mark % 5 ? colors.edge : colors.text}
+          strokeWidth={mark % 5 && mark > minute ? 1 : 2}
         />
       ))}
+      {children}
+    </Svg>
+  );
+}
+
+export function Dial() {
+  const { colors } = useTheme();
+  return (
+    <Bezel>
       <Circle cx={CENTRE} cy={CENTRE} r={136} fill="none" stroke={colors.face} strokeWidth={14} />
       {DAY.map(({ from, to, tone }) => (
         <Path
@@ -46,6 +57,6 @@ export function Dial() {
       ))}
       <Line {...ray(17.5, -22, 120)} stroke={colors.text} strokeWidth={3} />
       <Circle cx={CENTRE} cy={CENTRE} r={7} fill={colors.ground} stroke={colors.text} strokeWidth={3} />
-    </Svg>
+    </Bezel>
   );
 }

@@ -1,6 +1,6 @@
 import type { DayKey } from '@/data/record';
 import { type ShownDay, useShownDay } from '@/features/record/useShownDay';
-import { useFormat, useTranslation } from '@/i18n';
+import { deviceTimeZone, useFormat, useTranslation } from '@/i18n';
 import { Banner, Button, Dialog, Face, FormDialog, QueryView, Row, Text, TextField } from '@/ui';
 import { ADDITIONS, linesFor } from './additions';
 import { ChangePreview } from './ChangePreview';
@@ -30,7 +30,8 @@ function CorrectionForm({ day, punchId, onClose }: Opening & { day: ShownDay }) 
   const format = useFormat();
   const { form, draft, setDraft, submitted, outcome, estimated } = useCorrectionForm(day, punchId, onClose);
   const { own, record, date, timeZone } = day;
-  const about = [!own && record?.member.name, format.date(date), timeZone.replaceAll('_', ' ')];
+  const zone = timeZone !== deviceTimeZone() && timeZone.replaceAll('_', ' ');
+  const about = [!own && record?.member.name, format.date(date), zone];
 
   return (
     <FormDialog
@@ -42,6 +43,11 @@ function CorrectionForm({ day, punchId, onClose }: Opening & { day: ShownDay }) 
       onClose={onClose}
     >
       {record?.locked && <Banner icon="lock" message={t('locked')} />}
+      {day.punches.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t('howTo')}
+        </Text>
+      )}
       {draft.length > 0 && (
         <Face rows>
           {draft.map((line) => (

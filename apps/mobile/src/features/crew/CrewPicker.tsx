@@ -1,4 +1,4 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { holdsWordsOf } from '@timekeeping/contract';
 import { MINUTE } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
@@ -33,8 +33,8 @@ export function CrewPicker({ roster, chosenIds, onChange }: CrewPickerProps) {
   const wide = useIsWide();
   const now = useNow(MINUTE);
   const [search, setSearch] = useState('');
-  const words = foldForSearch(search).split(/\s+/).filter(Boolean);
-  const rows = roster.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
+  const isSought = holdsWordsOf(search);
+  const rows = roster.filter(({ searchKey }) => isSought(searchKey));
 
   const shown = new Set(rows.map(keyOf));
   const keys = chosenIds.filter((id) => shown.has(id));
@@ -61,12 +61,12 @@ export function CrewPicker({ roster, chosenIds, onChange }: CrewPickerProps) {
   ];
 
   return (
-    <Stack gap={wide ? 16 : 4}>
+    <Stack gap={wide ? 16 : 8}>
       <SearchField label={t('search')} value={search} onChange={setSearch} />
       {!wide && rows.length > 0 && (
         <Stack style={{ paddingHorizontal: 17 }}>
           <Checkbox
-            label={t(words.length > 0 ? 'allFound' : 'everyone', { count: rows.length })}
+            label={t(search.trim() ? 'allFound' : 'everyone', { count: rows.length })}
             value={keys.length === rows.length}
             onChange={(all) => choose(all ? [...shown] : [])}
           />

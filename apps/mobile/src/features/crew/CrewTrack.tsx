@@ -5,7 +5,7 @@ import { errorMessage, useFormat, useTranslation } from '@/i18n';
 import { useLocationPermission } from '@/platform/location';
 import { type CrewMember, canPunch, type useCrew } from '@/sync';
 import { Banner, confirm, SwipeTrack } from '@/ui';
-import { TRACK_LOOKS } from '../punch/Tracks';
+import { PUNCH_LOOKS } from '../punch/punch-looks';
 import { useNameList } from './useNameList';
 import { isOverdue } from './useRoster';
 
@@ -66,7 +66,7 @@ export function CrewTrack({ type, chosen, punch }: CrewTrackProps) {
     <>
       {receipt && <Banner {...receipt} />}
       <SwipeTrack
-        {...TRACK_LOOKS[type]}
+        {...PUNCH_LOOKS[type]}
         label={t(`track.${type}`)}
         hint={hint()}
         disabled={blocked || fitting.length === 0}

@@ -19,11 +19,7 @@ export function useEvidence(item: ReviewItem): { lines: string[]; fix: string | 
 
   function length(ms: number): string {
     const size = Math.abs(ms);
-    if (size >= 2 * DAY) return t('length.days', { count: Math.round(size / DAY) });
-    const total = Math.round(size / MINUTE);
-    const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
-    if (parts.hours === 0) return t('length.minutes', parts);
-    return t(parts.minutes === 0 ? 'length.hours' : 'length.both', parts);
+    return size >= 2 * DAY ? t('days', { count: Math.round(size / DAY) }) : format.length(Math.round(size / MINUTE));
   }
 
   function finding({

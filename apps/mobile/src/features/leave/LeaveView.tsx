@@ -2,7 +2,20 @@ import { useState } from 'react';
 import { type LeaveYear, useLeaveYear } from '@/data/leave';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Button, EmptyState, Face, Figure, ProgressBar, QueryView, Readout, Row, Stack, Text } from '@/ui';
+import {
+  Actions,
+  Banner,
+  Button,
+  EmptyState,
+  Face,
+  Figure,
+  ProgressBar,
+  QueryView,
+  Readout,
+  Row,
+  Stack,
+  Text,
+} from '@/ui';
 import { AllowanceDialog } from './AllowanceDialog';
 import { LeaveDialog } from './LeaveDialog';
 import { RequestRow } from './RequestRow';
@@ -61,7 +74,10 @@ export function LeaveView({ membershipId, year }: { membershipId: string; year: 
         <Stack gap={16}>
           {query.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
           <BalanceReadout leave={leave} />
-          <Row wrap>
+          <Actions>
+            {companyRole === 'admin' && (
+              <Button icon="edit" label={t('allowance.open')} onPress={() => setOpen('allowance')} />
+            )}
             {(leave.can.request || leave.can.manage) && (
               <Button
                 variant="primary"
@@ -70,10 +86,7 @@ export function LeaveView({ membershipId, year }: { membershipId: string; year: 
                 onPress={() => setOpen('leave')}
               />
             )}
-            {companyRole === 'admin' && (
-              <Button icon="edit" label={t('allowance.open')} onPress={() => setOpen('allowance')} />
-            )}
-          </Row>
+          </Actions>
           <Face rows>
             {leave.requests.length === 0 && (
               <EmptyState icon="leave" title={t('empty.title', { year })} message={t('empty.message')} />

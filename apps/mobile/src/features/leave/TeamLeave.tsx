@@ -1,4 +1,4 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { foldForSearch, holdsWordsOf } from '@timekeeping/contract';
 import { useState } from 'react';
 import { type MemberBalance, useBalances } from '@/data/leave';
 import { useFormat, useTranslation } from '@/i18n';
@@ -22,7 +22,7 @@ export function TeamLeave({ year, openId, onOpen }: TeamLeaveProps) {
   const words = useLeaveWords();
   const balances = useBalances(year);
   const [search, setSearch] = useState('');
-  const sought = foldForSearch(search.trim());
+  const isSought = holdsWordsOf(search);
 
   const columns: Column<MemberBalance>[] = [
     { title: t('common:word.name'), render: ({ name }) => name },
@@ -44,7 +44,7 @@ export function TeamLeave({ year, openId, onOpen }: TeamLeaveProps) {
           <DataTable
             fill
             label={t('team.table', { year })}
-            rows={members.filter(({ name }) => foldForSearch(name).includes(sought))}
+            rows={members.filter(({ name }) => isSought(foldForSearch(name)))}
             keyOf={({ membershipId }) => membershipId}
             columns={columns}
             activeKey={openId}

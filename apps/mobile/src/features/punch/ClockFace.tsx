@@ -1,18 +1,20 @@
 import { addDays, HOUR, instantOf, MINUTE, type Stint, stateOf, workedMs } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
-import { DayTimeline, Lamp, Readout, Row, Stack, Text, Timer, useIsWide } from '@/ui';
+import { DayTimeline, Lamp, Readout, Row, Stack, Text, useIsWide } from '@/ui';
+import { AtRest } from './AtRest';
 import { LiveTimer } from './LiveTimer';
 import type { Standing } from './use-standing';
 import { useWhen } from './use-when';
 
-const breakMinOf = (stint: Stint, now: number) =>
-  Math.max(0, Math.round((now - stint.start - workedMs(stint, now)) / MINUTE));
+function breakMinOf(stints: readonly Stint[], now: number): number {
+  const total = stints.reduce((sum, stint) => sum + (stint.end ?? now) - stint.start - workedMs(stint, now), 0);
+  return Math.max(0, Math.round(total / MINUTE));
+}
 
 /** The state, the timer and the day so far. */
 export function ClockFace({ standing }: { standing: Standing }) {
   const { t } = useTranslation('punch');
-  const format = useFormat();
   const wide = useIsWide();
   const { timeZone } = useWorkspace();
   const { running, clock, day, today, now } = standing;
@@ -41,23 +43,14 @@ export function ClockFace({ standing }: { standing: Standing }) {
           </Text>
         )}
       </Row>
-      <Stack align="center">
-        {stint ? <LiveTimer stint={stint} /> : <Timer tone="muted">{format.timer(0)}</Timer>}
-      </Stack>
+      <Stack align="center">{stint ? <LiveTimer stint={stint} /> : <AtRest standing={standing} />}</Stack>
       <Stack gap={wide ? 12 : 4}>
         <DayTimeline
           {...{ stints, shifts, timeZone, now }}
           axis={stints.length + shifts.length ? undefined : daytime}
         />
         <Row align="flex-start" justify="space-between">
-          {stint ? (
-            <Detail label={t('breaks')} value={t('minutes', { count: breakMinOf(stint, now) })} />
-          ) : (
-            <Detail
-              label={day.date === today ? t('workedToday') : t('workedOn', { day: format.weekday(day.date) })}
-              value={format.duration(day.workedMin)}
-            />
-          )}
+          <Detail label={t('breaks')} value={t('minutes', { count: breakMinOf(stint ? [stint] : day.stints, now) })} />
           <ShiftDetail standing={standing} />
         </Row>
       </Stack>

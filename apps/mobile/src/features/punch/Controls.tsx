@@ -53,7 +53,7 @@ export function Controls({ standing, note }: { standing: Standing; note: ShiftNo
       ) : (
         <>
           {mayAnswer && (
-            <Row justify="space-between">
+            <Row justify="space-between" style={{ paddingTop: 4 }}>
               <Text strong>{t('forgot.question')}</Text>
               <Button label={t('forgot.forgot')} onPress={() => setForgot(true)} />
             </Row>

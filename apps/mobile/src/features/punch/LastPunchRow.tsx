@@ -18,19 +18,19 @@ export function LastPunchRow({
   const format = useFormat();
   const when = useWhen(today)(at);
   const located = typeof place !== 'string';
-  const accuracy =
-    located && place.accuracyM !== null ? t('common:map.accuracy', { distance: format.distance(place.accuracyM) }) : '';
   return (
     <Row role="group" aria-label={t('last.label')} gap={12} style={{ paddingHorizontal: 16, paddingVertical: 8 }}>
       <Icon name={place === 'none' ? 'noPin' : 'pin'} tone="muted" />
       <Stack grow gap={0}>
         <Row justify="space-between">
-          <Text strong>{t('last.title', { what: t(`common:punchType.${type}`), when })}</Text>
+          <Text strong grow>
+            {t('last.title', { what: t(`common:punchType.${type}`), when })}
+          </Text>
           <DeliveryBadge state={delivery} />
         </Row>
         {punchedBy && <Text variant="small">{t('crew:punchedBy', { name: punchedBy })}</Text>}
         <Text variant="small" tone="muted" mono={located}>
-          {located ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)} ${accuracy}` : t(PLACE_WORDS[place])}
+          {located ? format.position(place) : t(PLACE_WORDS[place])}
         </Text>
       </Stack>
     </Row>

@@ -40,7 +40,7 @@ export function Notices({ standing }: { standing: Standing }) {
           icon="clock"
           title={t('wrongClock.title')}
           message={t(clock.clockOffsetMs > 0 ? 'wrongClock.ahead' : 'wrongClock.behind', {
-            offset: format.duration(Math.round(offBy / MINUTE)),
+            offset: format.length(Math.round(offBy / MINUTE)),
           })}
         />
       )}

@@ -22,11 +22,12 @@ import { CrewButton } from '../crew/CrewButton';
 import { JobRow } from '../work-jobs/JobRow';
 import { useStintJob } from '../work-jobs/useStintJob';
 import { ClockFace } from './ClockFace';
+import { ComingShifts } from './ComingShifts';
 import { Controls } from './Controls';
 import { LastPunchRow } from './LastPunchRow';
 import { NoteField, NoteRow } from './Note';
 import { Notices } from './Notices';
-import { Outlook } from './Outlook';
+import { PastWeek } from './PastWeek';
 import { useNote } from './use-note';
 import { useStanding } from './use-standing';
 
@@ -90,6 +91,7 @@ export function PunchScreen() {
             {controls}
             {waiting}
             {receipt && <Face rows>{receipt}</Face>}
+            <ComingShifts standing={standing} />
           </Stack>
           <Stack gap={16} style={{ flex: 5 }}>
             {job && (
@@ -102,7 +104,7 @@ export function PunchScreen() {
                 <NoteField note={note} />
               </Face>
             )}
-            <Outlook standing={standing} />
+            <PastWeek standing={standing} />
           </Stack>
         </Row>
       </Screen>
@@ -130,6 +132,7 @@ export function PunchScreen() {
         </Row>
         <Notices standing={standing} />
         {face}
+        {waiting}
         {!elsewhere && (
           <Face rows>
             {receipt}
@@ -137,8 +140,8 @@ export function PunchScreen() {
             <NoteRow note={note} />
           </Face>
         )}
-        {waiting}
-        {wide && <Outlook standing={standing} />}
+        {wide && <PastWeek standing={standing} />}
+        {wide && <ComingShifts standing={standing} />}
       </Stack>
     </Screen>
   );

@@ -4,15 +4,9 @@ import { useWorkspace } from '@/data/me';
 import { errorMessage, useFormat, useTranslation } from '@/i18n';
 import { useLocationPermission } from '@/platform/location';
 import { Banner, SwipeTrack, toast } from '@/ui';
+import { PUNCH_LOOKS } from './punch-looks';
 import type { ShiftNote } from './use-note';
 import type { Standing } from './use-standing';
-
-export const TRACK_LOOKS = {
-  in: { tone: 'success', icon: 'clockIn' },
-  break_start: { tone: 'caution', icon: 'break' },
-  break_end: { tone: 'success', icon: 'clockIn' },
-  out: { tone: 'action', icon: 'clockOut' },
-} as const;
 
 /** A track for each punch that is allowed now. */
 export function Tracks({ standing: { clock, running, requestedOut }, note }: { standing: Standing; note: ShiftNote }) {
@@ -54,7 +48,7 @@ const TracksOf = memo(({ state, onSwipe }: { state: WorkState; onSwipe: (type: P
   return allowedPunches(state).map((type) => (
     <SwipeTrack
       key={type}
-      {...TRACK_LOOKS[type]}
+      {...PUNCH_LOOKS[type]}
       label={t(`common:punchType.${type}`)}
       disabled={blocked}
       hint={blocked ? t('location.needed') : undefined}

@@ -2,7 +2,7 @@ import { type Instant, MINUTE } from '@timekeeping/rules';
 import { useState } from 'react';
 import type { DayRecord } from '@/data/record';
 import { deviceTimeZone, useFormat, useTranslation } from '@/i18n';
-import { Badge, Columns, DayTimeline, FlagBadges, Readout, Stack, Text } from '@/ui';
+import { Badge, Columns, DayTimeline, FlagBadges, Readout, Row, Stack, Text } from '@/ui';
 import { ExplainDay } from '../explain/ExplainDialog';
 import { type FigureKey, totalFiguresOf } from '../explain/figures';
 import { MinuteFigure } from '../explain/MinuteFigure';
@@ -18,6 +18,7 @@ export function DayReadout({ day: { record, date, timeZone, queued } }: { day: S
     shifts && (shifts.length > 0 ? t('scheduled', { shifts: format.list(shifts) }) : t('noShift')),
     timeZone !== deviceTimeZone() && t('inZone', { zone: timeZone.replaceAll('_', ' ') }),
   ].filter(Boolean);
+  const flags = record?.flags ?? [];
   const unsent = queued.some(({ delivery }) => delivery.state !== 'synced');
   const requested = queued.length > 0 || record?.corrections.some(({ status }) => status === 'pending');
   return (
@@ -33,7 +34,13 @@ export function DayReadout({ day: { record, date, timeZone, queued } }: { day: S
         )}
       </Stack>
       {record && <Figures record={record} />}
-      {requested && <Badge icon="clock" tone="caution" label={t(unsent ? 'requestUnsent' : 'requestWaiting')} />}
+      {(requested || flags.length > 0) && (
+        <Row wrap gap={4}>
+          <FlagBadges flags={flags} />
+          {requested && <Badge icon="clock" tone="caution" label={t(unsent ? 'requestUnsent' : 'requestWaiting')} />}
+        </Row>
+      )}
+      <WarningLines warnings={record?.warningDetails} />
     </Readout>
   );
 }
@@ -74,8 +81,6 @@ function Figures({ record }: { record: DayRecord }) {
       {timeline.stints.length + timeline.shifts.length > 0 && (
         <DayTimeline {...timeline} timeZone={record.timeZone} now={now} legend />
       )}
-      <FlagBadges flags={record.flags} />
-      <WarningLines warnings={record.warningDetails} />
       {explained && (
         <ExplainDay
           membershipId={record.member.membershipId}

@@ -70,8 +70,7 @@ function PunchRow({ day, punch, onPress }: PunchListProps & { punch: ShownPunch 
       {punch.kioskName && <Text variant="small">{t('kiosk:madeAt', { name: punch.kioskName })}</Text>}
       {fix && (
         <Text variant="caption" mono tone="muted">
-          {`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}
-          {fix.accuracyM !== null && ` ${t('common:map.accuracy', { distance: format.distance(fix.accuracyM) })}`}
+          {format.position(fix)}
         </Text>
       )}
       {punch.locationErased && (

@@ -1,23 +1,20 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useUnreadAlertCount } from '@/data/alerts';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
-import { useInboxCount } from '@/data/review';
 import { EndOfAccess } from '@/features/auditor/EndOfAccess';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { useFormat, useTranslation } from '@/i18n';
 import { keepWholeApp } from '@/platform/offline-app';
-import { NavShell, useIsWide } from '@/ui';
+import { NavShell } from '@/ui';
 import { AccountNotice } from './AccountNotice';
 import { DeadEnd } from './DeadEnd';
 import { Pages } from './Pages';
-import { AUDITOR_PLACES, isAmong, isOpenTo, ON_DEVICE_PLACES, type Place, type PlaceKey, places } from './places';
-
-const byTab = (a: Place, b: Place) => (a.tab ?? places.length) - (b.tab ?? places.length);
+import { AUDITOR_PLACES, isAmong, places } from './places';
+import { useNavItems } from './useNavItems';
 
 export function AppShell() {
-  const { t } = useTranslation(['nav', 'local', 'auditor']);
+  const { t } = useTranslation(['local', 'auditor']);
   const { companyRole, companyName, branchName, auditor } = useWorkspace();
   const format = useFormat();
   const onDevice = useIsOnDevice();
@@ -25,16 +22,7 @@ export function AppShell() {
   useEffect(() => {
     if (needsWholeApp) keepWholeApp();
   }, [needsWholeApp]);
-  const badges: Partial<Record<PlaceKey, number>> = { alerts: useUnreadAlertCount(), inbox: useInboxCount() };
-  const isOpen = (place: Place) => (onDevice ? ON_DEVICE_PLACES.includes(place.key) : isOpenTo(companyRole, place));
-  const open = places.filter(isOpen);
-  const membersItems = (useIsWide() ? open : open.sort(byTab)).map((place) => ({
-    ...place,
-    label: t(`place.${place.key}`),
-    group: onDevice || companyRole === 'employee' ? undefined : t(`group.${place.group}`),
-    badge: badges[place.key],
-  }));
-  const items = auditor ? AUDITOR_PLACES.map((place) => ({ ...place, label: t(`place.${place.key}`) })) : membersItems;
+  const items = useNavItems();
   const detail = auditor ? t('auditor:until', { date: format.date(auditor.lastDate, 'withYear') }) : branchName;
   const workspace = onDevice
     ? { name: companyName, detail: t('local:title') }

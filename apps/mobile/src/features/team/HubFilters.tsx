@@ -1,6 +1,6 @@
 import { MEMBER_STATUSES } from '@timekeeping/contract';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useCompany } from '@/data/company';
 import { useTranslation } from '@/i18n';
 import { Chips, Row, SearchField, Select } from '@/ui';
@@ -15,14 +15,15 @@ export function HubFilters() {
       <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
         <SearchField label={t('search')} value={filter.search} onChange={(search) => change({ search })} />
       </View>
-      <View style={{ flexShrink: 1 }}>
+      {/* One line, so that on a phone the list starts on the first screen. */}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }}>
         <Chips
           label={t('common:word.status')}
           options={[{ value: 'all' as const, label: t('common:word.all') }, ...statuses]}
           value={filter.status}
           onChange={(status) => change({ status })}
         />
-      </View>
+      </ScrollView>
     </Row>
   );
 }

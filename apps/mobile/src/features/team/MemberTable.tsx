@@ -5,7 +5,7 @@ import type { TeamMember } from '@/data/status';
 import { useFormat, useTranslation } from '@/i18n';
 import { Avatar, Badge, Button, type Column, DataTable, EmptyState, Row, Stack, Text, useIsWide } from '@/ui';
 import { StatusLamp } from '../leave/marks';
-import { NO_FILTER, useFilter } from './filter';
+import { mostUrgentFirst, NO_FILTER, useFilter } from './filter';
 
 interface MemberTableProps {
   rows: readonly TeamMember[];
@@ -54,6 +54,8 @@ const keyOf = ({ membershipId }: TeamMember) => membershipId;
 export const MemberTable = memo(({ rows, activeId, onOpen }: MemberTableProps) => {
   const { t } = useTranslation(['team', 'common']);
   const placeName = usePlaceName();
+  const wide = useIsWide();
+  const ordered = useMemo(() => (wide ? rows : mostUrgentFirst(rows)), [wide, rows]);
 
   const columns = useMemo(
     (): Column<TeamMember>[] => [
@@ -104,7 +106,7 @@ export const MemberTable = memo(({ rows, activeId, onOpen }: MemberTableProps) =
           <Text strong numberOfLines={2}>
             {member.name}
           </Text>
-          {small(member.email ?? placeName(member))}
+          {small(placeName(member) || member.email)}
           {member.forgotClockOut && <Forgot />}
         </Stack>
         <Stack gap={4} align="flex-end">
@@ -120,9 +122,9 @@ export const MemberTable = memo(({ rows, activeId, onOpen }: MemberTableProps) =
 
   return (
     <DataTable
-      fill={useIsWide()}
+      fill={wide}
       label={t('members')}
-      rows={rows}
+      rows={ordered}
       keyOf={keyOf}
       columns={columns}
       activeKey={activeId}

@@ -25,8 +25,8 @@ export function ComingWarnings({ standing: { clock, running, day, today, now } }
   return comingWarnings(recent, now).map(({ kind, at, limitMin, afterMin = 0 }) => {
     const figures = {
       time: format.time(at, timeZone),
-      limit: format.duration(limitMin),
-      after: format.duration(afterMin),
+      limit: format.length(limitMin),
+      after: format.length(afterMin),
     };
     return (
       <Banner

@@ -2,17 +2,13 @@ import { PUNCH_TYPES, type PunchType } from '@timekeeping/rules';
 import { useRef, useState } from 'react';
 import type { Worker } from '@/data/kiosk/pairing';
 import type { Kiosk } from '@/data/kiosk/use-kiosk';
-import { useTranslation } from '@/i18n';
-import { Banner, Button, Icon, type IconName, Lamp, Row, radius, Stack, Text, Touchable, useTheme } from '@/ui';
+import { PUNCH_LOOKS } from '@/features/punch/punch-looks';
+import { useFormat, useTranslation } from '@/i18n';
+import { Banner, Button, Icon, Lamp, Row, radius, Stack, Text, Touchable } from '@/ui';
+import { PaletteContext, palettes } from '@/ui/theme';
 import { useTimeout } from './useTimeout';
 
 const CHOOSE_MS = 10_000;
-const LOOKS = {
-  in: { icon: 'clockIn', tone: 'success' },
-  break_start: { icon: 'break', tone: 'caution' },
-  break_end: { icon: 'clockIn', tone: 'success' },
-  out: { icon: 'clockOut', tone: 'action' },
-} as const satisfies Record<PunchType, { icon: IconName; tone: string }>;
 
 interface ChoicesProps {
   kiosk: Kiosk;
@@ -23,9 +19,9 @@ interface ChoicesProps {
 
 export function Choices({ kiosk, worker, onPunch, onLeave }: ChoicesProps) {
   const { t } = useTranslation(['kiosk', 'common']);
-  const { colors } = useTheme();
+  const format = useFormat();
   // As it was when they arrived, so that no button changes under a finger.
-  const [{ state, allowed, mayHaveForgotten }] = useState(() => kiosk.standingOf(worker));
+  const [{ state, lastPunchAt, allowed, mayHaveForgotten }] = useState(() => kiosk.standingOf(worker));
   const [showAll, setShowAll] = useState(false);
   const [failures, setFailures] = useState(0);
   const saving = useRef(false);
@@ -47,6 +43,9 @@ export function Choices({ kiosk, worker, onPunch, onLeave }: ChoicesProps) {
           {worker.name}
         </Text>
         <Lamp state={state} variant="heading" size={18} />
+        {state !== 'off' && lastPunchAt !== null && (
+          <Text tone="muted">{t('lastPunch', { when: format.dateTime(lastPunchAt, kiosk.timeZone) })}</Text>
+        )}
       </Stack>
       {failures > 0 && <Banner kind="error" message={t('notSaved')} />}
       {mayHaveForgotten && (
@@ -57,24 +56,35 @@ export function Choices({ kiosk, worker, onPunch, onLeave }: ChoicesProps) {
         />
       )}
       {(showAll ? PUNCH_TYPES : allowed).map((type) => (
-        <Touchable
-          key={type}
-          fill={colors[LOOKS[type].tone]}
-          onPress={() => punch(type)}
-          style={{ minHeight: 88, padding: 16, justifyContent: 'center', borderRadius: radius.panel }}
-        >
-          <Row gap={12} justify="center">
-            <Icon name={LOOKS[type].icon} size={28} tone="onTone" />
-            <Text variant="title" style={{ color: colors.onTone }}>
-              {t(`common:punchType.${type}`)}
-            </Text>
-          </Row>
-        </Touchable>
+        <PunchKey key={type} type={type} onPress={() => punch(type)} />
       ))}
       <Row wrap justify="center">
         <Button variant="quiet" label={t('common:action.cancel')} onPress={onLeave} />
         {kiosk.offline && !showAll && <Button variant="quiet" label={t('another')} onPress={() => setShowAll(true)} />}
       </Row>
     </>
+  );
+}
+
+/** Lit like the thumb of a swipe track, in both themes. */
+function PunchKey({ type, onPress }: { type: PunchType; onPress(): void }) {
+  const { t } = useTranslation();
+  const { icon, tone } = PUNCH_LOOKS[type];
+  const colors = palettes.panel;
+  return (
+    <Touchable
+      fill={colors[tone]}
+      onPress={onPress}
+      style={{ minHeight: 88, padding: 16, justifyContent: 'center', borderRadius: radius.panel }}
+    >
+      <PaletteContext value={colors}>
+        <Row gap={12} justify="center">
+          <Icon name={icon} size={28} tone="onTone" />
+          <Text variant="title" style={{ color: colors.onTone }}>
+            {t(`punchType.${type}`)}
+          </Text>
+        </Row>
+      </PaletteContext>
+    </Touchable>
   );
 }

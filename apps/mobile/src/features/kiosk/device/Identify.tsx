@@ -7,7 +7,7 @@ import type { Worker } from '@/data/kiosk/pairing';
 import { useTranslation } from '@/i18n';
 import { BadgeCamera } from '@/platform/BadgeCamera';
 import { keyValue } from '@/platform/key-value';
-import { Button, Face, Row, Text, useTheme } from '@/ui';
+import { Button, Face, Row, radius, Stack, Text, useTheme } from '@/ui';
 import { typeScale } from '@/ui/theme';
 import { Keypad } from './Keypad';
 import { useTimeout } from './useTimeout';
@@ -90,19 +90,26 @@ export function Identify({ people, onKnown }: { people: Worker[]; onKnown(worker
         style={[
           typeScale.figure,
           { height: 56, textAlign: 'center', letterSpacing: 4, color: colors.text, outlineWidth: 0 },
-          { borderBottomWidth: 2, borderColor: colors.action },
+          { borderWidth: 2, borderRadius: radius.face, borderColor: colors.action, backgroundColor: colors.face },
           number ? mask : null,
         ]}
       />
-      <Text role="alert" aria-live="assertive" strong tone="error" align="center" style={{ minHeight: 44 }}>
-        {problem}
-      </Text>
+      <Stack gap={0} justify="center" style={{ minHeight: 44 }}>
+        <Text role="alert" aria-live="assertive" strong tone="error" align="center">
+          {problem}
+        </Text>
+        {!problem && (
+          <Text tone="muted" align="center">
+            {number ? t('pinHint', { number }) : t('numberHint')}
+          </Text>
+        )}
+      </Stack>
       <Keypad
         onDigit={(digit) => type((before) => (number && before.length >= MAX_PIN_LENGTH ? before : before + digit))}
         onErase={() => type((before) => before.slice(0, -1))}
         onEnter={() => enter(typed)}
       />
-      <Row justify="center">
+      <Row wrap justify="center">
         {number ? (
           cancel
         ) : (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
-import { Icon, Row, radius, Stack, size, Text, Touchable, useIsWide, useTheme } from '@/ui';
+import { Icon, Row, radius, Stack, Text, Touchable, useIsWide, useTheme } from '@/ui';
 
 interface KeypadProps {
   onDigit(digit: string): void;
@@ -11,7 +11,7 @@ interface KeypadProps {
 export function Keypad({ onDigit, onErase, onEnter }: KeypadProps) {
   const { t } = useTranslation('kiosk');
   const { colors } = useTheme();
-  const height = useIsWide() ? 88 : size.track;
+  const height = useIsWide() ? 88 : 64;
 
   const key = (label: string, onPress: () => void, face: ReactNode, fill = colors.face) => (
     <Touchable

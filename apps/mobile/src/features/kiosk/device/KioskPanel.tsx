@@ -1,8 +1,10 @@
-import { localDate, MINUTE } from '@timekeeping/rules';
+import { localDate, localTime, MINUTE } from '@timekeeping/rules';
 import type { Kiosk } from '@/data/kiosk/use-kiosk';
+import { Bezel } from '@/features/auth/Dial';
+import { LanguageButton } from '@/features/settings/LanguageChoice';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/platform/use-now';
-import { Badge, Banner, Readout, Row, Stack, Text, Timer, useIsWide } from '@/ui';
+import { Badge, Banner, Readout, Row, Stack, Text, Timer, useIsSplit, useIsWide } from '@/ui';
 
 /** The place, the time that a punch would get, and whether punches are getting through. */
 export function KioskPanel({ kiosk }: { kiosk: Kiosk }) {
@@ -10,10 +12,11 @@ export function KioskPanel({ kiosk }: { kiosk: Kiosk }) {
   const format = useFormat();
   const now = useNow(MINUTE);
   const wide = useIsWide();
+  const roomy = useIsSplit();
   const { name, branchName, timeZone, offline, waiting, refused } = kiosk;
   const time = format.time(now, timeZone);
   return (
-    <Readout gap={8} justify="space-between" style={wide && { width: '42%' }}>
+    <Readout gap={0} justify="space-between" style={wide ? { width: '42%' } : { paddingTop: 20, paddingBottom: 8 }}>
       <Row gap={12}>
         <Stack grow gap={0}>
           <Text variant="heading" role="heading" aria-level={1}>
@@ -24,10 +27,15 @@ export function KioskPanel({ kiosk }: { kiosk: Kiosk }) {
         {!wide && <Text variant="figure">{time}</Text>}
       </Row>
       {wide && (
-        <Stack align="center" gap={8}>
-          <Timer>{time}</Timer>
-          <Text variant="heading" tone="muted">
-            {format.date(localDate(now, timeZone), 'withYear')}
+        <Stack align="center" gap={24}>
+          <Stack align="center" justify="center">
+            {roomy && <Bezel minute={Number(localTime(now, timeZone).slice(3))} />}
+            <Stack style={roomy && { position: 'absolute' }}>
+              <Timer>{time}</Timer>
+            </Stack>
+          </Stack>
+          <Text variant="heading" tone="muted" align="center">
+            {format.date(localDate(now, timeZone), 'long')}
           </Text>
         </Stack>
       )}
@@ -39,10 +47,14 @@ export function KioskPanel({ kiosk }: { kiosk: Kiosk }) {
             action={{ label: t('retry'), onPress: kiosk.retry }}
           />
         )}
-        <Row wrap gap={4} style={{ minHeight: 24 }}>
-          {offline && <Badge icon="offline" tone="caution" label={t('offline')} />}
-          {waiting > 0 && <Badge icon="sync" tone="caution" label={t('waiting', { count: waiting })} />}
-          {!offline && waiting + refused === 0 && <Badge icon="check" label={t('allSent')} />}
+        {/* As high as two badges, so that the keypad below never moves under a finger. */}
+        <Row style={{ minHeight: 48 }}>
+          <Stack grow gap={4}>
+            {offline && <Badge icon="offline" tone="caution" label={t('offline')} />}
+            {waiting > 0 && <Badge icon="sync" tone="caution" label={t('waiting', { count: waiting })} />}
+            {!offline && waiting + refused === 0 && <Badge icon="check" label={t('allSent')} />}
+          </Stack>
+          <LanguageButton />
         </Row>
       </Stack>
     </Readout>

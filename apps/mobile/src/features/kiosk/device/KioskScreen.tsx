@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { type Pairing, usePairing } from '@/data/kiosk/pairing';
 import { useKiosk } from '@/data/kiosk/use-kiosk';
-import { LanguageButton } from '@/features/settings/LanguageChoice';
 import { useTranslation } from '@/i18n';
 import { keepWholeApp } from '@/platform/offline-app';
 import { Banner, Button, EmptyState, Loading, Screen, Stack, useIsWide } from '@/ui';
@@ -39,7 +38,6 @@ function Paired({ pairing }: { pairing: Pairing }) {
         <Stack justify="center" style={wide ? { flex: 1 } : { flexGrow: 1 }}>
           {people && <Turn kiosk={kiosk} people={people} />}
           {!people && (offline ? <EmptyState icon="offline" title={t('noRoster')} action={retry} /> : <Loading />)}
-          <LanguageButton />
         </Stack>
       </Stack>
     </Screen>

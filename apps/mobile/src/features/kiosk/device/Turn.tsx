@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Worker } from '@/data/kiosk/pairing';
 import type { Kiosk } from '@/data/kiosk/use-kiosk';
 import { useFormat, useTranslation } from '@/i18n';
-import { Button, Icon, Stack, Text } from '@/ui';
+import { Button, Icon, Stack, Text, Timer } from '@/ui';
 import { Choices } from './Choices';
 import { Identify } from './Identify';
 import { useTimeout } from './useTimeout';
@@ -52,9 +52,10 @@ function Confirmation({ name, type, at, timeZone, onDone }: Punched & { timeZone
         <Text variant="title" align="center">
           {name}
         </Text>
-        <Text variant="figure" tone="success" align="center">
-          {t(`done.${type}`, { time: format.time(at, timeZone) })}
+        <Text variant="heading" tone="success" align="center">
+          {t(`done.${type}`)}
         </Text>
+        <Timer tone="success">{format.time(at, timeZone)}</Timer>
       </Stack>
       <Button label={t('nextPerson')} onPress={onDone} />
     </Stack>

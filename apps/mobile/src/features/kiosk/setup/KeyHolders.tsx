@@ -1,4 +1,4 @@
-import { foldForSearch, MAX_BADGES_AT_ONCE } from '@timekeeping/contract';
+import { foldForSearch, holdsWordsOf, MAX_BADGES_AT_ONCE } from '@timekeeping/contract';
 import { useState } from 'react';
 import type { Company } from '@/data/company';
 import type { KeyHolder } from '@/data/kiosk/setup';
@@ -28,7 +28,8 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
   const { run, busy, failure } = useAttempt();
   const branchOf = ({ branchId }: KeyHolder) => nameOf(company.branches, branchId) ?? '';
   const detailOf = (holder: KeyHolder) => [holder.employeeNumber, branchOf(holder)].filter(Boolean).join(' · ');
-  const rows = people.filter((one) => foldForSearch(`${one.name} ${detailOf(one)}`).includes(foldForSearch(search)));
+  const isSought = holdsWordsOf(search);
+  const rows = people.filter((one) => isSought(foldForSearch(`${one.name} ${detailOf(one)}`)));
   const badgeless = rows.filter(({ hasBadge }) => !hasBadge).slice(0, MAX_BADGES_AT_ONCE);
   const open = people.find(({ membershipId }) => membershipId === openId);
 
