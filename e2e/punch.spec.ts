@@ -151,7 +151,7 @@ test('a wrong clock and a plain-HTTP address are explained, and stop no punch', 
   // Loopback always counts as secure, and the tests reach no other address.
   await page.addInitScript(() => Object.defineProperty(window, 'isSecureContext', { value: false }));
   await page.reload();
-  await expect(page.getByText(/It is 1 h 30 min ahead/)).toBeVisible();
+  await expect(page.getByText('It is 1 h 30 min ahead')).toBeVisible();
   await expect(page.getByText(/only to https:\/\/ addresses/)).toBeVisible();
   await swipe(page, 'Clock in');
   await expect(lastPunch(page)).toContainText(/Synced.*No location/);
