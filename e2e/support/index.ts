@@ -22,11 +22,12 @@ interface Fixtures {
   travelTo(time: string | number): Promise<void>;
 }
 
-export async function signIn(page: Page, { email }: { email: string }) {
+/** Finds the fields by their kind, so that it works in any language. */
+export async function signIn(page: Page, { email, password = PASSWORD }: { email: string; password?: string }) {
   await page.goto('/sign-in');
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.locator('[autocomplete=email]').fill(email);
+  await page.locator('[type=password]').fill(password);
+  await page.keyboard.press('Enter');
   await page.waitForURL((url) => url.pathname !== '/sign-in');
 }
 
@@ -42,15 +43,18 @@ export async function swipe(page: Page, name: string) {
   await page.mouse.up();
 }
 
+/** WCAG 2.2 AA and axe's best practices. The app has no frames, so axe needs no second page to gather its results. */
+export async function axeFaults(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], rules: { 'target-size': { enabled: true } } })
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`);
+}
+
 /** Looks again for a while, since a dialog or a toast that is fading has no fixed contrast. */
 export async function expectAccessible(page: Page) {
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const found = violations.map(
-      ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`,
-    );
-    expect(found).toEqual([]);
-  }).toPass({ timeout: 20_000 });
+  await expect(async () => expect(await axeFaults(page)).toEqual([])).toPass({ timeout: 20_000 });
 }
 
 export const test = base.extend<Fixtures>({

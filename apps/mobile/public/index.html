@@ -34,6 +34,35 @@
         outline: 2px solid #1490ae;
         outline-offset: -2px;
       }
+      /* The focus is put there only so that reading starts at the top. */
+      h1:focus-visible,
+      main:focus-visible {
+        outline: none;
+      }
+      /* biome-ignore-start lint/complexity/noImportantStyles: these must win over every component's own styles */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation-duration: 1ms !important;
+          transition-duration: 0s !important;
+        }
+      }
+      @media (forced-colors: active) {
+        /* Bars, ticks, rules and markers are empty boxes, which are nothing without their background. */
+        div:empty {
+          forced-color-adjust: none;
+        }
+        svg.lucide * {
+          stroke: CanvasText;
+        }
+        [role="tab"][aria-selected="false"] {
+          border-color: Canvas !important;
+        }
+        [aria-current="true"]:not(:focus-visible) {
+          outline: 2px dashed Highlight;
+          outline-offset: -2px;
+        }
+      }
+      /* biome-ignore-end lint/complexity/noImportantStyles: see above */
       * {
         scrollbar-width: thin;
       }

@@ -1,7 +1,9 @@
+import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { useTextScale } from './text-scale';
 import { mix, radius, tint, useTheme } from './theme';
 
 const KINDS = {
@@ -21,7 +23,9 @@ interface BannerProps {
 
 export function Banner({ kind = 'info', title, message, icon, action }: BannerProps) {
   const { colors } = useTheme();
+  const scale = useTextScale();
   const { tone } = KINDS[kind];
+  useAnnouncement(kind === 'error' || kind === 'success' ? message : undefined);
   return (
     <Row
       wrap
@@ -37,7 +41,7 @@ export function Banner({ kind = 'info', title, message, icon, action }: BannerPr
         backgroundColor: mix(colors.face, colors[tone], 0.07),
       }}
     >
-      <Row gap={12} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
+      <Row gap={12} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 * scale }}>
         <Icon name={icon ?? KINDS[kind].icon} tone={tone} />
         <Stack grow gap={2}>
           {title ? <Text strong>{title}</Text> : null}

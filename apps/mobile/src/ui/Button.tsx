@@ -1,5 +1,6 @@
-import { ActivityIndicator, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radius, size, useTheme } from './theme';
@@ -50,11 +51,7 @@ export function Button({ label, onPress, variant = 'secondary', icon, busy, styl
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
-      ) : (
-        icon && <Icon name={icon} size={18} tone={ink} />
-      )}
+      {busy ? <Spinner size={18} tone={ink} /> : icon && <Icon name={icon} size={18} tone={ink} />}
       <Text strong align="center" style={{ color: colors[ink] }}>
         {label}
       </Text>

@@ -1,5 +1,7 @@
+import type { ViewProps } from 'react-native';
 import { toggled } from './choices';
 import { Icon } from './Icon';
+import { choiceKeys, choiceTabStop } from './keyboard/keys';
 import { Lamp, type LampState } from './Lamp';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -27,12 +29,14 @@ export function Chips<Value extends Key>({
   value,
   onChange,
 }: GroupProps<Value> & { value: Value | null | undefined; onChange: (value: NoInfer<Value>) => void }) {
+  const stop = options.find((option) => option.value === value) ?? options[0];
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap role="radiogroup" aria-label={label} {...choiceKeys}>
       {options.map((option) => (
         <Chip
           key={option.value}
           kind="radio"
+          {...choiceTabStop(option === stop)}
           option={option}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
@@ -63,20 +67,20 @@ export function MultiChips<Value extends Key>({
   );
 }
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'tabIndex'> {
   kind: 'radio' | 'checkbox';
   option: ChipOption<Key>;
   checked: boolean;
   onPress: () => void;
 }
 
-function Chip({ kind, option: { label, count, lamp }, checked, onPress }: ChipProps) {
+function Chip({ kind, option: { label, count, lamp }, checked, ...props }: ChipProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       role={kind}
       aria-checked={checked}
-      onPress={onPress}
+      {...props}
       fill={checked ? mix(colors.face, colors.action, 0.12) : colors.face}
       style={{
         flexDirection: 'row',

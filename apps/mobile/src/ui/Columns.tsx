@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from './layout';
+import { useTextScale } from './text-scale';
 
 /** Equal columns that wrap onto new lines where each would be narrower than `minWidth`. */
 export function Columns({
@@ -12,12 +13,13 @@ export function Columns({
   gap?: number;
   children: ReactNode;
 }) {
+  const flexBasis = minWidth * useTextScale();
   return (
     <Row wrap gap={gap} align="flex-start">
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>
+          <View key={child.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
             {child}
           </View>
         ))}

@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
+import { useTextScale } from './text-scale';
 import { type Tone, useTheme } from './theme';
 
 interface EmptyStateProps {
@@ -19,6 +20,7 @@ const DIAL = 88;
 
 export function EmptyState({ icon, title, message, action, tone = 'muted' }: EmptyStateProps) {
   const { colors } = useTheme();
+  const scale = useTextScale();
   const marks = (count: number, length: number, color: string) => {
     const r = (DIAL - length) / 2;
     const dashes = [1.25, (2 * Math.PI * r) / count - 1.25];
@@ -35,7 +37,7 @@ export function EmptyState({ icon, title, message, action, tone = 'muted' }: Emp
     );
   };
   return (
-    <Stack align="center" justify="center" gap={16} style={{ paddingVertical: 40, paddingHorizontal: 24 }}>
+    <Stack align="center" justify="center" gap={16} style={{ paddingVertical: 40, paddingHorizontal: 24 / scale }}>
       <Stack aria-hidden align="center" justify="center" style={{ width: DIAL, height: DIAL }}>
         <View style={{ position: 'absolute' }}>
           <Svg width={DIAL} height={DIAL}>
@@ -45,7 +47,7 @@ export function EmptyState({ icon, title, message, action, tone = 'muted' }: Emp
         </View>
         <Icon name={icon} size={32} tone={tone} />
       </Stack>
-      <Stack gap={4} style={{ maxWidth: 380 }}>
+      <Stack gap={4} style={{ width: '100%', maxWidth: 380 * scale }}>
         <Text variant="heading" align="center">
           {title}
         </Text>

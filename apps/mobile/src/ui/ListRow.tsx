@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './layout';
+import { Row } from './layout';
+import { rowLayout, useActiveRow } from './row-style';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { mix, size, type Tone, useTheme } from './theme';
+import { useIsLargeText } from './text-scale';
+import type { Tone } from './theme';
 
 interface ListRowProps {
   title: string;
@@ -20,49 +23,31 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
-export const rowLayout = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 12,
-  minHeight: size.row,
-  paddingHorizontal: 16,
-  paddingVertical: 8,
-} satisfies ViewStyle;
-
-export function useActiveFill(active: boolean | undefined): string | undefined {
-  const { colors } = useTheme();
-  return active ? mix(colors.face, colors.action, 0.1) : undefined;
-}
-
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress, active, children }: ListRowProps) {
-  const fill = useActiveFill(active);
+  const { fill, bar } = useActiveRow(active);
+  const stacked = useIsLargeText();
+  const value =
+    typeof trailing === 'string' ? (
+      <Text tone="muted" align={stacked ? 'left' : 'right'} style={!stacked && { maxWidth: '50%' }}>
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
-      <Stack grow gap={2}>
-        <Text strong tone={tone}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+      <Heading strong tone={tone} title={title} subtitle={subtitle}>
         {children}
-      </Stack>
-      {typeof trailing === 'string' ? (
-        <Text tone="muted" align="right" style={{ maxWidth: '50%' }}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+        {stacked && value ? <Row wrap>{value}</Row> : null}
+      </Heading>
+      {!stacked && value}
     </>
   );
-  if (!onPress) return <View style={[rowLayout, { backgroundColor: fill }]}>{content}</View>;
+  if (!onPress) return <View style={[rowLayout, bar, { backgroundColor: fill }]}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} fill={fill} aria-current={active} style={rowLayout}>
+    <Touchable onPress={() => onPress()} fill={fill} aria-current={active} style={[rowLayout, bar]}>
       {content}
       <Icon name="chevronRight" size={18} tone="muted" />
     </Touchable>

@@ -1,13 +1,12 @@
-import { ActivityIndicator } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Stack } from './layout';
-import { useTheme } from './theme';
+import { Spinner } from './Spinner';
 
 export function Loading() {
   const { t } = useTranslation();
   return (
-    <Stack align="center" justify="center" padding={48}>
-      <ActivityIndicator aria-label={t('query.loading')} size={28} color={useTheme().colors.muted} />
+    <Stack accessible role="progressbar" aria-label={t('query.loading')} align="center" justify="center" padding={48}>
+      <Spinner size={28} tone="muted" />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Button } from './Button';
 import { Face } from './Face';
+import { useDetailFocus } from './keyboard/focus';
 import { Row, Stack } from './layout';
 import { useIsSplit } from './theme';
 
@@ -22,15 +23,24 @@ interface MasterDetailProps {
 export function MasterDetail({ master, detail, placeholder, onClose, detailWidth = '44%' }: MasterDetailProps) {
   const { t } = useTranslation();
   const split = useIsSplit();
+  const focus = useDetailFocus(Boolean(detail), onClose);
   const pane = split ? { width: detailWidth, flexGrow: 0 } : { flex: 1 };
   return (
     <Row grow gap={24} align="stretch">
       {/* Hidden and not removed, so that the list keeps its search and its place. */}
-      <Stack grow style={detail && !split ? { display: 'none' } : undefined}>
+      <Stack grow {...focus.list} style={detail && !split ? { display: 'none' } : undefined}>
         {master}
       </Stack>
       {detail ? (
-        <ScrollView style={pane} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 16 }}>
+        <ScrollView
+          {...focus.pane}
+          role="region"
+          aria-label={t('shell.details')}
+          nestedScrollEnabled
+          style={pane}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: 16 }}
+        >
           {!split && (
             <Button
               variant="quiet"

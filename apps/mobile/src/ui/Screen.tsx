@@ -3,14 +3,18 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
-import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { useArrival } from './keyboard/focus';
+import { Row } from './layout';
+import { useTextScale } from './text-scale';
 import { size, useIsWide, useTheme } from './theme';
-import { useDocumentTitle } from './useDocumentTitle';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const WIDTHS = { narrow: 520, medium: 840, wide: 1280, full: undefined };
+
+/** Where large text or a low window leaves a list less than this, the whole screen scrolls as well. */
+const leastHeight = (textScale: number) => 400 + 800 * (textScale - 1);
 
 interface ScreenProps {
   title: string;
@@ -52,25 +56,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const refreshControl = usePullToRefresh(onRefresh);
-  useDocumentTitle(title);
+  const scale = useTextScale();
+  useArrival(title);
 
   const gutter = wide ? 32 : 16;
-  const column: ViewStyle = { width: '100%', maxWidth: WIDTHS[width], alignSelf: 'center', paddingHorizontal: gutter };
+  const limit = WIDTHS[width];
+  const column: ViewStyle = {
+    width: '100%',
+    maxWidth: limit && limit * scale,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  };
   const body: ViewStyle = { ...column, gap: 16, paddingTop: wide ? 24 : 12, paddingBottom: footer ? 12 : gutter };
   const header = !bare && (
     <Row wrap style={{ minHeight: size.target }}>
-      <Row gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160, marginLeft: back ? -12 : 0 }}>
+      <Row gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 * scale, marginLeft: back ? -12 : 0 }}>
         {back && <IconButton icon="back" label={t('action.back')} onPress={() => goBack(back)} />}
-        <Stack grow gap={0}>
-          <Text variant="title" role="heading" aria-level={1}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Stack>
+        <Heading variant="title" level={1} title={title} subtitle={subtitle} />
       </Row>
       {actions ? (
         <Row wrap style={{ flexShrink: 1 }}>
@@ -91,22 +93,25 @@ export function Screen({
           paddingBottom: insets.bottom,
         }}
       >
-        {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={scroll}
+          refreshControl={scroll ? refreshControl : undefined}
+          contentContainerStyle={[body, scroll ? { flexGrow: 1 } : { flex: 1, minHeight: leastHeight(scale) }]}
+        >
+          {header}
+          {children}
+        </ScrollView>
+        {footer ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[body, { flexGrow: 1 }]}
+            alwaysBounceVertical={false}
+            style={{ flexGrow: 0, flexShrink: 0, maxHeight: '60%' }}
+            contentContainerStyle={[column, { gap: 12, paddingTop: 6, paddingBottom: wide ? 24 : 12 }]}
           >
-            {header}
-            {children}
+            {footer}
           </ScrollView>
-        ) : (
-          <View style={[body, { flex: 1 }]}>
-            {header}
-            {children}
-          </View>
-        )}
-        {footer ? <Stack style={[column, { paddingTop: 4, paddingBottom: wide ? 24 : 12 }]}>{footer}</Stack> : null}
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { Heading } from './Heading';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { useTextScale } from './text-scale';
 
 interface SectionProps {
   title: string;
@@ -12,17 +13,10 @@ interface SectionProps {
 export function Section({ title, description, action, children }: SectionProps) {
   return (
     <Stack gap={8} style={{ marginTop: 8 }}>
-      <Row>
-        <Stack grow gap={4}>
-          <Text variant="label" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {description ? (
-            <Text variant="small" tone="muted">
-              {description}
-            </Text>
-          ) : null}
-        </Stack>
+      <Row wrap>
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() }}>
+          <Heading variant="label" level={2} title={title} subtitle={description} />
+        </Row>
         {action}
       </Row>
       <Stack>{children}</Stack>

@@ -4,9 +4,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
-import { Divider, Row, Stack } from './layout';
-import { Text } from './Text';
+import { useReturnFocus } from './keyboard/focus';
+import { Divider, Row } from './layout';
+import { useTextScale } from './text-scale';
 import { PaletteContext, radius, SCRIM, useIsWide, useTheme } from './theme';
 
 export interface SheetProps {
@@ -24,6 +26,7 @@ export interface SheetProps {
 
 /** A dialog's frame: a bottom sheet on phones, centred on desktops. */
 export function Sheet(props: SheetProps) {
+  useReturnFocus();
   return (
     <Modal
       transparent
@@ -56,8 +59,16 @@ function SheetFace({ title, subtitle, onClose, footer, width = 520, scroll = tru
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const scale = useTextScale();
   const shape: ViewStyle = wide
-    ? { width, maxWidth: '94%', marginBottom: 24, alignSelf: 'center', borderRadius: radius.panel, borderWidth: 1 }
+    ? {
+        width: width * scale,
+        maxWidth: '94%',
+        marginBottom: 24,
+        alignSelf: 'center',
+        borderRadius: radius.panel,
+        borderWidth: 1,
+      }
     : {
         borderTopLeftRadius: radius.panel,
         borderTopRightRadius: radius.panel,
@@ -72,6 +83,7 @@ function SheetFace({ title, subtitle, onClose, footer, width = 520, scroll = tru
       style={{ flex: 1, justifyContent: wide ? 'center' : 'flex-end' }}
     >
       <View
+        onAccessibilityEscape={onClose}
         style={[
           styles.face,
           shape,
@@ -79,16 +91,7 @@ function SheetFace({ title, subtitle, onClose, footer, width = 520, scroll = tru
         ]}
       >
         <Row style={styles.header}>
-          <Stack grow gap={2}>
-            <Text variant="heading" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" tone="muted">
-                {subtitle}
-              </Text>
-            ) : null}
-          </Stack>
+          <Heading variant="heading" level={2} title={title} subtitle={subtitle} />
           <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
         </Row>
         <Divider />

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { choiceKeys, choiceTabStop } from './keyboard/keys';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +17,7 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
     <View>
       <View style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: colors.line }} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row gap={0} role="tablist">
+        <Row gap={0} role="tablist" {...choiceKeys}>
           {options.map((option) => {
             const selected = option.value === value;
             return (
@@ -24,6 +25,7 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
                 key={option.value}
                 role="tab"
                 aria-selected={selected}
+                {...choiceTabStop(selected)}
                 onPress={() => onChange(option.value)}
                 style={{
                   flexDirection: 'row',

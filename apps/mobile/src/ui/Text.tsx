@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, useWindowDimensions } from 'react-native';
 import { sharedStyle } from './shared-style';
+import { fontFactor, LARGE_TEXT_SCALE, MAX_TEXT_SCALE, useTextScale } from './text-scale';
 import { fonts, type Tone, typeScale, useTheme } from './theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: Exclude<keyof typeof typeScale, 'timer'>;
   tone?: Tone;
   strong?: boolean;
@@ -17,6 +18,7 @@ interface TextProps extends NativeTextProps {
 const textStyle = sharedStyle(
   (
     variant: keyof typeof typeScale,
+    factor: number,
     color: string,
     strong?: boolean,
     mono?: boolean,
@@ -24,6 +26,8 @@ const textStyle = sharedStyle(
     grow?: boolean,
   ) => ({
     ...typeScale[variant],
+    fontSize: typeScale[variant].fontSize * factor,
+    lineHeight: typeScale[variant].lineHeight * factor,
     color,
     textAlign: align,
     flexShrink: 1,
@@ -41,14 +45,20 @@ export const Text = memo(function Text({
   align,
   grow,
   style,
+  maxFontSizeMultiplier,
+  numberOfLines,
   ...props
 }: TextProps) {
   const color = useTheme().colors[tone ?? (variant === 'label' ? 'muted' : 'text')];
+  const limit = maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
+  const scale = Math.min(useTextScale(), limit);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={limit}
+      // Large text would be cut to a word or two, so it wraps.
+      numberOfLines={scale < LARGE_TEXT_SCALE ? numberOfLines : undefined}
       {...props}
-      style={[textStyle(variant, color, strong, mono, align, grow), style]}
+      style={[textStyle(variant, fontFactor(scale), color, strong, mono, align, grow), style]}
     />
   );
 });

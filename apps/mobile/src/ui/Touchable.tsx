@@ -6,11 +6,19 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** A solid `#RRGGBB` background. Without one, only hovering and pressing show a wash. */
   fill?: string;
   style?: ViewProps['style'];
+  /** The place or the record that is open. */
+  'aria-current'?: boolean | 'page' | 'date';
   children?: ReactNode;
 }
 
 // react-native-web presses only buttons with Space, but people expect it of these too.
 const PRESSED_BY_SPACE: unknown[] = ['checkbox', 'switch', 'radio', 'tab', 'row'];
+
+/** Phones know neither table rows nor `aria-current`. */
+const forPhones = (role: PressableProps['role'], current: TouchableProps['aria-current']) => ({
+  role: role === 'row' ? 'button' : role,
+  'aria-selected': current === true || current === 'page' || undefined,
+});
 
 /** The base of everything that can be pressed, so that it all answers a finger, a mouse and a keyboard alike. */
 export function Touchable({ fill, style, role = 'button', disabled, ...props }: TouchableProps) {
@@ -25,7 +33,7 @@ export function Touchable({ fill, style, role = 'button', disabled, ...props }: 
 
   return (
     <Pressable
-      role={role}
+      {...(Platform.OS === 'web' ? { role } : forPhones(role, props['aria-current']))}
       disabled={disabled}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}

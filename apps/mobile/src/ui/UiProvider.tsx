@@ -9,7 +9,9 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './confirm';
+import { useSystemTextScale } from './display';
 import { ToastHost } from './ToastHost';
+import { MAX_TEXT_SCALE, TextScaleContext } from './text-scale';
 import { fonts, useTheme } from './theme';
 
 const FONT_FILES = {
@@ -22,8 +24,9 @@ const FONT_FILES = {
 
 export function UiProvider({ children }: { children: ReactNode }) {
   const [loaded, failure] = useFonts(FONT_FILES);
+  const textScale = Math.min(Math.max(1, useSystemTextScale()), MAX_TEXT_SCALE);
   return (
-    <>
+    <TextScaleContext value={textScale}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: useTheme().colors.ground }}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
@@ -34,6 +37,6 @@ export function UiProvider({ children }: { children: ReactNode }) {
       </GestureHandlerRootView>
       {/* Outside every view, since in browsers a view would stack it under the dialogs. */}
       <ToastHost />
-    </>
+    </TextScaleContext>
   );
 }

@@ -31,6 +31,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Globe from 'lucide-react-native/icons/globe';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -78,6 +79,7 @@ export const icons = {
   punch: Timer,
   history: RotateCcwClock,
   clock: Clock,
+  hourglass: Hourglass,
   calendar: CalendarDays,
   schedule: CalendarRange,
   alerts: Bell,

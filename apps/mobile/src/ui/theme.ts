@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { FORCED_COLORS } from './display';
+import { useTextScale } from './text-scale';
 
 const light = {
   ground: '#ECEEEA',
@@ -97,11 +99,17 @@ export const PaletteContext = createContext<Palette | null>(null);
 
 export function useTheme(): { colors: Palette; dark: boolean } {
   const dark = useColorScheme() === 'dark';
-  return { colors: use(PaletteContext) ?? (dark ? palettes.dark : palettes.light), dark };
+  const given = use(PaletteContext);
+  // A contrast theme takes the panel's graphite away, and its pale lamps and icons would be lost.
+  const kept = FORCED_COLORS && given === palettes.panel ? null : given;
+  return { colors: kept ?? (dark ? palettes.dark : palettes.light), dark };
 }
 
+/** The window's width as text sees it: doubled text leaves half the room. */
+export const useRoom = (): number => useWindowDimensions().width / useTextScale();
+
 /** True where there is a sidebar, and lists become tables. */
-export const useIsWide = (): boolean => useWindowDimensions().width >= 768;
+export const useIsWide = (): boolean => useRoom() >= 768;
 
 /** True where a list and its detail both fit beside the sidebar. */
-export const useIsSplit = (): boolean => useWindowDimensions().width >= 1024;
+export const useIsSplit = (): boolean => useRoom() >= 1024;

@@ -1,8 +1,10 @@
 import * as burnt from 'burnt';
 import { Platform } from 'react-native';
+import { announce } from './announce';
 
 function show(preset: 'done' | 'error' | 'none', title: string, message?: string) {
   const duration = preset === 'error' ? 6 : 3;
+  announce(title, message);
   // Android's toast has only a title.
   if (Platform.OS === 'android' && message) burnt.toast({ preset, duration, title: `${title}\n${message}` });
   else burnt.toast({ preset, duration, title, message });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useFormat, useTranslation } from '@/i18n';
 import { Stack } from '../layout';
+import { useTextScale } from '../text-scale';
 import { fonts, tint, useTheme } from '../theme';
 import { useWidth } from '../useWidth';
 import { Legend, SWATCH } from './Legend';
@@ -19,8 +20,8 @@ interface DayTimelineProps extends TimelineDay {
   legend?: boolean;
 }
 
-const FULL = { bracket: 7, top: 12, band: 24, tick: 8, height: 64 };
-const COMPACT = { bracket: 4, top: 6, band: 10, tick: 3, height: 20 };
+const FULL = { bracket: 7, top: 12, band: 24, tick: 8, labels: 19 };
+const COMPACT = { bracket: 4, top: 6, band: 10, tick: 3, labels: 0 };
 const LABEL_WIDTH = 36;
 
 export function DayTimeline({ stints, shifts, timeZone, now, compact, axis, legend }: DayTimelineProps) {
@@ -28,7 +29,9 @@ export function DayTimeline({ stints, shifts, timeZone, now, compact, axis, lege
   const { colors } = useTheme();
   const format = useFormat();
   const [width, onLayout] = useWidth();
-  const { bracket, top, band, tick, height } = compact ? COMPACT : FULL;
+  const scale = useTextScale();
+  const { bracket, top, band, tick, labels } = compact ? COMPACT : FULL;
+  const height = top + band + tick + 1 + labels * scale;
   const range = axis ?? axisOf({ stints, shifts }, now);
   const bands = bandsOf(stints, now);
   const hours = hourMarks(range, timeZone);
@@ -36,12 +39,12 @@ export function DayTimeline({ stints, shifts, timeZone, now, compact, axis, lege
   const xOf = (at: Instant) => ((at - range.start) / (range.end - range.start)) * width;
   const across = ({ start, end }: Span) => ({ x: xOf(start), width: Math.max(2, xOf(end) - xOf(start)), colors });
   const hourWidth = xOf(range.start + HOUR);
-  const labelEvery = [1, 2, 3, 4, 6, 12].find((step) => step * hourWidth >= LABEL_WIDTH) ?? 24;
+  const labelEvery = [1, 2, 3, 4, 6, 12].find((step) => step * hourWidth >= LABEL_WIDTH * scale) ?? 24;
   const labelled = compact
     ? []
     : hours
         .map((at) => ({ x: xOf(at), hour: Number(localTime(at, timeZone).slice(0, 2)) }))
-        .filter(({ x, hour }) => hour % labelEvery === 0 && x > 10 && x < width - 10);
+        .filter(({ x, hour }) => hour % labelEvery === 0 && x > 10 * scale && x < width - 10 * scale);
   const ticks = (xs: number[], length: number) =>
     xs.map((x) => `M${Math.round(x) + 0.5} ${top + band + 1}v${length}`).join('');
   const quarters =
@@ -90,7 +93,7 @@ export function DayTimeline({ stints, shifts, timeZone, now, compact, axis, lege
                 y={height - 4}
                 textAnchor="middle"
                 fontFamily={fonts.mono}
-                fontSize={12}
+                fontSize={12 * scale}
                 fill={colors.muted}
               >
                 {format.hour(hour)}

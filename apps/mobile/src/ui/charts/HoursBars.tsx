@@ -1,13 +1,14 @@
 import type { LocalDate, Minutes } from '@timekeeping/rules';
 import { View, type ViewStyle } from 'react-native';
-import { Rect } from 'react-native-svg';
 import { useFormat, useTranslation } from '@/i18n';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useTextScale } from '../text-scale';
 import { radius, tint, useTheme } from '../theme';
 import { useWidth } from '../useWidth';
-import { Legend, SWATCH } from './Legend';
+import { Legend } from './Legend';
+import { fillOf, Swatch } from './plot';
 
 type BarDay = { date: LocalDate } & Pick<Minutes, 'regularMin' | 'overtimeMin' | 'doubleTimeMin'>;
 
@@ -20,9 +21,9 @@ interface HoursBarsProps {
 }
 
 const BUCKETS = [
-  { name: 'regular', minutes: 'regularMin', tone: 'success' },
-  { name: 'overtime', minutes: 'overtimeMin', tone: 'overtime' },
-  { name: 'doubleTime', minutes: 'doubleTimeMin', tone: 'text' },
+  { name: 'regular', minutes: 'regularMin', tone: 'success', hollow: true },
+  { name: 'overtime', minutes: 'overtimeMin', tone: 'overtime', hollow: false },
+  { name: 'doubleTime', minutes: 'doubleTimeMin', tone: 'text', hollow: false },
 ] as const;
 
 const SCALE_WIDTH = 28;
@@ -34,13 +35,15 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
   const { colors } = useTheme();
   const format = useFormat();
   const [width, onLayout] = useWidth();
+  const scale = useTextScale();
+  const [scaleWidth, labelWidth] = [SCALE_WIDTH * scale, LABEL_WIDTH * scale];
 
   const topHours = Math.max(8, Math.ceil(Math.max(0, ...days.map(totalOf)) / 120) * 2);
   const step = Math.ceil(topHours / 16) * 4;
   const rules = Array.from({ length: Math.floor(topHours / step) + 1 }, (_, index) => index * step);
   const heightOf = (minutes: number) => (minutes / (topHours * 60)) * height;
-  const slot = (width - SCALE_WIDTH) / days.length;
-  const labelEvery = slot > 0 ? Math.ceil((LABEL_WIDTH - 8) / slot) : 1;
+  const slot = (width - scaleWidth) / days.length;
+  const labelEvery = slot > 0 ? Math.ceil((labelWidth - 8 * scale) / slot) : 1;
   const column: ViewStyle = {
     flex: 1,
     height,
@@ -56,7 +59,7 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
       format.date(day.date),
       ...worked.map(({ name, minutes }) => `${t(`hours.${name}`)} ${format.duration(day[minutes])}`),
     ].join(', ');
-    const parts = worked.map(({ name, minutes, tone }, index) => (
+    const parts = worked.map(({ name, minutes, ...look }, index) => (
       <View
         key={name}
         style={{
@@ -64,7 +67,7 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
           maxWidth: 36,
           height: Math.max(1, heightOf(day[minutes]) - (index ? 1 : 0)),
           marginBottom: index ? 1 : 0,
-          backgroundColor: colors[tone],
+          ...fillOf(look, colors),
         }}
       />
     ));
@@ -78,8 +81,12 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
       <Touchable
         key={day.date}
         aria-label={label}
+        aria-current={day.date === selected}
         onPress={() => onPress(day.date)}
-        style={[column, day.date === selected && { backgroundColor: tint(colors.action, 0.2) }]}
+        style={[
+          column,
+          day.date === selected && { backgroundColor: tint(colors.action, 0.2), boxShadow: `0 3px 0 ${colors.action}` },
+        ]}
       >
         {parts}
       </Touchable>
@@ -88,43 +95,29 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
 
   return (
     <Stack gap={8} onLayout={onLayout}>
-      <View style={{ marginTop: 8, paddingLeft: SCALE_WIDTH }}>
+      <View style={{ marginTop: 8, paddingLeft: scaleWidth }}>
         {rules.map((hours) => (
           <Row
             key={hours}
             aria-hidden
             gap={6}
-            style={{ position: 'absolute', left: 0, right: 0, top: height - heightOf(hours * 60) - 8 }}
+            style={{ position: 'absolute', left: 0, right: 0, top: height - heightOf(hours * 60) - 8 * scale }}
           >
-            <Text
-              variant="caption"
-              mono
-              tone="muted"
-              align="right"
-              maxFontSizeMultiplier={1}
-              style={{ width: SCALE_WIDTH - 6 }}
-            >
+            <Text variant="caption" mono tone="muted" align="right" style={{ width: scaleWidth - 6 }}>
               {hours}
             </Text>
             <View style={{ flex: 1, height: 1, backgroundColor: hours ? colors.line : colors.edge }} />
           </Row>
         ))}
         <Row gap={0}>{days.map(bar)}</Row>
-        <Row aria-hidden gap={0} align="flex-start" style={{ height: 24 }}>
+        <Row aria-hidden gap={0} align="flex-start" style={{ height: 8 + 16 * scale }}>
           {days.map(({ date }, index) => {
             const labelled = (days.length - 1 - index) % labelEvery === 0;
             return (
               <Stack key={date} grow gap={2} align="center">
                 <View style={{ width: 1, height: labelled ? 6 : 3, backgroundColor: colors.edge }} />
                 {labelled && (
-                  <Text
-                    variant="caption"
-                    mono
-                    tone="muted"
-                    align="center"
-                    maxFontSizeMultiplier={1}
-                    style={{ width: LABEL_WIDTH }}
-                  >
+                  <Text variant="caption" mono tone="muted" align="center" style={{ width: labelWidth }}>
                     {days.length <= 7 ? format.weekday(date) : Number(date.slice(8))}
                   </Text>
                 )}
@@ -134,9 +127,9 @@ export function HoursBars({ days, onPress, selected, height = 112 }: HoursBarsPr
         </Row>
       </View>
       <Legend
-        entries={BUCKETS.filter(({ minutes }) => days.some((day) => day[minutes] > 0)).map(({ name, tone }) => ({
+        entries={BUCKETS.filter(({ minutes }) => days.some((day) => day[minutes] > 0)).map(({ name, ...look }) => ({
           label: t(`hours.${name}`),
-          swatch: <Rect {...SWATCH} fill={colors[tone]} />,
+          swatch: <Swatch {...look} />,
         }))}
       />
     </Stack>

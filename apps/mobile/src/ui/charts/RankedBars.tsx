@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
+import { useIsLargeText } from '../text-scale';
 import { useTheme } from '../theme';
 import { drawnOf, fillOf, type Measure, type Plot, PlotKey, scaleOf } from './plot';
 
@@ -18,12 +19,13 @@ export function RankedBars<Item>({ aside, ...plot }: Plot<Item> & Naming<Item> &
   const { description, rows, series, target, unit, note, keyOf, nameOf, detailOf } = plot;
   const { colors } = useTheme();
   const { marks, shareOf } = scaleOf(plot);
+  const large = useIsLargeText();
   const divisions = marks.slice(1);
 
   const bar = (item: Item) => (
     <Stack key={keyOf(item)} gap={4}>
-      <Row align="flex-end">
-        <Text variant="small" strong grow numberOfLines={2}>
+      <Row wrap={large} align="flex-end">
+        <Text variant="small" strong grow={!large} numberOfLines={2} style={large && { width: '100%' }}>
           {nameOf(item)}
           <Text variant="caption" tone="muted">
             {detailOf?.(item) ? `  ${detailOf(item)}` : ''}
@@ -35,7 +37,7 @@ export function RankedBars<Item>({ aside, ...plot }: Plot<Item> & Naming<Item> &
           </Text>
         )}
         {note && (
-          <Text variant="small" mono tone={note.tone} align="right" style={{ maxWidth: '60%' }}>
+          <Text variant="small" mono tone={note.tone} align="right" style={!large && { maxWidth: '60%' }}>
             {note.text(item)}
           </Text>
         )}
@@ -70,7 +72,7 @@ export function RankedBars<Item>({ aside, ...plot }: Plot<Item> & Naming<Item> &
         {divisions.map((mark) => (
           <Stack key={mark} grow gap={2} align="flex-end">
             <View style={{ width: 1, height: 6, backgroundColor: colors.edge }} />
-            <Text variant="caption" mono tone="muted" maxFontSizeMultiplier={1}>
+            <Text variant="caption" mono tone="muted" maxFontSizeMultiplier={1.5}>
               {unit.text(mark)}
             </Text>
           </Stack>

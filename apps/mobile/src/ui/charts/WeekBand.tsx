@@ -2,10 +2,11 @@ import type { Period } from '@timekeeping/rules';
 import { View, type ViewStyle } from 'react-native';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
+import { useTextScale } from '../text-scale';
 import { useTheme } from '../theme';
 import type { Measure } from './plot';
 
-export const CAPTION = { variant: 'caption', tone: 'muted', maxFontSizeMultiplier: 1 } as const;
+export const CAPTION = { variant: 'caption', tone: 'muted' } as const;
 const HEIGHT = 56;
 const NOTE_ROOM = 20;
 
@@ -22,11 +23,13 @@ interface WeekBandProps<Week> {
 /** A figure too small to see beside the columns, under them on a scale of its own. It may fall below zero. */
 export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, slotOf, barOf }: WeekBandProps<Week>) {
   const { colors } = useTheme();
+  const scale = useTextScale();
+  const noteRoom = NOTE_ROOM * scale;
   const values = rows.map(measure.value);
   const [least, most] = [Math.min(0, ...values), Math.max(0, ...values)];
   if (least === most) return null;
   const heightOf = (value: number) => (Math.abs(value) / (most - least)) * HEIGHT;
-  const zero = heightOf(least) + (least < 0 ? NOTE_ROOM : 0);
+  const zero = heightOf(least) + (least < 0 ? noteRoom : 0);
   const ends = [values.indexOf(most), values.indexOf(least)];
 
   function bar(week: Week, index: number) {
@@ -35,7 +38,7 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
     const { style, ...pointing } = slotOf(week);
     const backgroundColor = colors[measure.tone ?? 'muted'];
     return (
-      <View key={week.from} {...pointing} style={[style, { height: zero + heightOf(most) + NOTE_ROOM }]}>
+      <View key={week.from} {...pointing} style={[style, { height: zero + heightOf(most) + noteRoom }]}>
         <View
           style={[
             barOf(week),
@@ -49,7 +52,11 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
             strong
             align="center"
             tone="text"
-            style={{ position: 'absolute', width: 80, bottom: value < 0 ? zero - height - 18 : zero + height + 2 }}
+            style={{
+              position: 'absolute',
+              width: 80 * scale,
+              bottom: value < 0 ? zero - height - 18 * scale : zero + height + 2,
+            }}
           >
             {measure.text(week)}
           </Text>

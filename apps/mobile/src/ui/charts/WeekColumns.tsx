@@ -4,6 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { useFormat } from '@/i18n';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
+import { useTextScale } from '../text-scale';
 import { tint, useIsWide, useTheme } from '../theme';
 import { useWidth } from '../useWidth';
 import { drawnOf, fillOf, type Measure, type Plot, PlotKey, scaleOf, stackOf } from './plot';
@@ -21,14 +22,16 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
   const height = useIsWide() ? 168 : 136;
   const [width, onLayout] = useWidth();
   const [pointed, setPointed] = useState<string>();
+  const scale = useTextScale();
+  const [labelWidth, headroom] = [LABEL_WIDTH * scale, HEADROOM * scale];
 
   const { marks, shareOf } = scaleOf(plot);
   const heightOf = (value: number) => shareOf(value) * height;
-  const widestOf = (texts: string[]) => Math.max(0, ...texts.map(({ length }) => length)) * CHARACTER_WIDTH + 6;
+  const widestOf = (texts: string[]) => Math.max(0, ...texts.map(({ length }) => length)) * CHARACTER_WIDTH * scale + 6;
   const gutter = widestOf(marks.map(unit.text));
   const slot = Math.max(1, (width - gutter) / rows.length);
   const barWidth = Math.min(56, slot * (target ? 0.5 : 0.66));
-  const labelEvery = Math.ceil(LABEL_WIDTH / slot);
+  const labelEvery = Math.ceil(labelWidth / slot);
   const fits = ({ text }: Measure<Week>) => widestOf(rows.map(text)) <= slot + 4;
   const notesFit = note && fits(note);
   const shown = rows.find(({ from }) => from === pointed) ?? rows.findLast((week) => stackOf(series, week) > 0);
@@ -52,7 +55,7 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
       <View
         key={week.from}
         {...pointing}
-        style={[style, { height: height + HEADROOM, flexDirection: 'column-reverse' }]}
+        style={[style, { height: height + headroom, flexDirection: 'column-reverse' }]}
       >
         {drawnOf(series, week).map((measure) => (
           <View
@@ -89,7 +92,12 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
           <Row
             key={mark}
             gap={6}
-            style={{ position: 'absolute', left: 0, right: 0, top: HEADROOM + height - heightOf(mark * unit.per) - 8 }}
+            style={{
+              position: 'absolute',
+              left: 0,
+              right: 0,
+              top: headroom + height - heightOf(mark * unit.per) - 8 * scale,
+            }}
           >
             <Text {...CAPTION} mono align="right" style={{ width: gutter - 6 }}>
               {unit.text(mark)}
@@ -98,14 +106,14 @@ export function WeekColumns<Week extends Period>({ band, ...plot }: Plot<Week> &
           </Row>
         ))}
         <Row gap={0}>{rows.map(column)}</Row>
-        <Row gap={0} align="flex-start" style={{ height: 24 }}>
+        <Row gap={0} align="flex-start" style={{ height: 8 + 16 * scale }}>
           {rows.map(({ from }, index) => {
-            const labelled = index % labelEvery === 0 && (rows.length - index - 0.5) * slot > LABEL_WIDTH / 4;
+            const labelled = index % labelEvery === 0 && (rows.length - index - 0.5) * slot > labelWidth / 4;
             return (
               <Stack key={from} grow gap={2} align="center">
                 <View style={{ width: 1, height: labelled ? 6 : 3, backgroundColor: colors.edge }} />
                 {labelled && (
-                  <Text {...CAPTION} align="center" style={{ width: LABEL_WIDTH }}>
+                  <Text {...CAPTION} align="center" style={{ width: labelWidth }}>
                     {format.date(from, 'short')}
                   </Text>
                 )}

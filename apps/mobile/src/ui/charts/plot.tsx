@@ -29,10 +29,17 @@ export interface Plot<Row> {
   note?: Measure<Row>;
 }
 
-export function fillOf({ tone = 'muted', hollow }: Measure<never>, colors: Palette) {
+type Look = Pick<Measure<never>, 'tone' | 'hollow'>;
+
+export function fillOf({ tone = 'muted', hollow }: Look, colors: Palette) {
   const borderColor = colors[tone];
   const backgroundColor = hollow ? mix(colors.face, borderColor, 0.22) : borderColor;
   return { backgroundColor, borderColor, borderWidth: hollow ? 1 : 0 } satisfies ViewStyle;
+}
+
+export function Swatch(look: Look) {
+  const { backgroundColor, borderColor } = fillOf(look, useTheme().colors);
+  return <Rect {...SWATCH} fill={backgroundColor} stroke={borderColor} strokeWidth={2} />;
 }
 
 /** Adjustments can make a figure negative. It then draws nothing, and its text tells. */
@@ -55,13 +62,7 @@ export function PlotKey<Row>({ rows, series, target, row }: Plot<Row> & { row?: 
   const labelOf = ({ label, text }: Measure<Row>) => (row ? `${label} ${text(row)}` : label);
   const entries = series
     .filter(({ value }) => rows.some((each) => value(each) !== 0))
-    .map((measure) => {
-      const { backgroundColor, borderColor } = fillOf(measure, colors);
-      return {
-        label: labelOf(measure),
-        swatch: <Rect {...SWATCH} fill={backgroundColor} stroke={borderColor} strokeWidth={2} />,
-      };
-    });
+    .map((measure) => ({ label: labelOf(measure), swatch: <Swatch {...measure} /> }));
   const bracket = target && {
     label: labelOf(target),
     swatch: <Bracket {...SWATCH} y={2} height={6} colors={colors} />,

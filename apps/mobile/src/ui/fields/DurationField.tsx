@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from '@/i18n';
 import { Row, Stack } from '../layout';
+import { useTextScale } from '../text-scale';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
@@ -22,6 +23,7 @@ const partsOf = (total: number | null): Parts =>
 export function DurationField({ value = null, onChange, onSubmit, ref, ...field }: DurationFieldProps) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(partsOf(value));
+  const scale = useTextScale();
   const parts = totalOf(typed) === value ? typed : partsOf(value);
 
   function type(part: keyof Parts, text: string) {
@@ -36,7 +38,7 @@ export function DurationField({ value = null, onChange, onSubmit, ref, ...field 
       {(aria) => (
         <Row>
           {(['hours', 'minutes'] as const).map((part) => (
-            <Stack grow key={part} style={{ maxWidth: 160 }}>
+            <Stack grow key={part} style={{ maxWidth: 160 * scale }}>
               <Input
                 {...aria}
                 ref={part === 'hours' ? ref : undefined}

@@ -1,5 +1,5 @@
 import { type ReactNode, useId } from 'react';
-import type { ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
@@ -17,6 +17,8 @@ export interface ControlAria {
   'aria-label': string;
   'aria-invalid': boolean;
   'aria-describedby': string | undefined;
+  /** Phones have no `aria-describedby`. */
+  accessibilityHint?: string;
 }
 
 interface FrameProps extends FieldProps {
@@ -33,6 +35,7 @@ export function Field({ label, hint, error, hideLabel, counter, children }: Fram
     'aria-label': label,
     'aria-invalid': Boolean(error),
     'aria-describedby': error || hint ? noteId : undefined,
+    ...(Platform.OS !== 'web' && { accessibilityHint: error ?? hint }),
   };
   return (
     <Stack gap={6}>

@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { fontFactor, MAX_TEXT_SCALE, useTextScale } from '../text-scale';
 import { fonts, size, typeScale, useTheme } from '../theme';
 import { type ControlAria, useBoxStyle } from './Field';
 
@@ -17,6 +18,8 @@ export interface InputProps extends Omit<TextInputProps, 'aria-label'>, Partial<
 export function Input({ icon, unit, trailing, mono, disabled, ...props }: InputProps) {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const scale = useTextScale();
+  const factor = fontFactor(scale);
   const box = useBoxStyle({ invalid: props['aria-invalid'], focused });
   return (
     <View style={[box, { backgroundColor: colors.face }, disabled && { opacity: 0.5 }]}>
@@ -30,7 +33,7 @@ export function Input({ icon, unit, trailing, mono, disabled, ...props }: InputP
         aria-disabled={disabled}
         placeholderTextColor={colors.muted}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         // Enter puts a phone's keyboard away, but in a browser the focus should stay.
         blurOnSubmit={Platform.OS !== 'web' && !props.multiline}
         {...props}
@@ -46,13 +49,13 @@ export function Input({ icon, unit, trailing, mono, disabled, ...props }: InputP
             minHeight: size.target - 2,
             paddingHorizontal: 12,
             paddingVertical: 10,
-            fontSize: typeScale.body.fontSize,
+            fontSize: typeScale.body.fontSize * factor,
             fontFamily: mono ? fonts.mono : fonts.regular,
             color: colors.text,
             // The box around it shows the focus.
             outlineWidth: 0,
           },
-          props.multiline && { minHeight: 88, textAlignVertical: 'top' },
+          props.multiline && { minHeight: 88 * scale, textAlignVertical: 'top' },
         ]}
       />
       {unit ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useClockChoice } from '@/i18n';
+import { useTextScale } from '../text-scale';
 import { fonts, size, typeScale, useTheme } from '../theme';
 import { ClockSelects } from './ClockSelects';
 import { useBoxStyle } from './Field';
@@ -20,7 +21,7 @@ export function MomentInput({ mode, aria, value, onChange, min, max, disabled }:
     background: 'none',
     color: value ? colors.text : colors.muted,
     fontFamily: fonts.regular,
-    fontSize: typeScale.body.fontSize,
+    fontSize: typeScale.body.fontSize * useTextScale(),
   };
   const hasOwnClock = useClockChoice() !== 'device' && mode === 'time';
   return (

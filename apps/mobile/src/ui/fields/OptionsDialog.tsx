@@ -2,9 +2,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Avatar } from '../Avatar';
+import { Heading } from '../Heading';
 import { Icon } from '../Icon';
-import { rowLayout, useActiveFill } from '../ListRow';
+import { rowKeys } from '../keyboard/keys';
 import { Divider, Stack } from '../layout';
+import { rowLayout, useActiveRow } from '../row-style';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -61,6 +63,7 @@ export function OptionsDialog<Value>({
       <FlatList
         role={look.multiple ? 'group' : 'radiogroup'}
         aria-label={title}
+        {...rowKeys}
         // A fixed height keeps the search box still while the list shrinks.
         style={[{ flexGrow: 0 }, searchable && { height: Math.min(440, height / 2) }]}
         data={shown}
@@ -87,7 +90,7 @@ interface OptionRowProps extends Pick<OptionsDialogProps<unknown>, 'multiple' | 
 }
 
 function OptionRow({ option, checked, multiple, people, onPress }: OptionRowProps) {
-  const fill = useActiveFill(checked && !multiple);
+  const { fill } = useActiveRow(checked && !multiple);
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
@@ -98,14 +101,7 @@ function OptionRow({ option, checked, multiple, people, onPress }: OptionRowProp
     >
       {multiple && <CheckMark checked={checked} />}
       {people && option.value !== null && <Avatar name={option.label} size={32} />}
-      <Stack grow gap={0}>
-        <Text strong={checked && !multiple}>{option.label}</Text>
-        {option.detail ? (
-          <Text variant="small" tone="muted">
-            {option.detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <Heading strong={checked && !multiple} title={option.label} subtitle={option.detail} />
       {checked && !multiple && <Icon name="check" tone="action" />}
     </Touchable>
   );

@@ -24,6 +24,7 @@ export function PickerButton({ aria, text, placeholder, icon, disabled, onPress 
     <Touchable
       aria-label={`${aria['aria-label']}: ${shown}`}
       aria-describedby={aria['aria-describedby']}
+      accessibilityHint={aria.accessibilityHint}
       aria-haspopup="dialog"
       disabled={disabled}
       onPress={onPress}

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { Stack } from '../layout';
-import { Text } from '../Text';
+import { type ReactNode, useId } from 'react';
+import { Heading } from '../Heading';
 import { Touchable } from '../Touchable';
 import { radius, size } from '../theme';
 import { Field, type FieldProps } from './Field';
@@ -21,6 +20,7 @@ export function Toggle({
   onChange,
   children,
 }: ToggleProps & { kind: 'switch' | 'checkbox'; children: ReactNode }) {
+  const hintId = useId();
   return (
     <Field hideLabel label={label} error={error}>
       {(aria) => (
@@ -28,7 +28,8 @@ export function Toggle({
           {...aria}
           role={kind}
           aria-checked={Boolean(value)}
-          accessibilityHint={hint}
+          aria-describedby={aria['aria-describedby'] ?? (hint ? hintId : undefined)}
+          accessibilityHint={error ?? hint}
           disabled={disabled}
           onPress={() => onChange(!value)}
           style={{
@@ -43,14 +44,7 @@ export function Toggle({
           }}
         >
           {children}
-          <Stack grow gap={0}>
-            <Text>{label}</Text>
-            {hint ? (
-              <Text variant="small" tone="muted">
-                {hint}
-              </Text>
-            ) : null}
-          </Stack>
+          <Heading title={label} subtitle={hint} subtitleId={hintId} />
         </Touchable>
       )}
     </Field>

@@ -1,9 +1,10 @@
 import { distanceM } from '@timekeeping/rules';
-import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useId, useState } from 'react';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTranslation } from '@/i18n';
 import { IconButton } from '../IconButton';
+import { mapKeys } from '../keyboard/keys';
 import { Stack } from '../layout';
 import { Text } from '../Text';
 import { PaletteContext, palettes, radius, tint, useTheme } from '../theme';
@@ -35,10 +36,11 @@ export function MapView({ pins = [], fences = [], tiles, onPick, height = 260 }:
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
   const [failed, setFailed] = useState<ReadonlySet<string>>(new Set());
+  const keysId = useId();
   const view = { width, height };
   const framed = fencesNear(pins, fences);
   const circles = [...framed, ...pins.map((pin) => ({ ...pin, radiusM: pin.accuracyM ?? 0 }))];
-  const { camera, gesture, zoom, refit, pickCentre } = useCamera(circles, view, onPick);
+  const { camera, gesture, pan, zoom, refit, pickCentre } = useCamera(circles, view, onPick);
 
   const wanted = tiles && width > 0 ? tilesInView(tiles, camera, view) : [];
   const images = wanted.filter(({ uri }) => !failed.has(uri));
@@ -50,7 +52,14 @@ export function MapView({ pins = [], fences = [], tiles, onPick, height = 260 }:
         {/* Street maps are light in both themes, so what is drawn on them is too. */}
         <PaletteContext value={streets ? palettes.light : colors}>
           <GestureDetector gesture={gesture} touchAction={onPick ? 'none' : 'auto'}>
-            <View accessible role="img" aria-label={t('map.label')} onLayout={onLayout} style={{ height }}>
+            <View
+              accessible
+              role="img"
+              aria-label={t('map.label')}
+              {...(onPick && { ...mapKeys({ pan, zoom, pickCentre }), 'aria-describedby': keysId })}
+              onLayout={onLayout}
+              style={{ height }}
+            >
               {images.map(({ key, uri, box }) => (
                 <Image
                   key={key}
@@ -90,6 +99,11 @@ export function MapView({ pins = [], fences = [], tiles, onPick, height = 260 }:
       {wanted.length > 0 && !streets && (
         <Text variant="small" tone="muted">
           {t('map.tilesFailed')}
+        </Text>
+      )}
+      {onPick && Platform.OS === 'web' && (
+        <Text id={keysId} variant="caption" tone="muted">
+          {t('map.keys')}
         </Text>
       )}
       <MapKey pins={pins} fences={framed} />

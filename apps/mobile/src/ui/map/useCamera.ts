@@ -26,6 +26,7 @@ export function useCamera(
   const [moved, setMoved] = useState<Camera | null>(null);
   const camera = moved ?? fitCamera(circles, view);
   const move = (change: (from: Camera) => Camera) => setMoved((last) => change(last ?? camera));
+  const pan = (by: Point) => move((from) => panned(from, by));
 
   const places = circles.map(({ lat, lng }) => `${lat},${lng}`);
   const [known, setKnown] = useState(places);
@@ -54,7 +55,7 @@ export function useCamera(
       disableReanimated: true,
       maxPointers: 1,
       minDistance: 4,
-      onUpdate: ({ changeX, changeY }) => move((from) => panned(from, { x: changeX, y: changeY })),
+      onUpdate: ({ changeX, changeY }) => pan({ x: changeX, y: changeY }),
     }),
     useTapGesture({ enabled, disableReanimated: true, onActivate: pickAt }),
   );
@@ -62,6 +63,7 @@ export function useCamera(
   return {
     camera,
     gesture,
+    pan,
     zoom: (by: number) => move((from) => zoomed(from, by)),
     refit: () => setMoved(null),
     pickCentre: () => pickAt({ x: view.width / 2, y: view.height / 2 }),

@@ -1,11 +1,13 @@
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { Divider, Stack } from '../layout';
 import { Text } from '../Text';
+import { useTextScale } from '../text-scale';
 import { useTheme } from '../theme';
 import { NavLink } from './NavLink';
 import type { NavItem, Navigation } from './navigation';
+import { SkipLink } from './SkipLink';
 import { WorkspaceButton } from './WorkspaceButton';
 
 const WIDTH = 240;
@@ -21,7 +23,7 @@ export function Sidebar({ items, active, workspace, footer }: Navigation & { act
       aria-label={t('shell.navigation')}
       gap={0}
       style={{
-        width: WIDTH + insets.left,
+        width: WIDTH * useTextScale() + insets.left,
         paddingLeft: insets.left,
         paddingTop: insets.top,
         paddingBottom: insets.bottom,
@@ -30,6 +32,7 @@ export function Sidebar({ items, active, workspace, footer }: Navigation & { act
         borderColor: colors.line,
       }}
     >
+      {Platform.OS === 'web' && <SkipLink />}
       <Stack padding={12}>
         <WorkspaceButton {...workspace} />
       </Stack>

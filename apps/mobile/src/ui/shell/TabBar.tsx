@@ -8,13 +8,15 @@ import { Divider, Row, Stack } from '../layout';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useTheme } from '../theme';
+import { useTextScale } from '../text-scale';
+import { useRoom, useTheme } from '../theme';
 import { Count } from './Count';
 import { NavLink, spokenName } from './NavLink';
 import type { NavItem, Navigation } from './navigation';
 import { WorkspaceButton } from './WorkspaceButton';
 
-const PLACES = 5;
+/** Fewer places fit where text is large. The others go under "More". */
+const placesIn = (room: number) => Math.min(5, Math.max(3, Math.floor(room / 60)));
 
 export function TabBar({ items, active, workspace, footer }: Navigation & { active: NavItem | undefined }) {
   const { t } = useTranslation();
@@ -22,7 +24,8 @@ export function TabBar({ items, active, workspace, footer }: Navigation & { acti
   const insets = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const tabs = items.length > PLACES ? items.slice(0, PLACES - 1) : items;
+  const places = placesIn(useRoom());
+  const tabs = items.length > places ? items.slice(0, places - 1) : items;
   const rest = items.slice(tabs.length);
   const more = {
     label: t('action.more'),
@@ -84,22 +87,23 @@ interface TabProps extends ComponentProps<typeof Touchable> {
 }
 
 function Tab({ item, active, ...props }: TabProps) {
+  const scale = useTextScale();
   const { colors } = useTheme();
   return (
     <Touchable
       {...props}
       aria-label={spokenName(item)}
-      style={{ flex: 1, minHeight: 60, gap: 4, alignItems: 'center', justifyContent: 'center' }}
+      style={{ flex: 1, minHeight: 60, paddingTop: 9 * scale, paddingBottom: 4, gap: 4, alignItems: 'center' }}
     >
       {active && (
         <View style={{ position: 'absolute', top: 0, width: 28, height: 3, backgroundColor: colors.action }} />
       )}
       <Icon name={item.icon} size={22} tone={active ? 'action' : 'muted'} />
-      <Text variant="caption" strong tone={active ? 'text' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" strong tone={active ? 'text' : 'muted'} align="center" numberOfLines={1}>
         {item.label}
       </Text>
       {/* It grows both ways from the icon's corner, so that three characters stay inside the last tab. */}
-      <View style={{ position: 'absolute', top: 4, left: '50%', width: 32, alignItems: 'center' }}>
+      <View style={{ position: 'absolute', top: 4, left: '50%', width: 32 * scale, alignItems: 'center' }}>
         <Count count={item.badge} />
       </View>
     </Touchable>

@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Ticks, ticksAcross } from '../Ticks';
+import { useIsLargeText } from '../text-scale';
 import { mix, PaletteContext, palettes, radius, size, type Tone } from '../theme';
 import { useWidth } from '../useWidth';
 import { useActivation } from './useActivation';
@@ -37,6 +38,7 @@ export function SwipeTrack({
   const { t } = useTranslation();
   const [width, onLayout] = useWidth();
   const [fellShort, setFellShort] = useState(false);
+  const large = useIsLargeText();
   const hintId = useId();
   const travel = Math.max(THUMB, width - size.track);
   const { gesture, progress, fire } = useSwipe({
@@ -67,15 +69,14 @@ export function SwipeTrack({
           />
           <Animated.View aria-hidden style={[styles.words, words]}>
             <View style={{ flex: 1 }}>
-              <Text variant="heading" align="center" tone={disabled ? 'muted' : 'text'} maxFontSizeMultiplier={1.5}>
+              <Text variant="heading" align="center" tone={disabled ? 'muted' : 'text'}>
                 {label}
               </Text>
-
-              <Text id={hintId} variant="caption" align="center" tone="muted" maxFontSizeMultiplier={1.5}>
+              <Text id={hintId} variant="caption" align="center" tone="muted">
                 {hint ?? t(disabled ? 'swipe.disabled' : fellShort ? 'swipe.nudge' : 'swipe.hint')}
               </Text>
             </View>
-            <Icon name={disabled ? 'lock' : 'swipe'} size={24} tone={disabled ? 'muted' : tone} />
+            {!large && <Icon name={disabled ? 'lock' : 'swipe'} size={24} tone={disabled ? 'muted' : tone} />}
           </Animated.View>
           <Animated.View style={[styles.slider, { backgroundColor: mix(colors.face, color, 0.35) }, trail]} />
           <Animated.View style={[styles.slider, { width: THUMB, backgroundColor: color }, thumb]}>
@@ -123,5 +124,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.face,
+    // A contrast theme drops the fill, and paints this.
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
 });

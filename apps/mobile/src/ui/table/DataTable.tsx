@@ -1,14 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { toggled } from '../choices';
 import { Face } from '../Face';
+import { rowKeys } from '../keyboard/keys';
+import { LongList } from '../LongList';
 import { Divider } from '../layout';
+import { useTextScale } from '../text-scale';
 import { size, useIsWide } from '../theme';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { useWidth } from '../useWidth';
-import { type Column, fittingColumns, type Sort, sorted } from './columns';
+import { type Column, fittingColumns, type Sort, sorted, widened } from './columns';
 import { RowCheck } from './RowCheck';
 import { TableHead } from './TableHead';
 import { NarrowRow, TableRow } from './TableRow';
@@ -44,8 +46,12 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
 
   const sortBy = props.columns.find(({ title }) => title === sort?.title)?.sortBy;
   const rows = useMemo(() => sorted(props.rows, sortBy, sort?.descending ?? false), [props.rows, sortBy, sort]);
-  const room = width ? width - ROW_PADDING - (selection ? size.target : 0) : Number.POSITIVE_INFINITY;
-  const columns = useMemo(() => (wide ? fittingColumns(props.columns, room) : null), [wide, props.columns, room]);
+  const scale = useTextScale();
+  const room = width ? (width - ROW_PADDING - (selection ? size.target : 0)) / scale : Number.POSITIVE_INFINITY;
+  const columns = useMemo(
+    () => (wide ? widened(fittingColumns(props.columns, room), scale) : null),
+    [wide, props.columns, room, scale],
+  );
   const selected = useMemo(() => new Set(selection?.keys), [selection?.keys]);
 
   // While this stays the same function, a long list draws only the rows that have changed.
@@ -59,7 +65,7 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
           onPress={() => selection.onChange(toggled(selection.keys, key))}
         />
       );
-      const row = { check, active: key === activeKey, onPress: onRowPress && (() => onRowPress(item)) };
+      const row = { index, check, active: key === activeKey, onPress: onRowPress && (() => onRowPress(item)) };
       return (
         <>
           {index > 0 && <Divider />}
@@ -78,26 +84,22 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
     if (rows.length > VIRTUALISED_ABOVE) {
       return (
         <View style={fill ? { flex: 1 } : { height: height * 0.7 }}>
-          <FlashList
-            data={rows}
-            keyExtractor={keyOf}
-            renderItem={draw}
-            refreshControl={refreshControl}
-            nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            // A new search or sort should start at the top, not follow the row that was in view.
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          <LongList data={rows} keyExtractor={keyOf} renderItem={draw} refreshControl={refreshControl} />
         </View>
       );
     }
-    const all = rows.map((item, index) => <View key={keyOf(item)}>{draw({ item, index })}</View>);
-    return fill ? (
-      <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
+    const all = (
+      <View {...rowKeys}>
+        {rows.map((item, index) => (
+          <View key={keyOf(item)}>{draw({ item, index })}</View>
+        ))}
+      </View>
+    );
+    if (!fill) return all;
+    return (
+      <ScrollView nestedScrollEnabled refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
         {all}
       </ScrollView>
-    ) : (
-      all
     );
   }
 
@@ -117,6 +119,7 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
       key={columns ? 'table' : 'list'}
       role={columns ? 'table' : 'list'}
       aria-label={label}
+      aria-rowcount={columns ? rows.length + 1 : undefined}
       padding={0}
       gap={0}
       onLayout={onLayout}

@@ -19,6 +19,7 @@ export function TableHead<Item>({ columns, sort, onSort, check }: TableHeadProps
   return (
     <Row
       role="row"
+      aria-rowindex={1}
       gap={CELL_GAP}
       style={{
         minHeight: size.target,

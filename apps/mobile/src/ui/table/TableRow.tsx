@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
-import { rowLayout, useActiveFill } from '../ListRow';
 import { Row, Stack } from '../layout';
+import { rowLayout, useActiveRow } from '../row-style';
 import { sharedStyle } from '../shared-style';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -10,6 +10,7 @@ import { size } from '../theme';
 import { CELL_GAP, type Column, cellStyle } from './columns';
 
 interface RowProps {
+  index: number;
   check: ReactNode;
   active: boolean;
   onPress: (() => void) | undefined;
@@ -37,13 +38,16 @@ const narrowStyle = sharedStyle((checked: boolean, pressable: boolean) => ({
 
 export function TableRow<Item>({
   item,
+  index,
   columns,
   check,
   active,
   onPress,
 }: RowProps & { item: Item; columns: readonly Column<Item>[] }) {
-  const fill = useActiveFill(active);
-  const layout = wideStyle(Boolean(check));
+  const { fill, bar } = useActiveRow(active);
+  const layout = [wideStyle(Boolean(check)), bar];
+  // The headings are row 1.
+  const row = { role: 'row', 'aria-rowindex': index + 2 } as const;
   const cells = (
     <>
       {check ? (
@@ -70,20 +74,20 @@ export function TableRow<Item>({
   );
   if (!onPress)
     return (
-      <View role="row" style={[layout, { backgroundColor: fill }]}>
+      <View {...row} style={[layout, { backgroundColor: fill }]}>
         {cells}
       </View>
     );
   return (
-    <Touchable role="row" aria-current={active} onPress={onPress} fill={fill} style={layout}>
+    <Touchable {...row} aria-current={active} onPress={onPress} fill={fill} style={layout}>
       {cells}
     </Touchable>
   );
 }
 
 /** The same record where there is no room for columns. */
-export function NarrowRow({ check, active, onPress, children }: RowProps & { children: ReactNode }) {
-  const fill = useActiveFill(active);
+export function NarrowRow({ index, check, active, onPress, children }: RowProps & { children: ReactNode }) {
+  const { fill, bar } = useActiveRow(active);
   const layout = narrowStyle(Boolean(check), Boolean(onPress));
   const content = (
     <Stack grow gap={4}>
@@ -91,7 +95,12 @@ export function NarrowRow({ check, active, onPress, children }: RowProps & { chi
     </Stack>
   );
   return (
-    <Row role="listitem" gap={0} style={{ backgroundColor: fill, paddingLeft: check ? 4 : 0 }}>
+    <Row
+      role="listitem"
+      aria-posinset={index + 1}
+      gap={0}
+      style={[bar, { backgroundColor: fill, paddingLeft: check ? 4 : 0 }]}
+    >
       {check}
       {onPress ? (
         <Touchable aria-current={active} onPress={onPress} style={layout}>

@@ -49,6 +49,11 @@ export function fittingColumns<Item>(columns: readonly Column<Item>[], room: num
     : null;
 }
 
+/** Columns of a fixed width grow with their text. */
+export function widened<Item>(columns: readonly Column<Item>[] | null, textScale: number) {
+  return columns?.map((column) => (column.width ? { ...column, width: column.width * textScale } : column)) ?? null;
+}
+
 const collator = new Intl.Collator(undefined, { numeric: true });
 
 export function sorted<Item>(
