@@ -8,7 +8,9 @@ import { axeFaults, DESKTOP, expect, PHONE, signIn, test } from './support/index
 import { layoutFaults } from './support/layout-faults.ts';
 import { ROUTES, STRANGER, VISITS } from './support/visits.ts';
 
-const { SCREENS_FULL, SCREENS_LOCALE = 'en-GB', SCREENS_ONLY = '', SCREENS_PICTURES } = process.env;
+const { SCREENS, SCREENS_LOCALE = 'en-GB', SCREENS_ONLY = '', SCREENS_PICTURES } = process.env;
+
+const LONG = SCREENS === 'long';
 
 const SIZES = [PHONE, DESKTOP].flatMap(({ viewport }) => [16, 32].map((fontSize) => ({ viewport, fontSize })));
 const LOOKS = (['light', 'dark'] as const).flatMap((colorScheme) => SIZES.map((size) => ({ ...size, colorScheme })));
@@ -76,7 +78,7 @@ test('every route is visited', () => {
 });
 
 test('every screen passes axe, and fits a phone and a desktop with doubled text', async ({ server, device }) => {
-  test.setTimeout(SCREENS_FULL ? 1_800_000 : 600_000);
+  test.setTimeout(LONG ? 1_800_000 : 600_000);
   server.setClock('2026-03-11T11:30:00+01:00');
   await withoutDurability(server.service, server.dataDir, (quick) => createDemoCompany(quick, server.now(), () => {}));
   const values = await valuesOf(server);
@@ -98,7 +100,7 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
       await page.goto(path);
       // The short form measures each size, which is cheap, and runs axe in one look, taken in turn.
       const audited = LOOKS[(all.indexOf(address) * 3) % LOOKS.length];
-      for (const look of LOOKS.filter(({ colorScheme }) => SCREENS_FULL || colorScheme === audited.colorScheme)) {
+      for (const look of LOOKS.filter(({ colorScheme }) => LONG || colorScheme === audited.colorScheme)) {
         const { viewport, fontSize, colorScheme } = look;
         where = `${address} as ${person} ${viewport.width} ${fontSize}px ${colorScheme}`;
         await Promise.all([
@@ -108,7 +110,7 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
         ]);
         await settled();
         const found = await page.evaluate(layoutFaults, fontSize > 16);
-        if (SCREENS_FULL || look === audited) found.push(...(await axeFaults(page)), ...(await rawKeys(page)));
+        if (LONG || look === audited) found.push(...(await axeFaults(page)), ...(await rawKeys(page)));
         faults.push(...found.map((fault) => `${where} ${fault}`));
         if (SCREENS_PICTURES) await page.screenshot({ path: `${SCREENS_PICTURES}/${where.replace(/\W+/g, '_')}.png` });
       }

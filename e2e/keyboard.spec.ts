@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DESKTOP, expect, foundCompany, test } from './support/index.ts';
+import { DESKTOP, expect, foundCompany, MADRID, test } from './support/index.ts';
 import { expectState } from './support/punching.ts';
 
 const focused = (page: Page) => page.locator(':focus');
@@ -74,6 +74,15 @@ test('a keyboard alone punches, navigates, plans a shift and moves a map', async
     await press(page, 'ArrowLeft');
     await expect(page.getByRole('tab', { selected: true })).toHaveText('Punctuality');
     await expect(focused(page)).toHaveText('Punctuality');
+  });
+
+  await test.step('arrows move a map, and Enter puts the fence there', async () => {
+    await page.goto(`/workspace/branches/${company.branchId}`);
+    await page.getByRole('button', { name: /^Add site/ }).press('Enter');
+    await named(page, 'button', 'Use where I am').press('Enter');
+    await tabTo(page.getByRole('application', { name: 'Map' }));
+    await press(page, 'ArrowUp', 'Enter');
+    await expect.poll(async () => Number(await page.getByLabel('Latitude').inputValue())).toBeGreaterThan(MADRID.lat);
   });
 });
 

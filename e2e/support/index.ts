@@ -25,7 +25,7 @@ interface Fixtures {
 /** Finds the fields by their kind, so that it works in any language. */
 export async function signIn(page: Page, { email, password = PASSWORD }: { email: string; password?: string }) {
   await page.goto('/sign-in');
-  await page.locator('[autocomplete=email]').fill(email);
+  await page.locator('[inputmode=email]').fill(email);
   await page.locator('[type=password]').fill(password);
   await page.keyboard.press('Enter');
   await page.waitForURL((url) => url.pathname !== '/sign-in');

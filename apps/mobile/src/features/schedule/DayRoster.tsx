@@ -1,8 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { datesIn, type LocalDate, weekdayOf } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
-import { Divider, Face, Icon, mix, Row, radius, Stack, Text, Touchable, useTheme } from '@/ui';
+import {
+  choiceKeys,
+  choiceTabStop,
+  Divider,
+  Face,
+  Icon,
+  LongList,
+  mix,
+  Row,
+  radius,
+  Stack,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/ui';
 import { HolidayNames } from '../leave/marks';
 import { DaySlots } from './DaySlots';
 import { Hours, PersonAndHours } from './Hours';
@@ -21,7 +34,7 @@ export function DayRoster({ week, today, onPress }: WeekViewProps) {
 
   return (
     <Stack grow gap={8}>
-      <Row gap={0} role="tablist" aria-label={t('week.days')}>
+      <Row gap={0} role="tablist" {...choiceKeys} aria-label={t('week.days')}>
         {dates.map((day) => (
           <DayTab
             key={day}
@@ -42,11 +55,9 @@ export function DayRoster({ week, today, onPress }: WeekViewProps) {
           <Hours forecast={total} />
         </Row>
         <Divider />
-        <FlashList
+        <LongList
           data={byFirstStart(members, date)}
           keyExtractor={({ membershipId }) => membershipId}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           ItemSeparatorComponent={Divider}
           renderItem={({ item: member }) => (
             <Row padding={6} style={{ paddingLeft: 12 }}>
@@ -82,6 +93,7 @@ function DayTab({ date, people, isToday, selected, onPress }: DayTabProps) {
     <Touchable
       role="tab"
       aria-selected={selected}
+      {...choiceTabStop(selected)}
       aria-current={isToday ? 'date' : undefined}
       aria-label={t('week.day', { weekday: format.weekday(date), day, people: t('hours.people', { count: people }) })}
       onPress={onPress}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { datesIn, type LocalDate } from '@timekeeping/rules';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Week } from '@/data/schedule';
 import { useFormat, useTranslation } from '@/i18n';
-import { Face, mix, Row, Stack, Text, useTheme } from '@/ui';
+import { Face, LongList, mix, Row, Stack, Text, useTextScale, useTheme } from '@/ui';
 import { HolidayNames } from '../leave/marks';
 import { DaySlots } from './DaySlots';
 import { Hours, PersonAndHours } from './Hours';
@@ -57,7 +56,7 @@ export function WeekGrid({ week, today, onPress }: WeekViewProps) {
 
   return (
     <Face grow padding={0}>
-      <ScrollView horizontal contentContainerStyle={{ flex: 1, minWidth: MIN_WIDTH }}>
+      <ScrollView horizontal contentContainerStyle={{ flex: 1, minWidth: MIN_WIDTH * useTextScale() }}>
         <View role="table" aria-label={label} style={{ flex: 1 }}>
           <GridRow
             {...frame}
@@ -66,10 +65,9 @@ export function WeekGrid({ week, today, onPress }: WeekViewProps) {
             first={<Text variant="label">{t('hours.people', { count: members.length })}</Text>}
             cell={heading}
           />
-          <FlashList
+          <LongList
             data={members}
             keyExtractor={({ membershipId }) => membershipId}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={<View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)} />}
             renderItem={({ item: member }) => (
               <GridRow

@@ -1,7 +1,7 @@
 import { Slot, usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Row, Stack, Text, useIsSplit, useTheme } from '@/ui';
+import { Row, Stack, Text, useIsSplit, useTextScale, useTheme } from '@/ui';
 import { NavLink } from '@/ui/shell/NavLink';
 import { SECTION_GROUPS } from './sections';
 
@@ -25,7 +25,13 @@ function SectionList() {
     <ScrollView
       role="navigation"
       aria-label={t('title')}
-      style={{ width: 208, flexGrow: 0, backgroundColor: colors.ground, borderRightWidth: 1, borderColor: colors.line }}
+      style={{
+        width: 208 * useTextScale(),
+        flexGrow: 0,
+        backgroundColor: colors.ground,
+        borderRightWidth: 1,
+        borderColor: colors.line,
+      }}
       contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 24, gap: 20 }}
     >
       <NavLink

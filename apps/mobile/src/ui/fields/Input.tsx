@@ -6,7 +6,7 @@ import { fontFactor, MAX_TEXT_SCALE, useTextScale } from '../text-scale';
 import { fonts, size, typeScale, useTheme } from '../theme';
 import { type ControlAria, useBoxStyle } from './Field';
 
-export interface InputProps extends Omit<TextInputProps, 'aria-label'>, Partial<ControlAria> {
+export interface InputProps extends Omit<TextInputProps, keyof ControlAria>, Partial<ControlAria> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
   icon?: IconName;
   unit?: string;

@@ -7,7 +7,8 @@ import type { Worker } from '@/data/kiosk/pairing';
 import { useTranslation } from '@/i18n';
 import { BadgeCamera } from '@/platform/BadgeCamera';
 import { keyValue } from '@/platform/key-value';
-import { Button, Face, Row, radius, Stack, Text, useTheme } from '@/ui';
+import { Button, Face, Row, radius, Stack, Text, useAnnouncement, useTheme } from '@/ui';
+import { fontFactor, useTextScale } from '@/ui/text-scale';
 import { typeScale } from '@/ui/theme';
 import { Keypad } from './Keypad';
 import { useTimeout } from './useTimeout';
@@ -26,9 +27,11 @@ const START: Entry = { typed: '' };
 export function Identify({ people, onKnown }: { people: Worker[]; onKnown(worker: Worker): void }) {
   const { t } = useTranslation(['kiosk', 'common']);
   const { colors } = useTheme();
+  const factor = fontFactor(useTextScale());
   const [entry, setEntry] = useState(START);
   const { number, typed, means, problem } = entry;
   const field = useRef<ComponentRef<typeof TextInput>>(null);
+  useAnnouncement(problem);
   useTimeout(IDLE_MS, entry, () => setEntry(START));
   // A USB scanner types into whatever has the focus, so the field takes it back after each press.
   // biome-ignore lint/correctness/useExhaustiveDependencies: each press changes the entry
@@ -89,8 +92,9 @@ export function Identify({ people, onKnown }: { people: Worker[]; onKnown(worker
         autoCorrect={false}
         style={[
           typeScale.figure,
-          { height: 56, textAlign: 'center', letterSpacing: 4, color: colors.text, outlineWidth: 0 },
           { borderWidth: 2, borderRadius: radius.face, borderColor: colors.action, backgroundColor: colors.face },
+          { fontSize: typeScale.figure.fontSize * factor, lineHeight: typeScale.figure.lineHeight * factor },
+          { minHeight: 56, textAlign: 'center', letterSpacing: 4, color: colors.text, outlineWidth: 0 },
           number ? mask : null,
         ]}
       />
