@@ -14,6 +14,7 @@ const LONG = SCREENS === 'long';
 
 const SIZES = [PHONE, DESKTOP].flatMap(({ viewport }) => [16, 32].map((fontSize) => ({ viewport, fontSize })));
 const LOOKS = (['light', 'dark'] as const).flatMap((colorScheme) => SIZES.map((size) => ({ ...size, colorScheme })));
+const TIGHTEST = LOOKS.find(({ viewport, fontSize }) => viewport === PHONE.viewport && fontSize > 16);
 
 const ENGLISH = new URL('../apps/mobile/src/i18n/locales/en/', import.meta.url);
 const keysOf = (words: object): string[] =>
@@ -98,9 +99,9 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
       const path = address.replace(/\[(\w+)\]/g, (_, name) => values[name]);
       where = address;
       await page.goto(path);
-      // The short form measures each size, which is cheap, and runs axe in one look, taken in turn.
+      // The short form runs axe in one look, taken in turn, and always measures the tightest.
       const audited = LOOKS[(all.indexOf(address) * 3) % LOOKS.length];
-      for (const look of LOOKS.filter(({ colorScheme }) => LONG || colorScheme === audited.colorScheme)) {
+      for (const look of LONG ? LOOKS : new Set([TIGHTEST, audited])) {
         const { viewport, fontSize, colorScheme } = look;
         where = `${address} as ${person} ${viewport.width} ${fontSize}px ${colorScheme}`;
         await Promise.all([

@@ -89,7 +89,7 @@ test('a keyboard alone punches, navigates, plans a shift and moves a map', async
 test('a keyboard reaches every row of a long list, in order', async ({ server, deviceOf }) => {
   const company = await foundCompany(server);
   const page = await deviceOf(company.owner, DESKTOP);
-  await page.route(/\/members(\?|$)/, async (route) => {
+  await page.route(/\/companies\/.+\/members(\?|$)/, async (route) => {
     const { members, ...rest } = await (await route.fetch()).json();
     const copy = (_, at) => ({ ...members[0], membershipId: `${at}`, name: `Person ${at + 1001}` });
     await route.fulfill({ json: { ...rest, members: Array.from({ length: 600 }, copy) } });

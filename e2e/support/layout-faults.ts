@@ -7,6 +7,8 @@ export function layoutFaults(largeText: boolean): string[] {
 
   function checkFrames(text: Element, box: DOMRect) {
     const free = { x: true, y: true };
+    // A font's box is taller than its letters.
+    const slack = Number.parseFloat(getComputedStyle(text).fontSize) / 4;
     for (let frame = text; frame; frame = frame.parentElement) {
       const { overflowX, overflowY, textOverflow, position } = getComputedStyle(frame);
       if (overflowX === 'visible' && position !== 'fixed') continue;
@@ -15,7 +17,7 @@ export function layoutFaults(largeText: boolean): string[] {
       if (overflowX === 'auto' && frame.querySelector('[role=tablist], [role=table]')) free.x = false;
       if (overflowY === 'auto') free.y = false;
       const cutAcross = free.x && (box.left < edge.left - 1 || box.right > edge.right + 1);
-      const cutDown = free.y && (box.top < edge.top - 6 || box.bottom > edge.bottom + 6);
+      const cutDown = free.y && (box.top < edge.top - slack || box.bottom > edge.bottom + slack);
       if (textOverflow === 'ellipsis' && !largeText) return;
       if (cutAcross || cutDown) return say(cutAcross ? 'cut off at the side' : 'cut off at the top or bottom', text);
       if (position === 'fixed') return;
@@ -28,7 +30,7 @@ export function layoutFaults(largeText: boolean): string[] {
     for (const { 0: word, index } of node.data.matchAll(/(?<!\S)[\p{L}\d:]{2,}(?![^\s,])/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      if (range.getClientRects().length > 1) return say('squeezed', text);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) return say('squeezed', text);
     }
   }
 

@@ -24,8 +24,8 @@ export function RankedBars<Item>({ aside, ...plot }: Plot<Item> & Naming<Item> &
 
   const bar = (item: Item) => (
     <Stack key={keyOf(item)} gap={4}>
-      <Row wrap={large} align="flex-end">
-        <Text variant="small" strong grow={!large} numberOfLines={2} style={large && { width: '100%' }}>
+      <Row align="flex-end">
+        <Text variant="small" strong grow numberOfLines={2}>
           {nameOf(item)}
           <Text variant="caption" tone="muted">
             {detailOf?.(item) ? `  ${detailOf(item)}` : ''}
