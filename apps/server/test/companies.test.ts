@@ -128,3 +128,11 @@ describe('policy', () => {
     expect((await Promise.all(crew.map(overtime))).flat()).toEqual(Array(6).fill(480));
   });
 });
+
+it('tells a lead on which day the week starts, though not the other rules', async () => {
+  const { companyId, owner, hire } = await foundCompany(server);
+  const lead = await hire({ role: 'team_lead' });
+  await owner.api.policies.change({ companyId, weekStart: 'sunday' });
+  expect((await lead.api.companies.get({ companyId })).branches).toMatchObject([{ weekStart: 'sunday' }]);
+  expect(await refusal(lead.api.policies.get({ companyId }))).toBe('403 NOT_PERMITTED');
+});

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@timekeeping/rules';
 import * as v from 'valibot';
 import { Preset } from './policies.ts';
 import { problems } from './problem.ts';
@@ -58,6 +59,8 @@ const Company = v.object({
     v.object({
       ...Named,
       timeZone: v.string(),
+      /** Under today's rules, of which leads and managers may read no more. */
+      weekStart: v.picklist(WEEKDAYS),
       geofenceLat: v.nullable(v.number()),
       geofenceLng: v.nullable(v.number()),
       geofenceRadiusM: v.nullable(v.number()),

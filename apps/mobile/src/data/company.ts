@@ -13,6 +13,9 @@ export function useCompany() {
   return useQuery(query.companies.get.queryOptions({ input: { companyId }, ...keptOffline }));
 }
 
+export const weekStartAt = (company: Company | undefined, branchId: string) =>
+  company?.branches.find(({ id }) => id === branchId)?.weekStart ?? 'monday';
+
 export function useSetupProgress() {
   const { companyId } = useWorkspace();
   return useQuery(query.companies.progress.queryOptions({ input: { companyId }, staleTime: 0 }));

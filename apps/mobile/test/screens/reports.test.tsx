@@ -15,7 +15,6 @@ it('describes each chart, and shows its table on request', async () => {
     <ReportsScreen />,
     {
       '/companies/acme': () => ({ branches: [], teams: [] }),
-      '/companies/acme/policy': () => ({ policy: { weekStart: 'monday' } }),
       '/companies/acme/reports/summary': () => ({
         totals: TALLY,
         weeks: [{ from: '2026-03-02', to: '2026-03-08', ...TALLY }],

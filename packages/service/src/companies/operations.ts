@@ -1,17 +1,18 @@
 import { companyProblem } from '@timekeeping/contract';
-import { covers, scopeOf } from '@timekeeping/rules';
+import { covers, localDate, policyOn, scopeOf } from '@timekeeping/rules';
 import { standingIn } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { create } from './create.ts';
 import { partsOfCompany, writeAsAdmin } from './parts.ts';
 import { progress } from './progress.ts';
+import { rulesAtVersion } from './rules.ts';
 
 export const companies = {
   create,
   progress,
 
-  get: signedIn.companies.get.handler(async ({ input: { companyId }, context: { db, viewer } }) => {
+  get: signedIn.companies.get.handler(async ({ input: { companyId }, context: { service, db, viewer } }) => {
     const standing = standingIn(viewer, companyId, 'team_lead');
     const { auditor } = standing;
     const scope = { ...scopeOf(standing.seats), ...(auditor && { everyone: auditor.branchId === null }) };
@@ -27,10 +28,16 @@ export const companies = {
       ...teams.flatMap((team) => [team.branchId, team.departmentId]),
     ]);
     const shown = (id: string) => scope.everyone || inScope.has(id);
+    const rules = await rulesAtVersion(db, companyId, company.rulesVersion);
     return {
       ...company,
       teams,
-      branches: (await partsOfCompany(db, 'branches', companyId)).filter(({ id }) => shown(id)),
+      branches: (await partsOfCompany(db, 'branches', companyId))
+        .filter(({ id }) => shown(id) && rules.has(id))
+        .map((branch) => ({
+          ...branch,
+          weekStart: policyOn(rules.get(branch.id), localDate(service.now(), branch.timeZone)).weekStart,
+        })),
       sites: (await partsOfCompany(db, 'sites', companyId)).filter(({ branchId }) => shown(branchId)),
       departments: (await partsOfCompany(db, 'departments', companyId)).filter(({ id }) => shown(id)),
     };

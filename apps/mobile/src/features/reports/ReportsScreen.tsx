@@ -1,7 +1,7 @@
 import { isLocalDate, localDate, type Period, type Weekday } from '@timekeeping/rules';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useCompany, weekStartAt } from '@/data/company';
 import { useWorkspace } from '@/data/me';
-import { usePolicy } from '@/data/policy';
 import { type OutlookRequest, refreshReports, type SummaryRequest, useOutlook, useSummary } from '@/data/reports';
 import { useTranslation } from '@/i18n';
 import { Banner, EmptyState, QueryView, Row, Screen, Tabs } from '@/ui';
@@ -17,11 +17,11 @@ const OF_SUMMARY = { hours: HoursReport, schedule: ScheduleReport, punctuality: 
 
 export function ReportsScreen() {
   const { t } = useTranslation('reports');
-  const { companyId, branchId } = useWorkspace();
-  const policy = usePolicy({ companyId, branchId });
+  const { branchId } = useWorkspace();
+  const company = useCompany();
   return (
     <Screen title={t('title')} onRefresh={refreshReports}>
-      <QueryView query={policy}>{({ policy: { weekStart } }) => <Reports weekStart={weekStart} />}</QueryView>
+      <QueryView query={company}>{(found) => <Reports weekStart={weekStartAt(found, branchId)} />}</QueryView>
     </Screen>
   );
 }
