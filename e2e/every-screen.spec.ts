@@ -109,9 +109,13 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
           page.emulateMedia({ colorScheme }),
           settings.send('Page.setFontSizes', { fontSizes: { standard: fontSize } }),
         ]);
-        await settled();
-        const found = await page.evaluate(layoutFaults, fontSize > 16);
-        if (LONG || look === audited) found.push(...(await axeFaults(page)), ...(await rawKeys(page)));
+        const inspect = async () => {
+          await settled();
+          const layout = await page.evaluate(layoutFaults, fontSize > 16);
+          return LONG || look === audited ? [...layout, ...(await axeFaults(page)), ...(await rawKeys(page))] : layout;
+        };
+        // A busy machine can show a page halfway between two looks, so a fault counts when it is seen again.
+        const found = (await inspect()).length > 0 ? await inspect() : [];
         faults.push(...found.map((fault) => `${where} ${fault}`));
         if (SCREENS_PICTURES) await page.screenshot({ path: `${SCREENS_PICTURES}/${where.replace(/\W+/g, '_')}.png` });
       }

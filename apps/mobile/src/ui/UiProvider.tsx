@@ -6,13 +6,14 @@ import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hy
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './confirm';
 import { useSystemTextScale } from './display';
 import { ToastHost } from './ToastHost';
 import { MAX_TEXT_SCALE, TextScaleContext } from './text-scale';
-import { fonts, useTheme } from './theme';
+import { DarkContext, fonts, palettes } from './theme';
 
 const FONT_FILES = {
   [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
@@ -25,18 +26,21 @@ const FONT_FILES = {
 export function UiProvider({ children }: { children: ReactNode }) {
   const [loaded, failure] = useFonts(FONT_FILES);
   const textScale = Math.min(Math.max(1, useSystemTextScale()), MAX_TEXT_SCALE);
+  const dark = useColorScheme() === 'dark';
   return (
     <TextScaleContext value={textScale}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: useTheme().colors.ground }}>
-        <SafeAreaProvider>
-          <StatusBar style="auto" />
-          {/* A font that fails to load must not keep anyone from punching. */}
-          {loaded || failure ? children : null}
-          <ConfirmHost />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-      {/* Outside every view, since in browsers a view would stack it under the dialogs. */}
-      <ToastHost />
+      <DarkContext value={dark}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[dark ? 'dark' : 'light'].ground }}>
+          <SafeAreaProvider>
+            <StatusBar style="auto" />
+            {/* A font that fails to load must not keep anyone from punching. */}
+            {loaded || failure ? children : null}
+            <ConfirmHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+        {/* Outside every view, since in browsers a view would stack it under the dialogs. */}
+        <ToastHost />
+      </DarkContext>
     </TextScaleContext>
   );
 }

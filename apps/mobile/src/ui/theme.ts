@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FORCED_COLORS } from './display';
 import { useTextScale } from './text-scale';
 
@@ -97,8 +97,11 @@ export function mix(from: string, to: string, share: number): string {
 /** Set by the graphite surfaces, so that whatever is placed on them takes the panel's colours. */
 export const PaletteContext = createContext<Palette | null>(null);
 
+/** `useColorScheme` would add a listener for each text and icon on screen. */
+export const DarkContext = createContext(false);
+
 export function useTheme(): { colors: Palette; dark: boolean } {
-  const dark = useColorScheme() === 'dark';
+  const dark = use(DarkContext);
   const given = use(PaletteContext);
   // A contrast theme takes the panel's graphite away, and its pale lamps and icons would be lost.
   const kept = FORCED_COLORS && given === palettes.panel ? null : given;
