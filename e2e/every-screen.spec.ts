@@ -6,7 +6,7 @@ import { withoutDurability } from '../apps/server/src/demo/throwaway.ts';
 import { clientFor } from '../apps/server/test/support/client.ts';
 import { axeFaults, DESKTOP, expect, PHONE, signIn, test } from './support/index.ts';
 import { layoutFaults } from './support/layout-faults.ts';
-import { ROUTES, STRANGER, VISITS } from './support/visits.ts';
+import { LEAVER, ROUTES, STRANGER, VISITS } from './support/visits.ts';
 
 const { SCREENS, SCREENS_LOCALE = 'en-GB', SCREENS_ONLY = '', SCREENS_PICTURES } = process.env;
 
@@ -45,12 +45,14 @@ async function valuesOf(server) {
   async function as(name: string) {
     const { token } = await server.anonymous.api.accounts.signIn({ email: emailOf(name), password: PASSWORD });
     const { api } = clientFor(server.url, token);
-    return { api, ...(await api.accounts.me()).workspaces[0] };
+    const { workspaces, formerWorkspaces } = await api.accounts.me();
+    return { api, ...(workspaces[0] ?? formerWorkspaces[0]) };
   }
   const { membershipId, companyId, branchId, teamId } = await as(EMPLOYEE);
   const newcomer = { companyId, branchId, teamId, email: 'new@example.test', role: 'employee' } as const;
   const { inviteToken } = await (await as(OWNER)).api.invites.create(newcomer);
-  return { membershipId, id: branchId, date: '2026-03-10', token: inviteToken };
+  const values = { membershipId, id: branchId, date: '2026-03-10', token: inviteToken };
+  return { values, leaversValues: await as(LEAVER) };
 }
 
 /** Gives a function that waits until the page has its data and has stopped changing. */
@@ -82,7 +84,7 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
   test.setTimeout(LONG ? 1_800_000 : 600_000);
   server.setClock('2026-03-11T11:30:00+01:00');
   await withoutDurability(server.service, server.dataDir, (quick) => createDemoCompany(quick, server.now(), () => {}));
-  const values = await valuesOf(server);
+  const { values, leaversValues } = await valuesOf(server);
   const faults: string[] = [];
 
   async function visitAll([person, all]: [string, string[]]) {
@@ -96,7 +98,7 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
     page.on('console', (line) => line.type() === 'error' && faults.push(`${where} console: ${line.text()}`));
 
     for (const address of addresses) {
-      const path = address.replace(/\[(\w+)\]/g, (_, name) => values[name]);
+      const path = address.replace(/\[(\w+)\]/g, (_, name) => (person === LEAVER ? leaversValues : values)[name]);
       where = address;
       await page.goto(path);
       // The short form runs axe in one look, taken in turn, and always measures the tightest.

@@ -10,6 +10,7 @@ export const ROUTES = readdirSync(new URL('../../apps/mobile/src/app', import.me
 const SETUP = `api-keys auditors branches branches/[id] company erp holidays jobs kiosks leave maps members
   payroll-files periods policy privacy security teams`;
 
+export const LEAVER = 'Caleb Ashgrove';
 export const STRANGER = 'nobody';
 
 /** Who opens what. A name in brackets is filled in with a real value. */
@@ -23,6 +24,7 @@ export const VISITS: Record<string, string[]> = {
     ...['/', '/history', '/record/[membershipId]/[date]', '/timesheet/[membershipId]', '/changes', '/receipts'],
     ...['/shifts', '/leave', '/alerts', '/settings', '/security', '/workspaces'],
   ],
+  [LEAVER]: ['/former/[membershipId]'],
   [AUDITOR]: ['/', '/rules'],
   [STRANGER]: [
     '/sign-in',
