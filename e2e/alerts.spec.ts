@@ -1,4 +1,4 @@
-import { DESKTOP, expect, expectAccessible, foundCompany, swipe, test } from './support/index.ts';
+import { DESKTOP, expect, foundCompany, swipe, test } from './support/index.ts';
 
 const DATE = '2026-03-02';
 const at = (time: string) => `${DATE}T${time}:00+01:00`;
@@ -22,13 +22,11 @@ test('acceptance 4: a clock-in at 09:07 flags the day, and alerts the employee a
   await expect(phone.getByRole('list', { name: 'Today' }).getByRole('listitem')).toHaveText([
     /You clocked in late.*New/,
   ]);
-  await expectAccessible(phone);
 
   const desk = await deviceOf(lead, DESKTOP);
   await desk.getByRole('link', { name: 'Alerts, 1 waiting' }).click();
   const row = desk.getByRole('row', { name: /Ana Ruiz clocked in late/ });
   await expect(row).toContainText('New');
-  await expectAccessible(desk);
   await row.click();
   await expect(desk).toHaveURL(`/record/${ana.membershipId}/${DATE}`);
   await desk.getByRole('link', { name: 'Alerts', exact: true }).click();

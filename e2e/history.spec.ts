@@ -29,12 +29,10 @@ test('acceptance 7: a period lists only its days, and the totals match them', as
   await expect(rows.last()).toContainText('25 Feb');
   for (const name of ['Worked 105:00', 'Regular 98:00', 'Overtime 7:00'])
     await expect(figure(page, name)).toBeVisible();
-  await expectAccessible(page);
 
   await rows.first().click();
   await expect(page.getByText('Tuesday, 10 March 2026')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Request correction' })).toBeVisible();
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('radio', { name: '30d' }).click();

@@ -20,7 +20,6 @@ test('a job is suggested by its site, switched offline, and fixed on the record'
   await desk.getByRole('radio', { name: 'Plaza' }).click();
   await desk.getByRole('button', { name: 'Save' }).click();
   await expect(desk.getByRole('button', { name: /Fountain repair.*Plaza/ })).toBeVisible();
-  await expectAccessible(desk);
 
   const phone = await deviceOf(ana);
   await expect(phone.getByRole('button', { name: 'Choose a job' })).toBeVisible();

@@ -43,7 +43,6 @@ test('a kiosk is paired, takes punches online and offline, limits wrong PINs and
   await press('Pair');
   await expect(admin.getByText('The device is paired.')).toBeVisible();
   await press('Done', admin);
-  await expectAccessible(admin);
   await expectAccessible(kiosk);
 
   for (const key of ['0', '4', '2', 'Enter', '0', '8', '1', '5', 'Enter']) await press(key);

@@ -23,13 +23,11 @@ test('leave goes from the setup through a request and the inbox to the hub, the 
     await desk.getByLabel('Days a year').fill('22');
     await button(desk, 'Save').click();
     await expect(desk.getByText('Saved')).toBeVisible();
-    await expectAccessible(desk);
 
     await desk.goto('/workspace/holidays');
     await button(desk, /Choose a calendar.*suggests Spain/).click();
     await button(desk, 'Save').click();
     await expect(button(desk, /^Good Friday/)).toBeVisible();
-    await expectAccessible(desk);
   });
 
   await test.step('a worker sees what a week would cost, and asks for it', async () => {

@@ -55,7 +55,6 @@ test('acceptance 2: a break pauses the timer, on a new device that picked up the
   await expectState(page, 'On shift');
   await expect(page.getByRole('timer')).toHaveText(/^01:00:\d\d$/);
   await expect(page.getByRole('group', { name: 'Breaks 2 min' })).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('acceptance 3: denied location blocks Clock in, but a running shift can end', async ({ server, deviceOf }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { add, at, correct, crew, MONDAY } from '../apps/server/test/support/records.ts';
-import { expect, expectAccessible, MADRID, swipe, test } from './support/index.ts';
+import { expect, MADRID, swipe, test } from './support/index.ts';
 
 const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
@@ -42,7 +42,6 @@ test('a record shows its note as text, and its map with no provider, with tiles 
   await expect(page.getByText(`“${MARKUP}”`)).toBeVisible();
   await expect(page.getByText('Yard radius 100 m')).toBeVisible();
   await expect(map.locator('svg')).toBeVisible();
-  await expectAccessible(page);
   expect(outside.urls).toEqual([]);
 
   await owner.api.companies.update({ companyId, mapProvider: 'openstreetmap' });

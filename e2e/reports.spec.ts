@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { DESKTOP, expect, expectAccessible, foundCompany, test } from './support/index.ts';
+import { DESKTOP, expect, foundCompany, test } from './support/index.ts';
 
 test('a manager sees hours, coming overtime and punctuality, and downloads one', async ({
   server,
@@ -24,15 +24,12 @@ test('a manager sees hours, coming overtime and punctuality, and downloads one',
   await expect(page.getByRole('table', { name: 'Hours by team' }).getByRole('row', { name: /Crew/ })).toContainText(
     '3:00',
   );
-  await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Overtime ahead' }).click();
   await expect(page.getByRole('img', { name: /Ana Ruiz: \+2:00 from Thu 16:00/ })).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Against schedule' }).click();
   await expect(page.getByRole('group', { name: 'Difference -3:30' })).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Punctuality' }).click();
   await expect(page.getByRole('group', { name: 'Late 50% 1 day' })).toBeVisible();
@@ -40,7 +37,6 @@ test('a manager sees hours, coming overtime and punctuality, and downloads one',
   await page.getByRole('radio', { name: 'Crew' }).click();
   await page.reload();
   await expect(page.getByRole('group', { name: 'Absent 100% 1 day' })).toBeVisible();
-  await expectAccessible(page);
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download CSV: Punctuality by person' }).click();

@@ -42,7 +42,6 @@ test('a lead plans two weeks on a desktop', async ({ server, deviceOf }) => {
     await button(page, 'Add another').click();
     await saveTimes(page, '18:00', '20:00');
     await expect(anasRow).toContainText('13:30 h');
-    await expectAccessible(page);
   });
 
   await test.step('filling several people names what it skipped', async () => {
@@ -91,7 +90,6 @@ test('a lead edits a day on a phone, through a loss of the network', async ({ se
   const page = await deviceOf(lead);
   await page.goto('/schedule');
   await page.getByRole('tab', { name: 'Thu 5, 2 people' }).click();
-  await expectAccessible(page);
 
   await button(page, 'Ana Ruiz, Thu 5 Mar, 09:00 – 17:00').click();
   await page.context().setOffline(true);

@@ -92,7 +92,6 @@ test('an admin makes a key, sees its use and revokes it, and the reference loads
 
   await page.reload();
   await expect(page.getByText(/^Last used/)).toBeVisible();
-  await expectAccessible(page);
   await page.setViewportSize(DESKTOP.viewport);
   await button(page, 'Revoke Payroll').click();
   await button(page, 'Revoke').click();

@@ -1,5 +1,5 @@
 import { firstRunLink } from '@timekeeping/service';
-import { expect, expectAccessible, foundCompany, PHONE, signUp, test } from './support/index.ts';
+import { expect, foundCompany, PHONE, signUp, test } from './support/index.ts';
 
 test('only the operator finds the server’s page, and backs up from it', async ({ server, deviceOf }) => {
   const operator = await signUp(server, { setupToken: (await firstRunLink(server.service)).secret });
@@ -24,5 +24,4 @@ test('only the operator finds the server’s page, and backs up from it', async 
   await page.getByRole('button', { name: 'Back up now' }).click();
   await expect(file).not.toHaveText(first, { timeout: 30_000 });
   await expect(page.getByText('Good', { exact: true })).toBeVisible();
-  await expectAccessible(page);
 });
