@@ -13,8 +13,13 @@ export function layoutFaults(largeText: boolean): string[] {
       const { overflowX, overflowY, textOverflow, position } = getComputedStyle(frame);
       if (overflowX === 'visible' && position !== 'fixed') continue;
       const edge = frame.getBoundingClientRect();
-      // Tabs and tables may scroll sideways.
-      if (overflowX === 'auto' && frame.querySelector('[role=tablist], [role=table]')) free.x = false;
+      // Tabs, chips and tables may scroll sideways.
+      if (
+        overflowX === 'auto' &&
+        overflowY === 'hidden' &&
+        frame.querySelector('[role=tablist], [role=radiogroup], [role=table]')
+      )
+        free.x = false;
       if (overflowY === 'auto') free.y = false;
       const cutAcross = free.x && (box.left < edge.left - 1 || box.right > edge.right + 1);
       const cutDown = free.y && (box.top < edge.top - slack || box.bottom > edge.bottom + slack);
@@ -45,7 +50,7 @@ export function layoutFaults(largeText: boolean): string[] {
   }
 
   // A chart's bars are as narrow as its period is long, and the list under it opens the same days.
-  for (const control of document.querySelectorAll('button, a[role], [role][tabindex="0"]:not([role=none])')) {
+  for (const control of document.querySelectorAll('button, a[role], [role][tabindex="0"]:not([role=presentation])')) {
     const { width, height } = control.getBoundingClientRect();
     if (width > 0 && height < 100 && Math.min(width, height) < 43.5) say('smaller than 44 px', control);
   }

@@ -36,6 +36,8 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
     const value = measure.value(week);
     const height = value === 0 ? 0 : Math.max(2, heightOf(value));
     const { style, ...pointing } = slotOf(week);
+    // A figure that is wider than the last slot would stick out of the chart.
+    const atEdge = !noted && index === rows.length - 1;
     const backgroundColor = colors[measure.tone ?? 'muted'];
     return (
       <View key={week.from} {...pointing} style={[style, { height: zero + heightOf(most) + noteRoom }]}>
@@ -50,11 +52,12 @@ export function WeekBand<Week extends Period>({ rows, measure, noted, gutter, sl
             {...CAPTION}
             mono
             strong
-            align="center"
+            align={atEdge ? 'right' : 'center'}
             tone="text"
             style={{
               position: 'absolute',
               width: 80 * scale,
+              right: atEdge ? 0 : undefined,
               bottom: value < 0 ? zero - height - 18 * scale : zero + height + 2,
             }}
           >
