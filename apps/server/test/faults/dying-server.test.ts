@@ -49,7 +49,7 @@ async function midJob() {
   const file = await owner.api.exports.create({ companyId, from: addDays(today, -1), to: addDays(today, 1) });
   await owner.api.imports.start({ id: draft.id });
   await lock.blocks('file_pieces');
-  await lock.blocks('into "(import_people|punches)');
+  await lock.blocks('from "people"');
   await vi.waitUntil(() => erp.requests.length > 0 && mail.triesOf(owner.email) > 0, PATIENCE);
   return { location, env, doomed, owner, companyId, imported, mail, erp, secret, lock, punchId, file, draft };
 }

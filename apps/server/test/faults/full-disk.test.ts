@@ -13,6 +13,8 @@ import { hireMany, keepPunching } from './support/phones.ts';
 import { serve } from './support/processes.ts';
 
 const ROUNDS = sized(1, 10);
+/** In the long form, enough to start SQLite's punch thread. */
+const PHONES = sized(8, 24);
 const FULL = '503 STORAGE_FULL, retry after 30';
 const DISK_BYTES = 128 * 2 ** 20;
 const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
@@ -70,7 +72,7 @@ async function expectReadsToGoOn(server, { owner, companyId }, apiKey: string) {
     owner.session = await server.anonymous.api.accounts.refresh({ refreshToken: owner.session.refreshToken });
   }
   for (const token of [owner.session.token, apiKey]) {
-    expect((await clientFor(server.url, token).api.status.list({ companyId })).members).toHaveLength(9);
+    expect((await clientFor(server.url, token).api.status.list({ companyId })).members).toHaveLength(PHONES + 1);
   }
   expect(await server.anonymous.http('GET', '/ready')).toMatchObject({ status: 200, body: { status: 'storage_full' } });
 }
@@ -88,7 +90,7 @@ it.for(Object.keys(DISKS))(
     const company = await foundCompany(server);
     const { owner, companyId } = company;
     const { key } = await owner.api.apiKeys.create({ companyId, name: 'Payroll', scopes: ['timesheets'] });
-    const phones = keepPunching(await hireMany(company, sized(8, 24)), server.url);
+    const phones = keepPunching(await hireMany(company, PHONES), server.url);
 
     for (let round = 0; round < ROUNDS; round++) {
       await phones.progress(5);
