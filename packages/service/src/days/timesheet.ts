@@ -121,7 +121,10 @@ export async function loadWindow(
   const recent = { personId, since: resume?.resumeAt ?? Number.MIN_SAFE_INTEGER };
   const punches = await selectPunches(db, recent);
   const jobSwitches = rulebook.hasJobs ? await selectJobSwitches(db, recent) : [];
-  const dates = { personId, from: resume ? addDays(resume.date, -1) : '', horizon: addDays(localDate(now, 'UTC'), 2) };
+  // Should the server's clock go back, the days that were worked by the old one still need their shifts.
+  const latest = punches.reduce((time, { serverTime }) => Math.max(time, serverTime), now);
+  const horizon = addDays(localDate(latest, 'UTC'), 2);
+  const dates = { personId, from: resume ? addDays(resume.date, -1) : '', horizon };
   const shifts = await selectShifts(db, dates);
   const leave = await selectLeave(db, dates);
 

@@ -24,7 +24,7 @@ export type Row = InferResult<ReturnType<typeof selectRequests>>[number];
 export const isErased = ({ status }: Pick<Row, 'status'>) => status === 'erasing' || status === 'done';
 
 /** Rounded up to whole days, so that no run of leap years makes it come early. */
-export function purgeTimeOf(row: Row): Instant | null {
+function purgeTimeOf(row: Row): Instant | null {
   if (!isErased(row) || row.decidedAt === null) return null;
   return row.purgedAt ?? row.decidedAt + Math.ceil((row.retentionYears ?? DEFAULT_RETENTION_YEARS) * 365.25) * DAY;
 }
