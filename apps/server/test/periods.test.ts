@@ -204,9 +204,9 @@ describe('confirming and approving', () => {
     expect(await owner.api.periods.timesheets({ companyId, ...MARCH })).toMatchObject({
       totals: { workedMin: 60 },
       timesheets: [
-        { ...ana.key, deviceSilent: true },
-        { ...ben.key, deviceSilent: false },
-        { ...owner.key, deviceSilent: false },
+        { ...ana.key, silentDevices: [{ kind: 'own', name: 'Ana Ruiz' }] },
+        { ...ben.key, silentDevices: [] },
+        { ...owner.key, silentDevices: [] },
       ],
     });
   });
@@ -214,7 +214,7 @@ describe('confirming and approving', () => {
   it('takes a punch after the end as word from the device', async () => {
     const { ana, sheet } = await payroll();
     await ana.punch('in', '2026-04-01T08:00:00+02:00');
-    expect(await sheet()).toMatchObject({ deviceSilent: false, lastSeenAt: '2026-04-01T06:00:00.000Z' });
+    expect(await sheet()).toMatchObject({ silentDevices: [] });
   });
 
   it('cuts the year by the pay schedule', async () => {

@@ -48,10 +48,20 @@ const Timesheet = v.object({
   ),
   /** Dates with punches that were only uploaded late. They block nothing. */
   lateUploads: v.array(v.string()),
-  /** When the person's app last reached the server. Null for someone with no signed-in device. */
-  lastSeenAt: v.nullable(InstantOut),
-  /** Their app has not been online since the period ended, so it may still hold punches. */
-  deviceSilent: v.boolean(),
+  /**
+   * Devices that have not been online since the period ended, and so may still hold punches: the person's own app,
+   * a kiosk at which they can punch, or the phone of a lead who punched for them.
+   */
+  silentDevices: v.array(
+    v.object({
+      kind: v.picklist(['own', 'kiosk', 'lead']),
+      /** The kiosk's, or the person's whose app it is. */
+      id: v.string(),
+      name: v.string(),
+      /** Withheld for a lead. */
+      lastSeenAt: v.nullable(InstantOut),
+    }),
+  ),
   answer: v.nullable(
     v.object({ ...Signed, status: v.picklist(['confirmed', 'disputed']), comment: v.nullable(v.string()) }),
   ),

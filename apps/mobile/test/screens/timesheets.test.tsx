@@ -19,7 +19,7 @@ const ADJUSTMENT = { ...TAKEN_BACK, date: '2026-02-20', postedOn: MARCH.from };
 const sheetOf = (membershipId: string, name: string) => ({
   ...{ membershipId, name, companyId: 'acme', branchId: 'north', branchName: 'North', status: 'active' },
   ...{ totals: TAKEN_BACK, adjustments: [ADJUSTMENT], unresolved: [], lateUploads: [], leaveMin: 0 },
-  ...{ lastSeenAt: null, deviceSilent: false, answer: null, approval: null },
+  ...{ silentDevices: [], answer: null, approval: null },
 });
 
 it('lists someone whose total is negative, and approves the figures shown', async () => {

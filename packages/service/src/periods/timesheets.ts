@@ -1,8 +1,7 @@
-import { addDays, type Instant, instantOf, type Minutes, type Period, sameMinutes, totalsOf } from '@timekeeping/rules';
+import { type Instant, type Minutes, type Period, sameMinutes, totalsOf } from '@timekeeping/rules';
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
-import { chunksOf } from '../db/chunks.ts';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { byMembership } from '../db/group.ts';
@@ -12,14 +11,8 @@ import type { Member } from '../members/member.ts';
 import type { TaskContext } from '../tasks.ts';
 import type { Whose } from './adjustments.ts';
 import { openPointsIn } from './open-points.ts';
-
-/** By person and not by company, so that a team's timesheets cost the same in a company of any size. */
-async function rowsFor<Row>(members: Member[], query: (personIds: string[]) => { execute(): Promise<Row[]> }) {
-  const parts = [];
-  for (const ids of chunksOf([...new Set(members.map(({ personId }) => personId))]))
-    parts.push(await query(ids).execute());
-  return parts.flat();
-}
+import { rowsFor } from './rows-for.ts';
+import { silentDevicesIn } from './silent-devices.ts';
 
 async function signaturesOn(db: Db, members: Member[], { from, to }: Period) {
   const signatures = db
@@ -38,43 +31,19 @@ async function signaturesOn(db: Db, members: Member[], { from, to }: Period) {
   };
 }
 
-/** An app sends its queue in order whenever it can, so a renewed session or an upload shows that it held nothing older. */
-async function lastSeenTimes(db: Db, members: Member[]) {
-  const times = db
-    .selectFrom('people')
-    .innerJoin('sessions', 'sessions.userId', 'people.userId')
-    .select((eb) => [
-      'people.id',
-      eb.fn.max('sessions.refreshedAt').as('refreshedAt'),
-      eb
-        .selectFrom('punches')
-        .select('serverTime')
-        .whereRef('personId', '=', 'people.id')
-        .where('source', '=', 'self')
-        .orderBy('deviceTime', 'desc')
-        .limit(1)
-        .as('uploadedAt'),
-    ])
-    .groupBy('people.id');
-  const rows = await rowsFor(members, (ids) => times.where('people.id', 'in', ids));
-  return new Map(rows.map(({ id, refreshedAt, uploadedAt }) => [id, Math.max(refreshedAt, uploadedAt ?? 0)]));
-}
-
 /** Built on the same sheets as the payroll files, so that the totals cannot differ from theirs. */
 export async function timesheetsOf(db: Db, whose: Whose, members: Member[], period: Period, now: Instant) {
   const rules = await companyRules(db, whose.companyId);
   const points = await openPointsIn(db, whose, period);
   const [blockingOf, lateUploadsOf] = [byMembership(points.blocking), byMembership(points.lateUploads)];
   const signatureOf = await signaturesOn(db, members, period);
-  const lastSeen = await lastSeenTimes(db, members);
+  const silentOf = await silentDevicesIn(db, members, period, now);
   const branches = db.selectFrom('branches').select(['id', 'name']).where('companyId', '=', whose.companyId);
   const branchNames = new Map((await branches.execute()).map(({ id, name }) => [id, name]));
 
   const timesheets = [];
   for await (const { member, days, adjustments, leave } of readSheets(db, whose, members, period)) {
     const totals = totalsOf([...days, ...adjustments]);
-    const lastSeenAt = lastSeen.get(member.personId) ?? null;
-    const endsAt = instantOf(addDays(period.to, 1), '00:00', rules.get(member.branchId).timeZone);
     timesheets.push({
       ...member,
       branchName: branchNames.get(member.branchId) ?? '',
@@ -84,8 +53,7 @@ export async function timesheetsOf(db: Db, whose: Whose, members: Member[], peri
       adjustments,
       unresolved: blockingOf(member),
       lateUploads: lateUploadsOf(member).map(({ date }) => date),
-      lastSeenAt,
-      deviceSilent: member.status === 'active' && lastSeenAt !== null && lastSeenAt < endsAt && endsAt <= now,
+      silentDevices: silentOf(member, rules.get(member.branchId).timeZone),
       answer: signatureOf(member, 'worker', totals, leave),
       approval: signatureOf(member, 'manager', totals, leave),
     });

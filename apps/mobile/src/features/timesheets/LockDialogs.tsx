@@ -11,7 +11,7 @@ import { useOwnIds } from './useApproval';
 
 const POINTS_LISTED = 20;
 const NAMES_LISTED = 3;
-const WARNINGS = ['disputed', 'unapproved', 'silent'] as const;
+
 const NoFields = v.object({});
 const Reopening = v.object({ reason: Reason });
 
@@ -48,7 +48,15 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
     );
   }
 
-  function namesOf(some: Timesheet[]) {
+  // Several timesheets may wait on one device.
+  const devices = new Map(sheets.flatMap(({ silentDevices }) => silentDevices).map((device) => [device.id, device]));
+  const warnings = {
+    disputed: having(sheets, 'disputed', ownIds),
+    unapproved: having(sheets, 'unapproved', ownIds),
+    silent: [...devices.values()],
+  };
+
+  function namesOf(some: { name: string }[]) {
     const all = [...new Set(some.map(({ name }) => name))];
     const names = all.slice(0, NAMES_LISTED).join(', ');
     return all.length > NAMES_LISTED ? t('lock.andMore', { names, count: all.length - NAMES_LISTED }) : names;
@@ -64,13 +72,17 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
     >
       <Text>{t('lock.effect')}</Text>
       {period.to >= localDate(Date.now(), timeZone) && <Banner kind="caution" message={t('lock.notOver')} />}
-      {WARNINGS.map((key) => {
-        const some = having(sheets, key, ownIds);
-        // Someone at two branches has two timesheets, and one device.
-        const count = key === 'silent' ? new Set(some.map(({ personId }) => personId)).size : some.length;
-        const title = t(`lock.warning.${key}`, { count });
-        return some.length > 0 && <Banner key={key} kind="caution" title={title} message={namesOf(some)} />;
-      })}
+      {Object.entries(warnings).map(
+        ([key, some]) =>
+          some.length > 0 && (
+            <Banner
+              key={key}
+              kind="caution"
+              title={t(`lock.warning.${key}`, { count: some.length })}
+              message={namesOf(some)}
+            />
+          ),
+      )}
     </FormDialog>
   );
 }

@@ -26,7 +26,7 @@ function Sheet({ sheet, period }: { sheet: Timesheet; period: Period }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const now = useNow(MINUTE);
-  const { membershipId, unresolved, lateUploads, deviceSilent, lastSeenAt } = sheet;
+  const { membershipId, unresolved, lateUploads, silentDevices } = sheet;
   const history = useDays(membershipId, period, MINUTE);
   const open = (date: LocalDate) => openRecord(membershipId, date);
   return (
@@ -39,13 +39,17 @@ function Sheet({ sheet, period }: { sheet: Timesheet; period: Period }) {
           </Readout>
           {/* The figures that are signed are the ones in the readout. */}
           <Signatures sheet={{ ...sheet, totals }} period={period} timeZone={timeZone} />
-          {deviceSilent && lastSeenAt && (
+          {silentDevices.map(({ kind, id, name, lastSeenAt }) => (
             <Banner
+              key={id}
               kind="caution"
               icon="offline"
-              message={t('silent', { time: format.dateTime(Date.parse(lastSeenAt), timeZone) })}
+              message={t(`silent.${kind}`, {
+                name,
+                time: lastSeenAt && format.dateTime(Date.parse(lastSeenAt), timeZone),
+              })}
             />
-          )}
+          ))}
           {unresolved.length > 0 && (
             <Section title={t('section.unresolved')} description={t('section.unresolvedHint')}>
               <OpenPoints points={unresolved.map((point) => ({ ...point, membershipId }))} />

@@ -32,17 +32,17 @@ export function ApprovalMark({ sheet: { approval } }: MarkProps) {
 }
 
 /** What an approver should know of. Only the first keeps a period open. */
-export function PointMarks({ sheet: { unresolved, deviceSilent, lateUploads, adjustments, leaveMin } }: MarkProps) {
+export function PointMarks({ sheet: { unresolved, silentDevices, lateUploads, adjustments, leaveMin } }: MarkProps) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
-  if (!deviceSilent && unresolved.length + lateUploads.length + adjustments.length + leaveMin === 0) return null;
+  if (silentDevices.length + unresolved.length + lateUploads.length + adjustments.length + leaveMin === 0) return null;
   const adjusted = signedMinutes(adjustments.reduce((sum, { workedMin }) => sum + workedMin, 0));
   return (
     <Row wrap gap={4}>
       {unresolved.length > 0 && (
         <Badge icon="warning" tone="error" label={t('mark.unresolved', { count: unresolved.length })} />
       )}
-      {deviceSilent && <Badge icon="offline" tone="caution" label={t('mark.silent')} />}
+      {silentDevices.length > 0 && <Badge icon="offline" tone="caution" label={t('mark.silent')} />}
       {adjustments.length > 0 && <Badge tone="action" label={t('mark.adjusted', { minutes: adjusted })} />}
       {leaveMin > 0 && <Badge icon="leave" label={t('mark.leave', { minutes: format.duration(leaveMin) })} />}
       {lateUploads.length > 0 && <Badge label={t('mark.late', { count: lateUploads.length })} />}

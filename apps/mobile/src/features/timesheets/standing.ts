@@ -18,7 +18,7 @@ const FILTERS = {
   unresolved: ({ unresolved }) => unresolved.length > 0,
   disputed: isDisputed,
   unapproved: awaitsApproval,
-  silent: ({ deviceSilent }) => deviceSilent,
+  silent: ({ silentDevices }) => silentDevices.length > 0,
   late: ({ lateUploads }) => lateUploads.length > 0,
   adjusted: ({ adjustments }) => adjustments.length > 0,
 } satisfies Record<string, (sheet: Timesheet, ownIds: readonly string[]) => boolean>;
