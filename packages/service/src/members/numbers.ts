@@ -1,6 +1,7 @@
 import { memberProblem } from '@timekeeping/contract';
 import type { Standing } from '../access/standing.ts';
 import { audit } from '../audit/audit.ts';
+import { isErased } from '../privacy/requests.ts';
 import type { Tx } from '../write.ts';
 
 /** What is left out stays as it is. */
@@ -22,4 +23,23 @@ export async function setNumbers(tx: Tx, by: Standing, personId: string, change:
   }
   await tx.db.updateTable('people').set({ employeeNumber, payrollId }).where('id', '=', personId).execute();
   await audit(tx, { by, action: 'person.numbered', subjectId: personId, personId });
+}
+
+/** The one thing that can change after a removal, since a payroll file is refused while a leaver's last hours lack it. */
+export async function setLeaversPayrollId(
+  tx: Tx,
+  by: Standing,
+  personId: string,
+  change: Numbers & { membershipId: string },
+): Promise<void> {
+  const { membershipId: _, payrollId, ...others } = change;
+  const requests = await tx.db
+    .selectFrom('deletion_requests')
+    .select('status')
+    .where('companyId', '=', by.companyId)
+    .where('personId', '=', personId)
+    .execute();
+  if (payrollId === undefined || Object.keys(others).length > 0 || requests.some(isErased))
+    throw memberProblem('MEMBER_REMOVED');
+  await setNumbers(tx, by, personId, { payrollId });
 }

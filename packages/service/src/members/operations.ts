@@ -1,11 +1,10 @@
-import { memberProblem } from '@timekeeping/contract';
 import { membersInScope, type Reach, reachMember } from '../access/reach.ts';
 import { standingIn } from '../access/standing.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { audit } from '../audit/audit.ts';
 import { DONE, signedIn } from '../procedure.ts';
 import { type Tx, write } from '../write.ts';
-import { setNumbers } from './numbers.ts';
+import { setLeaversPayrollId, setNumbers } from './numbers.ts';
 import { setIdentity } from './people.ts';
 import { refuseIfNoAdminLeft, refuseIfSeated, seatPerson, unseat } from './seats.ts';
 import { create, invite } from './without-account.ts';
@@ -34,8 +33,11 @@ export const members = {
   update: signedIn.members.update.handler(({ input, context: { service, viewer } }) =>
     write(service, async (tx) => {
       const { standing, member } = await lockForAdmin(tx, viewer, input.membershipId);
-      if (member.status === 'removed') throw memberProblem('MEMBER_REMOVED');
       const { personId, companyId } = member;
+      if (member.status === 'removed') {
+        await setLeaversPayrollId(tx, standing, personId, input);
+        return { membershipId: member.membershipId };
+      }
       if (input.name !== undefined && input.name !== member.name) {
         await setIdentity(tx, personId, { name: input.name, email: member.email });
         await audit(tx, { by: standing, action: 'person.renamed', subjectId: personId, personId });
