@@ -23,7 +23,7 @@ test('an admin traces removed minutes to their correction, and the worker sees i
   await expect(page.getByText('Olga Owner created the company')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('tab', { name: 'Report' }).click();
+  await page.getByRole('tab', { name: 'Corrections' }).click();
   await expect(page.getByRole('group', { name: 'Time removed 0:45' })).toBeVisible();
   await expect(page.getByRole('table', { name: 'Unanswered requests' })).toContainText(/Ana Ruiz.*Leo Lead4 days/);
   await expectAccessible(page);

@@ -155,7 +155,9 @@ test('payroll closes a month across Madrid, Berlin and Los Angeles', async ({ se
     await expectAccessible(desk);
     await dialog(desk).getByRole('button', { name: 'Close' }).click();
 
-    await button(desk, /^Cara Lee/).click();
+    await button(desk, /^Olga Owner/).click();
+    await button(desk, 'Previous person').click();
+    await expect(desk.getByRole('heading', { name: 'Cara Lee' })).toBeVisible();
     await button(desk, 'Double time 1:00, explain').click();
     await dialog(desk)
       .getByRole('button', { name: /12 Mar/ })
@@ -210,7 +212,7 @@ test('payroll closes a month across Madrid, Berlin and Los Angeles', async ({ se
     await button(desk, 'Reopen period').click();
     await expectTotals(desk, ['Worked 70:00', 'Regular 58:00', 'Overtime 11:00', 'Approved 3/5']);
     await expect(row(desk, 'Ana Ruiz')).toContainText('Changed since approved');
-    await button(desk, 'Payroll files').click();
+    await button(desk, 'Export').click();
     await expect(desk).toHaveURL(/\/export\?from=2026-03-01&to=2026-03-31/);
     await button(desk, 'Generate').click();
     const download = desk.waitForEvent('download');

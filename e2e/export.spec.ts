@@ -27,9 +27,10 @@ test('an admin exports a period and a team, and is told of unresolved days', asy
   await page.getByLabel('From', { exact: true }).fill('2025-12-09');
   await expect(page.getByText('93 days. A file holds up to 93.')).toBeVisible();
 
+  await page.getByRole('button', { name: 'Period: The dates below' }).click();
   await page.getByRole('radio', { name: 'Last week' }).click();
   await generate.click();
-  await expect(page.getByText('1 day has unresolved flags')).toBeVisible();
+  await expect(page.getByText('1 day has flags to review')).toBeVisible();
   expect((await downloadedLines(page)).slice(1)).toEqual([
     `${ana.email},Ana Ruiz,2026-03-02,09:00,18:30,9:30,8:00,1:30,`,
     `${ben.email},Ben Cole,2026-03-08,09:00,,0:00,0:00,0:00,missing_punch`,
@@ -47,7 +48,7 @@ test('an admin exports a period and a team, and is told of unresolved days', asy
   await expect(page).toHaveURL('/inbox');
 });
 
-test('a payroll file is refused until everyone has an id and the codes are set', async ({
+test('a payroll file is refused until everyone, a leaver too, has an id and the codes are set', async ({
   server,
   deviceOf,
   travelTo,
@@ -56,41 +57,43 @@ test('a payroll file is refused until everyone has an id and the codes are set',
   const ana = await company.hire();
   await ana.work('2026-03-02T09:00:00+01:00', '2026-03-02T18:30:00+01:00');
   await travelTo('2026-04-02T10:00:00+02:00');
+  const phone = await deviceOf(ana);
+  await phone.goto('/history');
+  const pdf = await download(phone, phone.getByRole('button', { name: 'Timesheet as PDF' }));
+  expect(await pagesOf(pdf)).toEqual([expect.stringContaining('Ana Ruiz')]);
+  await phone.close();
+  await company.owner.api.members.remove(ana.key);
+
   const page = await deviceOf(company.owner, DESKTOP);
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  async function generatePaychex() {
-    await page.goto('/export?from=2026-03-01&to=2026-03-31');
-    await button('Format: Standard CSV').click();
-    await page.getByRole('radio', { name: 'Paychex Flex' }).click();
-    await button('Generate').click();
-  }
+  const MARCH = '/export?from=2026-03-01&to=2026-03-31';
 
-  await generatePaychex();
+  await page.goto(MARCH);
+  await button('Format: Standard CSV').click();
+  await page.getByRole('radio', { name: 'Paychex Flex' }).click();
+  await button('Generate').click();
   await expect(page.getByRole('alert').filter({ hasText: 'no payroll id' })).toContainText('Ana Ruiz');
-  await expect(button(/^Pay period: .*Mar/)).toBeVisible();
+  await expect(button('Period: Last month')).toBeVisible();
   await expectAccessible(page);
+
+  await button('Enter payroll ids').click();
+  await page.getByRole('textbox', { name: 'Ana Ruiz (has left)' }).fill('007');
+  await expectAccessible(page);
+  await button('Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await button('Open Payroll files').first().click();
   await page.getByLabel('Regular', { exact: true }).fill('Hourly');
   await page.getByLabel('Overtime', { exact: true }).fill('OT');
   await page.getByLabel('Paychex client id').fill('0042');
   await button('Save').click();
-  await expect(page.getByText('Saved')).toBeVisible();
+  await expect(page.getByText('1 person has none')).toBeVisible();
+  await expect.poll(async () => (await company.owner.api.exports.settings(company)).paychexClientId).toBe('0042');
   await expectAccessible(page);
 
-  await page.goto('/workspace/members');
-  await page.getByText('Ana Ruiz').click();
-  await page.getByText('Change details, role or team').click();
-  await page.getByLabel('Payroll id').fill('007');
-  await button('Save').click();
-  await expect(page.getByLabel('Payroll id')).toBeHidden();
-
-  await generatePaychex();
+  await page.goto(MARCH);
+  await expect(button('Format: Paychex Flex')).toBeVisible();
+  await button('Generate').click();
   const lines = (await download(page, button('Download'))).toString().trimEnd().split('\r\n');
   expect(lines.slice(1)).toEqual(['0042,007,,,Hourly,,,8.00', '0042,007,,,OT,,,1.50']);
-
-  const phone = await deviceOf(ana);
-  await phone.goto('/history');
-  const pdf = await download(phone, phone.getByRole('button', { name: 'Timesheet as PDF' }));
-  expect(await pagesOf(pdf)).toEqual([expect.stringContaining('Ana Ruiz')]);
 });

@@ -20,3 +20,10 @@ export const offerAccount = changingSetup(api.members.invite);
 export const updateMember = changingSetup(api.members.update);
 export const removeMember = changingSetup(api.members.remove);
 export const issuePasswordReset = changingSetup(api.accounts.issuePasswordReset);
+
+/** Blank ones are left as they are. */
+export const setPayrollIds = changingSetup(async (byMembership: Record<string, string | null>) => {
+  for (const [membershipId, payrollId] of Object.entries(byMembership)) {
+    if (payrollId) await api.members.update({ membershipId, payrollId });
+  }
+});

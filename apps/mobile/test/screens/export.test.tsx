@@ -29,7 +29,7 @@ test('a generated file goes from queued to ready, and can then be shared', async
   expect(exports[0]).toMatchObject({ from: '2026-03-01', to: '2026-03-15', format: 'csv' });
   expect(screen.getAllByText('40% done')).not.toHaveLength(0);
   Object.assign(exports[0], { status: 'ready', dayCount: 12, unresolvedDayCount: 2 });
-  await screen.findByText('2 days have unresolved flags', {}, { timeout: 10_000 });
+  await screen.findByText('2 days have flags to review', {}, { timeout: 10_000 });
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
 

@@ -2,7 +2,7 @@ import { useAuditReport } from '@/data/audit';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Figure, QueryView, Row, Section } from '@/ui';
-import { Totals } from '../reports/Report';
+import { Totals } from '../reports/Totals';
 import { DownloadButton } from './DownloadButton';
 import { DatesFilter, lastDays, useTrailFilter } from './filters';
 import { ManagerTable, WAYS } from './ManagerTable';

@@ -1,18 +1,9 @@
 import { type AuditFile, useSaveAuditFile } from '@/data/audit';
-import { errorMessage, useTranslation } from '@/i18n';
-import { Button, toast } from '@/ui';
+import { errorMessage } from '@/i18n';
+import { toast } from '@/ui';
+import { CsvButton } from '../reports/CsvButton';
 
 export function DownloadButton({ file, of }: { file: AuditFile; of: string }) {
-  const { t } = useTranslation('reports');
   const save = useSaveAuditFile(file, (error) => toast.error(errorMessage(error)));
-  return (
-    <Button
-      variant="quiet"
-      icon="download"
-      label={t('show.file')}
-      aria-label={t('show.fileOf', { title: of })}
-      busy={save.isPending}
-      onPress={() => save.mutate()}
-    />
-  );
+  return <CsvButton title={of} save={save} />;
 }

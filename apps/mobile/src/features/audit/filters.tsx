@@ -1,24 +1,25 @@
 import { AUDIT_KINDS, type AuditKind } from '@timekeeping/contract';
-import { addDays, isLocalDate, localDate, type Period } from '@timekeeping/rules';
+import { addDays, localDate, type Period } from '@timekeeping/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { TrailFilter } from '@/data/audit';
 import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Select, Stack } from '@/ui';
-import { RangeDialog } from '../timesheets/PeriodChoice';
+import { RangeDialog } from '../timesheets/RangeDialog';
+import { useRangeParam } from '../timesheets/useRangeParam';
 
 export const FILTER_SIZE = { flexGrow: 1, flexBasis: 150, maxWidth: 240 };
 const LENGTHS = [7, 30, 90, 365];
 
 export function useTrailFilter(): TrailFilter {
   const { companyId, timeZone } = useWorkspace();
-  const params = useLocalSearchParams<Partial<Period> & { kind?: string; actorId?: string; personId?: string }>();
-  const { from = '', to = '' } = params;
+  const params = useLocalSearchParams<{ kind?: string; actorId?: string; personId?: string }>();
+  const range = useRangeParam();
   return {
     companyId,
     timeZone,
-    ...(isLocalDate(from) && isLocalDate(to) && { from, to }),
+    ...range,
     kind: AUDIT_KINDS.find((kind) => kind === params.kind),
     actorId: params.actorId || undefined,
     personId: params.personId || undefined,

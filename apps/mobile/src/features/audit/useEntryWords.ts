@@ -37,6 +37,7 @@ export function useEntryWords() {
       if (field === 'radiusM') return format.distance(value);
       return field.endsWith('Min') ? format.duration(value) : format.number(value);
     }
+    if (field === 'format') return t(`export:format.${value}.name`, { defaultValue: value });
     if (field === 'startLocal' || field === 'endLocal') return format.clock(value);
     if (field === 'date' || field === 'lastDate') return format.date(value, 'withYear');
     if (field === 'backupMadeAt') return format.dateTime(Date.parse(value), timeZone);

@@ -22,12 +22,14 @@ export function RulesScreen() {
           <WithCompany>
             {(company) => (
               <>
-                <Select
-                  label={t('setup:policy.for')}
-                  options={optionsOf(company.branches)}
-                  value={branchId}
-                  onChange={setBranchId}
-                />
+                {company.branches.length > 1 && (
+                  <Select
+                    label={t('setup:policy.for')}
+                    options={optionsOf(company.branches)}
+                    value={branchId}
+                    onChange={setBranchId}
+                  />
+                )}
                 <PolicySummary policy={policy} />
                 <PolicyHistory
                   company={company}

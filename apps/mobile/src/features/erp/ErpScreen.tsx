@@ -3,7 +3,8 @@ import { connectErp, useErp } from '@/data/erp';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
-import { Actions, Banner, Button, CopyField, Dialog, EmptyState, QueryView } from '@/ui';
+import { EmptyState, QueryView } from '@/ui';
+import { SecretDialog } from '../setup/SecretDialog';
 import { SectionScreen } from '../setup/SectionScreen';
 import { ConnectForm } from './AddressForms';
 import { ConnectionSection } from './ConnectionSection';
@@ -24,6 +25,7 @@ export function ErpScreen() {
 }
 
 function ErpSetup() {
+  const { t } = useTranslation('erp');
   const { companyId } = useWorkspace();
   const erp = useErp();
   const [secret, setSecret] = useState<string | null>(null);
@@ -44,25 +46,15 @@ function ErpSetup() {
           )
         }
       </QueryView>
-      {secret && <SecretDialog secret={secret} onClose={() => setSecret(null)} />}
+      {secret && (
+        <SecretDialog
+          title={t('secret.title')}
+          warning={t('secret.once')}
+          field={{ label: t('secret.label'), value: secret }}
+          doneLabel={t('secret.copied')}
+          onClose={() => setSecret(null)}
+        />
+      )}
     </>
-  );
-}
-
-function SecretDialog({ secret, onClose }: { secret: string; onClose: () => void }) {
-  const { t } = useTranslation('erp');
-  return (
-    <Dialog
-      title={t('secret.title')}
-      onClose={onClose}
-      footer={
-        <Actions>
-          <Button variant="primary" label={t('secret.copied')} onPress={onClose} />
-        </Actions>
-      }
-    >
-      <Banner kind="caution" icon="key" message={t('secret.once')} />
-      <CopyField label={t('secret.label')} value={secret} />
-    </Dialog>
   );
 }

@@ -8,14 +8,14 @@ import {
 } from '@timekeeping/contract';
 import { daysBetween, isLocalDate, localDate, type Period } from '@timekeeping/rules';
 import * as v from 'valibot';
-import { useCompany } from '@/data/company';
-import { createExport } from '@/data/exports';
+import { createExport, type Export } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
 import { usePolicy } from '@/data/policy';
 import { useWorkJobs } from '@/data/work-jobs';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
+import { PlaceFilters } from '../schedule/PlaceFilters';
 import { periodsOn } from './periods';
 import { QuickRanges } from './QuickRanges';
 import { YearRange } from './YearRange';
@@ -27,19 +27,29 @@ const ON_DEVICE_FORMATS = ['csv', 'summary'] as const;
 const lengthOf = ({ from, to }: { from: string; to: string }) =>
   isLocalDate(from) && isLocalDate(to) ? daysBetween(from, to) + 1 : null;
 
-export function ExportForm({ range, onQueued }: { range: Period | undefined; onQueued: (id: string) => void }) {
+interface ExportFormProps {
+  range: Period | undefined;
+  /** The user's exports, newest first. */
+  recent: readonly Export[];
+  onQueued: (id: string) => void;
+}
+
+export function ExportForm({ range, recent, onQueued }: ExportFormProps) {
   const { languageTag } = useFormat();
   const { t } = useTranslation(['export', 'common']);
   const onDevice = useIsOnDevice();
   const { companyId, timeZone, branchId: ownBranchId, companyRole, auditor } = useWorkspace();
-  const { branches = [], teams = [] } = useCompany().data ?? {};
   const hasJobs = Boolean(useWorkJobs(!onDevice).data?.jobs.length);
   const granted = EXPORT_FORMATS.filter((format) =>
     format === 'evidence'
       ? companyRole === 'admin' || auditor?.wholeCompany
       : auditor?.seesPayrollDetails !== false || !PAYROLL_FORMATS.includes(format),
   );
-  const formats = onDevice ? ON_DEVICE_FORMATS : granted.filter((format) => hasJobs || format !== 'jobs');
+  const formats: readonly ExportFormat[] = onDevice
+    ? ON_DEVICE_FORMATS
+    : granted.filter((format) => hasJobs || format !== 'jobs');
+  // Payroll wants the same file every period.
+  const usual = recent.find(({ format }) => format !== 'evidence' && formats.includes(format))?.format ?? 'csv';
   const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
   const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
 
@@ -60,15 +70,13 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
       ['to'],
     ),
   );
-  const form = useForm(
-    schema,
-    { ...(range ?? periods.thisMonth), format: 'csv', branchId: null, teamId: null },
-    async (request) => onQueued((await createExport({ companyId, ...request, language: languageTag })).id),
+  const form = useForm(schema, { ...(range ?? periods.thisMonth), branchId: null, teamId: null }, async (request) =>
+    onQueued((await createExport({ companyId, ...request, format, language: languageTag })).id),
   );
   const Frame = useIsWide() ? Face : Stack;
-  const { format = 'csv', branchId, teamId } = form.values;
+  const { branchId, teamId } = form.values;
+  const format: ExportFormat = form.values.format ?? usual;
   const count = lengthOf(form.values);
-  const branchName = (id: string) => branches.find((branch) => branch.id === id)?.name;
 
   function setRange({ from, to }: Period): void {
     form.set('from', from);
@@ -86,13 +94,14 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
         }))}
         hint={t(`format.${format}.about`)}
         {...form.field('format')}
+        value={format}
       />
       {format === 'evidence' ? (
         <YearRange value={form.values} onChange={setRange} />
       ) : (
         <QuickRanges periods={periods} withPayPeriods={!onDevice} value={form.values} onChange={setRange} />
       )}
-      <Columns minWidth={200}>
+      <Columns minWidth={150}>
         <DateField label={t('common:word.from')} {...form.field('from')} />
         <DateField
           label={t('common:word.to')}
@@ -102,26 +111,14 @@ export function ExportForm({ range, onQueued }: { range: Period | undefined; onQ
         />
       </Columns>
       {!onDevice && (
-        <Columns minWidth={200}>
-          <Select
-            label={t('common:word.branch')}
-            noneLabel={t('allBranches')}
-            options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-            {...form.field('branchId')}
-            onChange={(id: string | null) => {
-              form.set('branchId', id);
-              form.set('teamId', null);
-            }}
-          />
-          <Select
-            label={t('common:word.team')}
-            noneLabel={t('allTeams')}
-            options={teams
-              .filter((team) => !branchId || team.branchId === branchId)
-              .map((team) => ({ value: team.id, label: team.name, detail: branchName(team.branchId) }))}
-            {...form.field('teamId')}
-          />
-        </Columns>
+        <PlaceFilters
+          inRow={false}
+          filter={{ branchId: branchId ?? undefined, teamId: teamId ?? undefined }}
+          onChange={(place) => {
+            form.set('branchId', place.branchId ?? null);
+            form.set('teamId', place.teamId ?? null);
+          }}
+        />
       )}
       {format === 'gusto' && (branchId || teamId) ? <Banner kind="caution" message={t('advice.gustoPart')} /> : null}
       <FormActions form={form} submitLabel={t('generate')} />

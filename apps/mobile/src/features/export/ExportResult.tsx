@@ -32,7 +32,7 @@ export function ExportResult({ file, onLeave }: { file: Export; onLeave: () => v
         </Row>
         {status === 'ready' ? (
           <Columns minWidth={110}>
-            <Figure label={t('days')} value={format.number(dayCount ?? 0)} />
+            {dayCount !== null && <Figure label={t('days')} value={format.number(dayCount)} />}
             <Figure
               label={t('unresolved')}
               value={format.number(unresolvedDayCount ?? 0)}

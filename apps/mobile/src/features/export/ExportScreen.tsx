@@ -1,17 +1,15 @@
-import { isLocalDate } from '@timekeeping/rules';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useExports } from '@/data/exports';
 import { useTranslation } from '@/i18n';
 import { Columns, Dialog, EmptyState, QueryView, Screen, Section, useIsSplit } from '@/ui';
+import { useRangeParam } from '../timesheets/useRangeParam';
 import { ExportForm } from './ExportForm';
 import { ExportResult } from './ExportResult';
 import { RecentExports } from './RecentExports';
 
 export function ExportScreen() {
   const { t } = useTranslation('export');
-  const { from = '', to = '' } = useLocalSearchParams<{ from?: string; to?: string }>();
-  const range = isLocalDate(from) && isLocalDate(to) ? { from, to } : undefined;
+  const range = useRangeParam();
   const split = useIsSplit();
   const list = useExports();
   const [queuedId, setQueuedId] = useState<string>();
@@ -21,7 +19,12 @@ export function ExportScreen() {
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} onRefresh={list.refetch}>
       <Columns minWidth={320} gap={16}>
-        <ExportForm key={`${from} ${to}`} range={range} onQueued={setQueuedId} />
+        <ExportForm
+          key={`${range?.from} ${range?.to}`}
+          range={range}
+          recent={list.data?.exports ?? []}
+          onQueued={setQueuedId}
+        />
         {split && (result ?? <EmptyState icon="export" title={t('contents.title')} message={t('contents.message')} />)}
       </Columns>
       {/* Under the form it would be out of sight. */}

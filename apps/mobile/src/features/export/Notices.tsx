@@ -1,14 +1,16 @@
 import type { ExportNotice } from '@timekeeping/contract';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { Export } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { translateSentence, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
+import { PayrollIdsDialog } from './setup/PayrollIds';
 
 const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | null> = {
   no_company_code: 'payroll-files',
   no_pay_code: 'payroll-files',
-  no_payroll_id: 'members',
+  no_payroll_id: null,
   shared_payroll_id: 'members',
   unusable_payroll_id: 'members',
   no_employee_number: 'members',
@@ -21,7 +23,9 @@ const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | nul
 export function Notices({ file, onLeave }: { file: Export; onLeave: () => void }) {
   const { t } = useTranslation('export');
   const isAdmin = useWorkspace().companyRole === 'admin';
-  return file.notices.map(({ reason, count, names }) => {
+  const [entering, setEntering] = useState(false);
+  const enterIds = { label: t('ids.enter'), onPress: () => setEntering(true) };
+  const banners = file.notices.map(({ reason, count, names }) => {
     const section = FIXED_IN[reason];
     const about = reason === 'no_pay_code' ? names.map(translateSentence) : names;
     const more = count > names.length ? [t('notice.more', { count: count - names.length })] : [];
@@ -38,8 +42,14 @@ export function Notices({ file, onLeave }: { file: Export; onLeave: () => void }
         kind={file.status === 'failed' ? 'error' : 'caution'}
         title={t(`notice.${reason}.title`)}
         message={`${[...about, ...more].join(' · ')}\n${t(`notice.${reason}.advice`)}`}
-        action={(isAdmin && action) || undefined}
+        action={(isAdmin && (reason === 'no_payroll_id' ? enterIds : action)) || undefined}
       />
     );
   });
+  return (
+    <>
+      {banners}
+      {entering && <PayrollIdsDialog onClose={() => setEntering(false)} />}
+    </>
+  );
 }

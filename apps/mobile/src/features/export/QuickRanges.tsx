@@ -1,7 +1,7 @@
 import type { Period } from '@timekeeping/rules';
 import { usePayPeriods } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { Chips, Select } from '@/ui';
+import { Select } from '@/ui';
 import { PERIODS, type periodsOn } from './periods';
 
 interface QuickRangesProps {
@@ -15,28 +15,22 @@ export function QuickRanges({ periods, value, onChange, withPayPeriods }: QuickR
   const { t } = useTranslation('export');
   const format = useFormat();
   const payPeriods = usePayPeriods().data?.periods ?? [];
-  const isChosen = ({ from, to }: Period) => from === value.from && to === value.to;
+  const datesOf = ({ from, to }: Period) => format.dateRange(from, to);
+  const ranges = [
+    ...PERIODS.map((name) => ({ range: periods[name], label: t(`period.${name}`), detail: datesOf(periods[name]) })),
+    ...(withPayPeriods ? payPeriods : []).map((range) => ({
+      range,
+      label: datesOf(range),
+      detail: t(range.locked ? 'period.locked' : 'period.open'),
+    })),
+  ].map((option, index) => ({ ...option, value: index }));
   return (
-    <>
-      <Chips
-        label={t('period.label')}
-        options={PERIODS.map((period) => ({ value: period, label: t(`period.${period}`) }))}
-        value={PERIODS.find((period) => isChosen(periods[period]))}
-        onChange={(period) => onChange(periods[period])}
-      />
-      {withPayPeriods && payPeriods.length > 0 && (
-        <Select
-          label={t('period.pay')}
-          placeholder={t('period.choose')}
-          options={payPeriods.map(({ from, to, locked }) => ({
-            value: from,
-            label: format.dateRange(from, to),
-            detail: t(locked ? 'period.locked' : 'period.open'),
-          }))}
-          value={payPeriods.find(isChosen)?.from}
-          onChange={(from) => onChange(payPeriods.find((period) => period.from === from) ?? value)}
-        />
-      )}
-    </>
+    <Select
+      label={t('period.label')}
+      placeholder={t('period.other')}
+      options={ranges}
+      value={ranges.find(({ range }) => range.from === value.from && range.to === value.to)?.value}
+      onChange={(index) => onChange(ranges[index]?.range ?? value)}
+    />
   );
 }

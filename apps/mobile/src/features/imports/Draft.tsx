@@ -16,7 +16,8 @@ import {
   Text,
   useAttempt,
 } from '@/ui';
-import { ColumnChoices, Questions } from './Choices';
+import { ColumnChoices } from './ColumnChoices';
+import { Questions } from './Questions';
 import { Sample } from './Sample';
 
 /** A file that has been sent, and what importing it would do. */
@@ -32,9 +33,18 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
 
   return (
     <Stack gap={24}>
-      <Section title={job.fileName} description={t(reading ? 'draft.reading' : 'draft.nothingYet')}>
-        {preview ? (
-          <Readout>
+      <Stack>
+        <Readout>
+          <Stack gap={2}>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {job.fileName}
+            </Text>
+            <Text
+              variant="small"
+              tone="muted"
+            >{`${t(`kind.${kind}`)} · ${t(reading ? 'draft.reading' : 'draft.nothingYet')}`}</Text>
+          </Stack>
+          {preview ? (
             <Columns minWidth={80}>
               <Figure label={t('draft.new')} value={format.number(newCount)} />
               <Figure label={t('draft.known')} value={format.number(preview.knownCount)} />
@@ -44,13 +54,16 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
                 tone={preview.problemCount > 0 ? 'error' : undefined}
               />
             </Columns>
-          </Readout>
-        ) : (
-          <Loading />
-        )}
+          ) : (
+            <Loading />
+          )}
+        </Readout>
         {choices && <Questions {...choices} />}
         {preview && !reading && !isReady && (
-          <Text tone="muted">{t(preview.problemCount > 0 ? 'draft.mend' : 'draft.nothingNew')}</Text>
+          <Banner
+            kind={preview.problemCount > 0 ? 'caution' : 'info'}
+            message={t(preview.problemCount > 0 ? 'draft.mend' : 'draft.nothingNew')}
+          />
         )}
         {failure && <Banner kind="error" message={failure} />}
         <Actions>
@@ -65,7 +78,7 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
             onPress={() => run(() => startImport({ id }).then(onStart))}
           />
         </Actions>
-      </Section>
+      </Stack>
       {choices && (
         <Columns minWidth={380} gap={24}>
           {preview.problemCount > 0 ? (
@@ -74,7 +87,7 @@ export function Draft({ job, onStart }: { job: Import; onStart: () => void }) {
               description={
                 preview.problemCount > preview.problems.length
                   ? t('draft.firstProblems', { shown: preview.problems.length })
-                  : undefined
+                  : t('draft.problemsHint')
               }
             >
               <Face rows>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { DeletionOutcome } from '@/data/privacy';
 import { useTranslation } from '@/i18n';
+import { useDateOf } from '@/i18n/useDateOf';
 import { Face, Row, Stack, Text } from '@/ui';
 import { StatusBadge } from './StatusBadge';
-import { useDateOf } from './useDateOf';
 
 /** A request as the person who made it sees it. */
 export function OutcomeCard({ outcome, children }: { outcome: DeletionOutcome; children?: ReactNode }) {

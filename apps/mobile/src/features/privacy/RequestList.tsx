@@ -1,8 +1,8 @@
 import type { DeletionRequest } from '@/data/privacy';
 import { useTranslation } from '@/i18n';
+import { useDateOf } from '@/i18n/useDateOf';
 import { Avatar, EmptyState, Face, ListRow, Row, Stack, Text } from '@/ui';
 import { StatusBadge } from './StatusBadge';
-import { useDateOf } from './useDateOf';
 
 interface RequestListProps {
   requests: DeletionRequest[];

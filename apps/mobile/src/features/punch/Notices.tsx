@@ -3,7 +3,7 @@ import { useWorkspace } from '@/data/me';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner } from '@/ui';
 import { ReceiptAlarm } from '../receipts/ReceiptAlarm';
-import { SetupPointer } from '../setup/SetupChecklist';
+import { SetupPointer } from '../setup/SetupPointer';
 import { Refusals } from '../sync/Refusals';
 import { ComingWarnings } from '../warnings/ComingWarnings';
 import { LocationNotice } from './LocationNotice';

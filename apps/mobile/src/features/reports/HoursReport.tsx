@@ -1,6 +1,8 @@
 import type { Summary } from '@/data/reports';
 import { Columns, Figure, type Naming, RankedBars, WeekColumns } from '@/ui';
-import { Report, Totals } from './Report';
+import { signedMinutes } from '../explain/figures';
+import { Report } from './Report';
+import { Totals } from './Totals';
 import { highestOf, type SummaryProps, shareOf, useReportWords } from './useReportWords';
 
 type Job = Summary['jobs'][number];
@@ -63,7 +65,7 @@ export function HoursReport({ summary: { totals, weeks, teams, jobs }, request }
         <Figure
           label={worked.label}
           value={worked.text(totals)}
-          detail={totals.adjustedMin ? t('hours.adjusted', { time: words.signed(totals.adjustedMin) }) : undefined}
+          detail={totals.adjustedMin ? t('hours.adjusted', { time: signedMinutes(totals.adjustedMin) }) : undefined}
         />
         {series.map(({ label, value, text, tone }) => (
           <Figure

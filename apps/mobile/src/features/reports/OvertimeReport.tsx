@@ -2,7 +2,8 @@ import { localDate } from '@timekeeping/rules';
 import { router } from 'expo-router';
 import type { Outlook, OutlookRequest } from '@/data/reports';
 import { Button, EmptyState, Figure, type Measure, RankedBars, Row } from '@/ui';
-import { Report, Totals } from './Report';
+import { Report } from './Report';
+import { Totals } from './Totals';
 import { useReportWords } from './useReportWords';
 
 export function OvertimeReport({ people, request }: { people: Outlook[]; request: OutlookRequest }) {

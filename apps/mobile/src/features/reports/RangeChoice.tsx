@@ -2,9 +2,10 @@ import { addDays, type LocalDate, type Period, startOfWeek, type Weekday } from 
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
-import { Select, Stack, useIsWide } from '@/ui';
+import { Select, Stack } from '@/ui';
 import { periodsOn } from '../export/periods';
-import { RangeDialog } from '../timesheets/PeriodChoice';
+import { FILTER_SIZE } from '../schedule/PlaceFilters';
+import { RangeDialog } from '../timesheets/RangeDialog';
 
 const NAMES = ['fourWeeks', 'eightWeeks', 'quarter', 'year', 'thisMonth', 'lastMonth'] as const;
 type Ranges = Record<(typeof NAMES)[number], Period>;
@@ -19,12 +20,11 @@ export function rangesOn(today: LocalDate, weekStart: Weekday): Ranges {
 export function RangeChoice({ ranges, period }: { ranges: Ranges; period: Period }) {
   const { t } = useTranslation(['reports', 'common']);
   const format = useFormat();
-  const wide = useIsWide();
   const [picking, setPicking] = useState(false);
   const datesOf = ({ from, to }: Period) => format.dateRange(from, to);
   const named = NAMES.find((name) => ranges[name].from === period.from && ranges[name].to === period.to);
   return (
-    <Stack style={wide ? { width: 260 } : { width: '100%' }}>
+    <Stack style={[FILTER_SIZE, !named && { flexBasis: 240 }]}>
       <Select
         hideLabel
         label={t('range.label')}

@@ -1,29 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type FileRequest, useSaveReport } from '@/data/reports';
 import { errorMessage, useTranslation } from '@/i18n';
-import {
-  Button,
-  type Column,
-  DataTable,
-  Face,
-  type Measure,
-  type Naming,
-  Readout,
-  Row,
-  Section,
-  Stack,
-  Text,
-  toast,
-  useIsWide,
-} from '@/ui';
-
-interface TableProps<Item> extends Naming<Item> {
-  /** The heading of the first column. */
-  subject: string;
-  rows: readonly Item[];
-  measures: readonly Measure<Item>[];
-  onRowPress?: (item: Item) => void;
-}
+import { Button, Face, Row, Section, Text, toast } from '@/ui';
+import { CsvButton } from './CsvButton';
+import { MeasureTable, type TableProps } from './MeasureTable';
 
 interface ReportProps<Item> {
   title: string;
@@ -52,14 +32,7 @@ export function Report<Item>({ title, finding, footnote, file, table, children }
           onPress={() => setAsTable(!asTable)}
         />
       ) : null}
-      <Button
-        variant="quiet"
-        icon="download"
-        label={t('show.file')}
-        aria-label={t('show.fileOf', { title })}
-        busy={save.isPending}
-        onPress={() => save.mutate()}
-      />
+      <CsvButton title={title} save={save} />
     </Row>
   );
   return (
@@ -78,60 +51,5 @@ export function Report<Item>({ title, finding, footnote, file, table, children }
         </Face>
       )}
     </Section>
-  );
-}
-
-function MeasureTable<Item>({ subject, measures, nameOf, detailOf, ...table }: TableProps<Item> & { label: string }) {
-  const name = (item: Item) => (
-    <Stack gap={0}>
-      <Text variant="small" strong>
-        {nameOf(item)}
-      </Text>
-      {detailOf?.(item) ? (
-        <Text variant="caption" tone="muted">
-          {detailOf(item)}
-        </Text>
-      ) : null}
-    </Stack>
-  );
-  const figure = ({ value, text }: Measure<Item>, item: Item) => (
-    <Text variant="small" mono tone={value(item) === 0 ? 'muted' : 'text'}>
-      {text(item)}
-    </Text>
-  );
-  const columns: Column<Item>[] = [
-    { title: subject, flex: 1.4, render: name },
-    ...measures.map((measure) => ({
-      title: measure.label,
-      flex: 0.9,
-      align: 'right' as const,
-      sortBy: measure.value,
-      render: (item: Item) => figure(measure, item),
-    })),
-  ];
-  const narrow = (item: Item) => (
-    <>
-      {name(item)}
-      <Row wrap gap={0} style={{ columnGap: 16 }}>
-        {measures.map((measure) => (
-          <Text key={measure.label} variant="caption" tone="muted">
-            {measure.label} {figure(measure, item)}
-          </Text>
-        ))}
-      </Row>
-    </>
-  );
-  return <DataTable {...table} columns={columns} renderRow={narrow} />;
-}
-
-export function Totals({ children }: { children: ReactNode }) {
-  const { t } = useTranslation('reports');
-  const wide = useIsWide();
-  return (
-    <Readout role="group" aria-label={t('totals')}>
-      <Row wrap gap={12} align="flex-start" style={{ columnGap: wide ? 40 : 20 }}>
-        {children}
-      </Row>
-    </Readout>
   );
 }

@@ -1,11 +1,12 @@
-import { isLocalDate, localDate, type Period, type Weekday } from '@timekeeping/rules';
+import { localDate, type Weekday } from '@timekeeping/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCompany, weekStartAt } from '@/data/company';
 import { useWorkspace } from '@/data/me';
 import { type OutlookRequest, refreshReports, type SummaryRequest, useOutlook, useSummary } from '@/data/reports';
 import { useTranslation } from '@/i18n';
-import { Banner, EmptyState, QueryView, Row, Screen, Tabs } from '@/ui';
-import { PlaceFilters } from '../schedule/CrewFilters';
+import { Banner, EmptyState, QueryView, Row, Screen, Select, Stack, Tabs, useIsWide } from '@/ui';
+import { FILTER_SIZE, PlaceFilters } from '../schedule/PlaceFilters';
+import { useRangeParam } from '../timesheets/useRangeParam';
 import { HoursReport } from './HoursReport';
 import { OvertimeReport } from './OvertimeReport';
 import { PunctualityReport } from './PunctualityReport';
@@ -30,21 +31,28 @@ export function ReportsScreen() {
 function Reports({ weekStart }: { weekStart: Weekday }) {
   const { t } = useTranslation('reports');
   const { companyId, timeZone } = useWorkspace();
-  const params = useLocalSearchParams<Partial<Period> & { view?: string; branchId?: string; teamId?: string }>();
-  const { from = '', to = '' } = params;
+  const params = useLocalSearchParams<{ view?: string; branchId?: string; teamId?: string }>();
   const view = VIEWS.find((each) => each === params.view) ?? 'hours';
   const ranges = rangesOn(localDate(Date.now(), timeZone), weekStart);
-  const period = isLocalDate(from) && isLocalDate(to) ? { from, to } : ranges.eightWeeks;
+  const period = useRangeParam() ?? ranges.eightWeeks;
+  const wide = useIsWide();
+  const views = {
+    options: VIEWS.map((value) => ({ value, label: t(`view.${value}`) })),
+    value: view,
+    onChange: (chosen: typeof view) => router.setParams({ view: chosen }),
+  };
   const place = { branchId: params.branchId || undefined, teamId: params.teamId || undefined };
 
   return (
     <>
-      <Tabs
-        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-        value={view}
-        onChange={(chosen) => router.setParams({ view: chosen })}
-      />
+      {wide && <Tabs {...views} />}
       <Row wrap>
+        {/* Four tabs do not fit on a phone. */}
+        {!wide && (
+          <Stack style={FILTER_SIZE}>
+            <Select hideLabel label={t('view.label')} {...views} />
+          </Stack>
+        )}
         {view !== 'overtime' && <RangeChoice ranges={ranges} period={period} />}
         <PlaceFilters
           inRow

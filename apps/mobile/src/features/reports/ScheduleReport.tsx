@@ -1,7 +1,8 @@
 import type { Tally } from '@timekeeping/contract';
 import type { Summary } from '@/data/reports';
 import { Figure, RankedBars, WeekColumns } from '@/ui';
-import { Report, Totals } from './Report';
+import { Report } from './Report';
+import { Totals } from './Totals';
 import { highestOf, type SummaryProps, shareOf, useReportWords } from './useReportWords';
 
 type Week = Summary['weeks'][number];

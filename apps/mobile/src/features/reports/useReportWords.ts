@@ -2,6 +2,7 @@ import type { Period } from '@timekeeping/rules';
 import type { Summary, SummaryRequest } from '@/data/reports';
 import { useFormat, useTranslation } from '@/i18n';
 import type { Measure, Naming, Tone } from '@/ui';
+import { signedMinutes } from '../explain/figures';
 
 export interface SummaryProps {
   summary: Summary;
@@ -33,15 +34,12 @@ export function useReportWords() {
       tone,
       hollow,
     });
-  const signed = (minutes: number) => (minutes > 0 ? '+' : '') + format.duration(minutes);
-
   return {
     t,
     format,
     percent,
-    signed,
     duration: measure(format.duration),
-    difference: measure(signed),
+    difference: measure(signedMinutes),
     count: measure(format.number),
     share: measure(percent),
     hours: { per: 60, text: (hours: number) => t('unit.hours', { value: format.number(hours) }) },

@@ -1,15 +1,14 @@
-import { localDate } from '@timekeeping/rules';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useWorkspace } from '@/data/me';
 import { useCalendarLink } from '@/data/schedule';
-import { useFormat, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
+import { useDateOf } from '@/i18n/useDateOf';
 import { Banner, Button, CopyField, confirm, Face, Icon, QueryView, Row, Text, toast, useAttempt } from '@/ui';
 
 export function CalendarLink() {
   const { t } = useTranslation('schedule');
-  const format = useFormat();
-  const { timeZone } = useWorkspace();
+  const dateOf = useDateOf(useWorkspace().timeZone);
   const { link, make, revoke } = useCalendarLink();
   const [made, setMade] = useState<{ url: string; createdAt: string }>();
   const attempt = useAttempt();
@@ -35,9 +34,7 @@ export function CalendarLink() {
         </>
       ) : (
         <>
-          <Text>
-            {t('calendar.active', { date: format.date(localDate(Date.parse(createdAt), timeZone), 'withYear') })}
-          </Text>
+          <Text>{t('calendar.active', { date: dateOf(createdAt) })}</Text>
           <Text variant="small" tone="muted">
             {t('calendar.activeHint')}
           </Text>

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { foldForSearch, holdsWordsOf } from '@timekeeping/contract';
 import { localDate, MINUTE } from '@timekeeping/rules';
 import { useMemo, useState } from 'react';
 import { useCompany } from '@/data/company';
@@ -20,9 +20,9 @@ export function useShownWeek() {
 
   const query = useWeek({ date, ...crew });
   const week = useMemo(() => {
-    const sought = foldForSearch(search.trim());
-    if (!query.data || !sought) return query.data;
-    return { ...query.data, members: query.data.members.filter(({ name }) => foldForSearch(name).includes(sought)) };
+    if (!query.data || !search) return query.data;
+    const matches = holdsWordsOf(search);
+    return { ...query.data, members: query.data.members.filter(({ name }) => matches(foldForSearch(name))) };
   }, [query.data, search]);
 
   const isCurrent = week ? week.from <= today && today <= week.to : date === today;

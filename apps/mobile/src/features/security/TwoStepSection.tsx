@@ -1,9 +1,9 @@
-import { localDate } from '@timekeeping/rules';
 import { useState } from 'react';
 import { useWorkspace } from '@/data/me';
 import { renewRecoveryCodes, type Security, turnOffTwoStep } from '@/data/security';
 import { CodeDialog } from '@/features/auth/CodeDialog';
-import { useFormat, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
+import { useDateOf } from '@/i18n/useDateOf';
 import { Banner, Button, Face, ListRow, Section, toast } from '@/ui';
 import { EnrolDialog } from './EnrolDialog';
 import { RecoveryCodesDialog } from './RecoveryCodesDialog';
@@ -13,7 +13,7 @@ const FEW_CODES = 3;
 export function TwoStepSection({ twoStep, hasPassword }: Pick<Security, 'twoStep' | 'hasPassword'>) {
   const { t } = useTranslation(['security', 'auditor']);
   const { heldBack, companyName, timeZone, auditor } = useWorkspace();
-  const format = useFormat();
+  const dateOf = useDateOf(timeZone);
   const [open, setOpen] = useState<'enrol' | 'renew' | 'turnOff' | { recoveryCodes: string[] }>();
   const close = () => setOpen(undefined);
 
@@ -34,7 +34,7 @@ export function TwoStepSection({ twoStep, hasPassword }: Pick<Security, 'twoStep
             icon="shield"
             title={t('twoStep.on')}
             subtitle={t('twoStep.since', {
-              date: format.date(localDate(Date.parse(twoStep.since), timeZone), 'withYear'),
+              date: dateOf(twoStep.since),
             })}
             trailing={<Button label={t('twoStep.turnOff')} onPress={() => setOpen('turnOff')} />}
           />

@@ -1,5 +1,6 @@
 import { useTranslation } from '@/i18n';
-import { Banner, Button, confirm, toast, useAttempt } from '@/ui';
+import { toast } from '@/ui';
+import { DangerButton } from './DangerButton';
 
 interface DeleteButtonProps {
   kind: 'branch' | 'site' | 'team' | 'department' | 'holiday' | 'job';
@@ -10,27 +11,20 @@ interface DeleteButtonProps {
 
 export function DeleteButton({ kind, name, remove, onDeleted }: DeleteButtonProps) {
   const { t } = useTranslation(['setup', 'common']);
-  const { run, busy, failure } = useAttempt();
-
-  async function ask() {
-    const question = { title: t('deleting.title', { name }), message: t(`deleting.${kind}`) };
-    if (!(await confirm({ ...question, confirmLabel: t('common:action.delete'), danger: true }))) return;
-    await remove();
-    toast.success(t('deleted'));
-    onDeleted();
-  }
-
   return (
-    <>
-      {failure && <Banner kind="error" message={failure} />}
-      <Button
-        variant="danger"
-        icon="trash"
-        label={t(`deleting.open.${kind}`)}
-        busy={busy}
-        onPress={() => run(ask)}
-        style={{ alignSelf: 'flex-start' }}
-      />
-    </>
+    <DangerButton
+      icon="trash"
+      label={t(`deleting.open.${kind}`)}
+      question={{
+        title: t('deleting.title', { name }),
+        message: t(`deleting.${kind}`),
+        confirmLabel: t('common:action.delete'),
+      }}
+      onConfirmed={async () => {
+        await remove();
+        toast.success(t('deleted'));
+        onDeleted();
+      }}
+    />
   );
 }

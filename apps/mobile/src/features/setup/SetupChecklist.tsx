@@ -1,48 +1,20 @@
 import { router } from 'expo-router';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useCompany, useSetupProgress } from '@/data/company';
 import { useWorkspace } from '@/data/me';
-import { useIsOnDevice } from '@/data/on-device';
 import { useTranslation } from '@/i18n';
 import { keyValue } from '@/platform/key-value';
 import { Face, Icon, IconButton, ListRow, ProgressBar, Row, Stack, Text } from '@/ui';
 import { BranchDialog } from './branches/BranchDialog';
 import { InviteDialog } from './members/InviteDialog';
+import { hiddenKeyOf, STEPS } from './steps';
 
-const STEPS = ['fenced', 'rulesConfirmed', 'invited', 'punched'] as const;
 type Step = (typeof STEPS)[number];
 
 /** An admin's first steps. It shows nothing to anyone else, or once they are all taken. */
 export function SetupChecklist() {
   const { companyId, companyRole } = useWorkspace();
   return companyRole === 'admin' ? <AdminChecklist key={companyId} /> : null;
-}
-
-const hiddenKeyOf = (companyId: string) => `setup.checklistHidden ${companyId}`;
-
-/** A row for Punch that leads an admin back to the checklist, until only the punch itself is left. */
-export function SetupPointer() {
-  const { companyRole } = useWorkspace();
-  const onDevice = useIsOnDevice();
-  return companyRole === 'admin' && !onDevice ? <AdminPointer /> : null;
-}
-
-function AdminPointer() {
-  const { t } = useTranslation('setup');
-  const { companyId } = useWorkspace();
-  const progress = useSetupProgress().data;
-  const hidden = useSyncExternalStore(keyValue.watch, () => keyValue.get(hiddenKeyOf(companyId)) !== null);
-  if (!progress || hidden || STEPS.every((step) => progress[step] || step === 'punched')) return null;
-  const done = STEPS.filter((step) => progress[step]).length;
-  return (
-    <Face rows>
-      <ListRow
-        title={t('checklist.resume')}
-        trailing={t('checklist.progress', { done, total: STEPS.length })}
-        onPress={() => router.push('/workspace')}
-      />
-    </Face>
-  );
 }
 
 function AdminChecklist() {

@@ -32,15 +32,15 @@ function SectionList() {
         borderRightWidth: 1,
         borderColor: colors.line,
       }}
-      contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 24, gap: 20 }}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 6, gap: 6 }}
     >
       <NavLink
         item={{ key: 'overview', href: '/workspace', icon: 'setup', label: t('overview') }}
         active={pathname === '/workspace'}
       />
       {SECTION_GROUPS.map(({ group, sections }) => (
-        <Stack key={group} gap={2}>
-          <Text variant="label" style={{ paddingHorizontal: 12, paddingBottom: 4 }}>
+        <Stack key={group} gap={0}>
+          <Text variant="label" style={{ paddingHorizontal: 12, paddingBottom: 2 }}>
             {t(`group.${group}`)}
           </Text>
           {sections.map(({ key, icon }) => (

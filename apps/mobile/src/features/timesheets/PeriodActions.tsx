@@ -1,4 +1,4 @@
-import { type Period, rankOf } from '@timekeeping/rules';
+import { localDate, type Period, rankOf } from '@timekeeping/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWorkspace } from '@/data/me';
@@ -6,8 +6,9 @@ import type { Lock, Timesheet } from '@/data/periods';
 import { refreshRecords } from '@/data/record';
 import { useFormat, useTranslation } from '@/i18n';
 import { Actions, Button } from '@/ui';
-import { LockDialog, ReopenDialog } from './LockDialogs';
+import { LockDialog } from './LockDialog';
 import { locksOn } from './locks';
+import { ReopenDialog } from './ReopenDialog';
 
 interface PeriodActionsProps {
   period: Period;
@@ -19,11 +20,12 @@ interface PeriodActionsProps {
 export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
-  const { companyRole, auditor } = useWorkspace();
+  const { companyRole, auditor, timeZone } = useWorkspace();
   const [locking, setLocking] = useState(false);
   const [reopening, setReopening] = useState<Lock>();
   const { touching, locked } = locksOn(locks, period);
   const admin = companyRole === 'admin';
+  const isOver = period.to < localDate(Date.now(), timeZone);
   const reopenLabel = ({ from, to }: Lock) =>
     from === period.from && to === period.to
       ? t('reopen.action')
@@ -50,7 +52,13 @@ export function PeriodActions({ period, locks, sheets }: PeriodActionsProps) {
           onPress={() => router.push(`/export?from=${period.from}&to=${period.to}`)}
         />
         {admin && touching.length === 0 && (
-          <Button icon="lock" variant="primary" label={t('lock.action')} disabled={!sheets} onPress={offerLock} />
+          <Button
+            icon="lock"
+            variant={isOver ? 'primary' : 'secondary'}
+            label={t('lock.action')}
+            disabled={!sheets}
+            onPress={offerLock}
+          />
         )}
       </Actions>
       {locking && sheets && <LockDialog period={period} sheets={sheets} onClose={() => setLocking(false)} />}

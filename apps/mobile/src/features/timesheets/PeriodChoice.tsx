@@ -1,11 +1,11 @@
-import { LocalDate as DateSchema, MAX_PERIOD_DAYS } from '@timekeeping/contract';
-import { addDays, daysBetween, isLocalDate, type Period, payPeriodOf } from '@timekeeping/rules';
+import { addDays, isLocalDate, type Period, payPeriodOf } from '@timekeeping/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import * as v from 'valibot';
 import type { PayPeriods } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { DateField, FormDialog, IconButton, Row, Select, Stack, useForm } from '@/ui';
+import { IconButton, Row, Select, Stack } from '@/ui';
+import { RangeDialog } from './RangeDialog';
+import { useRangeParam } from './useRangeParam';
 
 const CUSTOM = 'custom';
 const keyOf = ({ from, to }: Period) => `${from}/${to}`;
@@ -13,9 +13,8 @@ const show = ({ from, to }: Period) => router.setParams({ from, to });
 
 /** The range in the address. With only `from` it is the pay period of that date, and with neither the last that ended. */
 export function useChosenPeriod({ schedule, periods }: PayPeriods): Period {
-  const { from = '', to = '' } = useLocalSearchParams<{ from?: string; to?: string }>();
-  if (isLocalDate(from) && isLocalDate(to)) return { from, to };
-  return payPeriodOf(isLocalDate(from) ? from : (periods[1]?.from ?? schedule.anchor), schedule);
+  const { from = '' } = useLocalSearchParams<{ from?: string }>();
+  return useRangeParam() ?? payPeriodOf(isLocalDate(from) ? from : (periods[1]?.from ?? schedule.anchor), schedule);
 }
 
 interface PeriodChoiceProps {
@@ -71,35 +70,5 @@ export function PeriodChoice({ payPeriods: { schedule, periods, locks }, period,
       />
       {picking && <RangeDialog period={period} onClose={() => setPicking(false)} />}
     </Row>
-  );
-}
-
-export function RangeDialog({ period, onClose }: { period: Period; onClose: () => void }) {
-  const { t } = useTranslation(['timesheets', 'common']);
-  const schema = v.pipe(
-    v.object({ from: DateSchema, to: DateSchema }),
-    v.forward(
-      v.partialCheck(
-        [['from'], ['to']],
-        ({ from, to }) => from <= to && daysBetween(from, to) < MAX_PERIOD_DAYS,
-        t('period.badRange'),
-      ),
-      ['to'],
-    ),
-  );
-  const form = useForm(schema, period, (range) => {
-    onClose();
-    show(range);
-  });
-  return (
-    <FormDialog
-      title={t('period.customTitle')}
-      form={{ ...form, dirty: false }}
-      submitLabel={t('period.show')}
-      onClose={onClose}
-    >
-      <DateField label={t('common:word.from')} {...form.field('from')} />
-      <DateField label={t('common:word.to')} {...form.field('to')} />
-    </FormDialog>
   );
 }

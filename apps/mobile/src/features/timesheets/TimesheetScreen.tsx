@@ -4,7 +4,7 @@ import { refreshRecords, useOwnWorkspace } from '@/data/record';
 import { useTranslation } from '@/i18n';
 import { QueryView, Row, Screen } from '@/ui';
 import { PeriodChoice, useChosenPeriod } from './PeriodChoice';
-import { PeriodState } from './PeriodReadout';
+import { PeriodState } from './PeriodState';
 import { TimesheetView } from './TimesheetView';
 
 /** One member's timesheet as a page: the worker's own, or on a phone anyone's. */

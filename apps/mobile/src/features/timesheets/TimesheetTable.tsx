@@ -17,7 +17,7 @@ interface TimesheetTableProps {
 }
 
 const keyOf = ({ membershipId }: Timesheet) => membershipId;
-const WIDTHS: Partial<Record<FigureKey, number>> = { overtimeMin: 84, doubleTimeMin: 104 };
+const WIDTHS: Partial<Record<FigureKey, number>> = { overtimeMin: 104, doubleTimeMin: 104 };
 
 function Hours({ totals, figure }: { totals: Minutes; figure: FigureKey }) {
   const minutes = totals[figure];
@@ -84,7 +84,7 @@ export function TimesheetTable({ sheets, figures, fill, openId, onOpen, selectio
         .map(
           (figure): Column<Timesheet> => ({
             title: t(`common:hours.${FIGURE_NAMES[figure]}`),
-            width: WIDTHS[figure] ?? 76,
+            width: WIDTHS[figure] ?? 84,
             align: 'right',
             optional: figure === 'regularMin',
             sortBy: ({ totals }) => totals[figure],
@@ -97,8 +97,8 @@ export function TimesheetTable({ sheets, figures, fill, openId, onOpen, selectio
         sortBy: ({ unresolved }) => -unresolved.length,
         render: (sheet) => <PointMarks sheet={sheet} />,
       },
-      { title: t('column.worker'), width: 104, render: (sheet) => <AnswerMark sheet={sheet} /> },
-      { title: t('column.manager'), width: 104, render: (sheet) => <ApprovalMark sheet={sheet} /> },
+      { title: t('column.worker'), width: 124, render: (sheet) => <AnswerMark sheet={sheet} /> },
+      { title: t('column.manager'), width: 124, render: (sheet) => <ApprovalMark sheet={sheet} /> },
     ],
     [figures, t],
   );

@@ -4,14 +4,14 @@ import { useWorkspace } from '@/data/me';
 import { type PayPeriods, type Timesheet, usePayPeriods, useTimesheets } from '@/data/periods';
 import { refreshRecords } from '@/data/record';
 import { useTranslation } from '@/i18n';
-import { Avatar, Banner, IconButton, MasterDetail, QueryView, Row, Screen, Text, useIsSplit } from '@/ui';
+import { Banner, MasterDetail, QueryView, Row, Screen, useIsSplit } from '@/ui';
 import { PAID_FIGURES } from '../explain/figures';
 import { ApprovalBar } from './ApprovalBar';
 import { PeriodActions } from './PeriodActions';
 import { PeriodChoice, useChosenPeriod } from './PeriodChoice';
 import { PeriodReadout } from './PeriodReadout';
+import { TimesheetPane } from './TimesheetPane';
 import { TimesheetTable } from './TimesheetTable';
-import { TimesheetView } from './TimesheetView';
 import { useSheetFilter } from './useSheetFilter';
 
 const NOBODY: Timesheet[] = [];
@@ -28,7 +28,7 @@ export function TimesheetsScreen() {
 }
 
 function Close({ payPeriods }: { payPeriods: PayPeriods }) {
-  const { t } = useTranslation(['timesheets', 'common']);
+  const { t } = useTranslation('timesheets');
   const { auditor } = useWorkspace();
   const split = useIsSplit();
   const period = useChosenPeriod(payPeriods);
@@ -61,16 +61,13 @@ function Close({ payPeriods }: { payPeriods: PayPeriods }) {
     />
   );
   const detail = open && (
-    <>
-      <Row gap={12}>
-        <Avatar name={open.name} />
-        <Text variant="heading" role="heading" aria-level={2} grow>
-          {open.name} · {open.branchName}
-        </Text>
-        <IconButton icon="close" label={t('common:action.close')} onPress={() => setOpenId(undefined)} />
-      </Row>
-      <TimesheetView key={open.membershipId} membershipId={open.membershipId} period={period} />
-    </>
+    <TimesheetPane
+      {...{ period, sheets }}
+      sheet={open}
+      listed={rows}
+      onOpen={show}
+      onClose={() => setOpenId(undefined)}
+    />
   );
   const bar = selected.length > 0 && (
     <ApprovalBar
@@ -79,9 +76,14 @@ function Close({ payPeriods }: { payPeriods: PayPeriods }) {
       onClear={() => setKeys([])}
     />
   );
-  const choice = <PeriodChoice anyRange payPeriods={payPeriods} period={period} />;
+
   const actions = <PeriodActions period={period} locks={locks} sheets={query.data?.timesheets} />;
   const unresolved = sheets.reduce((sum, sheet) => sum + sheet.unresolved.length, 0);
+  // The screen opens on the last period that ended, which for a new company is from before its first punch.
+  const [current] = payPeriods.periods;
+  const isBlank =
+    unresolved === 0 &&
+    sheets.every(({ totals, leaveMin, adjustments }) => totals.workedMin === 0 && leaveMin + adjustments.length === 0);
 
   return (
     <Screen
@@ -92,11 +94,22 @@ function Close({ payPeriods }: { payPeriods: PayPeriods }) {
       onRefresh={refreshRecords}
       actions={split && actions}
     >
-      <Row>{choice}</Row>
+      <Row>
+        <PeriodChoice anyRange payPeriods={payPeriods} period={period} />
+      </Row>
       <QueryView query={query}>
         {() => (
           <>
             {query.failureCount > 0 && <Banner kind="caution" icon="offline" message={t('stale')} />}
+            {isBlank && current && period.to < current.from && (
+              <Banner
+                message={t('blank.message')}
+                action={{
+                  label: t('blank.action'),
+                  onPress: () => router.setParams({ from: current.from, to: current.to }),
+                }}
+              />
+            )}
             {!open && <PeriodReadout {...{ period, locks, unresolved }} sheets={inBranch} onOpen={show} />}
             {!split && actions}
             {controls}

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { foldForSearch, holdsWordsOf } from '@timekeeping/contract';
 import type { Timesheet } from '@/data/periods';
 
 export const isApproved = ({ approval }: Timesheet) => approval !== null && !approval.outdated;
@@ -34,10 +34,7 @@ export const countsOf = (sheets: readonly Timesheet[], ownIds: readonly string[]
   Object.fromEntries(FILTER_KEYS.map((key) => [key, having(sheets, key, ownIds).length])) as Counts;
 
 export function searched(sheets: readonly Timesheet[], search: string) {
-  const words = foldForSearch(search).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return sheets;
-  return sheets.filter(({ name, email }) => {
-    const text = foldForSearch(`${name} ${email ?? ''}`);
-    return words.every((word) => text.includes(word));
-  });
+  if (!search) return sheets;
+  const matches = holdsWordsOf(search);
+  return sheets.filter(({ name, email }) => matches(foldForSearch(`${name} ${email ?? ''}`)));
 }

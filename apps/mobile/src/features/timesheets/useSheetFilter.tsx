@@ -38,7 +38,7 @@ export function useSheetFilter(sheets: readonly Timesheet[]) {
         <SearchField label={t('common:action.search')} value={search} onChange={setSearch} />
       </Stack>
       {branches.length > 1 && (
-        <Stack style={{ flexGrow: 1, flexBasis: 150 }}>
+        <Stack style={{ flexGrow: 1, flexBasis: 150, maxWidth: 240 }}>
           <Select
             hideLabel
             label={t('common:word.branch')}

@@ -5,9 +5,9 @@ import { createWorkJob, removeWorkJob, updateWorkJob, type WorkJob } from '@/dat
 import { useTranslation } from '@/i18n';
 import { FormDialog, Select, Switch, TextField, toast, useForm } from '@/ui';
 import { DeleteButton } from '../setup/DeleteButton';
+import { optionsOf } from '../setup/parts';
 
 const NEW_JOB = { name: '', code: '', branchId: null, siteId: null, archived: false };
-const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 export function JobDialog({ job, company, onClose }: { job?: WorkJob; company: Company; onClose: () => void }) {
   const { t } = useTranslation(['jobs', 'common']);
@@ -27,7 +27,7 @@ export function JobDialog({ job, company, onClose }: { job?: WorkJob; company: C
         {...form.field('branchId')}
         label={t('common:word.branch')}
         noneLabel={t('setup.everywhere')}
-        options={company.branches.map(optionOf)}
+        options={optionsOf(company.branches)}
         onChange={(id: string | null) => {
           form.set('branchId', id);
           form.set('siteId', null);
@@ -38,7 +38,7 @@ export function JobDialog({ job, company, onClose }: { job?: WorkJob; company: C
         label={t('setup.site')}
         hint={t('setup.siteHint')}
         noneLabel={t('setup.noSite')}
-        options={sites.map(optionOf)}
+        options={optionsOf(sites)}
         onChange={(id: string | null) => {
           form.set('siteId', id);
           form.set('branchId', sites.find((site) => site.id === id)?.branchId ?? branchId);

@@ -1,8 +1,9 @@
 import { API_KEY_PREFIX } from '@timekeeping/contract';
-import { localDate, MINUTE } from '@timekeeping/rules';
+import { MINUTE } from '@timekeeping/rules';
 import { useWorkspace } from '@/data/me';
 import { type ApiKey, revokeApiKey } from '@/data/security';
 import { useFormat, useTranslation } from '@/i18n';
+import { useDateOf } from '@/i18n/useDateOf';
 import { useNow } from '@/platform/use-now';
 import { Badge, Banner, Button, confirm, ListRow, Row, Text, toast, useAttempt } from '@/ui';
 
@@ -13,7 +14,7 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }) {
   const format = useFormat();
   const now = useNow(MINUTE);
   const { run, busy, failure } = useAttempt();
-  const dateOf = (time: string) => format.date(localDate(Date.parse(time), timeZone), 'withYear');
+  const dateOf = useDateOf(timeZone);
   const expired = expiresAt !== null && Date.parse(expiresAt) <= now;
 
   async function revoke() {

@@ -3,19 +3,8 @@ import { useState } from 'react';
 import { useWorkspace } from '@/data/me';
 import { createApiKey } from '@/data/security';
 import { useTranslation } from '@/i18n';
-import {
-  Actions,
-  Banner,
-  Button,
-  Checkbox,
-  CopyField,
-  Dialog,
-  Field,
-  FormDialog,
-  Select,
-  TextField,
-  useForm,
-} from '@/ui';
+import { Checkbox, Field, FormDialog, Select, TextField, useForm } from '@/ui';
+import { SecretDialog } from '../SecretDialog';
 
 const LIFETIMES_IN_DAYS = [30, 90, 365];
 
@@ -30,19 +19,14 @@ export function NewKeyDialog({ onClose }: { onClose: () => void }) {
 
   if (made) {
     return (
-      <Dialog
+      <SecretDialog
         title={t('keys.copyTitle')}
         subtitle={form.values.name}
+        warning={t('keys.shownOnce')}
+        field={{ label: t('keys.label'), hint: t('keys.howToSend'), value: made.key }}
+        doneLabel={t('common:action.done')}
         onClose={onClose}
-        footer={
-          <Actions>
-            <Button variant="primary" label={t('common:action.done')} onPress={onClose} />
-          </Actions>
-        }
-      >
-        <Banner kind="caution" message={t('keys.shownOnce')} />
-        <CopyField label={t('keys.label')} hint={t('keys.howToSend')} value={made.key} />
-      </Dialog>
+      />
     );
   }
   return (

@@ -4,20 +4,8 @@ import { useState } from 'react';
 import { type Auditor, changeAuditor, endAuditor, inviteAuditor } from '@/data/auditors';
 import type { Company } from '@/data/company';
 import { useTranslation } from '@/i18n';
-import {
-  Banner,
-  Button,
-  Columns,
-  confirm,
-  DateField,
-  FormDialog,
-  Select,
-  Switch,
-  TextField,
-  toast,
-  useAttempt,
-  useForm,
-} from '@/ui';
+import { Columns, DateField, FormDialog, Select, Switch, TextField, toast, useForm } from '@/ui';
+import { DangerButton } from '../DangerButton';
 import { type IssuedLink, LinkDialog } from '../members/LinkDialog';
 import { optionsOf } from '../parts';
 
@@ -49,6 +37,12 @@ export function AuditorDialog({ company, auditor, onClose }: AuditorDialogProps)
     toast.success(t('setup:saved', { name }));
     onClose();
   });
+
+  async function end({ id, name }: Auditor) {
+    await endAuditor({ companyId, id });
+    toast.success(t('form.endDone', { name }));
+    onClose();
+  }
 
   if (link) return <LinkDialog link={link} onClose={onClose} />;
   const again = auditor?.accepted ? (running ? 'change' : 'renew') : 'inviteAgain';
@@ -90,28 +84,18 @@ export function AuditorDialog({ company, auditor, onClose }: AuditorDialogProps)
       </Columns>
       <Switch {...form.field('seesCoordinates')} label={t('coordinates')} hint={t('coordinatesHint')} />
       <Switch {...form.field('seesPayrollDetails')} label={t('payrollDetails')} hint={t('payrollDetailsHint')} />
-      {running && <EndButton companyId={companyId} auditor={running} onEnded={onClose} />}
+      {running && (
+        <DangerButton
+          icon="lock"
+          label={t('form.end')}
+          question={{
+            title: t('form.endQuestion', { name: running.name }),
+            message: t('form.endEffect'),
+            confirmLabel: t('form.end'),
+          }}
+          onConfirmed={() => end(running)}
+        />
+      )}
     </FormDialog>
-  );
-}
-
-function EndButton(props: { companyId: string; auditor: Auditor; onEnded: () => void }) {
-  const { t } = useTranslation('auditor');
-  const { run, busy, failure } = useAttempt();
-  const { id, name } = props.auditor;
-
-  async function end() {
-    const question = { title: t('form.endQuestion', { name }), message: t('form.endEffect') };
-    if (!(await confirm({ ...question, confirmLabel: t('form.end'), danger: true }))) return;
-    await endAuditor({ companyId: props.companyId, id });
-    toast.success(t('form.endDone', { name }));
-    props.onEnded();
-  }
-
-  return (
-    <>
-      {failure && <Banner kind="error" message={failure} />}
-      <Button variant="danger" icon="lock" label={t('form.end')} busy={busy} onPress={() => run(end)} />
-    </>
   );
 }

@@ -20,7 +20,7 @@ export function BranchScreen() {
   return (
     <Screen
       title={branch?.name ?? t('section.branches.title')}
-      subtitle={branch?.timeZone}
+      subtitle={branch?.timeZone.replaceAll('_', ' ')}
       back={LIST}
       actions={branch && <Button icon="edit" label={t('branches.edit')} onPress={() => setDialog('edit')} />}
     >

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormat, useTranslation } from '@/i18n';
-import { Button, Face, ListRow } from '@/ui';
+import { Badge, Button, Face, ListRow, Row } from '@/ui';
 import { SectionScreen } from '../SectionScreen';
 import { WithCompany } from '../WithCompany';
 import { BranchDialog } from './BranchDialog';
@@ -12,12 +12,16 @@ export function BranchesScreen() {
   const format = useFormat();
   const [adding, setAdding] = useState(false);
 
-  const summaryOf = ({ timeZone, geofenceRadiusM }: Branch, sites: number) =>
-    [
-      timeZone,
-      geofenceRadiusM ? t('branches.fenced', { radius: format.distance(geofenceRadiusM) }) : t('branches.unfenced'),
-      ...(sites > 0 ? [t('branches.sites', { count: sites })] : []),
-    ].join(' · ');
+  const marksOf = ({ geofenceRadiusM }: Branch, sites: number) => (
+    <Row wrap gap={4}>
+      <Badge
+        label={
+          geofenceRadiusM ? t('branches.fenced', { radius: format.distance(geofenceRadiusM) }) : t('branches.unfenced')
+        }
+      />
+      {sites > 0 && <Badge label={t('branches.sites', { count: sites })} />}
+    </Row>
+  );
 
   return (
     <SectionScreen
@@ -33,9 +37,11 @@ export function BranchesScreen() {
                   key={branch.id}
                   icon={branch.geofenceRadiusM ? 'pin' : 'noPin'}
                   title={branch.name}
-                  subtitle={summaryOf(branch, sitesOf(company, branch).length)}
+                  subtitle={branch.timeZone.replaceAll('_', ' ')}
                   onPress={() => router.push(`/workspace/branches/${branch.id}`)}
-                />
+                >
+                  {marksOf(branch, sitesOf(company, branch).length)}
+                </ListRow>
               ))}
             </Face>
             {adding && <BranchDialog company={company} onClose={() => setAdding(false)} />}

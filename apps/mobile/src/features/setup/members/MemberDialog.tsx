@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Company } from '@/data/company';
 import { addMember, inviteMember, issuePasswordReset, type Member, removeMember } from '@/data/members';
@@ -84,6 +85,16 @@ export function MemberDialog({ company, member, onClose }: MemberDialogProps) {
         )}
         {!hasAccount && (status === 'active' || (current && !email)) && (
           <ListRow icon="invite" title={t('imports:noEmail.offer')} onPress={() => setStep('account')} />
+        )}
+        {status !== 'invited' && (
+          <ListRow
+            icon="history"
+            title={t('member.hours')}
+            onPress={() => {
+              onClose();
+              router.push(`/timesheet/${membershipId}`);
+            }}
+          />
         )}
         {current && <ListRow icon="edit" title={t('member.edit')} onPress={() => setStep('edit')} />}
         <ListRow icon="clock" title={t('warnings:contract.title')} onPress={() => setStep('contract')} />

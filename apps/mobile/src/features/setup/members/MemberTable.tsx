@@ -4,21 +4,9 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { Company } from '@/data/company';
 import type { Member } from '@/data/members';
 import { useTranslation } from '@/i18n';
-import {
-  Avatar,
-  Banner,
-  Button,
-  type Column,
-  DataTable,
-  EmptyState,
-  Row,
-  SearchField,
-  Select,
-  Stack,
-  Tabs,
-  Text,
-} from '@/ui';
+import { Banner, Button, type Column, DataTable, EmptyState, Row, SearchField, Select, Stack, Tabs } from '@/ui';
 import { MemberBadges } from './MemberBadges';
+import { PersonCell } from './PersonCell';
 import { hasStatus, managesNobody, NO_FILTER, searchRoster } from './roster';
 
 interface MemberTableProps {
@@ -53,7 +41,9 @@ export function MemberTable({ company, members, onOpen, onRefresh }: MemberTable
         {
           title: t('common:word.name'),
           flex: 2.2,
-          render: (member) => <Person {...member} />,
+          render: ({ name, email, employeeNumber }) => (
+            <PersonCell name={name} detail={email === name ? null : (email ?? employeeNumber)} />
+          ),
           sortBy: ({ name }) => name,
         },
         { title: t('common:word.role'), render: roleOf, sortBy: (member) => ROLES.indexOf(member.role) },
@@ -113,9 +103,7 @@ export function MemberTable({ company, members, onOpen, onRefresh }: MemberTable
         columns={columns}
         renderRow={(member) => (
           <Row>
-            <Stack grow>
-              <Person {...member} detail={placeOf(member)} />
-            </Stack>
+            <PersonCell name={member.name} detail={placeOf(member)} />
             {member.status !== 'active' && <MemberBadges member={member} />}
           </Row>
         )}
@@ -130,28 +118,5 @@ export function MemberTable({ company, members, onOpen, onRefresh }: MemberTable
         }
       />
     </>
-  );
-}
-
-function Person({
-  name,
-  email,
-  employeeNumber,
-  detail = email === name ? null : (email ?? employeeNumber),
-}: Member & { detail?: string | null }) {
-  return (
-    <Row gap={12}>
-      <Avatar name={name} size={32} />
-      <Stack grow gap={0}>
-        <Text strong numberOfLines={1}>
-          {name}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted" numberOfLines={2}>
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
-    </Row>
   );
 }

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useCompany } from '@/data/company';
 import { useMembers } from '@/data/members';
 import { useTranslation } from '@/i18n';
-import { Button, QueryView } from '@/ui';
+import { Button, QueryView, useIsWide } from '@/ui';
 import { SectionScreen } from '../SectionScreen';
 import { AddMemberDialog } from './AddMemberDialog';
 import { InviteDialog } from './InviteDialog';
@@ -11,6 +12,7 @@ import { MemberTable } from './MemberTable';
 
 export function MembersScreen() {
   const { t } = useTranslation('setup');
+  const wide = useIsWide();
   const companyQuery = useCompany();
   const membersQuery = useMembers();
   const [inviting, setInviting] = useState(false);
@@ -22,7 +24,12 @@ export function MembersScreen() {
     <SectionScreen
       section="members"
       scroll={false}
-      actions={<Button variant="primary" icon="invite" label={t('invite.open')} onPress={() => setInviting(true)} />}
+      actions={
+        <>
+          {wide && <Button icon="upload" label={t('members.import')} onPress={() => router.push('/import')} />}
+          <Button variant="primary" icon="invite" label={t('invite.open')} onPress={() => setInviting(true)} />
+        </>
+      }
     >
       <QueryView query={companyQuery}>
         {(company) => (

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@timekeeping/contract';
+import { foldForSearch, holdsWordsOf } from '@timekeeping/contract';
 import type { Member } from '@/data/members';
 
 export interface RosterFilter {
@@ -19,10 +19,8 @@ export function searchRoster(members: readonly Member[]) {
     foldForSearch([name, email, employeeNumber].join('\t')),
   );
   return (search: string, role: RosterFilter['role']) => {
-    const words = foldForSearch(search).split(/\s+/);
-    return members.filter(
-      (member, index) => (!role || member.role === role) && words.every((word) => texts[index]?.includes(word)),
-    );
+    const matches = holdsWordsOf(search);
+    return members.filter((member, index) => (!role || member.role === role) && matches(texts[index] ?? ''));
   };
 }
 

@@ -1,13 +1,13 @@
 import { localDate } from '@timekeeping/rules';
 import { useState } from 'react';
-import { useSetupProgress } from '@/data/company';
 import { useWorkspace } from '@/data/me';
-import { changePolicy, usePolicy } from '@/data/policy';
+import { usePolicy } from '@/data/policy';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, QueryView, Select, toast, useAttempt } from '@/ui';
+import { Button, QueryView, Select } from '@/ui';
 import { optionsOf } from '../parts';
 import { SectionScreen } from '../SectionScreen';
 import { WithCompany } from '../WithCompany';
+import { ConfirmRules } from './ConfirmRules';
 import { PolicyDialog } from './PolicyDialog';
 import { PolicyHistory } from './PolicyHistory';
 import { PolicySummary } from './PolicySummary';
@@ -98,26 +98,5 @@ export function PolicyScreen() {
         }}
       </WithCompany>
     </SectionScreen>
-  );
-}
-
-function ConfirmRules() {
-  const { t } = useTranslation('setup');
-  const { companyId } = useWorkspace();
-  const { run, busy, failure } = useAttempt();
-  if (useSetupProgress().data?.rulesConfirmed !== false) return null;
-
-  async function confirmRules() {
-    await changePolicy({ companyId });
-    toast.success(t('policy.confirm.done'));
-  }
-
-  return (
-    <Banner
-      kind={failure ? 'error' : 'info'}
-      title={t('policy.confirm.title')}
-      message={failure ?? t('policy.confirm.message')}
-      action={{ label: t('policy.confirm.submit'), busy, onPress: () => run(confirmRules) }}
-    />
   );
 }

@@ -1,10 +1,12 @@
 import type { Policy } from '@timekeeping/rules';
 import { useFormat, useTranslation } from '@/i18n';
-import { Badge, Button, Columns, Face, Figure, Readout, Row, Section, Text } from '@/ui';
+import { Badge, Button, Columns, Face, Figure, Icon, Readout, Row, Section, Stack, Text } from '@/ui';
 import { inEffect, RULE_GROUPS, type Rule } from './rules';
 import { useRuleWords } from './useRuleWords';
 
 const FIGURES = ['dailyOvertimeAfterMin', 'weeklyOvertimeAfterMin', 'doubleTimeAfterMin', 'graceMin'] as const;
+
+const OFF_AT_ZERO: Rule[] = ['paidBreakUpToMin', 'roundToMin'];
 
 interface PolicySummaryProps {
   policy: Policy;
@@ -17,6 +19,36 @@ export function PolicySummary({ policy, own = [], onInherit }: PolicySummaryProp
   const { t } = useTranslation('setup');
   const format = useFormat();
   const { sentence } = useRuleWords();
+  const lists = RULE_GROUPS.map(({ group, rules }) => (
+    <Section key={group} title={t(`policy.group.${group}`)}>
+      <Face rows>
+        {inEffect(rules, policy).map((rule) => {
+          const isOn = policy[rule] === 0 ? !OFF_AT_ZERO.includes(rule) : Boolean(policy[rule]);
+          return (
+            <Row key={rule} wrap style={{ paddingHorizontal: 16, paddingVertical: 11 }}>
+              <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
+                <Icon name={isOn ? 'check' : 'minus'} size={16} tone={isOn ? 'text' : 'muted'} />
+                <Text grow tone={isOn ? 'text' : 'muted'}>
+                  {sentence(rule, policy)}
+                </Text>
+              </Row>
+              {own.includes(rule) && (
+                <Row wrap>
+                  <Badge label={t('policy.own')} />
+                  <Button
+                    variant="quiet"
+                    label={t('policy.inherit')}
+                    aria-label={t('policy.inheritRule', { sentence: sentence(rule, policy) })}
+                    onPress={() => onInherit?.(rule)}
+                  />
+                </Row>
+              )}
+            </Row>
+          );
+        })}
+      </Face>
+    </Section>
+  ));
   return (
     <>
       <Readout>
@@ -31,28 +63,10 @@ export function PolicySummary({ policy, own = [], onInherit }: PolicySummaryProp
           ))}
         </Columns>
       </Readout>
-      {RULE_GROUPS.map(({ group, rules }) => (
-        <Section key={group} title={t(`policy.group.${group}`)}>
-          <Face rows>
-            {inEffect(rules, policy).map((rule) => (
-              <Row key={rule} wrap style={{ paddingHorizontal: 16, paddingVertical: 11 }}>
-                <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>{sentence(rule, policy)}</Text>
-                {own.includes(rule) && (
-                  <Row>
-                    <Badge label={t('policy.own')} />
-                    <Button
-                      variant="quiet"
-                      label={t('policy.inherit')}
-                      aria-label={t('policy.inheritRule', { sentence: sentence(rule, policy) })}
-                      onPress={() => onInherit?.(rule)}
-                    />
-                  </Row>
-                )}
-              </Row>
-            ))}
-          </Face>
-        </Section>
-      ))}
+      <Columns minWidth={380} gap={16}>
+        <Stack gap={16}>{lists.slice(0, 2)}</Stack>
+        <Stack gap={16}>{lists.slice(2)}</Stack>
+      </Columns>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { localDate } from '@timekeeping/rules';
-import { useFormat } from '@/i18n';
+import { useFormat } from './format';
 
 /** Words the day of an instant as the company counts days. */
 export function useDateOf(timeZone: string) {

@@ -1,10 +1,10 @@
-import { Reason } from '@timekeeping/contract';
 import { localDate, type Period } from '@timekeeping/rules';
+import { router } from 'expo-router';
 import * as v from 'valibot';
 import { useWorkspace } from '@/data/me';
-import { type Lock, lockPeriod, reopenPeriod, type Timesheet } from '@/data/periods';
+import { lockPeriod, type Timesheet } from '@/data/periods';
 import { useFormat, useTranslation } from '@/i18n';
-import { Banner, Dialog, FormDialog, Text, TextField, toast, useForm } from '@/ui';
+import { Actions, Banner, Button, Dialog, FormDialog, Text, toast, useForm } from '@/ui';
 import { OpenPoints } from './OpenPoints';
 import { having } from './standing';
 import { useOwnIds } from './useApproval';
@@ -13,7 +13,6 @@ const POINTS_LISTED = 20;
 const NAMES_LISTED = 3;
 
 const NoFields = v.object({});
-const Reopening = v.object({ reason: Reason });
 
 interface LockDialogProps {
   period: Period;
@@ -33,12 +32,27 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
     onClose();
   });
 
-  const points = sheets.flatMap(({ membershipId, name, unresolved }) =>
-    unresolved.map((point) => ({ ...point, membershipId, name })),
-  );
+  const isOver = period.to < localDate(Date.now(), timeZone);
+  const points = sheets
+    .flatMap(({ membershipId, name, unresolved }) => unresolved.map((point) => ({ ...point, membershipId, name })))
+    .sort((a, b) => a.date.localeCompare(b.date));
+
   if (points.length > 0) {
+    const inbox = (
+      <Actions>
+        <Button
+          icon="inbox"
+          label={t('lock.openInbox')}
+          onPress={() => {
+            onClose();
+            router.push('/inbox');
+          }}
+        />
+      </Actions>
+    );
     return (
-      <Dialog title={t('lock.blockedTitle')} subtitle={subtitle} onClose={onClose}>
+      <Dialog title={t('lock.blockedTitle')} subtitle={subtitle} footer={points.length > 1 && inbox} onClose={onClose}>
+        {!isOver && <Banner kind="caution" message={t('lock.notOver')} />}
         <Text>{t('lock.blocked', { count: points.length })}</Text>
         <OpenPoints points={points.slice(0, POINTS_LISTED)} onLeave={onClose} />
         {points.length > POINTS_LISTED && (
@@ -50,13 +64,13 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
 
   // Several timesheets may wait on one device.
   const devices = new Map(sheets.flatMap(({ silentDevices }) => silentDevices).map((device) => [device.id, device]));
-  const warnings = {
-    disputed: having(sheets, 'disputed', ownIds),
-    unapproved: having(sheets, 'unapproved', ownIds),
-    silent: [...devices.values()],
-  };
+  const warnings = [
+    { key: 'disputed', some: having(sheets, 'disputed', ownIds) },
+    { key: 'unapproved', some: having(sheets, 'unapproved', ownIds) },
+    { key: 'silent', some: [...devices.values()] },
+  ] as const;
 
-  function namesOf(some: { name: string }[]) {
+  function namesOf(some: readonly { name: string }[]) {
     const all = [...new Set(some.map(({ name }) => name))];
     const names = all.slice(0, NAMES_LISTED).join(', ');
     return all.length > NAMES_LISTED ? t('lock.andMore', { names, count: all.length - NAMES_LISTED }) : names;
@@ -71,9 +85,9 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
       onClose={onClose}
     >
       <Text>{t('lock.effect')}</Text>
-      {period.to >= localDate(Date.now(), timeZone) && <Banner kind="caution" message={t('lock.notOver')} />}
-      {Object.entries(warnings).map(
-        ([key, some]) =>
+      {!isOver && <Banner kind="caution" message={t('lock.notOver')} />}
+      {warnings.map(
+        ({ key, some }) =>
           some.length > 0 && (
             <Banner
               key={key}
@@ -83,35 +97,6 @@ export function LockDialog({ period, sheets, onClose }: LockDialogProps) {
             />
           ),
       )}
-    </FormDialog>
-  );
-}
-
-export function ReopenDialog({ lock, onClose }: { lock: Lock; onClose: () => void }) {
-  const { t } = useTranslation(['timesheets', 'common']);
-  const { companyId } = useWorkspace();
-  const form = useForm(Reopening, { reason: '' }, async ({ reason }) => {
-    await reopenPeriod({ companyId, id: lock.id, reason });
-    toast.success(t('reopen.done'));
-    onClose();
-  });
-  return (
-    <FormDialog
-      danger
-      title={t('reopen.title')}
-      subtitle={useFormat().dateRange(lock.from, lock.to)}
-      form={form}
-      submitLabel={t('reopen.submit')}
-      onClose={onClose}
-    >
-      <Text>{t('reopen.effect')}</Text>
-      <TextField
-        label={t('common:word.reason')}
-        hint={t('reopen.hint')}
-        multiline
-        maxLength={500}
-        {...form.field('reason')}
-      />
     </FormDialog>
   );
 }
