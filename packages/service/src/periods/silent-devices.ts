@@ -33,7 +33,6 @@ function leadsIn(db: Db, members: Member[], { from, to }: Period) {
     .innerJoin('people as lead', 'lead.id', 'punches.madeBy')
     .select(['punches.membershipId', 'lead.id as personId', 'lead.name'])
     .distinct()
-
     .where('punches.deviceTime', '>=', Date.parse(from) - DAY)
     .where('punches.deviceTime', '<', Date.parse(to) + 2 * DAY)
     .where('punches.source', '=', 'crew');

@@ -2,6 +2,7 @@ import { foldForSearch, holdsWordsOf, MAX_BADGES_AT_ONCE } from '@timekeeping/co
 import { useState } from 'react';
 import type { Company } from '@/data/company';
 import type { KeyHolder } from '@/data/kiosk/setup';
+import { PersonCell } from '@/features/setup/members/PersonCell';
 import { nameOf } from '@/features/setup/parts';
 import { useTranslation } from '@/i18n';
 import {
@@ -45,7 +46,12 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
     </Row>
   );
   const columns: Column<KeyHolder>[] = [
-    { title: t('common:word.name'), flex: 1.6, render: ({ name }) => name, sortBy: ({ name }) => name },
+    {
+      title: t('common:word.name'),
+      flex: 1.6,
+      render: ({ name }) => <PersonCell name={name} />,
+      sortBy: ({ name }) => name,
+    },
     { title: t('number'), mono: true, render: ({ employeeNumber }) => employeeNumber ?? '' },
     { title: t('common:word.branch'), render: branchOf, sortBy: branchOf, optional: true },
     { title: t('keys.has'), width: 150, render: keysOf },
@@ -74,12 +80,7 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
         columns={columns}
         renderRow={(holder) => (
           <Row>
-            <Stack grow gap={0}>
-              <Text strong>{holder.name}</Text>
-              <Text variant="small" tone="muted">
-                {detailOf(holder)}
-              </Text>
-            </Stack>
+            <PersonCell name={holder.name} detail={detailOf(holder)} />
             {keysOf(holder)}
           </Row>
         )}

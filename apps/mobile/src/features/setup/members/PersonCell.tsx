@@ -5,7 +5,7 @@ export function PersonCell({ name, detail }: { name: string; detail?: string | n
     <Row gap={12} style={{ flexGrow: 1, flexShrink: 1 }}>
       <Avatar name={name} size={32} />
       <Stack grow gap={0}>
-        <Text strong numberOfLines={1}>
+        <Text strong numberOfLines={2}>
           {name}
         </Text>
         {detail ? (
