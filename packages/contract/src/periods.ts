@@ -102,7 +102,11 @@ export const periods = {
   answer: route('POST', '/memberships/{membershipId}/timesheet/answer', 'Confirm or dispute one’s own timesheet')
     .input(v.object({ ...OfMembership, ...Range, ...TimesheetAnswer.entries }))
     .output(Done),
-  approve: route('POST', '/companies/{companyId}/timesheet-approvals', 'Approve members’ timesheets, all or none')
+  approve: route(
+    'POST',
+    '/companies/{companyId}/timesheet-approvals',
+    'Approve members’ timesheets; none if one is refused',
+  )
     .input(
       v.object({
         ...InCompany,

@@ -8,9 +8,10 @@ import { raiseAlert, resolveAlert } from '../alerts/raise.ts';
 import { audit, saltFor } from '../audit/audit.ts';
 import { approvalRecord } from '../audit/person-records.ts';
 import { checkRange } from '../days/range.ts';
+import { chunksOf } from '../db/chunks.ts';
 import { toJson } from '../db/columns.ts';
 import type { Database } from '../db/database.ts';
-import { groupBy } from '../db/group.ts';
+import { byMembership } from '../db/group.ts';
 import { asOffered, columnsOf, prepared } from '../db/prepared.ts';
 import { type CountedLeave, countedLeave, leaveAsSigned, leaveOfMember } from '../leave/read.ts';
 import { DONE, signedIn } from '../procedure.ts';
@@ -68,7 +69,10 @@ export const answer = signedIn.periods.answer.handler(({ input, context: { servi
   }),
 );
 
-/** One transaction, as it is all or none. Punches wait for it, so it does nothing that can be done before. */
+/** A transaction's approvals: a few milliseconds' worth, so that punches get their turn in between. */
+const APPROVALS_AT_ONCE = 25;
+
+/** Any refusal comes before the first write. A request that an outage cuts short is finished by sending it again. */
 export const approve = signedIn.periods.approve.handler(async ({ input, context: { service, db, viewer } }) => {
   const { companyId, from, to } = input;
   standingIn(viewer, companyId, 'team_lead');
@@ -81,14 +85,17 @@ export const approve = signedIn.periods.approve.handler(async ({ input, context:
     sheets.push({ reach, totals });
   }
   // In one order, so that two managers who approve the same people cannot wait for each other.
-  const personIds = sheets.map(({ reach }) => reach.member.personId).sort();
+  sheets.sort((a, b) => a.reach.member.personId.localeCompare(b.reach.member.personId));
 
-  return write(service, async (tx) => {
-    for (const personId of personIds) await tx.lock('person', personId);
-    const leave = groupBy(await countedLeave(tx.db, companyId, personIds, input), (day) => day.membershipId);
-    for (const { reach, totals } of sheets) {
-      await sign(tx, reach, { from, to, totals, status: 'confirmed' }, leave.get(reach.member.membershipId) ?? []);
-    }
-    return DONE;
-  });
+  for (const some of chunksOf(sheets, APPROVALS_AT_ONCE)) {
+    const personIds = some.map(({ reach }) => reach.member.personId);
+    await write(service, async (tx) => {
+      for (const personId of personIds) await tx.lock('person', personId);
+      const leaveOf = byMembership(await countedLeave(tx.db, companyId, personIds, input));
+      for (const { reach, totals } of some) {
+        await sign(tx, reach, { from, to, totals, status: 'confirmed' }, leaveOf(reach.member));
+      }
+    });
+  }
+  return DONE;
 });
