@@ -1,8 +1,8 @@
+import type { Period } from '@timekeeping/rules';
 import { addDays, balanceWeeks, type Instant, type LocalDate, localDate, policyOn, roleOver } from '@timekeeping/rules';
 import type { Reach } from '../access/reach.ts';
 import { seesBranch } from '../access/standing.ts';
 import { companyRules } from '../companies/rules.ts';
-import type { DateRange } from '../days/range.ts';
 import type { PersonKey } from '../days/timesheet.ts';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
@@ -22,7 +22,7 @@ export async function contractsOf(db: Db, { personId }: PersonKey) {
 }
 
 /** A locked day counts as it was locked, and a later change to it counts on the date on which it is paid. */
-async function workedIn(db: Db, person: PersonKey, { from, to }: DateRange) {
+async function workedIn(db: Db, person: PersonKey, { from, to }: Period) {
   const days = await db
     .selectFrom('days')
     .select(['date', 'workedMin'])
@@ -34,7 +34,7 @@ async function workedIn(db: Db, person: PersonKey, { from, to }: DateRange) {
   return [...days, ...adjustments.map(({ postedOn, workedMin }) => ({ date: postedOn, workedMin }))];
 }
 
-async function leaveIn(db: Db, { companyId, personId }: PersonKey, { from, to }: DateRange) {
+async function leaveIn(db: Db, { companyId, personId }: PersonKey, { from, to }: Period) {
   const types = await leaveTypesOf(db, companyId);
   const days = await db
     .selectFrom('leave_days')

@@ -1,5 +1,5 @@
+import type { Period } from '@timekeeping/rules';
 import { MINUTE_FIELDS } from '@timekeeping/rules';
-import type { DateRange } from '../days/range.ts';
 import type { DayTables } from '../days/tables.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
@@ -36,7 +36,7 @@ export async function* readSheets<Who extends Member>(
   db: Db,
   whose: Whose,
   members: Who[],
-  { from, to }: DateRange,
+  { from, to }: Period,
 ): AsyncGenerator<Sheet<Who>> {
   const adjustmentsOf = byMembership(await adjustmentsIn(db, whose, { from, to }));
   for (const some of chunksOf(members, MEMBERS_PER_READ)) {

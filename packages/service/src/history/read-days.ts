@@ -1,12 +1,11 @@
-import type { Day, LocalDate } from '@timekeeping/rules';
-import type { DateRange } from '../days/range.ts';
+import type { Day, LocalDate, Period } from '@timekeeping/rules';
 import type { DayTables } from '../days/tables.ts';
 import { fromJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
-const selectDays = prepared((db, p: MemberKeys & DateRange) =>
+const selectDays = prepared((db, p: MemberKeys & Period) =>
   db
     .selectFrom('days')
     .select(['record', 'liveRecord'])
@@ -17,7 +16,7 @@ const selectDays = prepared((db, p: MemberKeys & DateRange) =>
     .orderBy('date'),
 );
 
-export async function readDays(db: Db, member: MemberKeys, range: DateRange): Promise<Day[]> {
+export async function readDays(db: Db, member: MemberKeys, range: Period): Promise<Day[]> {
   return (await selectDays(db, { ...member, ...range })).map(({ record }) => fromJson(record));
 }
 

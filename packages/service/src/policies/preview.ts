@@ -1,6 +1,6 @@
+import type { Period } from '@timekeeping/rules';
 import { addDays, type Day, derive, type Instant, instantOf, type Rulebook } from '@timekeeping/rules';
 import { companyRules } from '../companies/rules.ts';
-import type { DateRange } from '../days/range.ts';
 import { loadTimesheet } from '../days/timesheet.ts';
 import type { Db } from '../db/database.ts';
 import type { TaskContext } from '../tasks.ts';
@@ -8,7 +8,7 @@ import { layerPolicies, type PolicyChange, policyChangesOf } from './layers.ts';
 
 interface PreviewRequest extends Omit<PolicyChange, 'effectiveFrom'> {
   companyId: string;
-  month: DateRange;
+  month: Period;
   now: Instant;
 }
 

@@ -1,8 +1,8 @@
 import { problem } from '@timekeeping/contract';
+import type { Period } from '@timekeeping/rules';
 import { covers, type LocalDate, policyOn, type Shift, scopeOf } from '@timekeeping/rules';
 import { membersInScope } from '../access/reach.ts';
 import type { Standing } from '../access/standing.ts';
-import type { DateRange } from '../days/range.ts';
 import { chunksOf } from '../db/chunks.ts';
 import type { Db } from '../db/database.ts';
 import { SHIFT_COUNTS } from '../imports/published.ts';
@@ -44,7 +44,7 @@ export async function weekStartOf(db: Db, companyId: string, crew: readonly Memb
 const PEOPLE_AT_ONCE = 100;
 
 /** Each member's shifts, earliest first, with those of the same person at every branch. */
-export async function* shiftsOfCrew(db: Db, crew: readonly Member[], range: DateRange) {
+export async function* shiftsOfCrew(db: Db, crew: readonly Member[], range: Period) {
   for (const members of chunksOf(crew, PEOPLE_AT_ONCE)) {
     const byPerson = new Map<string, Shift[]>(members.map(({ personId }) => [personId, []]));
     const rows = await selectPlacedShifts(db, range)

@@ -1,12 +1,12 @@
+import type { Period } from '@timekeeping/rules';
 import { shiftSpan } from '@timekeeping/rules';
 import { branchRulesOf } from '../companies/rules.ts';
-import type { DateRange } from '../days/range.ts';
 import type { Db } from '../db/database.ts';
 import { SHIFT_COUNTS } from '../imports/published.ts';
 import type { MemberKeys } from '../members/tables.ts';
 
 /** A member's shifts with their instants, earliest first. */
-export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }, { from, to }: DateRange) {
+export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }, { from, to }: Period) {
   const { timeZone } = await branchRulesOf(db, member);
   const rows = await db
     .selectFrom('shifts')
@@ -23,7 +23,7 @@ export async function shiftsOf(db: Db, member: MemberKeys & { branchId: string }
 }
 
 /** Shifts as the rules take them, at whichever branch. Those that an import has only staged are among them. */
-export const selectPlacedShifts = (db: Db, { from, to }: DateRange) =>
+export const selectPlacedShifts = (db: Db, { from, to }: Period) =>
   db
     .selectFrom('shifts')
     .innerJoin('memberships', 'memberships.id', 'shifts.membershipId')
@@ -31,5 +31,5 @@ export const selectPlacedShifts = (db: Db, { from, to }: DateRange) =>
     .where('date', '>=', from)
     .where('date', '<=', to);
 
-export const shiftsEverywhere = (db: Db, personId: string, range: DateRange) =>
+export const shiftsEverywhere = (db: Db, personId: string, range: Period) =>
   selectPlacedShifts(db, range).where('shifts.personId', '=', personId).where(SHIFT_COUNTS).execute();
