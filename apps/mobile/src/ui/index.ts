@@ -62,7 +62,7 @@ export { Text, Timer } from './Text';
 export { Touchable } from './Touchable';
 export type { Column } from './table/columns';
 export { DataTable } from './table/DataTable';
-export { useIsLargeText, useTextScale } from './text-scale';
+export { useTextScale } from './text-scale';
 export { mix, radius, size, type Tone, tint, useIsSplit, useIsWide, useTheme } from './theme';
 export { toast } from './toast';
 export { UiProvider } from './UiProvider';

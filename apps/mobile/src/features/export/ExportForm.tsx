@@ -8,10 +8,10 @@ import {
 } from '@timekeeping/contract';
 import { daysBetween, isLocalDate, localDate, type Period } from '@timekeeping/rules';
 import * as v from 'valibot';
+import { useCompany, weekStartAt } from '@/data/company';
 import { createExport, type Export } from '@/data/exports';
 import { useWorkspace } from '@/data/me';
 import { useIsOnDevice } from '@/data/on-device';
-import { usePolicy } from '@/data/policy';
 import { useWorkJobs } from '@/data/work-jobs';
 import { useFormat, useTranslation } from '@/i18n';
 import { Banner, Columns, DateField, Face, FormActions, Select, Stack, useForm, useIsWide } from '@/ui';
@@ -50,8 +50,8 @@ export function ExportForm({ range, recent, onQueued }: ExportFormProps) {
     : granted.filter((format) => hasJobs || format !== 'jobs');
   // Payroll wants the same file every period.
   const usual = recent.find(({ format }) => format !== 'evidence' && formats.includes(format))?.format ?? 'csv';
-  const weekStart = usePolicy({ companyId, branchId: ownBranchId }).data?.policy.weekStart;
-  const periods = periodsOn(localDate(Date.now(), timeZone), weekStart ?? 'monday');
+  const weekStart = weekStartAt(useCompany().data, ownBranchId);
+  const periods = periodsOn(localDate(Date.now(), timeZone), weekStart);
 
   function rangeProblem(range: Period & { format?: ExportFormat | undefined }): string | undefined {
     const count = lengthOf(range) ?? 1;
