@@ -52,7 +52,10 @@ export async function isFirstRun(db: Db): Promise<boolean> {
 }
 
 /** The link that makes the operator's account, or null once there is one. */
-export const firstRunLink = (service: Service) =>
-  write(service, async (tx) =>
+export async function firstRunLink(service: Service) {
+  // Even an empty write would fail on a full disk, if it shared its commit with the first punches to arrive.
+  if (!(await isFirstRun(service.store.db))) return null;
+  return write(service, async (tx) =>
     (await isFirstRun(tx.db)) ? issueLink(service, tx, { kind: 'setup', userId: null, issuedInCompanyId: null }) : null,
   );
+}
