@@ -79,7 +79,7 @@ export function KeyHolders({ company, people }: { company: Company; people: KeyH
         keyOf={({ membershipId }) => membershipId}
         columns={columns}
         renderRow={(holder) => (
-          <Row>
+          <Row wrap>
             <PersonCell name={holder.name} detail={detailOf(holder)} />
             {keysOf(holder)}
           </Row>

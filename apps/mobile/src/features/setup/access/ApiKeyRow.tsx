@@ -5,13 +5,14 @@ import { type ApiKey, revokeApiKey } from '@/data/security';
 import { useFormat, useTranslation } from '@/i18n';
 import { useDateOf } from '@/i18n/useDateOf';
 import { useNow } from '@/platform/use-now';
-import { Badge, Banner, Button, confirm, ListRow, Row, Text, toast, useAttempt } from '@/ui';
+import { Badge, Banner, Button, confirm, ListRow, Row, Text, toast, useAttempt, useIsWide } from '@/ui';
 
 export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }) {
   const { id, name, ending, scopes, madeBy, createdAt, expiresAt, lastUsedAt, revokedAt } = apiKey;
   const { t } = useTranslation('security');
   const { companyId, timeZone } = useWorkspace();
   const format = useFormat();
+  const wide = useIsWide();
   const now = useNow(MINUTE);
   const { run, busy, failure } = useAttempt();
   const dateOf = useDateOf(timeZone);
@@ -28,23 +29,19 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }) {
     toast.success(t('keys.revoked'));
   }
 
+  const state = revokedAt ? (
+    <Badge icon="void" label={t('keys.revoked')} />
+  ) : (
+    <Button
+      label={t('keys.revoke')}
+      aria-label={t('keys.revokeOne', { name })}
+      busy={busy}
+      onPress={() => run(revoke)}
+    />
+  );
+
   return (
-    <ListRow
-      title={name}
-      tone={revokedAt ? 'muted' : undefined}
-      trailing={
-        revokedAt ? (
-          <Badge icon="void" label={t('keys.revoked')} />
-        ) : (
-          <Button
-            label={t('keys.revoke')}
-            aria-label={t('keys.revokeOne', { name })}
-            busy={busy}
-            onPress={() => run(revoke)}
-          />
-        )
-      }
-    >
+    <ListRow title={name} tone={revokedAt ? 'muted' : undefined} trailing={wide && state}>
       <Row wrap gap={4} style={{ marginVertical: 4 }}>
         <Text mono variant="small" tone="muted" style={{ marginRight: 4 }}>{`${API_KEY_PREFIX}…${ending}`}</Text>
         {scopes.map((scope) => (
@@ -62,6 +59,7 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }) {
           until: expiresAt && dateOf(expiresAt),
         })}
       </Text>
+      {!wide && <Row style={{ marginVertical: 6 }}>{state}</Row>}
       {failure && <Banner kind="error" message={failure} />}
     </ListRow>
   );

@@ -102,7 +102,7 @@ export function MemberTable({ company, members, onOpen, onRefresh }: MemberTable
         keyOf={({ membershipId }) => membershipId}
         columns={columns}
         renderRow={(member) => (
-          <Row>
+          <Row wrap>
             <PersonCell name={member.name} detail={placeOf(member)} />
             {member.status !== 'active' && <MemberBadges member={member} />}
           </Row>

@@ -2,7 +2,7 @@ import { Avatar, Row, Stack, Text } from '@/ui';
 
 export function PersonCell({ name, detail }: { name: string; detail?: string | null }) {
   return (
-    <Row gap={12} style={{ flexGrow: 1, flexShrink: 1 }}>
+    <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, minWidth: '60%' }}>
       <Avatar name={name} size={32} />
       <Stack grow gap={0}>
         <Text strong numberOfLines={2}>
