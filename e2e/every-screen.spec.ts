@@ -75,6 +75,16 @@ function watchLoading(page: Page) {
   };
 }
 
+/** As the browser's Forward button would, which costs far less than loading the app again. */
+async function moveWithinApp(page: Page, path: string) {
+  const left = await page.locator('main').elementHandle();
+  await page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await left.waitForElementState('hidden');
+}
+
 test('every route is visited', () => {
   const visited = Object.values(VISITS).flatMap((addresses) => addresses.map((address) => address.split('?')[0]));
   expect([...new Set(visited)].sort()).toEqual(ROUTES.sort());
@@ -100,7 +110,7 @@ test('every screen passes axe, and fits a phone and a desktop with doubled text'
     for (const address of addresses) {
       const path = address.replace(/\[(\w+)\]/g, (_, name) => (person === LEAVER ? leaversValues : values)[name]);
       where = address;
-      await page.goto(path);
+      await (LONG || address === addresses[0] || path.includes('?') ? page.goto(path) : moveWithinApp(page, path));
       // The short form runs axe in one look, taken in turn, and always measures the tightest.
       const audited = LOOKS[(all.indexOf(address) * 3) % LOOKS.length];
       for (const look of LONG ? LOOKS : new Set([TIGHTEST, audited])) {
