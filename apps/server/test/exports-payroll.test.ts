@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { refusal, useServer } from './support/index.ts';
 import { CODES, csvOf, MARCH, payrollCompany } from './support/payroll.ts';
+import { askAndErase } from './support/privacy.ts';
 import { at } from './support/records.ts';
 
 const server = useServer();
@@ -34,6 +35,19 @@ describe('refusals', () => {
     expect((await outcomeOf({ format: 'summary' })).notices).toMatchObject([
       { reason: 'no_employee_number', count: 5 },
     ]);
+  });
+
+  it('do not stop everyone’s pay for someone who was erased, but say that they are left out', async () => {
+    const company = await payrollCompany(server);
+    const [ana, ben] = [await company.hirePaid('Ana Ruiz', '1'), await company.hirePaid('Ben Cole', '2')];
+    for (const member of [ana, ben]) await work(member, '08:00', '12:00');
+    await askAndErase(server, company, ben);
+    const file = await company.exportFile({ ...MARCH, format: 'gusto' });
+    expect(csvOf(file).slice(1)).toEqual(['Ruiz,Ana,,1,4.00,0.00,0.00']);
+    expect(file.notices).toEqual([
+      { reason: 'erased_left_out', count: 1, names: [expect.stringMatching(/^Former member/)] },
+    ]);
+    expect((await company.exportFile(MARCH)).text).toMatch(/Former member .*,4:00,/);
   });
 
   it('ask for the codes that the hours need', async () => {

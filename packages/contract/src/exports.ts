@@ -29,7 +29,7 @@ export const EXPORT_REFUSALS = [
   'unusable_payroll_id',
   'no_employee_number',
 ] as const;
-const EXPORT_WARNINGS = ['negative_hours', 'name_not_split', 'leave_columns'] as const;
+const EXPORT_WARNINGS = ['negative_hours', 'name_not_split', 'leave_columns', 'erased_left_out'] as const;
 
 const ExportNotice = v.object({
   reason: v.picklist([...EXPORT_REFUSALS, ...EXPORT_WARNINGS]),

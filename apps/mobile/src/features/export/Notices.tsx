@@ -17,6 +17,7 @@ const FIXED_IN: Record<ExportNotice['reason'], 'members' | 'payroll-files' | nul
   negative_hours: null,
   name_not_split: null,
   leave_columns: null,
+  erased_left_out: null,
 };
 
 /** Why a file was refused, or what to check in it. */

@@ -1,4 +1,5 @@
 import { HOUR_KINDS, isPlainCode, PAID_KINDS, type PaidKind, PREMIUM_KINDS } from '@timekeeping/contract';
+import { isErased, selectRequests } from '../../privacy/requests.ts';
 import { addToPerson, type PersonTotal } from '../person-totals.ts';
 import type { ExportSource } from '../source.ts';
 
@@ -30,12 +31,25 @@ export const workedHours = (person: PersonTotal, kind: PaidKind): string =>
 
 export const leaveHours = ({ leave }: PersonTotal, code: string): string => decimalHours(leave.get(code) ?? 0);
 
+/** Erasure takes a person's numbers for good, and a refusal would then stop everyone else's pay. */
+async function leaveOutErased({ db, request, notices }: ExportSource, totals: Map<string, PersonTotal>) {
+  const requests = await selectRequests(db).where('r.companyId', '=', request.companyId).execute();
+  const ids = requests.filter(isErased).map(({ personId }) => personId);
+  notices.add(
+    'erased_left_out',
+    ids.flatMap((id) => totals.get(id) ?? []),
+  );
+  for (const id of ids) totals.delete(id);
+}
+
 /** Someone with nothing to be paid is left out: a line of zeros could wipe a salaried person's usual hours. */
-export async function peopleToPay(source: ExportSource): Promise<PersonTotal[]> {
+export async function peopleToPay(source: ExportSource, { byId = true } = {}): Promise<PersonTotal[]> {
   const { sheets, notices } = source;
   const totals = new Map<string, PersonTotal>();
   for await (const sheet of sheets) addToPerson(totals, sheet);
-  const people = [...totals.values()].filter((person) => codedMinutes(source, person).length > 0);
+  for (const [personId, person] of totals) if (codedMinutes(source, person).length === 0) totals.delete(personId);
+  if (byId) await leaveOutErased(source, totals);
+  const people = [...totals.values()];
   notices.add(
     'negative_hours',
     people.filter((person) => codedMinutes(source, person).some(([, minutes]) => minutes < 0)),

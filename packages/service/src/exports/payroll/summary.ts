@@ -34,9 +34,10 @@ function cellOf(
 /** Decimal hours for each person, in the columns that an admin has set. */
 export async function* summary(source: ExportSource): AsyncGenerator<string> {
   const { columns } = source.request.settings;
-  const people = await peopleToPay(source);
+  const byNumber = hasColumn(columns, 'employeeNumber') && !hasColumn(columns, 'name');
+  const people = await peopleToPay(source, { byId: byNumber || hasColumn(columns, 'payrollId') });
   if (hasColumn(columns, 'payrollId')) requirePayrollIds(source, people);
-  else if (hasColumn(columns, 'employeeNumber') && !hasColumn(columns, 'name')) {
+  else if (byNumber) {
     source.notices.add(
       'no_employee_number',
       people.filter(({ employeeNumber }) => !employeeNumber),
