@@ -4,8 +4,6 @@ import { root } from '../checkout/project.js';
 import { catalogueProblems } from './catalogue.js';
 import { sentencesInCode } from './sentences.js';
 
-const SCREENS_ARE_TRANSLATED = false;
-
 /** Bundled, since Node cannot import the app's modules as they are. @param {string} file */
 async function load(file) {
   const { outputFiles } = await build({
@@ -30,7 +28,7 @@ const languages = named.length > 0 ? named : Object.keys(LANGUAGES).filter((lang
 
 const SENTENCES = 'packages/contract/src/sentences/*.json';
 const CATALOGUES = [
-  ...(SCREENS_ARE_TRANSLATED || named.length > 0 ? ['apps/mobile/src/i18n/locales/*/index.ts'] : []),
+  'apps/mobile/src/i18n/locales/*/index.ts',
   'apps/mobile/locales/*.json',
   'packages/service/src/words/*.ts',
   SENTENCES,
