@@ -57,7 +57,14 @@ export function TrailTable({ entries, empty }: { entries: TrailEntry[]; empty: R
       <Touchable
         aria-label={t('open', { days: daysOf(entry), name: entry.person?.name })}
         onPress={() => router.push(place)}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: size.target, marginVertical: -6 }}
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 2,
+          minHeight: size.target,
+          maxWidth: '100%',
+          marginVertical: -6,
+        }}
       >
         <Text variant="small" strong tone="action">
           {daysOf(entry)}

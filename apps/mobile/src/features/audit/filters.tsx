@@ -9,7 +9,7 @@ import { Select, Stack } from '@/ui';
 import { RangeDialog } from '../timesheets/RangeDialog';
 import { useRangeParam } from '../timesheets/useRangeParam';
 
-export const FILTER_SIZE = { flexGrow: 1, flexBasis: 150, maxWidth: 240 };
+export const FILTER_SIZE = { flexGrow: 1, minWidth: 150, maxWidth: 240 };
 const LENGTHS = [7, 30, 90, 365];
 
 export function useTrailFilter(): TrailFilter {
