@@ -16,8 +16,8 @@ const selectDays = prepared((db, p: MemberKeys & Period) =>
     .orderBy('date'),
 );
 
-export async function readDays(db: Db, member: MemberKeys, range: Period): Promise<Day[]> {
-  return (await selectDays(db, { ...member, ...range })).map(({ record }) => fromJson(record));
+export async function readDays(db: Db, member: MemberKeys, { from, to }: Period): Promise<Day[]> {
+  return (await selectDays(db, { ...member, from, to })).map(({ record }) => fromJson(record));
 }
 
 /** A stored day as it derives now, also behind a lock. Evidence and status are read from this. */
