@@ -117,8 +117,11 @@ test.each(SEEDS)(
     }
 
     for (const { device } of phones) Object.assign(device, { network: NETWORKS.up, clockAheadMs: 0 });
-    await server.travelTo(server.now() + HOUR);
-    await syncAll();
+    // Twice, since a clock that was an hour ahead is then still within a wait that the server asked for.
+    for (const wait of [HOUR, MINUTE]) {
+      await server.travelTo(server.now() + wait);
+      await syncAll();
+    }
     for (const { member, tab } of own) {
       await tab.refreshClock(member);
       expect(tab.states()).not.toContain('pending');
