@@ -26,7 +26,7 @@ test('a worker keeps their place on gaining a branch, and their history on leavi
   await page.getByRole('radio', { name: /\(former\)/ }).click();
   await expect(worked).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /2 Mar/ }).click();
+  await page.getByRole('button', { name: /^Mon 2 Mar/ }).click();
   await expect(page.getByRole('button', { name: 'Request correction' })).toBeVisible();
 });
 
