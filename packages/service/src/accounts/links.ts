@@ -1,6 +1,7 @@
 import { accountProblem } from '@timekeeping/contract';
 import { DAY, type Instant } from '@timekeeping/rules';
 import type { Db } from '../db/database.ts';
+import { unlessStorageFull } from '../db/outages.ts';
 import type { Service } from '../ports.ts';
 import { type Tx, write } from '../write.ts';
 import type { AccountTables } from './tables.ts';
@@ -51,11 +52,11 @@ export async function isFirstRun(db: Db): Promise<boolean> {
   return !(await db.selectFrom('users').select('id').where('isOperator', '=', 1).limit(1).executeTakeFirst());
 }
 
-/** The link that makes the operator's account, or null once there is one. */
+/** The link that makes the operator's account, or none once there is one. A full disk must not stop the start. */
 export async function firstRunLink(service: Service) {
   // Even an empty write would fail on a full disk, if it shared its commit with the first punches to arrive.
   if (!(await isFirstRun(service.store.db))) return null;
   return write(service, async (tx) =>
     (await isFirstRun(tx.db)) ? issueLink(service, tx, { kind: 'setup', userId: null, issuedInCompanyId: null }) : null,
-  );
+  ).catch(unlessStorageFull);
 }
