@@ -74,6 +74,9 @@ test('an auditor is invited, reads without a refusal or a coordinate, and is shu
   await admin.getByRole('button', { name: 'Save' }).click();
   await expect(admin.getByText('Whole company · until 2 Apr 2026')).toBeVisible();
   await desk.getByRole('button', { name: /Check/ }).click();
-  await desk.goto(`/record/${ana.membershipId}/${MONDAY}`);
-  await expect(desk.getByText('40.41680').first()).toBeVisible();
+  // Until the renewed access is in the device's cache, a fresh page opens on the workspace picker.
+  await expect(async () => {
+    await desk.goto(`/record/${ana.membershipId}/${MONDAY}`);
+    await expect(desk.getByText('40.41680').first()).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 });
